@@ -1,0 +1,75 @@
+import type { Pence } from "../money/rounding";
+import type { BillLine, PartItem, SplitMode, VatRow } from "./types";
+
+export interface UnitFigures {
+  /** Before any discount. */
+  price: Pence;
+  promoId: string | null;
+  promoName: string | null;
+  saving: Pence;
+  /** Manual discounts: carried from another tab, on the line and on the bill. */
+  carried: Pence;
+  lineDiscount: Pence;
+  billDiscount: Pence;
+  /** What the unit costs in the end. */
+  net: Pence;
+}
+
+/** The units of a line that share a promotion: one row of the bill. */
+export interface RowFigures {
+  promoId: string | null;
+  promoName: string | null;
+  qty: number;
+  subtotal: Pence;
+  saving: Pence;
+  manualDiscount: Pence;
+  total: Pence;
+}
+
+export interface LineFigures {
+  line: BillLine;
+  units: UnitFigures[];
+  rows: RowFigures[];
+  subtotal: Pence;
+  total: Pence;
+}
+
+export interface PartFigures {
+  part: number;
+  mode: SplitMode;
+  /** What this part has to pay in all. */
+  amount: Pence;
+  paid: Pence;
+  /** Card payments on it that have no answer yet. */
+  pending: Pence;
+  balance: Pence;
+  /** Paid and frozen. */
+  settled: boolean;
+  goods: Pence;
+  service: Pence;
+  waived: Pence;
+  /** goods + service − amount: its share of a deposit, or of what paid parts gave beyond their own. */
+  credit: Pence;
+  vat: VatRow[];
+  /** Empty for an equal share. */
+  items: PartItem[];
+}
+
+export interface BillFigures {
+  lines: LineFigures[];
+  subtotal: Pence;
+  /** Promotions and manual discounts together. */
+  discountTotal: Pence;
+  /** subtotal − discountTotal: the gross sale. */
+  goods: Pence;
+  serviceCharge: Pence;
+  total: Pence;
+  vat: VatRow[];
+  paid: Pence;
+  pending: Pence;
+  tips: Pence;
+  writtenOff: Pence;
+  /** Below zero, a refund is due. */
+  balance: Pence;
+  parts: PartFigures[];
+}

@@ -1,0 +1,281 @@
+import type { AllergenRecord } from "../menu/allergens";
+import type { Course, Offer, StockLink } from "../menu/types";
+import type { Pence } from "../money/rounding";
+import type { Instant } from "../time/venueTime";
+
+export const CHANNELS = [
+  "till",
+  "handheld",
+  "table_qr",
+  "collect",
+  "delivery",
+  "booking_preorder",
+] as const;
+export type Channel = (typeof CHANNELS)[number];
+
+export const PAYMENT_METHODS = ["cash", "card", "online"] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+/** How the money moved, which decides how it can be undone or sent back. */
+export const PAYMENT_ROUTES = ["drawer", "standalone", "terminal", "hold", "gateway"] as const;
+export type PaymentRoute = (typeof PAYMENT_ROUTES)[number];
+
+export type Outcome = "pending" | "succeeded" | "failed";
+
+export interface Stamp {
+  at: Instant;
+  /** `null` for a web customer or the server itself. */
+  staffId: string | null;
+}
+
+export interface Approved extends Stamp {
+  reason: string;
+  approvedBy: string | null;
+}
+
+export interface LineModifier {
+  groupId: string;
+  name: string;
+  priceDelta: Pence;
+}
+
+/** A line as it was rung. Everything the menu said about it is fixed here. */
+export interface RungLine {
+  id: string;
+  /** `null` for a charge that is not on the menu, such as a delivery fee. */
+  productId: string | null;
+  name: string;
+  qty: number;
+  /** The product's price, before modifiers. */
+  unitPrice: Pence;
+  modifiers: LineModifier[];
+  vatRate: number;
+  unitCost: Pence | null;
+  /** Stock used by one unit. */
+  stockUse: StockLink[];
+  course: Course;
+  allergens: AllergenRecord;
+  note: string;
+  /** The note is about an allergy, and shows in red. */
+  allergy: boolean;
+  /** The part that this line starts in on a split by item. */
+  guest: number | null;
+  /** The kitchen waits until its course is fired. */
+  held: boolean;
+  /** How many of its units are free stamp-card rewards. */
+  rewardQty: number;
+  rungAt: Instant;
+  /** The promotions that were running on it, oldest first. */
+  offers: Offer[];
+}
+
+/** Consecutive units of a line that are priced alike. */
+export interface PriceRun {
+  qty: number;
+  promoId: string | null;
+  promoName: string | null;
+  /** Off each unit, by its promotion. */
+  saving: Pence;
+  /** Off each unit, by manual discounts that it brought from another tab. */
+  carried: Pence;
+}
+
+/** Consecutive units of a line that go to one part, are shared by several, or are unmoved (none). */
+export interface ShareRun {
+  qty: number;
+  parts: number[];
+}
+
+export type DiscountSize = { percent: number } | { amount: Pence };
+export type Discount = DiscountSize & Approved;
+
+export interface BillLine extends RungLine {
+  orderId: string;
+  /** The kitchen's id for this line, which outlives a move to another tab. */
+  ticketLineId: string;
+  /** These two each cover the line's `qty` units, in the same order. */
+  prices: PriceRun[];
+  shares: ShareRun[];
+  discount: Discount | null;
+  /** It came from another tab, so this bill's standing discount passes it by. */
+  broughtIn: boolean;
+  /** Units that have been paid for, and so have left stock and earned loyalty. */
+  paidQty: number;
+  /** How many payments the bill had when `paidQty` last rose. */
+  paidAfter: number;
+}
+
+export interface Order {
+  id: string;
+  channel: Channel;
+  takeaway: boolean;
+  createdAt: Instant;
+  createdBy: string | null;
+  /** `null` while the kitchen waits for it to be paid. */
+  sentAt: Instant | null;
+  /** Staff told the kitchen by word of mouth, during an outage. */
+  toldKitchen: boolean;
+}
+
+export interface VoidedItem extends Approved {
+  id: string;
+  orderId: string;
+  lineId: string;
+  productId: string | null;
+  name: string;
+  qty: number;
+  /** What the void took off the goods. */
+  amount: Pence;
+}
+
+export interface Payment extends Stamp {
+  id: string;
+  method: PaymentMethod;
+  route: PaymentRoute;
+  status: Outcome;
+  /** What it takes off the bill; the tip is on top. */
+  amount: Pence;
+  tip: Pence;
+  tendered: Pence | null;
+  splitPart: number | null;
+  customerId: string | null;
+  providerRef: string | null;
+  /** Why it failed, in words for staff. */
+  failure: string | null;
+  deviceId: string | null;
+  /** Taken ahead of the goods, for a booking. */
+  deposit: boolean;
+  /** Close the tab if this payment clears it. */
+  closesTab: boolean;
+}
+
+export interface Reversal extends Approved {
+  id: string;
+  paymentId: string;
+}
+
+export interface VatRow {
+  rate: number;
+  gross: Pence;
+  vat: Pence;
+}
+
+export interface LineQty {
+  lineId: string;
+  qty: number;
+}
+
+/** `amount` = `fromHeld` + the gross of `vat` + `service`. */
+export interface Refund extends Approved {
+  id: string;
+  paymentId: string;
+  method: PaymentMethod;
+  route: PaymentRoute;
+  status: Outcome;
+  amount: Pence;
+  /** Money handed back that was never applied to a closed bill; it goes back on the balance. */
+  fromHeld: Pence;
+  vat: VatRow[];
+  service: Pence;
+  lines: (LineQty & { amount: Pence })[];
+  restock: boolean;
+  providerRef: string | null;
+  failure: string | null;
+  deviceId: string | null;
+}
+
+export interface WriteOff extends Approved {
+  id: string;
+  amount: Pence;
+  serviceDropped: Pence;
+}
+
+export interface CardHold extends Stamp {
+  id: string;
+  amount: Pence;
+  route: PaymentRoute;
+  status: "pending" | "held" | "captured" | "released" | "failed" | "lapsed";
+  providerRef: string | null;
+  expiresAt: Instant | null;
+}
+
+export type SplitMode = "equal" | "items";
+
+/** Units of one line that fall to a part, whole or shared. */
+export interface PartItem {
+  lineId: string;
+  /** Positions among the line's units. */
+  units: number[];
+  promoName: string | null;
+  vatRate: number;
+  /** Every part sharing these units; empty when they are not shared. */
+  sharedBy: number[];
+  amount: Pence;
+}
+
+/** What a part came to when it was paid. It never changes afterwards. */
+export interface FrozenPart {
+  mode: SplitMode;
+  amount: Pence;
+  goods: Pence;
+  service: Pence;
+  /** Service that was removed from this part. */
+  waived: Pence;
+  servicePercent: number;
+  vat: VatRow[];
+  items: PartItem[];
+}
+
+export interface Part {
+  /** Counted from 1; guest A is 1. */
+  part: number;
+  paymentIds: string[];
+  noService: boolean;
+  frozen: FrozenPart | null;
+}
+
+/** A tab stays open until closed. Counter and web bills close when paid. A booking's holds its deposit. */
+export const BILL_KINDS = ["tab", "counter", "web", "booking"] as const;
+export type BillKind = (typeof BILL_KINDS)[number];
+
+/** One bill with all that happened to it. Immutable: commands make new ones. */
+export interface Bill {
+  id: string;
+  venueId: string;
+  kind: BillKind;
+  /** A merged bill is an empty signpost to `mergedInto`. */
+  status: "open" | "closed" | "merged";
+  mergedInto: string | null;
+  trial: boolean;
+  /** The receipt number: a device's prefix and its counter. */
+  number: string;
+  /** The unguessable part of the public receipt's address. */
+  receiptCode: string;
+  name: string;
+  tableId: string | null;
+  guests: number | null;
+  customerId: string | null;
+  bookingId: string | null;
+  /** The customer's name and address, for a full VAT invoice. */
+  invoiceTo: string;
+  openedAt: Instant;
+  openedBy: string | null;
+  closedAt: Instant | null;
+  /** When the bill was last printed; a later change to the total clears it. */
+  printedAt: Instant | null;
+  servicePercent: number;
+  discount: Discount | null;
+  orders: Order[];
+  lines: BillLine[];
+  voids: VoidedItem[];
+  splitMode: SplitMode | null;
+  /** Paid parts stay here after the split is dropped. */
+  parts: Part[];
+  payments: Payment[];
+  reversals: Reversal[];
+  refunds: Refund[];
+  writeOffs: WriteOff[];
+  holds: CardHold[];
+  /** Commands already in this bill, so that applying one twice changes nothing. */
+  commandIds: string[];
+}

@@ -1,0 +1,178 @@
+import type {
+  Bill,
+  BillKind,
+  CardHold,
+  Channel,
+  DiscountSize,
+  LineQty,
+  PaymentMethod,
+  PaymentRoute,
+  RungLine,
+} from "../bills/types";
+import type { KitchenStatus, Ticket } from "../kitchen/types";
+import type { Course, Product } from "../menu/types";
+import type { Pence } from "../money/rounding";
+import type { Instant } from "../time/venueTime";
+import type { Venue } from "../venue/types";
+
+export interface BillOpening {
+  kind: BillKind;
+  number: string;
+  receiptCode: string;
+  name: string;
+  tableId?: string | null;
+  guests?: number | null;
+  customerId?: string | null;
+  bookingId?: string | null;
+  /** Left out, a table's tab takes the venue's default and anything else has none. */
+  servicePercent?: number;
+}
+
+export interface Tender {
+  id: string;
+  method: PaymentMethod;
+  route: PaymentRoute;
+  amount: Pence;
+  tip?: Pence;
+  tendered?: Pence;
+  splitPart?: number;
+  customerId?: string;
+  /** Reserves the amount until `resolvePayment` gives the card's answer. */
+  pending?: boolean;
+  providerRef?: string;
+  deposit?: boolean;
+  closesTab?: boolean;
+}
+
+export interface NewOrder {
+  id: string;
+  channel: Channel;
+  takeaway?: boolean;
+  lines: RungLine[];
+  /** The kitchen gets it only once the bill is paid. */
+  sendWhenPaid?: boolean;
+}
+
+export type BillDetails = Partial<
+  Pick<Bill, "name" | "tableId" | "guests" | "customerId" | "invoiceTo">
+>;
+
+/** Each of these also names its `billId`. */
+export interface BillActions {
+  openBill: { opening: BillOpening };
+  /** With `opening` and `tenders`, a whole counter sale is one all-or-nothing command. */
+  addOrder: { order: NewOrder; opening?: BillOpening; tenders?: Tender[] };
+  /** Takes back an order that never reached the kitchen, as after a declined card. */
+  withdrawOrder: { orderId: string };
+  /** `asTab` turns a counter sale or a booking's bill into a tab. */
+  editBill: { details: BillDetails; asTab?: boolean };
+  markPrinted: object;
+  /** Cannot close while the balance is not zero. */
+  closeBill: object;
+  /** Moves unpaid units. A part of a line becomes `newLineId`; `opening` makes the receiving tab. */
+  moveLines: {
+    toBillId: string;
+    opening?: BillOpening;
+    lines: (LineQty & { newLineId: string })[];
+  };
+  mergeBill: { intoBillId: string };
+  voidLine: { lineId: string; qty: number; reason: string };
+  /** On one line, or the whole bill. A `null` size takes the discount off. */
+  setDiscount: { lineId?: string; size: DiscountSize | null; reason: string };
+  useReward: { lineId: string };
+  setService: { percent: number };
+  setPartService: { part: number; noService: boolean };
+  /** Shares what is left to pay. */
+  splitEqually: { ways: number };
+  /** Starts a split by item, or sets its number of guests. `moves` first sends every unpaid unit back. */
+  splitByItem: { guests?: number; moves?: (LineQty & { parts: number[] })[] };
+  /** Gives units, by position in their line, to one part or shares them between several. */
+  assignUnits: { moves: { lineId: string; units: number[]; parts: number[] }[] };
+  dropSplit: object;
+  pay: { tender: Tender };
+  /** A pending card payment's answer. `amount` may be less than was asked. */
+  resolvePayment: {
+    paymentId: string;
+    status: "succeeded" | "failed";
+    amount?: Pence;
+    tip?: Pence;
+    providerRef?: string;
+    failure?: string;
+  };
+  /** "Keep the change", after the fact: the cash payment is replaced by one with a tip. */
+  keepChange: { paymentId: string; newPaymentId: string };
+  reversePayment: { paymentId: string; reason: string };
+  /** Cash recorded as card on a standalone machine, or the reverse. */
+  correctMethod: { paymentId: string; newPaymentId: string; reason: string };
+  /** Without `paymentId`, it draws on the payments that paid for the items, one refund for each. */
+  refund: {
+    refundId: string;
+    paymentId?: string;
+    amount?: Pence;
+    lines?: LineQty[];
+    restock?: boolean;
+    reason: string;
+  };
+  resolveRefund: {
+    refundId: string;
+    status: "succeeded" | "failed";
+    providerRef?: string;
+    failure?: string;
+  };
+  writeOff: { reason: string };
+  /** Adds or updates a card pre-authorisation. Only the server issues it. */
+  recordHold: { hold: CardHold };
+  fireCourse: { course: Course };
+  markToldKitchen: { orderId: string };
+}
+
+export interface OtherActions {
+  setKitchenStatus: { ticketId: string; lineIds: string[]; status: KitchenStatus };
+  setRemaining: { productId: string; remaining: number | null };
+}
+
+export type BillActionOf<T extends keyof BillActions> = {
+  type: T;
+  billId: string;
+} & BillActions[T];
+export type BillAction = { [T in keyof BillActions]: BillActionOf<T> }[keyof BillActions];
+export type OtherAction = {
+  [T in keyof OtherActions]: { type: T } & OtherActions[T];
+}[keyof OtherActions];
+
+/** What happened. It never carries a whole tab, so it cannot overwrite another device's work. */
+export type Action = BillAction | OtherAction;
+
+export interface Command<A extends Action = Action> {
+  /** Made on the device. The server applies each id once. */
+  id: string;
+  venueId: string;
+  /** Whether the venue was in trial when it happened. */
+  trial: boolean;
+  at: Instant;
+  staffId: string | null;
+  deviceId: string | null;
+  /** The manager who allowed it. The server sets this only after checking their PIN or rank. */
+  approvedBy: string | null;
+  /** It waited in a queue while the server could not be reached. */
+  offline: boolean;
+  /** Staff have been shown it as done, so its cash is in the drawer whatever the bill now says. */
+  committed: boolean;
+  action: A;
+}
+
+/** What a command may read. `needsOf` says what must be loaded first. */
+export interface Books {
+  venue: Pick<Venue, "currency" | "servicePercent">;
+  bill(id: string): Bill | undefined;
+  ticket(id: string): Ticket | undefined;
+  product(id: string): Product | undefined;
+  openTabAt(tableId: string): Bill | undefined;
+}
+
+/** The records that a command changed, whole. */
+export interface Effects {
+  bills: Bill[];
+  tickets: Ticket[];
+  products: Product[];
+}

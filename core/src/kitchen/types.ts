@@ -1,0 +1,42 @@
+import type { Channel } from "../bills/types";
+import type { AllergenRecord } from "../menu/allergens";
+import type { Course } from "../menu/types";
+import type { Instant } from "../time/venueTime";
+
+export const KITCHEN_STATUSES = ["new", "in_progress", "ready", "served"] as const;
+export type KitchenStatus = (typeof KITCHEN_STATUSES)[number];
+
+export interface TicketLine {
+  id: string;
+  name: string;
+  /** Still wanted; `voidedQty` more were struck out. */
+  qty: number;
+  voidedQty: number;
+  modifiers: string[];
+  note: string;
+  allergy: boolean;
+  allergens: AllergenRecord;
+  guest: number | null;
+  course: Course;
+  /** When the kitchen's clock started on it; `null` while its course is held. */
+  firedAt: Instant | null;
+  status: KitchenStatus;
+  statusAt: Instant;
+}
+
+/** What the kitchen sees of one order, whose id it shares. It holds no prices. */
+export interface Ticket {
+  id: string;
+  venueId: string;
+  billId: string;
+  billKind: "tab" | "counter" | "web" | "booking";
+  billName: string;
+  billNumber: string;
+  tableId: string | null;
+  channel: Channel;
+  takeaway: boolean;
+  staffId: string | null;
+  sentAt: Instant;
+  toldKitchen: boolean;
+  lines: TicketLine[];
+}

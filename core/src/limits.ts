@@ -1,0 +1,12 @@
+/** Stated limits. Anything past one is refused at once. */
+export const LIMITS = {
+  requestBytes: 1024 * 1024,
+  csvBytes: 5 * 1024 * 1024,
+  orderLines: 500,
+  lineQty: 999,
+  nameLength: 200,
+  noteLength: 500,
+  textLength: 5000,
+  amount: 100_000_000,
+  splitParts: 20,
+} as const;

@@ -1,0 +1,87 @@
+import type { Pence } from "../money/rounding";
+import type { CalendarDate, TimeOfDay } from "../time/venueTime";
+import type { Stored } from "../venue/types";
+import type { Allergen, AllergenRecord } from "./allergens";
+
+export const COURSES = ["drink", "starter", "main", "dessert"] as const;
+export type Course = (typeof COURSES)[number];
+
+export interface Category extends Stored {
+  name: string;
+  sort: number;
+  active: boolean;
+}
+
+export interface StockLink {
+  stockItemId: string;
+  qty: number;
+}
+
+export interface Product extends Stored {
+  categoryId: string;
+  name: string;
+  price: Pence;
+  /** Excluding VAT; `null` when not entered. */
+  costPrice: Pence | null;
+  vatRate: number;
+  takeawayVatRate: number | null;
+  allergens: AllergenRecord;
+  /** One step a line. */
+  recipe: string;
+  tastingNotes: string;
+  modifierGroupIds: string[];
+  upsellProductIds: string[];
+  stockItemLinks: StockLink[];
+  course: Course;
+  active: boolean;
+  sort: number;
+  favourite: boolean;
+  /** Staff key in the price at the till. */
+  openPrice: boolean;
+  /** How many are left: 0 is sold out, `null` is not counted. */
+  remaining: number | null;
+}
+
+export interface ModifierOption {
+  name: string;
+  priceDelta: Pence;
+  /** Rung without asking. */
+  isDefault: boolean;
+  allergens: Allergen[];
+  /** Scales the product's stock use and cost: 0.5 for a half, 2 for a double. */
+  portion: number;
+}
+
+export interface ModifierGroup extends Stored {
+  name: string;
+  required: boolean;
+  min: number;
+  max: number;
+  options: ModifierOption[];
+  active: boolean;
+}
+
+export const PROMOTION_TYPES = ["percent_off", "amount_off", "multibuy", "happy_hour"] as const;
+export type PromotionType = (typeof PROMOTION_TYPES)[number];
+
+export interface Schedule {
+  /** 0 is Sunday; none means every day. */
+  days: number[];
+  startTime: TimeOfDay | null;
+  endTime: TimeOfDay | null;
+  startDate: CalendarDate | null;
+  endDate: CalendarDate | null;
+}
+
+export interface Promotion extends Stored, Schedule {
+  name: string;
+  type: PromotionType;
+  productIds: string[];
+  /** Per cent, or pence. A multibuy with none frees its cheapest unit. */
+  value: number | null;
+  buyQty: number | null;
+  active: boolean;
+}
+
+/** What a line remembers of a promotion, so that later edits change no bill. */
+export type Offer = Pick<Promotion, "id" | "name" | "type" | "value" | "buyQty" | "createdAt">;

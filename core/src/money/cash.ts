@@ -1,0 +1,10 @@
+import type { Pence } from "./rounding";
+
+const NOTES: readonly Pence[] = [500, 1000, 2000, 5000, 10_000];
+
+/** What a guest is likely to hand over for an amount: the next round sums above it. */
+export function likelyTenders(due: Pence, count = 3): Pence[] {
+  const tenders = new Set(NOTES.map((note) => (Math.floor(due / note) + 1) * note));
+  for (let next = Math.max(...tenders); tenders.size < count;) tenders.add((next += 5000));
+  return [...tenders].sort((a, b) => a - b).slice(0, count);
+}

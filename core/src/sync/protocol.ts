@@ -1,0 +1,74 @@
+import type { Command } from "../commands/types";
+import type { Problem } from "../refusal";
+import type { Instant } from "../time/venueTime";
+import type { Role, Staff, Venue } from "../venue/types";
+import type { ChangedRecords } from "./records";
+
+/** The reply to `GET /sync`, and the data of each `changes` event on `GET /events`. */
+export interface Changes {
+  /** A restore gives the database a new one; a device that sees it resyncs and resends. */
+  epoch: string;
+  /** The venue's change number that these follow on from; `null` for the whole working set. */
+  since: number | null;
+  cursor: number;
+  /** The server's time, which devices keep as an offset. */
+  now: Instant;
+  records: ChangedRecords;
+}
+
+/** A manager's say-so as it waits in a queue: the PIN is sealed to the server, for this command. */
+export interface SealedApproval {
+  staffId: string;
+  sealedPin: string;
+}
+
+export interface SentCommand extends Command {
+  approval?: SealedApproval;
+}
+
+/** The body of `POST /commands`. The server applies them in order, each on its own. */
+export interface CommandBatch {
+  commands: SentCommand[];
+}
+
+export const MAX_BATCH = 200;
+
+/** A refused command that was `committed` is also filed as an attention record with its id. */
+export type CommandResult =
+  { id: string; ok: true } | { id: string; ok: false; status: number; problem: Problem };
+
+export interface BatchReply {
+  epoch: string;
+  /** Once a device's cursor reaches this, its copy holds all that the batch did. */
+  cursor: number;
+  results: CommandResult[];
+}
+
+export interface DeviceProfile {
+  id: string;
+  name: string;
+  /** A manager signed it in or enrolled it, so it holds everyone's PIN hashes. */
+  shared: boolean;
+  /** Starts its receipt numbers. Each sign-in gets a new one. */
+  receiptPrefix: string;
+}
+
+/** The reply to `GET /auth/session`, `POST /auth/lock`, `/auth/unlock` and `/auth/confirm`. */
+export interface SessionView {
+  /** Who signed the device in. */
+  staff: Staff;
+  venue: Venue;
+  device: DeviceProfile;
+  /** Whose PIN or password the server last checked on it; `null` while it is locked. */
+  actingStaffId: string | null;
+  /** What its token may do now. */
+  access: Role;
+  pinSalt: string;
+  /** The server's public key, for sealing PINs. */
+  sealKey: string;
+}
+
+/** The reply to `POST /auth/signup` and `/auth/login`. */
+export interface SignedIn extends SessionView {
+  token: string;
+}

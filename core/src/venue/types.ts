@@ -1,0 +1,66 @@
+import type { Pence } from "../money/rounding";
+import type { Instant, TimeOfDay } from "../time/venueTime";
+
+/** What the server adds to everything it keeps. */
+export interface Stored {
+  id: string;
+  venueId: string;
+  createdAt: Instant;
+}
+
+/** `day` counts from 0 = Sunday. A `close` at or before `open` is on the next day. */
+export interface OpeningPeriod {
+  day: number;
+  open: TimeOfDay;
+  close: TimeOfDay;
+}
+
+export interface Venue extends Stored {
+  name: string;
+  currency: string;
+  vatRate: number;
+  timezone: string;
+  openingHours: OpeningPeriod[];
+  dayCutOff: TimeOfDay;
+  trial: boolean;
+  address: string;
+  vatNumber: string;
+  /** The optional service charge that a table's tab starts with; 0 is off. */
+  servicePercent: number;
+  pointsPerPound: number;
+  /** The address that guests' phones can reach, for QR codes; empty means the one in use. */
+  publicUrl: string;
+  accountingProvider: "none" | "xero" | "quickbooks";
+}
+
+export const ROLES = ["owner", "manager", "staff", "kitchen"] as const;
+export type Role = (typeof ROLES)[number];
+
+export interface Staff extends Stored {
+  name: string;
+  role: Role;
+  active: boolean;
+  /** Reaches only a shared device, and the holder's own. */
+  pinHash?: string;
+  /** Back office only. */
+  email?: string | null;
+  /** Back office only. */
+  hourlyRate?: Pence;
+}
+
+export interface Table extends Stored {
+  label: string;
+  seats: number;
+  /** The table's centre, from 0 to 100 across and down the floor plan. */
+  x: number;
+  y: number;
+  qrCode: string;
+  active: boolean;
+}
+
+export interface StampCard extends Stored {
+  productIds: string[];
+  stampsNeeded: number;
+  rewardProductId: string;
+  active: boolean;
+}
