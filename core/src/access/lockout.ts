@@ -1,0 +1,28 @@
+/** Wrong tries since the last right one, and when entry opens again (epoch milliseconds). */
+export interface Lockout {
+  failures: number;
+  lockedUntil: number;
+}
+
+export const NO_LOCKOUT: Lockout = { failures: 0, lockedUntil: 0 };
+export const FREE_TRIES = 5;
+
+const FIRST_LOCK_MS = 30_000;
+const LONGEST_LOCK_MS = 60 * 60_000;
+
+/** The fifth wrong try locks for 30 s, and each one after it for twice as long, up to an hour. */
+export function afterWrongTry(lockout: Lockout, now: number): Lockout {
+  const failures = lockout.failures + 1;
+  if (failures < FREE_TRIES) return { failures, lockedUntil: 0 };
+  const wait = Math.min(FIRST_LOCK_MS * 2 ** (failures - FREE_TRIES), LONGEST_LOCK_MS);
+  return { failures, lockedUntil: now + wait };
+}
+
+/** 0 when entry is open. */
+export const secondsLocked = (lockout: Lockout, now: number): number =>
+  Math.max(0, Math.ceil((lockout.lockedUntil - now) / 1000));
+
+export function lockoutMessage(seconds: number): string {
+  const wait = seconds > 90 ? `${Math.ceil(seconds / 60)} minutes` : `${seconds} s`;
+  return `Too many wrong tries. Try again in ${wait}.`;
+}
