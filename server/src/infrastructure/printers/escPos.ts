@@ -1,0 +1,92 @@
+import ReceiptPrinterEncoder from "@point-of-sale/receipt-printer-encoder";
+import { formatMoney } from "@tillhouse/core/money/format";
+import type { Pence } from "@tillhouse/core/money/rounding";
+import type { Receipt, ReceiptRow, ReceiptVat } from "@tillhouse/core/receipts/types";
+import { balanceRow, headingOf, VAT_HEADINGS } from "@tillhouse/core/receipts/wording";
+
+/** A control character in a name would reach the printer as a command, such as the drawer kick. */
+const printable = (text: string): string =>
+  text
+    .replace(/\p{Cc}/gu, " ")
+    .replace(/[−–—]/g, "-")
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/×/g, "x");
+
+/** Code page 437 is the surest way to a pound sign, but has no euro. */
+const begin = (columns: number, currency: string): ReceiptPrinterEncoder =>
+  new ReceiptPrinterEncoder({ language: "esc-pos", columns, feedBeforeCut: 4 })
+    .initialize()
+    .codepage(currency === "EUR" ? "cp858" : "cp437");
+
+export const drawerKick = (): Uint8Array =>
+  new ReceiptPrinterEncoder({ language: "esc-pos", newline: "\n" }).pulse(0, 100, 500).encode();
+
+export const testPage = (name: string, columns: number, currency: string): Uint8Array =>
+  begin(columns, currency)
+    .line(printable(`${name} works.`))
+    .line(printable(formatMoney(1234, currency)))
+    .rule()
+    .cut("partial")
+    .encode();
+
+/** `link` is the receipt's public address, printed as a QR code. */
+export function receiptBytes(receipt: Receipt, columns: number, link: string | null): Uint8Array {
+  const paper = begin(columns, receipt.currency);
+  const money = (amount: Pence): string => printable(formatMoney(amount, receipt.currency));
+  const lines = (texts: string[]): void => texts.forEach((text) => paper.line(printable(text)));
+
+  function row({ label, amount, notes }: ReceiptRow): void {
+    const figure = money(amount);
+    const width = figure.length + 1;
+    paper.table(
+      [{ width: columns - width }, { width, align: "right" }],
+      [[printable(label), figure]],
+    );
+    lines(notes.map((note) => `  ${note}`));
+  }
+
+  function block(rows: ReceiptRow[]): void {
+    if (rows.length > 0) paper.rule();
+    rows.forEach(row);
+  }
+
+  function vatTable(rows: ReceiptVat[]): void {
+    if (rows.length === 0) return;
+    const width = Math.floor((columns - 5) / 3);
+    const figure = { width, align: "right" } as const;
+    paper
+      .rule()
+      .table(
+        [{ width: columns - 3 * width }, figure, figure, figure],
+        [
+          [...VAT_HEADINGS],
+          ...rows.map(({ rate, net, vat, gross }) => [`${rate}%`, ...[net, vat, gross].map(money)]),
+        ],
+      );
+  }
+
+  paper.align("center").bold(true);
+  lines([...receipt.marks.map((mark) => `** ${mark.toUpperCase()} **`), receipt.venueName]);
+  paper.bold(false);
+  lines(receipt.venueLines);
+  paper.align("left").rule();
+  lines([headingOf(receipt), receipt.time, receipt.subject].filter(Boolean));
+  if (receipt.invoiceTo.length > 0) lines(["Invoice to", ...receipt.invoiceTo]);
+  block(receipt.items);
+  paper.rule();
+  receipt.adjustments.forEach(row);
+  paper.bold(true);
+  row({ label: "Total", amount: receipt.total, notes: [] });
+  paper.bold(false);
+  block([...receipt.payments, ...[balanceRow(receipt)].filter((each) => each !== null)]);
+  vatTable(receipt.vat);
+  for (const refund of receipt.refunds) {
+    block([refund.row]);
+    vatTable(refund.vat);
+  }
+  paper.newline().align("center");
+  lines(receipt.footnotes);
+  if (link) paper.qrcode(encodeURI(link), { size: 5 });
+  return paper.cut("partial").encode();
+}
