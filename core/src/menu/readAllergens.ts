@@ -1,0 +1,64 @@
+import type { Reading } from "../money/parse";
+import { ALLERGENS, type Allergen, type AllergenRecord } from "./allergens";
+
+/** "Shellfish" is absent on purpose: it could be crustaceans or molluscs. */
+const OTHER_NAMES: Record<Allergen, string[]> = {
+  celery: ["celeriac"],
+  gluten: ["cereals containing gluten", "wheat", "barley", "rye", "oats", "spelt"],
+  crustaceans: ["prawns", "crab", "lobster"],
+  eggs: [],
+  fish: [],
+  lupin: ["lupine"],
+  milk: ["dairy", "lactose"],
+  molluscs: ["mollusks"],
+  mustard: [],
+  nuts: [
+    "tree nuts",
+    "treenuts",
+    "almonds",
+    "hazelnuts",
+    "walnuts",
+    "cashews",
+    "pecans",
+    "pistachios",
+  ],
+  peanuts: ["groundnuts"],
+  sesame: ["sesame seeds"],
+  soya: ["soy", "soybeans", "soya beans"],
+  sulphites: ["sulfites", "sulphur dioxide", "sulfur dioxide"],
+};
+
+const spelling = (name: string): string =>
+  name
+    .toLowerCase()
+    .replace(/[\s_-]+/g, " ")
+    .replace(/s$/, "");
+
+const BY_SPELLING = new Map(
+  ALLERGENS.flatMap((allergen) =>
+    [allergen, ...OTHER_NAMES[allergen]].map((name) => [spelling(name), allergen] as const),
+  ),
+);
+
+export const allergenNamed = (name: string): Allergen | undefined =>
+  BY_SPELLING.get(spelling(name.trim()));
+
+const NOT_RECORDED = /^(|[-–—?]+|n\/?a|null|tbc|unknown|not recorded)$/i;
+const NONE = /^(none|nil|no allergens)\.?$/i;
+
+/** A list as people write it: "Milk, eggs and gluten (wheat)". Only a stated "none" is none. */
+export function readAllergens(text: string): Reading<AllergenRecord> {
+  const list = text.trim();
+  if (NOT_RECORDED.test(list)) return { value: null };
+  if (NONE.test(list)) return { value: [] };
+
+  const found = new Set<Allergen>();
+  for (const name of list.replace(/^contains\b:?/i, "").split(/[,;/|&+().\n]|\band\b/i)) {
+    for (const word of allergenNamed(name) ? [name] : (name.match(/\S+/g) ?? [])) {
+      const allergen = allergenNamed(word);
+      if (!allergen) return { why: "names something that is not one of the 14 allergens" };
+      found.add(allergen);
+    }
+  }
+  return { value: found.size > 0 ? ALLERGENS.filter((allergen) => found.has(allergen)) : null };
+}
