@@ -1,3 +1,4 @@
+import type {} from "../sync/records";
 import type { Stored } from "../venue/types";
 
 interface Attachment {
