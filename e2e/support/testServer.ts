@@ -1,0 +1,40 @@
+import { once } from "node:events";
+import { WEB_DIR } from "../../scripts/paths";
+import { TEST_SERVER_FILE } from "./buildFirst";
+import { ServerProcess } from "./serverProcess";
+
+export interface ClockMessage {
+  offsetMs: number;
+  runJobs: boolean;
+}
+
+/** The server behind a test-only entry, whose clock this process can move. */
+export class TestServer extends ServerProcess {
+  constructor(env: Record<string, string> = {}) {
+    super({ file: TEST_SERVER_FILE, env: { WEB_DIR, CLOCK_OFFSET_MS: "0", ...env } });
+  }
+
+  now(): Date {
+    return new Date(Date.now() + Number(this.env.CLOCK_OFFSET_MS));
+  }
+
+  /** Sets the clock, which runs on from there, also through a restart. Due jobs are run. */
+  async setTime(instant: string | Date): Promise<void> {
+    await this.tell({ offsetMs: new Date(instant).getTime() - Date.now(), runJobs: true });
+  }
+
+  async advanceMinutes(minutes: number): Promise<void> {
+    await this.setTime(new Date(this.now().getTime() + minutes * 60_000));
+  }
+
+  async resetTime(): Promise<void> {
+    await this.tell({ offsetMs: 0, runJobs: false });
+  }
+
+  private async tell(message: ClockMessage): Promise<void> {
+    if (!this.child) throw new Error("The server is not running.");
+    this.env.CLOCK_OFFSET_MS = String(message.offsetMs);
+    this.child.send(message);
+    await once(this.child, "message");
+  }
+}
