@@ -1,0 +1,17 @@
+import { row, tints } from "@/theme/mixins";
+import { themedStyles } from "@/theme/themedStyles";
+import { radius, space } from "@/theme/tokens";
+
+export const useStyles = themedStyles((colors) => ({
+  ...tints(colors),
+  pill: {
+    ...row,
+    gap: space.xs,
+    flexShrink: 1,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderRadius: radius.round,
+  },
+  large: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  label: { fontSize: 12, lineHeight: 16, flexShrink: 1 },
+}));

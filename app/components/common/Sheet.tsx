@@ -1,0 +1,97 @@
+import { useId, useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLayout } from "@/hooks/useLayout";
+import { space } from "@/theme/tokens";
+import { AppText } from "./AppText";
+import { GlyphButton } from "./GlyphButton";
+import { LayerOutlet } from "./LayerOutlet";
+import { LayerContext, raiseLayer, useLayers } from "./layers";
+import { useStyles } from "./Sheet.styles";
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Beside the title, such as allergen pills. */
+  aside?: ReactNode;
+  /** A row of buttons that stays in view; the filled one goes last. */
+  footer?: ReactNode;
+  /** The close button, Escape, Android's Back, or a tap outside. */
+  onClose: () => void;
+  wide?: boolean;
+  /** Takes the full height and does not scroll: for a list that scrolls itself. */
+  tall?: boolean;
+  children?: ReactNode;
+}
+
+const ORIENTATIONS = ["portrait", "landscape"] as const;
+
+/** A dialog on a tablet and a bottom sheet on a phone. It is open while it is rendered. */
+export function Sheet({
+  title,
+  subtitle,
+  aside,
+  footer,
+  onClose,
+  wide,
+  tall,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { phone } = useLayout();
+  const insets = useSafeAreaInsets();
+  const covered = useLayers((layers) => layers.covered);
+  const layer = useId();
+  useLayoutEffect(() => raiseLayer(layer), [layer]);
+
+  const shape = phone
+    ? [styles.bottomSheet, { marginTop: insets.top + space.xl, paddingBottom: insets.bottom }]
+    : [styles.dialog, wide && styles.wide];
+
+  return (
+    <Modal
+      transparent
+      visible={!covered}
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={[...ORIENTATIONS]}
+      onRequestClose={onClose}
+    >
+      <LayerContext value={layer}>
+        <KeyboardAvoidingView behavior="padding" style={phone ? styles.phoneStage : styles.stage}>
+          <View tabIndex={-1} style={[styles.panel, shape, tall && styles.tall]}>
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                <AppText variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+                  {title}
+                </AppText>
+                {!!subtitle && (
+                  <AppText variant="small" tone="muted">
+                    {subtitle}
+                  </AppText>
+                )}
+              </View>
+              {aside}
+              <GlyphButton icon="close" label="Close" weight="plain" onPress={onClose} />
+            </View>
+            {tall ? (
+              <View style={[styles.body, styles.fixedBody]}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroller}
+                contentContainerStyle={styles.body}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        </KeyboardAvoidingView>
+        <LayerOutlet />
+      </LayerContext>
+    </Modal>
+  );
+}

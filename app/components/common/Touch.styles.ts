@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+
+export const styles = StyleSheet.create({
+  base: { userSelect: "none" },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

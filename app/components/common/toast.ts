@@ -1,0 +1,34 @@
+import { create } from "zustand";
+import { feelRefusal } from "@/platform/haptics";
+import type { StatusTone } from "@/theme/tokens";
+import { messageOf } from "./messageOf";
+
+interface ToastOptions {
+  tone?: StatusTone;
+  undo?: () => unknown;
+}
+
+export const useToast = create<{ toast: (ToastOptions & { message: string }) | null }>(() => ({
+  toast: null,
+}));
+
+const BRIEF_MS = 3000;
+const LINGERING_MS = 7000;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function hideToast(): void {
+  clearTimeout(timer);
+  useToast.setState({ toast: null });
+}
+
+/** One at a time: a new toast takes the last one's place. */
+export function showToast(message: string, options: ToastOptions = {}): void {
+  clearTimeout(timer);
+  useToast.setState({ toast: { message, ...options } });
+  timer = setTimeout(hideToast, options.undo || options.tone === "bad" ? LINGERING_MS : BRIEF_MS);
+}
+
+export function showFailure(error: unknown): void {
+  feelRefusal();
+  showToast(messageOf(error), { tone: "bad" });
+}

@@ -1,0 +1,14 @@
+import { useSyncExternalStore } from "react";
+import { Dimensions } from "react-native";
+import { TABLET_WIDTH } from "@/theme/tokens";
+
+function subscribe(onChange: () => void): () => void {
+  const subscription = Dimensions.addEventListener("change", onChange);
+  return () => subscription.remove();
+}
+
+/** Re-renders only when the window crosses that width, not on every resize or keyboard. */
+export const useNarrowerThan = (width: number): boolean =>
+  useSyncExternalStore(subscribe, () => Dimensions.get("window").width < width);
+
+export const useLayout = (): { phone: boolean } => ({ phone: useNarrowerThan(TABLET_WIDTH) });

@@ -1,0 +1,5 @@
+import type { Scheme } from "./tokens";
+
+export function applySystemScheme(scheme: Scheme | null): void {
+  document.documentElement.style.colorScheme = scheme ?? "";
+}
