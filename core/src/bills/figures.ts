@@ -1,5 +1,5 @@
 import type { Pence } from "../money/rounding";
-import type { BillLine, PartItem, SplitMode, VatRow } from "./types";
+import type { BillLine, PartItem, Payment, SplitMode, VatRow } from "./types";
 
 export interface UnitFigures {
   /** Before any discount. */
@@ -43,8 +43,12 @@ export interface PartFigures {
   /** Card payments on it that have no answer yet. */
   pending: Pence;
   balance: Pence;
-  /** Paid and frozen. */
+  /** Covered by payments, so nothing moves in or out of it. */
+  frozen: boolean;
+  /** Frozen, with no card still to answer. */
   settled: boolean;
+  /** Its payments that stand, pending ones included. */
+  payments: Payment[];
   goods: Pence;
   service: Pence;
   waived: Pence;

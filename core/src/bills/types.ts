@@ -64,6 +64,8 @@ export interface RungLine {
   held: boolean;
   /** How many of its units are free stamp-card rewards. */
   rewardQty: number;
+  /** Whose rewards they are, if not the bill's customer's. */
+  rewardCustomerId?: string;
   rungAt: Instant;
   /** The promotions that were running on it, oldest first. */
   offers: Offer[];
@@ -152,6 +154,8 @@ export interface Payment extends Stamp {
 export interface Reversal extends Approved {
   id: string;
   paymentId: string;
+  /** The payment that took its place, when it was corrected rather than undone. */
+  replacedBy: string | null;
 }
 
 export interface VatRow {
@@ -163,6 +167,12 @@ export interface VatRow {
 export interface LineQty {
   lineId: string;
   qty: number;
+}
+
+export interface RefundedLine extends LineQty {
+  /** Positions among the line's units. */
+  units: number[];
+  amount: Pence;
 }
 
 /** `amount` = `fromHeld` + the gross of `vat` + `service`. */
@@ -177,7 +187,7 @@ export interface Refund extends Approved {
   fromHeld: Pence;
   vat: VatRow[];
   service: Pence;
-  lines: (LineQty & { amount: Pence })[];
+  lines: RefundedLine[];
   restock: boolean;
   providerRef: string | null;
   failure: string | null;
@@ -213,14 +223,18 @@ export interface PartItem {
   amount: Pence;
 }
 
-/** What a part came to when it was paid. It never changes afterwards. */
-export interface FrozenPart {
-  mode: SplitMode;
+/** What a part has to pay. It is stored, so that one guest paying moves no penny between the others. */
+export interface PartShare {
   amount: Pence;
   goods: Pence;
   service: Pence;
   /** Service that was removed from this part. */
   waived: Pence;
+}
+
+/** What a part held when it was paid. It never changes afterwards. */
+export interface FrozenPart {
+  mode: SplitMode;
   servicePercent: number;
   vat: VatRow[];
   items: PartItem[];
@@ -231,6 +245,8 @@ export interface Part {
   part: number;
   paymentIds: string[];
   noService: boolean;
+  share: PartShare;
+  /** Set from the moment that payments cover it, even while a card has yet to answer. */
   frozen: FrozenPart | null;
 }
 

@@ -49,7 +49,7 @@ export interface NewOrder {
   channel: Channel;
   takeaway?: boolean;
   lines: RungLine[];
-  /** The kitchen gets it only once the bill is paid. */
+  /** The kitchen gets it only once the bill is paid, or has become a tab. */
   sendWhenPaid?: boolean;
 }
 
@@ -79,12 +79,12 @@ export interface BillActions {
   voidLine: { lineId: string; qty: number; reason: string };
   /** On one line, or the whole bill. A `null` size takes the discount off. */
   setDiscount: { lineId?: string; size: DiscountSize | null; reason: string };
-  useReward: { lineId: string };
+  useReward: { lineId: string; customerId?: string };
   setService: { percent: number };
   setPartService: { part: number; noService: boolean };
   /** Shares what is left to pay. */
   splitEqually: { ways: number };
-  /** Starts a split by item, or sets its number of guests. `moves` first sends every unpaid unit back. */
+  /** Starts a split by item, or sets its number of unpaid guests. `moves` first sends every unpaid unit back. */
   splitByItem: { guests?: number; moves?: (LineQty & { parts: number[] })[] };
   /** Gives units, by position in their line, to one part or shares them between several. */
   assignUnits: { moves: { lineId: string; units: number[]; parts: number[] }[] };

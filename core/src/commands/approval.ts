@@ -1,0 +1,63 @@
+import type { Bill, Payment } from "../bills/types";
+import type { Action, Books, Command, Tender } from "./types";
+import { currentBill } from "./workbench";
+
+export const UNDO_WINDOW_MS = 30_000;
+
+function firstTaken(bill: Bill, payment: Payment): Payment {
+  const replacedId = bill.reversals.find(({ replacedBy }) => replacedBy === payment.id)?.paymentId;
+  const replaced = bill.payments.find(({ id }) => id === replacedId);
+  return replaced ? firstTaken(bill, replaced) : payment;
+}
+
+/** Whoever took a payment may undo it for a short while; after that it needs a manager. */
+export const canUndoAlone = (
+  bill: Bill,
+  payment: Payment,
+  staffId: string | null,
+  now: number,
+): boolean =>
+  payment.staffId === staffId && now - Date.parse(firstTaken(bill, payment).at) <= UNDO_WINDOW_MS;
+
+export function needsApproval(
+  books: Pick<Books, "bill">,
+  { action, staffId, at }: Pick<Command, "action" | "staffId" | "at">,
+): boolean {
+  switch (action.type) {
+    case "voidLine":
+    case "correctMethod":
+    case "refund":
+    case "resolveRefund":
+    case "writeOff":
+      return staffId !== null;
+    case "setDiscount":
+      return action.size !== null;
+    case "reversePayment":
+    case "resolvePayment": {
+      const bill = currentBill(books, action.billId);
+      const payment = bill?.payments.find(({ id }) => id === action.paymentId);
+      if (!bill || !payment) return false;
+      // Staff answer for a standalone machine. Any other card is answered by the server.
+      if (action.type === "resolvePayment")
+        return payment.route !== "standalone" && staffId !== null;
+      return !canUndoAlone(bill, payment, staffId, Date.parse(at));
+    }
+    default:
+      return false;
+  }
+}
+
+export function tendersOf(action: Action): Tender[] {
+  if (action.type === "pay") return [action.tender];
+  return action.type === "addOrder" ? (action.tenders ?? []) : [];
+}
+
+/** Cards and refunds are never queued: the till waits for the server, and cannot do them offline. */
+export const needsServer = (action: Action): boolean =>
+  ["refund", "resolveRefund", "resolvePayment", "correctMethod"].includes(action.type) ||
+  tendersOf(action).some((tender) => tender.method !== "cash");
+
+/** What only the server can know to be true, so no device may send it. */
+export const isServerOnly = (action: Action): boolean =>
+  action.type === "recordHold" ||
+  tendersOf(action).some(({ route }) => route === "gateway" || route === "hold");

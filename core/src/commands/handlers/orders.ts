@@ -1,0 +1,127 @@
+import { startingParts, unpaidUnits } from "../../bills/parts";
+import { livePayments } from "../../bills/payments";
+import { keepUnits, repriceOrder, withPrices } from "../../bills/runs";
+import { figuresOf } from "../../bills/totals";
+import type { Bill, BillLine, Order, RungLine } from "../../bills/types";
+import { range, replaceById, sumBy } from "../../collections";
+import { LIMITS } from "../../limits";
+import { clash, invalid, notFound } from "../../refusal";
+import type { NewOrder } from "../types";
+import { requireLine, requireOpen, requireWhole, type Handler, type Workbench } from "../workbench";
+
+function checkNewOrder(bill: Bill, { id, lines }: NewOrder): void {
+  if (lines.length === 0 || lines.length > LIMITS.orderLines) {
+    throw invalid("lines", `An order needs from 1 to ${LIMITS.orderLines} lines.`);
+  }
+  if (bill.orders.some((order) => order.id === id)) {
+    throw clash("duplicate", "That order is already on this bill.");
+  }
+  const lineIds = new Set([...bill.lines, ...lines].map((line) => line.id));
+  if (lineIds.size < bill.lines.length + lines.length) {
+    throw invalid("lines", "Each line needs an id of its own.");
+  }
+  for (const line of lines) requireWhole(line.qty, "qty", 1, LIMITS.lineQty);
+}
+
+/** Counts down products that staff are counting. A sale that has already happened always stands. */
+function countOut(lines: readonly RungLine[], direction: 1 | -1, bench: Workbench): void {
+  for (const line of lines) {
+    const product = line.productId === null ? undefined : bench.product(line.productId);
+    if (!product || product.remaining === null) continue;
+    const remaining = product.remaining - direction * line.qty;
+    if (remaining < 0 && !bench.command.committed) {
+      const left = product.remaining === 0 ? "is sold out" : `has only ${product.remaining} left`;
+      throw clash("sold_out", `${product.name} ${left}.`);
+    }
+    bench.putProduct({ ...product, remaining: Math.max(0, remaining) });
+  }
+}
+
+export const addOrder: Handler<"addOrder"> = (bill, { order }, bench) => {
+  requireOpen(bill);
+  checkNewOrder(bill, order);
+  countOut(order.lines, 1, bench);
+  const { at, staffId } = bench.command;
+  const added: Order = {
+    id: order.id,
+    channel: order.channel,
+    takeaway: order.takeaway ?? false,
+    createdAt: at,
+    createdBy: staffId,
+    sentAt: order.sendWhenPaid ? null : at,
+    toldKitchen: false,
+  };
+  const lines = withPrices(order.lines).map((line): BillLine => ({
+    ...line,
+    orderId: order.id,
+    ticketLineId: line.id,
+    shares: [{ qty: line.qty, parts: startingParts(bill, line.guest) }],
+    discount: null,
+    broughtIn: false,
+    paidQty: 0,
+    paidAfter: 0,
+  }));
+  return { ...bill, orders: [...bill.orders, added], lines: [...bill.lines, ...lines] };
+};
+
+function requireOrder(bill: Bill, orderId: string): Order {
+  const order = bill.orders.find(({ id }) => id === orderId);
+  if (!order) throw notFound("order");
+  return order;
+}
+
+export const withdrawOrder: Handler<"withdrawOrder"> = (bill, { orderId }, bench) => {
+  requireOpen(bill);
+  if (requireOrder(bill, orderId).sentAt !== null) {
+    throw clash("already_sent", "That order has been sent, so a manager has to void it.");
+  }
+  if (livePayments(bill).some((payment) => !payment.deposit)) {
+    throw clash("part_paid", "Money has been taken for that order.");
+  }
+  const isWithdrawn = (line: BillLine): boolean => line.orderId === orderId;
+  countOut(bill.lines.filter(isWithdrawn), -1, bench);
+  return {
+    ...bill,
+    orders: bill.orders.filter(({ id }) => id !== orderId),
+    lines: bill.lines.filter((line) => !isWithdrawn(line)),
+  };
+};
+
+export const voidLine: Handler<"voidLine"> = (bill, { lineId, qty, reason }, bench) => {
+  requireOpen(bill);
+  const line = requireLine(bill, lineId);
+  requireWhole(qty, "qty", 1, LIMITS.lineQty);
+  if (qty > line.qty) throw clash("line_gone", `Only ${line.qty} of ${line.name} can be voided.`);
+
+  // The last units go first, and a paid guest's only when there are no others.
+  const lastFirst = [...range(line.qty), ...unpaidUnits(bill, line)].reverse();
+  const struck = new Set([...new Set(lastFirst)].slice(0, qty));
+  const units = figuresOf(bill).lines.find((each) => each.line === line)?.units ?? [];
+  bench.editTicketLine(line, (cooking) => ({
+    qty: Math.max(0, cooking.qty - qty),
+    voidedQty: cooking.voidedQty + qty,
+  }));
+  const { orderId, productId, name } = line;
+  const amount = sumBy(struck, (unit) => units[unit]?.net ?? 0);
+  const voided = { id: bench.command.id, orderId, lineId, productId, name, qty, amount };
+  const kept = keepUnits(line, (unit) => !struck.has(unit));
+  return {
+    ...bill,
+    lines: repriceOrder(replaceById(bill.lines, kept), orderId),
+    voids: [...bill.voids, { ...voided, ...bench.approved(reason) }],
+  };
+};
+
+export const fireCourse: Handler<"fireCourse"> = (bill, { course }, bench) => {
+  const isFired = (line: BillLine): boolean => line.held && line.course === course;
+  for (const line of bill.lines.filter(isFired)) {
+    bench.editTicketLine(line, ({ firedAt }) => ({ firedAt: firedAt ?? bench.command.at }));
+  }
+  return { ...bill, lines: bill.lines.map((l) => (isFired(l) ? { ...l, held: false } : l)) };
+};
+
+export const markToldKitchen: Handler<"markToldKitchen"> = (bill, { orderId }, bench) => {
+  const order = requireOrder(bill, orderId);
+  bench.editTicket(orderId, () => ({ toldKitchen: true }));
+  return { ...bill, orders: replaceById(bill.orders, { ...order, toldKitchen: true }) };
+};

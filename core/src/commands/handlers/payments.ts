@@ -1,0 +1,206 @@
+import { changeFor, isKeyedByHand, isReversed, liveRefunds } from "../../bills/payments";
+import { figuresOf, leftToPay } from "../../bills/totals";
+import type { Bill, Payment, PaymentMethod, PaymentRoute, Reversal } from "../../bills/types";
+import { replaceById, sumBy } from "../../collections";
+import { LIMITS } from "../../limits";
+import { clash, invalid, notFound } from "../../refusal";
+import type { Tender } from "../types";
+import { billTitle, requireOpen, requireWhole, type Handler, type Workbench } from "../workbench";
+import { requireOpenPart } from "./splits";
+import { closed, requireNoPendingCard } from "./tabs";
+
+const ROUTES: Record<PaymentMethod, PaymentRoute[]> = {
+  cash: ["drawer"],
+  card: ["standalone", "terminal", "hold"],
+  online: ["gateway", "hold"],
+};
+
+const standaloneRef = (paymentId: string): string => `standalone:${paymentId}`;
+
+function checkTender(tender: Tender, bench: Workbench): void {
+  const { amount, tip = 0, tendered, method } = tender;
+  requireWhole(amount, "amount", tip > 0 ? 0 : 1, LIMITS.amount);
+  requireWhole(tip, "tip", 0, LIMITS.amount);
+  if (!ROUTES[method].includes(tender.route) || (tender.pending && method === "cash")) {
+    throw invalid("method", `A ${method} payment cannot be taken that way.`);
+  }
+  if (tendered === undefined) return;
+  if (tendered < amount + tip) {
+    throw invalid(
+      "tendered",
+      `${bench.money(tendered)} does not cover ${bench.money(amount + tip)}.`,
+    );
+  }
+  if (method !== "cash" && tendered > amount + tip) {
+    throw invalid("tendered", "Only cash gives change.");
+  }
+}
+
+function checkOwed(bill: Bill, tender: Tender, bench: Workbench): void {
+  if (bill.status !== "open") throw clash("already_paid", `${billTitle(bill)} is already paid.`);
+  if (tender.deposit) return;
+  if (tender.splitPart !== undefined) requireOpenPart(bill, tender.splitPart);
+  const left = leftToPay(bill, tender.splitPart);
+  if (tender.amount <= left) return;
+  const waiting = figuresOf(bill).pending > 0 ? ", as a card payment is under way" : "";
+  throw clash(
+    "balance",
+    `${left > 0 ? `Only ${bench.money(left)}` : "Nothing"} is left to pay${waiting}.`,
+  );
+}
+
+const closeIfCleared = (bill: Bill, payment: Payment, bench: Workbench): Bill => {
+  const { balance, pending } = figuresOf(bill);
+  const cleared = payment.closesTab && bill.status === "open" && balance === 0 && pending === 0;
+  return cleared ? closed(bill, bench.command) : bill;
+};
+
+export function takeTender(bill: Bill, tender: Tender, bench: Workbench): Bill {
+  checkTender(tender, bench);
+  if (bill.payments.some(({ id }) => id === tender.id)) {
+    throw clash("duplicate", "That payment is already on this bill.");
+  }
+  // Money that a till showed as taken is in the drawer, so it is recorded even if it overpays.
+  if (tender.pending || !bench.command.committed) checkOwed(bill, tender, bench);
+
+  const { id, method, route, amount, tip = 0, splitPart = null } = tender;
+  const payment: Payment = {
+    ...bench.stamp,
+    id,
+    method,
+    route,
+    status: tender.pending ? "pending" : "succeeded",
+    amount,
+    tip,
+    tendered: method === "cash" ? (tender.tendered ?? amount + tip) : null,
+    splitPart,
+    customerId: tender.customerId ?? null,
+    providerRef: tender.providerRef ?? (route === "standalone" ? standaloneRef(id) : null),
+    failure: null,
+    deviceId: bench.command.deviceId,
+    deposit: tender.deposit ?? false,
+    closesTab: tender.closesTab ?? false,
+  };
+  const paid: Bill = {
+    ...bill,
+    customerId: bill.customerId ?? (splitPart === null ? payment.customerId : null),
+    payments: [...bill.payments, payment],
+    parts: bill.parts.map((part) =>
+      part.part === splitPart ? { ...part, paymentIds: [...part.paymentIds, id] } : part,
+    ),
+  };
+  return closeIfCleared(paid, payment, bench);
+}
+
+export const pay: Handler<"pay"> = (bill, { tender }, bench) => takeTender(bill, tender, bench);
+
+export function requirePayment(bill: Bill, paymentId: string): Payment {
+  const payment = bill.payments.find(({ id }) => id === paymentId);
+  if (!payment) throw notFound("payment");
+  return payment;
+}
+
+export const resolvePayment: Handler<"resolvePayment"> = (bill, answer, bench) => {
+  const asked = requirePayment(bill, answer.paymentId);
+  if (asked.status === answer.status) return bill;
+  if (asked.status !== "pending") {
+    throw clash("already_answered", `That card payment has already ${asked.status}.`);
+  }
+  const { status, amount = asked.amount, tip = asked.tip } = answer;
+  requireWhole(amount, "amount", 0, asked.amount);
+  requireWhole(tip, "tip", 0, LIMITS.amount);
+  const payment: Payment = {
+    ...asked,
+    status,
+    amount,
+    tip,
+    providerRef: answer.providerRef ?? asked.providerRef,
+    failure: status === "failed" ? (answer.failure ?? "The card was declined.") : null,
+  };
+  const answered = { ...bill, payments: replaceById(bill.payments, payment) };
+  return status === "succeeded" ? closeIfCleared(answered, payment, bench) : answered;
+};
+
+function reversalOf(bill: Bill, payment: Payment, reason: string, bench: Workbench): Reversal {
+  if (!isKeyedByHand(payment) || payment.status !== "succeeded") {
+    throw clash(
+      "not_reversible",
+      "Only cash or a standalone card can be undone. Refund it instead.",
+    );
+  }
+  if (isReversed(bill, payment)) throw clash("already_undone", "That payment is already undone.");
+  if (liveRefunds(bill).some((r) => r.paymentId === payment.id || r.amount > r.fromHeld)) {
+    throw clash("refunded", "This bill has had a refund, so its payments cannot be changed.");
+  }
+  return {
+    id: bench.command.id,
+    paymentId: payment.id,
+    replacedBy: null,
+    ...bench.approved(reason),
+  };
+}
+
+export const reversePayment: Handler<"reversePayment"> = (bill, { paymentId, reason }, bench) => {
+  const payment = requirePayment(bill, paymentId);
+  const undone = {
+    ...bill,
+    reversals: [...bill.reversals, reversalOf(bill, payment, reason, bench)],
+  };
+  if (figuresOf(undone).balance <= 0) return undone;
+  const position = bill.payments.indexOf(payment);
+  const takesBack = bill.lines.some((line) => line.paidQty > 0 && line.paidAfter > position);
+  const lines = takesBack
+    ? bill.lines.map((line) => (line.paidAfter > position ? { ...line, paidQty: 0 } : line))
+    : bill.lines;
+  return { ...undone, lines, status: "open", closedAt: null };
+};
+
+/** Payments are never edited: a correction reverses one and records another in its place. */
+function replace(bill: Bill, old: Payment, next: Payment, reason: string, bench: Workbench): Bill {
+  if (bill.payments.some(({ id }) => id === next.id)) {
+    throw clash("duplicate", "That payment is already on this bill.");
+  }
+  return {
+    ...bill,
+    reversals: [
+      ...bill.reversals,
+      { ...reversalOf(bill, old, reason, bench), replacedBy: next.id },
+    ],
+    payments: [...bill.payments, { ...next, at: bench.command.at }],
+    parts: bill.parts.map((part) =>
+      part.paymentIds.includes(old.id)
+        ? { ...part, paymentIds: [...part.paymentIds, next.id] }
+        : part,
+    ),
+  };
+}
+
+export const keepChange: Handler<"keepChange"> = (bill, { paymentId, newPaymentId }, bench) => {
+  const old = requirePayment(bill, paymentId);
+  if (changeFor(old) === 0) throw clash("no_change", "That payment left no change to keep.");
+  const tipped = { ...old, id: newPaymentId, tip: old.tip + changeFor(old) };
+  return replace(bill, old, tipped, "Change kept as a tip", bench);
+};
+
+export const correctMethod: Handler<"correctMethod"> = (bill, action, bench) => {
+  const old = requirePayment(bill, action.paymentId);
+  const id = action.newPaymentId;
+  const other: Partial<Payment> =
+    old.method === "cash"
+      ? { method: "card", route: "standalone", tendered: null, providerRef: standaloneRef(id) }
+      : { method: "cash", route: "drawer", tendered: old.amount + old.tip, providerRef: null };
+  return replace(bill, old, { ...old, ...other, id }, action.reason, bench);
+};
+
+export const writeOff: Handler<"writeOff"> = (bill, { reason }, bench) => {
+  requireOpen(bill);
+  requireNoPendingCard(bill);
+  const unsplit: Bill = { ...bill, splitMode: null, parts: bill.parts.filter((p) => p.frozen) };
+  const { balance, serviceCharge, parts } = figuresOf(unsplit);
+  if (balance <= 0) throw clash("balance", `${billTitle(bill)} has nothing left to write off.`);
+  const unpaidService = Math.max(0, serviceCharge - sumBy(parts, (part) => part.service));
+  const serviceDropped = Math.min(balance, unpaidService);
+  const entry = { id: bench.command.id, amount: balance - serviceDropped, serviceDropped };
+  const writeOffs = [...bill.writeOffs, { ...entry, ...bench.approved(reason) }];
+  return closed({ ...unsplit, writeOffs }, bench.command);
+};

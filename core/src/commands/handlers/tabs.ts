@@ -1,0 +1,132 @@
+import { liveRefunds } from "../../bills/payments";
+import { figuresOf } from "../../bills/totals";
+import type { Bill } from "../../bills/types";
+import { replaceById } from "../../collections";
+import { labelFor } from "../../kitchen/tickets";
+import { clash } from "../../refusal";
+import type { BillOpening, Command } from "../types";
+import { billTitle, requireOpen, type Handler, type Workbench } from "../workbench";
+
+type Contents = Omit<
+  Bill,
+  "id" | "venueId" | "trial" | "openedAt" | "openedBy" | keyof BillOpening
+>;
+
+const NOTHING_YET: Contents = {
+  status: "open",
+  mergedInto: null,
+  invoiceTo: "",
+  closedAt: null,
+  printedAt: null,
+  discount: null,
+  orders: [],
+  lines: [],
+  voids: [],
+  splitMode: null,
+  parts: [],
+  payments: [],
+  reversals: [],
+  refunds: [],
+  writeOffs: [],
+  holds: [],
+  commandIds: [],
+};
+
+export const signpostTo = (bill: Bill, mergedInto: string, { at }: Command): Bill => ({
+  ...bill,
+  ...NOTHING_YET,
+  status: "merged",
+  mergedInto,
+  closedAt: at,
+});
+
+/** Picking a table joins its open tab. Offline that tab may be another party's, so it is left alone. */
+export function openBill(id: string, opening: BillOpening, bench: Workbench): void {
+  const { command, books } = bench;
+  const tableId = opening.tableId ?? null;
+  const isTableTab = opening.kind === "tab" && tableId !== null;
+  const bill: Bill = {
+    ...NOTHING_YET,
+    id,
+    venueId: command.venueId,
+    trial: command.trial,
+    openedAt: command.at,
+    openedBy: command.staffId,
+    kind: opening.kind,
+    number: opening.number,
+    receiptCode: opening.receiptCode,
+    name: opening.name,
+    tableId,
+    guests: opening.guests ?? null,
+    customerId: opening.customerId ?? null,
+    bookingId: opening.bookingId ?? null,
+    servicePercent: opening.servicePercent ?? (isTableTab ? books.venue.servicePercent : 0),
+  };
+  const seated = isTableTab && !command.offline ? books.openTabAt(tableId) : undefined;
+  bench.putBill(seated ? signpostTo(bill, seated.id, command) : bill);
+}
+
+/** Tells the kitchen where these orders now go. */
+export function relabelTickets(bill: Bill, orderIds: readonly string[], bench: Workbench): void {
+  for (const id of orderIds) bench.editTicket(id, () => labelFor(bill));
+}
+
+export const editBill: Handler<"editBill"> = (bill, { details, asTab }, bench) => {
+  const given = Object.entries(details).filter(([, value]) => value !== undefined);
+  const edited: Bill = { ...bill, ...Object.fromEntries(given), kind: asTab ? "tab" : bill.kind };
+  const isNewSeat = edited.tableId !== bill.tableId || edited.kind !== bill.kind;
+  if (!isNewSeat && edited.name === bill.name) return edited;
+
+  requireOpen(bill);
+  if (isNewSeat && edited.kind === "tab" && edited.tableId !== null) {
+    const seated = bench.command.offline ? undefined : bench.books.openTabAt(edited.tableId);
+    if (seated && seated.id !== bill.id) {
+      throw clash("table_taken", `${billTitle(seated)} is on that table. Merge the tabs instead.`);
+    }
+    if (bill.kind !== "tab") edited.servicePercent = bench.books.venue.servicePercent;
+  }
+  const own = bill.orders.filter(({ id }) => bench.books.ticket(id)?.billId === bill.id);
+  relabelTickets(
+    edited,
+    own.map(({ id }) => id),
+    bench,
+  );
+  return edited;
+};
+
+export const markPrinted: Handler<"markPrinted"> = (bill, _action, { command }) => ({
+  ...bill,
+  printedAt: command.at,
+});
+
+export const awaitsCard = (bill: Bill): boolean =>
+  [...bill.payments, ...liveRefunds(bill)].some(({ status }) => status === "pending");
+
+export function requireNoPendingCard(bill: Bill): void {
+  if (awaitsCard(bill)) throw clash("card_pending", "A card on this bill has not answered yet.");
+}
+
+export const closed = (bill: Bill, { at }: Command): Bill => ({
+  ...bill,
+  status: "closed",
+  closedAt: at,
+});
+
+export const closeBill: Handler<"closeBill"> = (bill, _action, bench) => {
+  if (bill.status === "closed") return bill;
+  const { balance } = figuresOf(bill);
+  if (balance !== 0) {
+    const owed = balance > 0 ? "still to pay" : "to refund";
+    throw clash("balance", `${billTitle(bill)} has ${bench.money(Math.abs(balance))} ${owed}.`);
+  }
+  requireNoPendingCard(bill);
+  return closed(bill, bench.command);
+};
+
+export const recordHold: Handler<"recordHold"> = (bill, { hold }) => {
+  if (bill.holds.some(({ id }) => id === hold.id)) {
+    return { ...bill, holds: replaceById(bill.holds, hold) };
+  }
+  requireOpen(bill);
+  return { ...bill, holds: [...bill.holds, hold] };
+};

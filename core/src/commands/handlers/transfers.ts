@@ -1,0 +1,163 @@
+import type { LineFigures, UnitFigures } from "../../bills/figures";
+import { freeNumbers, frozenParts, inPartOrder, isPaidFor, unpaidUnits } from "../../bills/parts";
+import { keepUnits, toPriceRuns } from "../../bills/runs";
+import { figuresOf } from "../../bills/totals";
+import type { Bill, BillLine, Discount, Order, Part } from "../../bills/types";
+import { sumBy } from "../../collections";
+import { LIMITS } from "../../limits";
+import type { Pence } from "../../money/rounding";
+import { clash, invalid } from "../../refusal";
+import { requireLine, requireOpen, requireWhole, type Handler, type Workbench } from "../workbench";
+import { openBill, relabelTickets, signpostTo } from "./tabs";
+
+/** Units keep the discounts they have, so these become fixed amounts that travel with them. */
+function packed({ line, units }: LineFigures): BillLine {
+  const prices = units.map(({ promoId, promoName, price, saving, net }) => ({
+    promoId,
+    promoName,
+    saving,
+    carried: price - saving - net,
+  }));
+  return { ...line, prices: toPriceRuns(prices), discount: null, broughtIn: true, guest: null };
+}
+
+const lessWhatLeft = (discount: Discount | null, gone: Pence): Discount | null =>
+  discount && "amount" in discount ? { ...discount, amount: discount.amount - gone } : discount;
+
+function receivingBill(source: Bill, id: string, bench: Workbench): Bill {
+  const target = bench.bill(id);
+  requireOpen(source);
+  requireOpen(target);
+  if (target.id === source.id) throw clash("same_tab", "Those are already one tab.");
+  if (target.trial !== source.trial) throw clash("trial", "Trial and live sales cannot be mixed.");
+  return target;
+}
+
+const withOrders = (orders: readonly Order[], more: readonly Order[]): Order[] =>
+  [...orders, ...more.filter(({ id }) => !orders.some((order) => order.id === id))].sort(
+    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
+  );
+
+export const moveLines: Handler<"moveLines"> = (source, action, bench) => {
+  if (action.opening && !bench.findBill(action.toBillId)) {
+    openBill(action.toBillId, action.opening, bench);
+  }
+  const target = receivingBill(source, action.toBillId, bench);
+  const moves = new Map(action.lines.map((move) => [requireLine(source, move.lineId).id, move]));
+  if (moves.size === 0 || moves.size < action.lines.length) {
+    throw invalid("lines", "Name each line to move once.");
+  }
+
+  const staying: BillLine[] = [];
+  const leaving: BillLine[] = [];
+  const movedUnits: UnitFigures[] = [];
+  for (const figures of figuresOf(source).lines) {
+    const { line } = figures;
+    const move = moves.get(line.id);
+    if (!move) {
+      staying.push(line);
+      continue;
+    }
+    requireWhole(move.qty, "qty", 1, LIMITS.lineQty);
+    const free = unpaidUnits(source, line);
+    if (move.qty > free.length) {
+      throw clash("line_gone", `Only ${free.length} unpaid of ${line.name} can move.`);
+    }
+    const going = new Set(free.slice(-move.qty));
+    const units = figures.units.filter((_, unit) => going.has(unit));
+    const rest = keepUnits(line, (unit) => !going.has(unit));
+    const lineDiscount = sumBy(units, (unit) => unit.lineDiscount);
+    if (rest.qty > 0)
+      staying.push({ ...rest, discount: lessWhatLeft(line.discount, lineDiscount) });
+    leaving.push({
+      ...keepUnits(packed(figures), (unit) => going.has(unit)),
+      id: rest.qty > 0 ? move.newLineId : line.id,
+      shares: [{ qty: move.qty, parts: [] }],
+      paidQty: line.paidQty - rest.paidQty,
+      paidAfter: 0,
+    });
+    movedUnits.push(...units);
+  }
+
+  const hasLines = (lines: BillLine[], order: Order): boolean =>
+    lines.some((line) => line.orderId === order.id);
+  const left: Bill = {
+    ...source,
+    lines: staying,
+    orders: source.orders.filter((order) => hasLines(staying, order) || !hasLines(leaving, order)),
+    discount: lessWhatLeft(
+      source.discount,
+      sumBy(movedUnits, (unit) => unit.billDiscount),
+    ),
+  };
+  const { balance, pending } = figuresOf(left);
+  if (balance < pending && !bench.command.committed) {
+    throw clash("part_paid", "Those items have been paid for. Merge the tabs instead.");
+  }
+  const arriving = source.orders.filter((order) => hasLines(leaving, order));
+  const received: Bill = {
+    ...target,
+    lines: [...target.lines, ...leaving],
+    orders: withOrders(target.orders, arriving),
+  };
+  if (new Set(received.lines.map(({ id }) => id)).size < received.lines.length) {
+    throw invalid("lines", "Each line needs an id of its own.");
+  }
+  const wholly = arriving.filter((order) => !left.orders.includes(order)).map(({ id }) => id);
+  relabelTickets(received, wholly, bench);
+  bench.putBill(received);
+  return left;
+};
+
+export const mergeBill: Handler<"mergeBill"> = (source, { intoBillId }, bench) => {
+  const target = receivingBill(source, intoBillId, bench);
+
+  // Paid parts come along under numbers that are free, even of guests only marked on lines.
+  const paid = frozenParts(source);
+  const marked = target.lines.flatMap((line) => line.shares.flatMap((run) => run.parts));
+  const numbers = freeNumbers(
+    [...target.parts, ...[...new Set(marked)].map((part) => ({ part }))],
+    paid.length,
+  );
+  const renumbered = (old: number): number => numbers[paid.findIndex((p) => p.part === old)] ?? 0;
+  const parts = paid.map((part): Part => ({
+    ...part,
+    part: renumbered(part.part),
+    frozen: part.frozen && {
+      ...part.frozen,
+      items: part.frozen.items.map((i) => ({ ...i, sharedBy: i.sharedBy.map(renumbered) })),
+    },
+  }));
+  const lines = figuresOf(source).lines.map((figures) => ({
+    ...packed(figures),
+    paidAfter: figures.line.paidAfter + target.payments.length,
+    shares: figures.line.shares.map((run) => ({
+      qty: run.qty,
+      parts: isPaidFor(source, run) ? run.parts.map(renumbered) : [],
+    })),
+  }));
+
+  const merged: Bill = {
+    ...target,
+    guests: (target.guests ?? 0) + (source.guests ?? 0) || null,
+    customerId: target.customerId ?? source.customerId,
+    bookingId: target.bookingId ?? source.bookingId,
+    orders: withOrders(target.orders, source.orders),
+    lines: [...target.lines, ...lines],
+    parts: inPartOrder([...target.parts, ...parts]),
+    voids: [...target.voids, ...source.voids],
+    payments: [...target.payments, ...source.payments],
+    reversals: [...target.reversals, ...source.reversals],
+    refunds: [...target.refunds, ...source.refunds],
+    writeOffs: [...target.writeOffs, ...source.writeOffs],
+    holds: [...target.holds, ...source.holds],
+    commandIds: [...target.commandIds, ...source.commandIds],
+  };
+  relabelTickets(
+    merged,
+    source.orders.map(({ id }) => id),
+    bench,
+  );
+  bench.putBill(merged);
+  return signpostTo(source, target.id, bench.command);
+};

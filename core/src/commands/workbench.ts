@@ -1,0 +1,111 @@
+import type { Approved, Bill, BillLine, Stamp } from "../bills/types";
+import type { Ticket, TicketLine } from "../kitchen/types";
+import type { Product } from "../menu/types";
+import { formatMoney } from "../money/format";
+import type { Pence } from "../money/rounding";
+import { clash, invalid, notFound } from "../refusal";
+import type { BillActionOf, BillActions, Books, Command, Effects } from "./types";
+
+/** The bill that now holds this one's orders, following any merges. */
+export function currentBill(books: Pick<Books, "bill">, id: string): Bill | undefined {
+  let bill = books.bill(id);
+  while (bill?.mergedInto) bill = books.bill(bill.mergedInto);
+  return bill;
+}
+
+/** The books as one command sees them, with what it has changed so far on top. */
+export class Workbench {
+  readonly bills = new Map<string, Bill>();
+  private readonly tickets = new Map<string, Ticket>();
+  private readonly products = new Map<string, Product>();
+
+  constructor(
+    readonly books: Books,
+    readonly command: Command,
+  ) {}
+
+  get stamp(): Stamp {
+    return { at: this.command.at, staffId: this.command.staffId };
+  }
+
+  approved(reason: string): Approved {
+    return { ...this.stamp, reason, approvedBy: this.command.approvedBy };
+  }
+
+  money(amount: Pence): string {
+    return formatMoney(amount, this.books.venue.currency);
+  }
+
+  findBill(id: string): Bill | undefined {
+    return currentBill({ bill: (each) => this.bills.get(each) ?? this.books.bill(each) }, id);
+  }
+
+  bill(id: string): Bill {
+    const bill = this.findBill(id);
+    if (!bill) throw notFound("tab");
+    return bill;
+  }
+
+  putBill(bill: Bill): void {
+    this.bills.set(bill.id, bill);
+  }
+
+  putTicket(ticket: Ticket): void {
+    this.tickets.set(ticket.id, ticket);
+  }
+
+  /** A ticket may be missing: its order is unsent, or a device no longer keeps it. */
+  editTicket(id: string, edit: (ticket: Ticket) => Partial<Ticket> | undefined): void {
+    const ticket = this.tickets.get(id) ?? this.books.ticket(id);
+    const changes = ticket && edit(ticket);
+    if (ticket && changes) this.putTicket({ ...ticket, ...changes });
+  }
+
+  editTicketLine(line: BillLine, edit: (line: TicketLine) => Partial<TicketLine>): void {
+    this.editTicket(line.orderId, (ticket) => ({
+      lines: ticket.lines.map((each) =>
+        each.id === line.ticketLineId ? { ...each, ...edit(each) } : each,
+      ),
+    }));
+  }
+
+  product(id: string): Product | undefined {
+    return this.products.get(id) ?? this.books.product(id);
+  }
+
+  putProduct(product: Product): void {
+    this.products.set(product.id, product);
+  }
+
+  effects(): Effects {
+    return {
+      bills: [...this.bills.values()],
+      tickets: [...this.tickets.values()],
+      products: [...this.products.values()],
+    };
+  }
+}
+
+/** Returns the bill as the action leaves it. Anything else that changes goes on the workbench. */
+export type Handler<T extends keyof BillActions> = (
+  bill: Bill,
+  action: BillActionOf<T>,
+  bench: Workbench,
+) => Bill;
+
+export const billTitle = (bill: Bill): string => bill.name || `Sale ${bill.number}`;
+
+export function requireOpen(bill: Bill): void {
+  if (bill.status !== "open") throw clash("tab_closed", `${billTitle(bill)} is already closed.`);
+}
+
+export function requireLine(bill: Bill, lineId: string): BillLine {
+  const line = bill.lines.find(({ id }) => id === lineId);
+  if (!line) throw clash("line_gone", `That item is no longer on ${billTitle(bill)}.`);
+  return line;
+}
+
+export function requireWhole(value: number, field: string, least: number, most: number): void {
+  if (Number.isInteger(value) && value >= least && value <= most) return;
+  throw invalid(field, `The ${field} must be a whole number from ${least} to ${most}.`);
+}
