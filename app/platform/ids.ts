@@ -1,0 +1,3 @@
+import { getRandomValues } from "expo-crypto";
+
+export const randomBytes = (length: number): Uint8Array => getRandomValues(new Uint8Array(length));

@@ -1,0 +1,261 @@
+import { lesserRole } from "@tillhouse/core/access/roles";
+import { forbidden } from "@tillhouse/core/refusal";
+import type { DeviceProfile, SessionView, SignedIn } from "@tillhouse/core/sync/protocol";
+import type { Role, Staff, Venue } from "@tillhouse/core/venue/types";
+import { createStore } from "zustand/vanilla";
+import type { Call } from "../../api/http";
+import { ServerClock } from "./clock";
+import { Dispatcher } from "./dispatcher";
+import { Link } from "./link";
+import type { HostEvent, Ports } from "./ports";
+import { Preferences } from "./preferences";
+import { notSignedIn } from "./refusals";
+import { findServer } from "./serverAddress";
+import { Standing, standingFrom, type StoredStanding } from "./standing";
+import { ignore, inTurn } from "./tasks";
+import { VenueSync } from "./venueSync";
+import { NOTHING_SHOWN, type Shown, View } from "./view";
+
+export interface Session {
+  phase: "loading" | "needsAddress" | "signedOut" | "locked" | "ready";
+  /** Who is on. */
+  user: Staff | null;
+  signedInAs: Staff | null;
+  /** What may be done now. An owner's PIN gives a manager's access; their password gives theirs. */
+  access: Role | null;
+  device: DeviceProfile | null;
+  /** The last one open, so that a screen on its way out can still draw. */
+  venue: Venue | null;
+  serverAddress: string;
+  /** Something to say on the sign-in screen. */
+  notice: string | null;
+}
+
+/** The venue that the device is signed in to. */
+export interface OpenVenue {
+  standing: Standing;
+  view: View;
+  sync: VenueSync;
+  dispatcher: Dispatcher;
+}
+
+const STANDING_KEY = "standing";
+const ADDRESS_KEY = "serverAddress";
+const NOBODY = { user: null, signedInAs: null, access: null, device: null };
+
+/** One window of the app on one device: its sign-in, and the venue that this opens. */
+export class Device {
+  readonly session = createStore<Session>(() => ({
+    ...NOBODY,
+    phase: "loading",
+    venue: null,
+    serverAddress: "",
+    notice: null,
+  }));
+  readonly shown = createStore<Shown>(() => NOTHING_SHOWN);
+  readonly clock: ServerClock;
+  readonly link: Link;
+  readonly preferences: Preferences;
+  private open: OpenVenue | null = null;
+  /** Keeps opening and closing a venue from overlapping. */
+  private readonly turn = inTurn();
+  private stopListening: () => void = ignore;
+
+  constructor(private readonly ports: Ports) {
+    this.clock = new ServerClock(ports.time, ports.storage);
+    this.preferences = new Preferences(ports);
+    this.link = new Link(ports, this.clock, () => {
+      void this.leave("This device has been signed out. Sign in to carry on.");
+    });
+    this.shown.subscribe(({ copy }, { copy: before }) => {
+      if (copy.staff !== before.staff || copy.venue !== before.venue) this.showStanding();
+    });
+  }
+
+  get venue(): OpenVenue {
+    if (!this.open) throw notSignedIn();
+    return this.open;
+  }
+
+  async start(): Promise<void> {
+    this.stopListening = this.ports.host.listen((event) => void this.hear(event).catch(ignore));
+    await this.turn(async () => {
+      await this.clock.load().catch(ignore);
+      await this.followStored();
+    });
+  }
+
+  stop(): void {
+    this.stopListening();
+    this.open?.sync.stop();
+    this.open = null;
+  }
+
+  /** No call is made with more access than whoever is on has. */
+  async call<T>(call: Call): Promise<T> {
+    await this.open?.standing.tellServer();
+    return this.link.call<T>(call);
+  }
+
+  /** An empty address forgets it. */
+  async setServerAddress(typed: string): Promise<void> {
+    if (this.open) throw forbidden("Sign out before changing the server.");
+    const address = typed === "" ? undefined : await findServer(this.ports, typed);
+    await this.ports.storage.write([[ADDRESS_KEY, address]]);
+    await this.turn(() => this.followStored());
+  }
+
+  async signIn(path: "/auth/login" | "/auth/signup", body: object): Promise<void> {
+    const { token, ...session } = await this.link.call<SignedIn>({ method: "POST", path, body });
+    await this.turn(async () => {
+      await this.ports.secrets.writeToken(token).catch(ignore);
+      await this.enter(token, standingFrom(session));
+      await this.saveStanding();
+    });
+  }
+
+  /** Whatever is waiting stays queued for the next sign-in to the same venue. */
+  async signOut(): Promise<void> {
+    if (this.open) this.link.callPromptly("POST", "/auth/logout").catch(ignore);
+    await this.leave(null);
+  }
+
+  private async hear(event: HostEvent): Promise<void> {
+    const sync = this.open?.sync;
+    switch (event.about) {
+      case "session":
+        return this.turn(() => this.followStored());
+      case "queue":
+        return sync?.hearOtherWindow();
+      case "preference":
+        return this.preferences.reread(event.key);
+      case "hidden":
+        this.clock.hide();
+        sync?.feed.dropStream();
+        return sync?.save();
+      case "shown":
+        this.clock.show();
+        return sync?.feed.reconnect();
+      case "network":
+        return sync?.feed.reconnect();
+    }
+  }
+
+  /** Takes up whatever sign-in storage holds: at the start, and when another window changes it. */
+  private async followStored(): Promise<void> {
+    const { storage, secrets, host } = this.ports;
+    const [typedAddress, token, stored] = await Promise.all([
+      storage.get<string>(ADDRESS_KEY).catch(ignore),
+      secrets.readToken().catch(ignore),
+      storage.get<StoredStanding>(STANDING_KEY).catch(ignore),
+    ]);
+    const address = host.serverAddress ?? typedAddress;
+    this.link.address = address || "";
+    this.session.setState({ serverAddress: this.link.address });
+    if (!token || !stored || !address) {
+      this.close({ phase: address ? "signedOut" : "needsAddress" });
+    } else if (this.open && token === this.link.token) {
+      this.open.standing.stored = stored;
+      this.showStanding();
+    } else {
+      await this.enter(token, stored);
+    }
+  }
+
+  private async enter(token: string, stored: StoredStanding): Promise<void> {
+    if (this.open) this.close({ phase: "loading" });
+    const { ports, link, clock } = this;
+    const prefix = `venue/${stored.session.venue.id}/`;
+    link.token = token;
+    const staff = (): Staff[] => Object.values(this.shown.getState().copy.staff);
+    const changed = (): Promise<void> => this.saveStanding();
+    const standing = new Standing({ ports, link, clock, staff, changed }, stored);
+    const view = new View(this.shown, link, stored.session.venue);
+    let scope = scopeOf(stored.session);
+    const sync = new VenueSync({
+      ports,
+      link,
+      clock,
+      view,
+      prefix,
+      scope: () => scopeOf(standing.stored.session),
+      reached: (how) => {
+        // The server ends the stream when it changes what this device may hold.
+        const told = how === "stream" ? standing.refresh() : standing.tellServer();
+        told.then(() => {
+          const before = scope;
+          scope = scopeOf(standing.stored.session);
+          if (scope !== before) sync.feed.reconnect();
+        }, ignore);
+      },
+    });
+    const actor = (): { staffId: string; session: SessionView } => {
+      const { user } = this.session.getState();
+      if (this.open?.standing !== standing) throw notSignedIn();
+      if (!user) throw forbidden("Enter your PIN to carry on.", "locked");
+      return { staffId: user.id, session: standing.stored.session };
+    };
+    const dispatcher = new Dispatcher({ ports, link, clock, view, sync, actor });
+    await Promise.all([this.preferences.open(`${prefix}preference/`), sync.start()]);
+    this.open = { standing, view, sync, dispatcher };
+    this.showStanding();
+  }
+
+  private leave(why: string | null): Promise<void> {
+    const { token } = this.link;
+    return this.turn(async () => {
+      if (!this.open || token !== this.link.token) return;
+      const { sync, view } = this.open;
+      await sync.save().catch(ignore);
+      const { waiting } = this.link.state.getState();
+      const kept = `Sales that were waiting are safe here, and will be sent when someone signs in to ${view.currentVenue.name}.`;
+      const notice = [why, waiting > 0 && kept].filter(Boolean).join(" ");
+      this.close({ phase: "signedOut", notice: notice || null });
+      await Promise.allSettled([
+        this.ports.secrets.writeToken(null),
+        this.ports.storage.write([[STANDING_KEY, undefined]]),
+        sync.eraseCopy(),
+      ]);
+      this.ports.host.tellWindows({ about: "session" });
+    });
+  }
+
+  private close(session: Partial<Session>): void {
+    this.open?.sync.stop();
+    this.open = null;
+    this.link.token = null;
+    this.session.setState({ ...NOBODY, ...session });
+    this.link.show({ waiting: 0, waitingSales: 0, fault: null });
+    this.shown.setState(NOTHING_SHOWN);
+    this.preferences.close();
+  }
+
+  private async saveStanding(): Promise<void> {
+    if (!this.open) return;
+    this.showStanding();
+    await this.ports.storage.write([[STANDING_KEY, this.open.standing.stored]]).catch(ignore);
+    this.ports.host.tellWindows({ about: "session" });
+  }
+
+  /** Someone who has been deactivated or demoted loses their access as soon as the copy says so. */
+  private showStanding(): void {
+    if (!this.open) return;
+    const { session, userId, access } = this.open.standing.stored;
+    const { staff } = this.shown.getState().copy;
+    const signedInAs = staff[session.staff.id] ?? session.staff;
+    const found = userId === signedInAs.id ? signedInAs : staff[userId ?? ""];
+    const user = found?.active ? found : null;
+    this.session.setState({
+      phase: user ? "ready" : "locked",
+      user,
+      signedInAs,
+      access: user ? lesserRole(access, user.role) : null,
+      device: session.device,
+      venue: this.open.view.currentVenue,
+      notice: null,
+    });
+  }
+}
+
+const scopeOf = ({ device, staff }: SessionView): string =>
+  [device.id, device.shared, staff.role].join("/");

@@ -1,0 +1,121 @@
+import { sealPin } from "@tillhouse/core/access/sealedPin";
+import { applyCommand } from "@tillhouse/core/commands/apply";
+import { needsServer } from "@tillhouse/core/commands/approval";
+import type { Action, Command, Effects } from "@tillhouse/core/commands/types";
+import { LIMITS } from "@tillhouse/core/limits";
+import type { SentCommand, SessionView } from "@tillhouse/core/sync/protocol";
+import { toInstant } from "@tillhouse/core/time/venueTime";
+import type { ServerClock } from "./clock";
+import { randomUuid } from "./ids";
+import type { Link } from "./link";
+import type { Entry } from "./outbox";
+import type { Ports } from "./ports";
+import { needsConnection, notStored, tooLarge } from "./refusals";
+import type { VenueSync } from "./venueSync";
+import type { View } from "./view";
+
+/** A manager's say-so. The PIN is sealed before it is stored. */
+export interface Approval {
+  staffId: string;
+  pin: string;
+}
+
+export interface DispatchOptions {
+  approval?: Approval;
+}
+
+export interface WaitOptions extends DispatchOptions {
+  /** With no answer by then it goes on as done, as it would offline. */
+  commitAfterMs?: number;
+}
+
+export interface DispatcherParts {
+  ports: Ports;
+  link: Link;
+  clock: ServerClock;
+  view: View;
+  sync: VenueSync;
+  /** Throws unless someone is on. */
+  actor(): { staffId: string; session: SessionView };
+}
+
+/** Leaves room in a request for what is sent around a command. */
+const COMMAND_BYTES = LIMITS.requestBytes - 1024;
+
+/** Turns what staff did into stored, queued commands. */
+export class Dispatcher {
+  constructor(private readonly parts: DispatcherParts) {}
+
+  /** What an action would do, as if a manager had allowed it. Throws the rules' refusal. */
+  preview(action: Action): Effects {
+    const command = this.commandFor(action, "preview");
+    return applyCommand(this.parts.view.books, { ...command, approvedBy: command.staffId });
+  }
+
+  async dispatch(action: Action, { approval }: DispatchOptions = {}): Promise<void> {
+    if (needsServer(action)) return this.dispatchAndWait(action, { approval });
+    const { sync } = this.parts;
+    const command = this.approved(action, approval);
+    await sync.queueTurn(async () => sync.admit(await this.store(command)));
+  }
+
+  async dispatchAndWait(action: Action, options: WaitOptions = {}): Promise<void> {
+    const { ports, link, clock, sync } = this.parts;
+    const commitAfterMs = needsServer(action) ? undefined : options.commitAfterMs;
+    const thenCommit = commitAfterMs !== undefined;
+    if (!link.online) {
+      if (thenCommit) return this.dispatch(action, options);
+      throw needsConnection();
+    }
+    const waitMs = commitAfterMs ?? ports.timings.answerMs;
+    const command = this.approved(action, options.approval);
+    await new Promise<void>((resolve, reject) => {
+      const queue = async (): Promise<void> => {
+        const entry = await this.store(command, { until: clock.now() + waitMs, thenCommit });
+        sync.waits.watch(entry, waitMs).then(resolve, reject);
+        await sync.admit(entry);
+      };
+      sync.queueTurn(queue).catch(reject);
+    });
+  }
+
+  private async store(command: SentCommand, wait?: Entry["wait"]): Promise<Entry> {
+    const { view, sync, actor } = this.parts;
+    const { receiptPrefix } = actor().session.device;
+    // Judged before it is committed, or the rules would let through cash that they know is not due.
+    applyCommand(view.booksAfter(sync.waits.commands), command);
+    if (new TextEncoder().encode(JSON.stringify(command)).length > COMMAND_BYTES) throw tooLarge();
+    try {
+      const draft = { command: { ...command, committed: !wait }, wait };
+      return await sync.outbox.store(draft, receiptPrefix);
+    } catch {
+      throw notStored();
+    }
+  }
+
+  private approved(action: Action, approval: Approval | undefined): SentCommand {
+    const { randomBytes } = this.parts.ports;
+    const command = this.commandFor(action, randomUuid(randomBytes));
+    if (!approval) return command;
+    const { staffId, pin } = approval;
+    const sealedPin = sealPin(pin, command.id, this.parts.actor().session.sealKey, randomBytes);
+    return { ...command, approvedBy: staffId, approval: { staffId, sealedPin } };
+  }
+
+  private commandFor(action: Action, id: string): Command {
+    const { link, clock, view, actor } = this.parts;
+    const { staffId, session } = actor();
+    return {
+      id,
+      venueId: session.venue.id,
+      trial: view.currentVenue.trial,
+      at: toInstant(clock.now()),
+      staffId,
+      deviceId: session.device.id,
+      approvedBy: null,
+      offline: !link.online,
+      committed: false,
+      action,
+    };
+  }
+}

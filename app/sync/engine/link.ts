@@ -1,0 +1,104 @@
+import { createStore } from "zustand/vanilla";
+import { type Call, callApi, type Endpoint, ApiError } from "../../api/http";
+import type { ServerClock } from "./clock";
+import type { Ports } from "./ports";
+
+export interface Connection {
+  online: boolean;
+  /** A request has been out for more than 2 s. */
+  slow: boolean;
+  /** Commands that the server has not yet answered. */
+  waiting: number;
+  /** The bills that those commands are for. */
+  waitingSales: number;
+  /** When the server was last heard, in its own time; exact while offline. */
+  lastContact: number | null;
+  /** Why a server that answers is not taking the queue, such as a full disk. */
+  fault: string | null;
+}
+
+/** Keeps `lastContact` from repainting its readers on every event. */
+const CONTACT_STEP_MS = 10_000;
+
+/** The way to the server, and what each call shows about the connection. */
+export class Link {
+  readonly state = createStore<Connection>(() => ({
+    online: true,
+    slow: false,
+    waiting: 0,
+    waitingSales: 0,
+    lastContact: null,
+    fault: null,
+  }));
+  address = "";
+  token: string | null = null;
+  private lastContact: number | null = null;
+  private slowCalls = 0;
+
+  constructor(
+    private readonly ports: Ports,
+    private readonly clock: ServerClock,
+    private readonly onSignedOut: () => void,
+  ) {}
+
+  get online(): boolean {
+    return this.state.getState().online;
+  }
+
+  get endpoint(): Endpoint {
+    return { fetch: this.ports.host.fetch, address: this.address, token: this.token };
+  }
+
+  async call<T>(call: Call): Promise<T> {
+    const { endpoint } = this;
+    let slow = false;
+    const timer = setTimeout(() => {
+      slow = true;
+      this.countSlow(1);
+    }, this.ports.timings.slowMs);
+    try {
+      const reply = await callApi<T>(endpoint, call);
+      this.heard();
+      return reply;
+    } catch (error) {
+      const status = error instanceof ApiError ? error.status : 0;
+      if (status === 0) this.show({ online: false, slow: false, lastContact: this.lastContact });
+      else this.heard();
+      if (status === 401 && endpoint.token && endpoint.token === this.token) this.onSignedOut();
+      throw error;
+    } finally {
+      clearTimeout(timer);
+      if (slow) this.countSlow(-1);
+    }
+  }
+
+  /** A call that service depends on, and so is given up sooner. */
+  callPromptly<T>(method: Call["method"], path: string, body?: unknown): Promise<T> {
+    return this.call({ method, path, body, timeoutMs: this.ports.timings.requestMs });
+  }
+
+  heard(): void {
+    const now = this.clock.now();
+    const shown = this.state.getState().lastContact;
+    const recent = shown !== null && Math.abs(now - shown) < CONTACT_STEP_MS;
+    this.lastContact = now;
+    this.show({ online: true, lastContact: recent ? shown : now });
+  }
+
+  /** After a restart, when the stored copy was last brought up to date. */
+  recall(lastContact: number): void {
+    this.lastContact ??= lastContact;
+    this.show({ lastContact: this.lastContact });
+  }
+
+  show(changes: Partial<Connection>): void {
+    const shown = this.state.getState();
+    const keys = Object.keys(changes) as (keyof Connection)[];
+    if (keys.some((key) => shown[key] !== changes[key])) this.state.setState(changes);
+  }
+
+  private countSlow(step: number): void {
+    this.slowCalls += step;
+    this.show({ slow: this.online && this.slowCalls > 0 });
+  }
+}

@@ -1,0 +1,124 @@
+import type { Changes } from "@tillhouse/core/sync/protocol";
+import type { SyncedKind } from "@tillhouse/core/sync/records";
+import { staleIds } from "@tillhouse/core/sync/workingSet";
+import {
+  type AnyRecord,
+  type Copy,
+  EMPTY_COPY,
+  type Kinds,
+  kindsIn,
+  toCopy,
+  withRecords,
+} from "./copy";
+import type { DeviceStorage, Write } from "./ports";
+
+/** How far the copy has got. */
+export interface Position {
+  epoch: string;
+  cursor: number;
+  /** Which sign-in it was fetched for; another may be sent other records. */
+  scope: string;
+  heardAt: number;
+}
+
+type StoredRecord = [kind: SyncedKind, record: AnyRecord];
+
+/** The server's records as of one change number, kept in storage for a warm or offline start. */
+export class Replica {
+  records: Copy = EMPTY_COPY;
+  position: Position | null = null;
+  private unsaved = new Map<string, StoredRecord | undefined>();
+  private replaced = false;
+  private readonly positionKey: string;
+  private readonly recordPrefix: string;
+
+  constructor(
+    private readonly storage: DeviceStorage,
+    private readonly prefix: string,
+  ) {
+    this.positionKey = `${prefix}position`;
+    this.recordPrefix = `${prefix}record/`;
+  }
+
+  async load(): Promise<void> {
+    // In this order, another window's save can only make the records newer than the position.
+    const position = await this.storage.get<Position>(this.positionKey);
+    if (!position) return;
+    const kinds: { [K in SyncedKind]?: Record<string, AnyRecord> } = {};
+    for (const [kind, record] of await this.storage.values<StoredRecord>(this.recordPrefix)) {
+      (kinds[kind] ??= {})[record.id] = record;
+    }
+    this.records = toCopy(kinds);
+    this.position = position;
+  }
+
+  take(changes: Changes, scope: string): void {
+    if (changes.since === null) {
+      this.records = EMPTY_COPY;
+      this.unsaved.clear();
+      this.replaced = true;
+    }
+    const changed: Kinds = {};
+    for (const kind of kindsIn(changes.records)) {
+      const records: AnyRecord[] = changes.records[kind] ?? [];
+      if (records.length === 0) continue;
+      changed[kind] = withRecords<AnyRecord>(this.records[kind], records);
+      for (const record of records) this.unsaved.set(this.keyOf(kind, record.id), [kind, record]);
+    }
+    this.records = toCopy({ ...this.records, ...changed });
+    const { epoch, cursor } = changes;
+    this.position = { epoch, cursor, scope, heardAt: Date.parse(changes.now) };
+  }
+
+  /** Drops what has left the working set, and says whether anything had. */
+  prune(now: number): boolean {
+    const changed: Kinds = {};
+    for (const kind of kindsIn(this.records)) {
+      const stale = staleIds(kind, Object.values<AnyRecord>(this.records[kind]), now);
+      if (stale.length === 0) continue;
+      const kept: Record<string, AnyRecord> = { ...this.records[kind] };
+      for (const id of stale) {
+        delete kept[id];
+        this.unsaved.set(this.keyOf(kind, id), undefined);
+      }
+      changed[kind] = kept;
+    }
+    if (kindsIn(changed).length === 0) return false;
+    this.records = toCopy({ ...this.records, ...changed });
+    return true;
+  }
+
+  /** Saves the copy in one write with `alongside`, so that a sale is always in one or the other. */
+  async save(alongside: Write[]): Promise<void> {
+    const { position, unsaved, replaced } = this;
+    if (!position) return;
+    this.unsaved = new Map();
+    this.replaced = false;
+    try {
+      const cleared = replaced ? await this.deletions(this.recordPrefix) : [];
+      const records = new Map([...cleared, ...unsaved]);
+      await this.storage.update<Position>(this.positionKey, (stored) => {
+        // Another window may have saved a later copy, or cleared it on signing out.
+        const follows = stored?.epoch === position.epoch && stored.cursor <= position.cursor;
+        if (!replaced && !follows) return alongside;
+        return [...records, [this.positionKey, position], ...alongside];
+      });
+    } catch (error) {
+      if (!this.replaced) this.unsaved = new Map([...unsaved, ...this.unsaved]);
+      this.replaced ||= replaced;
+      throw error;
+    }
+  }
+
+  async erase(): Promise<void> {
+    await this.storage.write(await this.deletions(this.prefix));
+  }
+
+  private async deletions(prefix: string): Promise<Write[]> {
+    return (await this.storage.keys(prefix)).map((key) => [key, undefined]);
+  }
+
+  private keyOf(kind: SyncedKind, id: string): string {
+    return `${this.recordPrefix}${kind}/${id}`;
+  }
+}

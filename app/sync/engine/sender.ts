@@ -1,0 +1,104 @@
+import { LIMITS } from "@tillhouse/core/limits";
+import {
+  type BatchReply,
+  type CommandResult,
+  MAX_BATCH,
+  type SentCommand,
+} from "@tillhouse/core/sync/protocol";
+import { ApiError } from "../../api/http";
+import type { ServerClock } from "./clock";
+import type { Link } from "./link";
+import type { Entry } from "./outbox";
+import type { Timings } from "./ports";
+import { Alarm } from "./tasks";
+
+export interface Answer {
+  entry: Entry;
+  /** The entry's command as it was sent; it may have been committed since. */
+  sent: SentCommand;
+  result: CommandResult;
+}
+
+export interface SenderSource {
+  /** The database that the copy came from; `null` until there is one. */
+  epoch(): string | null;
+  /** In order. */
+  unanswered(): Iterable<Entry>;
+  answered(reply: BatchReply, answers: Answer[]): Promise<void>;
+}
+
+/** A character of JSON is three bytes at most, so a batch this long always fits in a request. */
+const BATCH_CHARACTERS = LIMITS.requestBytes / 3;
+
+/** Sends the queue in order, one batch at a time, until each command has its answer. */
+export class Sender {
+  private sending = false;
+  private stopped = false;
+  private failures = 0;
+  private readonly retry = new Alarm(() => this.send());
+
+  constructor(
+    private readonly timings: Timings,
+    private readonly link: Link,
+    private readonly clock: ServerClock,
+    private readonly source: SenderSource,
+  ) {}
+
+  /** While offline it waits for the poll to find the server, so taps cost nothing more. */
+  send(): void {
+    if (!this.sending && this.link.online) void this.drain();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.retry.cancel();
+  }
+
+  private async drain(): Promise<void> {
+    this.sending = true;
+    this.retry.cancel();
+    try {
+      while (!this.stopped && (await this.sendBatch())) this.failures = 0;
+      this.link.show({ fault: null });
+    } catch (error) {
+      if (this.stopped) return;
+      if (error instanceof ApiError && error.status > 0) this.link.show({ fault: error.message });
+      const { firstRetryMs, pollMs } = this.timings;
+      this.retry.set(Math.min(firstRetryMs * 2 ** this.failures++, pollMs));
+    } finally {
+      this.sending = false;
+    }
+  }
+
+  private async sendBatch(): Promise<boolean> {
+    const epoch = this.source.epoch();
+    const batch = this.nextBatch();
+    if (epoch === null || batch.length === 0) return false;
+    const commands = batch.map(({ sent }) => sent);
+    const reply = await this.link.callPromptly<BatchReply>("POST", "/commands", { epoch, commands });
+    if (this.stopped) return false;
+    const results = new Map(reply.results.map((result) => [result.id, result]));
+    const answers = batch.flatMap((item) => {
+      const result = results.get(item.sent.id);
+      return result ? [{ ...item, result }] : [];
+    });
+    await this.source.answered(reply, answers);
+    if (answers.length < batch.length) throw new Error("Part of the batch was not answered.");
+    return true;
+  }
+
+  private nextBatch(): Omit<Answer, "result">[] {
+    const batch: Omit<Answer, "result">[] = [];
+    const waitedSince = this.clock.now() - this.timings.slowMs;
+    let characters = 0;
+    for (const entry of this.source.unanswered()) {
+      const { command } = entry;
+      characters += JSON.stringify(command).length + 1;
+      if (batch.length > 0 && characters > BATCH_CHARACTERS) break;
+      const waited = command.committed && Date.parse(command.at) < waitedSince;
+      batch.push({ entry, sent: { ...command, offline: command.offline || waited } });
+      if (batch.length === MAX_BATCH) break;
+    }
+    return batch;
+  }
+}

@@ -1,0 +1,159 @@
+import {
+  afterWrongTry,
+  type Lockout,
+  lockoutMessage,
+  NO_LOCKOUT,
+  secondsLocked,
+} from "@tillhouse/core/access/lockout";
+import { hashPin } from "@tillhouse/core/access/pin";
+import { accessByPin, accessWhenLocked, may } from "@tillhouse/core/access/roles";
+import { sealPin } from "@tillhouse/core/access/sealedPin";
+import { forbidden, Refusal } from "@tillhouse/core/refusal";
+import type { SealedApproval, SessionView } from "@tillhouse/core/sync/protocol";
+import type { Role, Staff } from "@tillhouse/core/venue/types";
+import { isOutage } from "../../api/http";
+import type { ServerClock } from "./clock";
+import type { Approval } from "./dispatcher";
+import type { Link } from "./link";
+import type { Ports } from "./ports";
+import { ignore, inTurn } from "./tasks";
+
+/** A signed-in device as it is stored: who is on, and what the server has yet to be told. */
+export interface StoredStanding {
+  session: SessionView;
+  /** `null` while locked. */
+  userId: string | null;
+  access: Role;
+  /** Only the latest matters: each one replaces whatever the token could do before. */
+  untold: "lock" | SealedApproval | null;
+  lockout: Lockout;
+}
+
+export interface StandingParts {
+  ports: Ports;
+  link: Link;
+  clock: ServerClock;
+  staff(): Staff[];
+  changed(): Promise<void>;
+}
+
+export const standingFrom = (session: SessionView): StoredStanding => ({
+  session,
+  userId: session.actingStaffId,
+  access: session.access,
+  untold: null,
+  lockout: NO_LOCKOUT,
+});
+
+/** Who is using a signed-in device: locking, PINs and approvals. */
+export class Standing {
+  private readonly turn = inTurn();
+
+  constructor(
+    private readonly parts: StandingParts,
+    public stored: StoredStanding,
+  ) {}
+
+  async lock(): Promise<void> {
+    await this.handOver(null, accessWhenLocked(this.stored.session.staff.role), "lock");
+  }
+
+  async unlock(pin: string): Promise<void> {
+    const holder = await this.holderOf(pin, () => true, "That PIN is not recognised.");
+    if (!holder) return this.askServer("/auth/unlock", { pin });
+    const { device, sealKey } = this.stored.session;
+    const sealedPin = sealPin(pin, device.id, sealKey, this.parts.ports.randomBytes);
+    await this.handOver(holder.id, accessByPin(holder.role), { staffId: holder.id, sealedPin });
+  }
+
+  confirmPassword(password: string): Promise<void> {
+    return this.askServer("/auth/confirm", { password });
+  }
+
+  async checkApproval(pin: string): Promise<Approval> {
+    const isManager = (staff: Staff): boolean => may(staff.role, "approve");
+    const holder = await this.holderOf(pin, isManager, "That is not a manager's PIN.");
+    if (holder) return { staffId: holder.id, pin };
+    const { link } = this.parts;
+    const { staffId } = await link.callPromptly<Approval>("POST", "/auth/approve", { pin });
+    return { staffId, pin };
+  }
+
+  /** Resolves once the token does only what whoever is on may do. Throws while unreachable. */
+  tellServer(): Promise<void> {
+    return this.stored.untold ? this.turn(() => this.tellUntold()) : Promise.resolve();
+  }
+
+  refresh(): Promise<void> {
+    return this.turn(async () => {
+      await this.tellUntold();
+      const before = this.stored;
+      const session = await this.parts.link.callPromptly<SessionView>("GET", "/auth/session");
+      if (this.stored === before) await this.set({ ...standingFrom(session), lockout: before.lockout });
+    });
+  }
+
+  private async tellUntold(): Promise<void> {
+    for (let { untold } = this.stored; untold; { untold } = this.stored) {
+      const { link } = this.parts;
+      try {
+        if (untold === "lock") await link.callPromptly("POST", "/auth/lock");
+        else await link.callPromptly("POST", "/auth/unlock", untold);
+        if (this.stored.untold === untold) await this.set({ untold: null });
+      } catch (error) {
+        if (isOutage(error) || untold === "lock") throw error;
+        // The server no longer takes that PIN.
+        if (this.stored.untold === untold) await this.lock();
+      }
+    }
+  }
+
+  private askServer(path: string, body: object): Promise<void> {
+    return this.turn(async () => {
+      await this.tellUntold();
+      const session = await this.parts.link.callPromptly<SessionView>("POST", path, body);
+      // Locked again meanwhile: that stands, and is told next.
+      if (!this.stored.untold) await this.set(standingFrom(session));
+    });
+  }
+
+  private async handOver(
+    userId: string | null,
+    access: Role,
+    untold: StoredStanding["untold"],
+  ): Promise<void> {
+    await this.set({ userId, access, untold });
+    if (this.parts.link.online) this.tellServer().catch(ignore);
+  }
+
+  /** Checks a PIN here. `null` leaves it to the server, which holds hashes that this device lacks. */
+  private async holderOf(
+    pin: string,
+    qualifies: (staff: Staff) => boolean,
+    otherwise: string,
+  ): Promise<Staff | null> {
+    const { session, lockout } = this.stored;
+    const now = this.parts.clock.now();
+    const seconds = secondsLocked(lockout, now);
+    if (seconds > 0) throw new Refusal("too_many", "pin_locked", lockoutMessage(seconds));
+
+    const hash = hashPin(pin, session.pinSalt);
+    const people = this.parts.staff();
+    const holder = people.find((each) => each.active && each.pinHash === hash && qualifies(each));
+    if (holder) {
+      if (lockout.failures > 0) await this.set({ lockout: NO_LOCKOUT });
+      return holder;
+    }
+    const knowsEveryone = session.device.shared && people.length > 0;
+    if (!knowsEveryone && this.parts.link.online) return null;
+    await this.set({ lockout: afterWrongTry(lockout, now) });
+    throw forbidden(knowsEveryone ? otherwise : ONLY_OWN_PIN, "wrong_pin");
+  }
+
+  private set(changes: Partial<StoredStanding>): Promise<void> {
+    this.stored = { ...this.stored, ...changes };
+    return this.parts.changed();
+  }
+}
+
+const ONLY_OWN_PIN = "While offline, this device knows only the PIN of whoever signed it in.";

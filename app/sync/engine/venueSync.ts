@@ -1,0 +1,224 @@
+import type { BatchReply, Changes } from "@tillhouse/core/sync/protocol";
+import type { ServerClock } from "./clock";
+import { Feed } from "./feed";
+import { History } from "./history";
+import type { Link } from "./link";
+import { type Entry, Outbox } from "./outbox";
+import type { Ports } from "./ports";
+import { refusalFrom } from "./refusals";
+import { type Position, Replica } from "./replica";
+import { type Answer, Sender } from "./sender";
+import { Alarm, ignore, inTurn } from "./tasks";
+import type { View } from "./view";
+import { Waits } from "./waits";
+
+export interface VenueSyncParts {
+  ports: Ports;
+  link: Link;
+  clock: ServerClock;
+  view: View;
+  /** Starts every storage key of this venue, so that no queue is ever sent to another. */
+  prefix: string;
+  scope(): string;
+  reached(how: "poll" | "stream"): void;
+}
+
+/** While a queue this long drains, the changes that it causes are painted together. */
+const LONG_QUEUE = 50;
+const LONG_QUEUE_PAINT_MS = 100;
+const HISTORY_PRUNE_MS = 3_600_000;
+
+/** Keeps one venue's copy and queue in step with the server. */
+export class VenueSync {
+  readonly outbox: Outbox;
+  readonly waits: Waits;
+  readonly feed: Feed;
+  /** Orders the reads and writes of the queue in this window. */
+  readonly queueTurn = inTurn();
+  private readonly saveTurn = inTurn();
+  private readonly replica: Replica;
+  private readonly history: History;
+  private readonly sender: Sender;
+  /** In the copy and out of the queue, but still queued in storage until the copy is saved. */
+  private settled: Entry[] = [];
+  private historyPrunedAt = -Infinity;
+  private stopped = false;
+  private readonly painter = new Alarm(() => this.repaint());
+  private readonly saver = new Alarm(() => void this.save().catch(ignore));
+
+  constructor(private readonly parts: VenueSyncParts) {
+    const { ports, link, clock, prefix } = parts;
+    this.replica = new Replica(ports.storage, `${prefix}copy/`);
+    this.outbox = new Outbox(ports.storage, `${prefix}queue/`);
+    this.history = new History(ports.storage, `${prefix}sent/`);
+    this.waits = new Waits(ports, clock, this.outbox, () => {
+      this.repaint();
+      this.sender.send();
+    });
+    this.sender = new Sender(ports.timings, link, clock, {
+      epoch: () => this.position()?.epoch ?? null,
+      unanswered: () => this.waits.sendable(),
+      answered: (reply, answers) => this.answered(reply, answers),
+    });
+    this.feed = new Feed(ports, link, clock, {
+      position: () => this.position(),
+      advance: (changes) => this.take(changes),
+      replace: (changes) => this.replace(changes),
+      reached: (how) => {
+        parts.reached(how);
+        this.sender.send();
+      },
+    });
+  }
+
+  /** Paints from storage, and only then turns to the network. */
+  async start(): Promise<void> {
+    // The queue first: a sale that another window then moves out of it is in the copy read next.
+    await this.queueTurn(() => this.readQueue()).catch(ignore);
+    await this.replica.load().catch(ignore);
+    if (this.replica.position) this.parts.link.recall(this.replica.position.heardAt);
+    this.repaint();
+    if (!this.stopped) this.feed.reconnect();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.feed.stop();
+    this.sender.stop();
+    this.waits.stop();
+    this.painter.cancel();
+    this.saver.cancel();
+  }
+
+  /** On signing out. The queue and the history stay. */
+  async eraseCopy(): Promise<void> {
+    await this.saveTurn(() => this.replica.erase());
+  }
+
+  /** Queues an entry that is already stored. Call it in `queueTurn`. */
+  async admit(entry: Entry): Promise<void> {
+    if (this.outbox.skipsAhead(entry)) {
+      await this.readQueue(entry).catch(() => this.outbox.hold(entry));
+      this.repaint();
+    } else {
+      this.outbox.hold(entry);
+      if (entry.command.committed && !this.stopped) this.parts.view.add(entry.command);
+    }
+    this.parts.ports.host.tellWindows({ about: "queue" });
+    this.sender.send();
+  }
+
+  async hearOtherWindow(): Promise<void> {
+    await this.queueTurn(() => this.readQueue());
+    this.repaint();
+    this.sender.send();
+  }
+
+  /** Saves the copy now, and moves what it holds from the queue to the history. */
+  save(): Promise<void> {
+    return this.saveTurn(async () => {
+      if (this.stopped) return;
+      const now = this.parts.clock.now();
+      if (this.replica.prune(now)) this.repaint();
+      const settled = [...this.settled];
+      await this.replica.save(
+        settled.flatMap((entry) => [this.outbox.deleting(entry), ...this.history.saving(entry)]),
+      );
+      this.settled = this.settled.slice(settled.length);
+      if (now - this.historyPrunedAt < HISTORY_PRUNE_MS) return;
+      this.historyPrunedAt = now;
+      await this.history.prune(now);
+    });
+  }
+
+  private get queueIsShort(): boolean {
+    return this.outbox.size < LONG_QUEUE;
+  }
+
+  private position(): Position | null {
+    const { position } = this.replica;
+    return position?.scope === this.parts.scope() ? position : null;
+  }
+
+  private async readQueue(own?: Entry): Promise<void> {
+    const read = await this.outbox.catchUp(own);
+    await this.waits.adopt(read.filter((entry) => entry !== own));
+  }
+
+  private take(changes: Changes): void {
+    this.replica.take(changes, this.parts.scope());
+    if (this.queueIsShort) this.repaint();
+    else this.painter.set(LONG_QUEUE_PAINT_MS);
+    this.saver.set(this.parts.ports.timings.saveMs);
+  }
+
+  /** A whole working set may come from a restored database, which lacks what was sent since. */
+  private async replace(changes: Changes): Promise<void> {
+    const before = this.replica.position;
+    if (before?.epoch !== changes.epoch || before.cursor > changes.cursor) {
+      await this.queueTurn(() => this.requeueLost(changes));
+    }
+    if (this.stopped) return;
+    this.take(changes);
+    this.repaint();
+  }
+
+  private async requeueLost({ epoch, cursor }: Changes): Promise<void> {
+    const isLost = ({ answer }: Entry): boolean =>
+      answer !== undefined && (answer.epoch !== epoch || answer.cursor > cursor);
+    await this.save().catch(ignore);
+    const kept = await this.history.read().catch((): Entry[] => []);
+    const lost = [...kept, ...this.settled, ...this.outbox.entries].filter(isLost);
+    if (lost.length === 0) return;
+    const again = lost.map(({ seq, command }) => ({
+      seq,
+      command: { ...command, committed: true, offline: true, resent: true as const },
+    }));
+    await this.parts.ports.storage.write(again.map((entry) => this.outbox.saving(entry)));
+    this.settled = this.settled.filter((entry) => !isLost(entry));
+    for (const entry of lost) this.outbox.release(entry);
+    this.outbox.insert(again);
+  }
+
+  private async answered({ epoch, cursor }: BatchReply, answers: Answer[]): Promise<void> {
+    if (epoch !== this.replica.position?.epoch) {
+      await this.feed.pull();
+      throw new Error("The database has been restored, so the batch must go again.");
+    }
+    for (const { entry, sent, result } of answers) {
+      if (!this.outbox.has(entry)) continue;
+      if (result.ok || sent.committed) {
+        entry.answer = { epoch, cursor, refusal: result.ok ? null : result.problem };
+      } else if (!entry.command.committed) {
+        await this.waits.refuse(entry, refusalFrom(result.status, result.problem));
+      }
+      // Otherwise staff were shown it as done while it was out, so it goes again as committed.
+    }
+    if (cursor > (this.replica.position?.cursor ?? 0)) this.feed.expectChanges();
+    else this.repaint();
+  }
+
+  private repaint(): void {
+    if (this.stopped) return;
+    this.painter.cancel();
+    const { position, records } = this.replica;
+    const done: Entry[] = [];
+    const waiting: Entry[] = [];
+    for (const entry of this.outbox.entries) {
+      const { answer } = entry;
+      const held = answer && answer.epoch === position?.epoch && answer.cursor <= position.cursor;
+      (held ? done : waiting).push(entry);
+    }
+    for (const entry of done) this.outbox.release(entry);
+    this.settled.push(...done);
+    if (done.length > 0) this.saver.set(this.parts.ports.timings.saveMs);
+    if (done.length > 0 && !waiting.some(({ answer }) => answer)) this.feed.caughtUp();
+    const shown = waiting.filter((entry) => this.waits.isShown(entry));
+    this.parts.view.repaint(
+      records,
+      shown.map(({ command }) => command),
+      position !== null,
+    );
+    for (const entry of done) this.waits.fulfil(entry);
+  }
+}
