@@ -22,5 +22,8 @@ export const preview = (action: Action): Effects => device.venue.dispatcher.prev
 export const newId = (): string => randomUuid(randomBytes);
 
 /** Its receipt number is given when it is dispatched, so read that from the bill. */
-export const newOpening = (kind: BillKind, name: string, rest?: Partial<BillOpening>): BillOpening =>
-  openingFor(randomBytes, { kind, name, ...rest });
+export const newOpening = (
+  kind: BillKind,
+  name: string,
+  rest?: Partial<BillOpening>,
+): BillOpening => openingFor(randomBytes, { kind, name, ...rest });

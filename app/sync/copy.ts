@@ -1,3 +1,4 @@
+import { cachedPerObject } from "@tillhouse/core/collections";
 import type { Books } from "@tillhouse/core/commands/types";
 import type { Menu } from "@tillhouse/core/menu/ringLine";
 import type { Venue } from "@tillhouse/core/venue/types";
@@ -34,3 +35,15 @@ export const useVenue = (): Venue => signedIn(useStore(device.session, ({ venue 
 export const readVenue = (): Venue => signedIn(device.session.getState().venue);
 
 export const readBooks = (): Books => device.venue.view.books;
+
+const promotionsIn = cachedPerObject((promotions: Copy["promotion"]) => Object.values(promotions));
+
+export function readMenu(): Menu {
+  const { product, modifierGroup, promotion } = readCopy();
+  return {
+    timezone: readVenue().timezone,
+    product: (id) => product[id],
+    modifierGroup: (id) => modifierGroup[id],
+    promotions: promotionsIn(promotion),
+  };
+}

@@ -19,7 +19,10 @@ export const EMPTY_COPY = toCopy({});
 export const kindsIn = (holder: Partial<Record<SyncedKind, unknown>>): SyncedKind[] =>
   Object.keys(holder) as SyncedKind[];
 
-export function withRecords<T extends { id: string }>(held: ById<T>, records: Iterable<T>): ById<T> {
+export function withRecords<T extends { id: string }>(
+  held: ById<T>,
+  records: Iterable<T>,
+): ById<T> {
   const next = { ...held };
   for (const record of records) next[record.id] = record;
   return next;

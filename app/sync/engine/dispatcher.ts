@@ -1,6 +1,6 @@
 import { sealPin } from "@tillhouse/core/access/sealedPin";
 import { applyCommand } from "@tillhouse/core/commands/apply";
-import { needsServer } from "@tillhouse/core/commands/approval";
+import { needsServer, tendersOf } from "@tillhouse/core/commands/approval";
 import type { Action, Command, Effects } from "@tillhouse/core/commands/types";
 import { LIMITS } from "@tillhouse/core/limits";
 import type { SentCommand, SessionView } from "@tillhouse/core/sync/protocol";
@@ -25,7 +25,7 @@ export interface DispatchOptions {
 }
 
 export interface WaitOptions extends DispatchOptions {
-  /** With no answer by then it goes on as done, as it would offline. */
+  /** For money already in hand: offline, or with no answer by then, it goes on as done. */
   commitAfterMs?: number;
 }
 
@@ -42,6 +42,10 @@ export interface DispatcherParts {
 /** Leaves room in a request for what is sent around a command. */
 const COMMAND_BYTES = LIMITS.requestBytes - 1024;
 
+/** It may move money that has not moved yet, so it can never be taken as done unanswered. */
+const asksTerminal = (action: Action): boolean =>
+  action.type === "refund" || tendersOf(action).some((tender) => tender.pending);
+
 /** Turns what staff did into stored, queued commands. */
 export class Dispatcher {
   constructor(private readonly parts: DispatcherParts) {}
@@ -54,17 +58,15 @@ export class Dispatcher {
 
   async dispatch(action: Action, { approval }: DispatchOptions = {}): Promise<void> {
     if (needsServer(action)) return this.dispatchAndWait(action, { approval });
-    const { sync } = this.parts;
-    const command = this.approved(action, approval);
-    await sync.queueTurn(async () => sync.admit(await this.store(command)));
+    await this.commit(action, approval);
   }
 
   async dispatchAndWait(action: Action, options: WaitOptions = {}): Promise<void> {
     const { ports, link, clock, sync } = this.parts;
-    const commitAfterMs = needsServer(action) ? undefined : options.commitAfterMs;
+    const commitAfterMs = asksTerminal(action) ? undefined : options.commitAfterMs;
     const thenCommit = commitAfterMs !== undefined;
     if (!link.online) {
-      if (thenCommit) return this.dispatch(action, options);
+      if (thenCommit) return this.commit(action, options.approval);
       throw needsConnection();
     }
     const waitMs = commitAfterMs ?? ports.timings.answerMs;
@@ -77,6 +79,12 @@ export class Dispatcher {
       };
       sync.queueTurn(queue).catch(reject);
     });
+  }
+
+  private async commit(action: Action, approval: Approval | undefined): Promise<void> {
+    const { sync } = this.parts;
+    const command = this.approved(action, approval);
+    await sync.queueTurn(async () => sync.admit(await this.store(command)));
   }
 
   private async store(command: SentCommand, wait?: Entry["wait"]): Promise<Entry> {

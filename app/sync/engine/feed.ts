@@ -124,7 +124,8 @@ export class Feed {
     this.stream = stream;
     const parser = createParser({
       onEvent: ({ event, data }) => {
-        if (event === "changes" && this.stream === stream) this.onEvent(JSON.parse(data) as Changes);
+        if (event === "changes" && this.stream === stream)
+          this.onEvent(JSON.parse(data) as Changes);
       },
     });
     this.silence.reset(this.ports.timings.silenceMs);

@@ -75,7 +75,10 @@ export class Sender {
     const batch = this.nextBatch();
     if (epoch === null || batch.length === 0) return false;
     const commands = batch.map(({ sent }) => sent);
-    const reply = await this.link.callPromptly<BatchReply>("POST", "/commands", { epoch, commands });
+    const reply = await this.link.callPromptly<BatchReply>("POST", "/commands", {
+      epoch,
+      commands,
+    });
     if (this.stopped) return false;
     const results = new Map(reply.results.map((result) => [result.id, result]));
     const answers = batch.flatMap((item) => {

@@ -89,7 +89,8 @@ export class Standing {
       await this.tellUntold();
       const before = this.stored;
       const session = await this.parts.link.callPromptly<SessionView>("GET", "/auth/session");
-      if (this.stored === before) await this.set({ ...standingFrom(session), lockout: before.lockout });
+      if (this.stored === before)
+        await this.set({ ...standingFrom(session), lockout: before.lockout });
     });
   }
 
