@@ -11,7 +11,10 @@ export interface ClockMessage {
 /** The server behind a test-only entry, whose clock this process can move. */
 export class TestServer extends ServerProcess {
   constructor(env: Record<string, string> = {}) {
-    super({ file: TEST_SERVER_FILE, env: { WEB_DIR, CLOCK_OFFSET_MS: "0", ...env } });
+    super({
+      file: TEST_SERVER_FILE,
+      env: { WEB_DIR, LOCAL_DEVICES: "all", CLOCK_OFFSET_MS: "0", ...env },
+    });
   }
 
   now(): Date {

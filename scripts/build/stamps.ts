@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSy
 import { dirname, join, relative } from "node:path";
 import { DIST, ROOT } from "../paths";
 
-const NOT_SOURCE = /^(\..*|node_modules|test|dist|android|ios|.*\.tsbuildinfo)$/;
+const NOT_SOURCE = /^(\..*|node_modules|test|dist|generated|android|ios|.*\.tsbuildinfo)$/;
 
 /** Every source file at or under these paths of the repository, in a fixed order. */
 export function sourceFiles(paths: string[]): string[] {

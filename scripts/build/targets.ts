@@ -33,7 +33,7 @@ export const TARGETS: Target[] = [
     make: () => bundleServer("server/src/cli/main.ts", COMMAND_FILE),
   },
   webTarget("staff", "the staff app"),
-  ...(existsSync(join(APP_DIR, "guest.ts")) ? [webTarget("guest", "the customer pages")] : []),
+  ...(existsSync(join(APP_DIR, "GuestApp.tsx")) ? [webTarget("guest", "the customer pages")] : []),
 ];
 
 /** Makes a target unless its sources are unchanged. A full build also serves for a quick one. */
