@@ -1,18 +1,18 @@
+import { livePayments } from "../bills/payments";
 import type { Bill } from "../bills/types";
 
 /** The customer whose receipt this is: a part's own payer, or the bill's one customer. */
 export function receiptOwner(bill: Bill, part?: number): string | null {
   const paymentIds = bill.parts.find((each) => each.part === part)?.paymentIds ?? [];
   const payers = new Set(
-    bill.payments
-      .filter((payment) => payment.status !== "failed")
-      .filter((payment) => !bill.reversals.some(({ paymentId }) => paymentId === payment.id))
+    livePayments(bill)
       .filter((payment) => part === undefined || paymentIds.includes(payment.id))
       .flatMap((payment) => payment.customerId ?? []),
   );
-  const onlyPayer = payers.size === 1 ? ([...payers][0] ?? null) : null;
-  if (part !== undefined) return onlyPayer;
-  return bill.customerId ?? (bill.parts.length === 0 ? onlyPayer : null);
+  if (part === undefined && bill.customerId !== null) payers.add(bill.customerId);
+  const isShared =
+    payers.size > 1 || (part === undefined && bill.parts.length > 0 && !bill.customerId);
+  return isShared ? null : ([...payers][0] ?? null);
 }
 
 /**

@@ -1,0 +1,197 @@
+import type { LineFigures, PartFigures, UnitFigures } from "../bills/figures";
+import { livePayments, takenBy } from "../bills/payments";
+import { figuresOf } from "../bills/totals";
+import type { Bill, Payment } from "../bills/types";
+import { groupBy, sumBy } from "../collections";
+import { type Pence, spread } from "../money/rounding";
+import { REWARD_PROMO_ID } from "../pricing/promotions";
+import type { Earning, LoyaltyTerms } from "./types";
+
+/** A customer's id, or `null` for whatever belongs to no account. */
+type Holder = string | null;
+
+interface Spend {
+  goods: Pence;
+  stamps: number;
+}
+
+const NOTHING: Earning = { points: 0, stamps: 0, rewardsUsed: 0 };
+const RATE_SCALE = 10_000;
+
+const pointsFor = (goods: Pence, pointsPerPound: number): number =>
+  Math.floor((goods * Math.round(pointsPerPound * RATE_SCALE)) / (100 * RATE_SCALE));
+
+/** A unit that was given away, as a reward or on the house, was not paid for. */
+const earnsStamp = (
+  { line }: LineFigures,
+  unit: UnitFigures | undefined,
+  terms: LoyaltyTerms,
+): boolean =>
+  unit !== undefined &&
+  unit.net > 0 &&
+  unit.promoId !== REWARD_PROMO_ID &&
+  line.productId !== null &&
+  (terms.card?.productIds.includes(line.productId) ?? false);
+
+const stampsIn = (line: LineFigures | undefined, units: number[], terms: LoyaltyTerms): number =>
+  line ? units.filter((unit) => earnsStamp(line, line.units[unit], terms)).length : 0;
+
+const holderOfPart = (bill: Bill, part: PartFigures | undefined): Holder =>
+  part?.payments.find((payment) => payment.customerId)?.customerId ?? bill.customerId;
+
+function holderOf(bill: Bill, payment: Payment | undefined): Holder {
+  const part = figuresOf(bill).parts.find((each) => each.payments.some((own) => own === payment));
+  return payment?.customerId ?? holderOfPart(bill, part);
+}
+
+/** Guests who settled by item have their own items. The rest is shared by what each paid. */
+function spendByHolder(bill: Bill, terms: LoyaltyTerms): Map<Holder, Spend> {
+  const figures = figuresOf(bill);
+  const lines = new Map(figures.lines.map((line) => [line.line.id, line]));
+  const guests = figures.parts.filter((part) => part.settled && part.mode === "items");
+  const spends = new Map<Holder, Spend>();
+  const add = (holder: Holder, goods: Pence, stamps: number): void => {
+    const spend = spends.get(holder) ?? { goods: 0, stamps: 0 };
+    spends.set(holder, { goods: spend.goods + goods, stamps: spend.stamps + stamps });
+  };
+
+  const taken = guests.flatMap((guest) => {
+    const holder = holderOfPart(bill, guest);
+    return guest.items.map(({ lineId, units, amount, sharedBy }) => {
+      // A shared unit's stamp goes to its first guest, once they have all paid.
+      const stamped =
+        (sharedBy[0] ?? guest.part) === guest.part &&
+        sharedBy.every((sharer) => guests.some(({ part }) => part === sharer));
+      const stamps = stamped ? stampsIn(lines.get(lineId), units, terms) : 0;
+      add(holder, amount, stamps);
+      return { lineId, goods: amount, stamps };
+    });
+  });
+
+  const takenByLine = groupBy(taken, ({ lineId }) => lineId);
+  const paidLines = figures.lines.filter(({ line }) => line.paidQty >= line.qty);
+  const restOf = (field: keyof Spend, whole: (line: LineFigures) => number): number =>
+    sumBy(paidLines, (line) =>
+      Math.max(0, whole(line) - sumBy(takenByLine.get(line.line.id) ?? [], (item) => item[field])),
+    );
+  // What was written off, or handed back on an open tab, has not been paid.
+  const money = Math.max(0, figures.paid - sumBy(guests, (part) => part.goods + part.service));
+  const goods = Math.min(
+    money,
+    restOf("goods", (line) => line.total),
+  );
+  const stamps = restOf("stamps", (line) => stampsIn(line, [...line.units.keys()], terms));
+
+  const others = livePayments(bill).filter(
+    (p) => !guests.some((part) => part.payments.includes(p)),
+  );
+  const payers = [...groupBy(others, (payment) => holderOf(bill, payment))];
+  const weights = payers.map(([, payments]) => takenBy(bill, payments).paid);
+  const [goodsShares, stampShares] = [spread(goods, weights), spread(stamps, weights)];
+  payers.forEach(([holder], index) =>
+    add(holder, goodsShares[index] ?? 0, stampShares[index] ?? 0),
+  );
+  return spends;
+}
+
+/** A refund comes off whoever made the payment, then off the others. */
+function takeBackRefunds(bill: Bill, terms: LoyaltyTerms, spends: Map<Holder, Spend>): void {
+  const { lines } = figuresOf(bill);
+  for (const refund of bill.refunds.filter(({ status }) => status === "succeeded")) {
+    const payment = bill.payments.find(({ id }) => id === refund.paymentId);
+    const due: Spend = {
+      goods: sumBy(refund.vat, (row) => row.gross),
+      stamps: sumBy(refund.lines, ({ lineId, units }) =>
+        stampsIn(
+          lines.find(({ line }) => line.id === lineId),
+          units,
+          terms,
+        ),
+      ),
+    };
+    const own = spends.get(holderOf(bill, payment));
+    for (const spend of [...(own ? [own] : []), ...spends.values()]) {
+      for (const field of ["goods", "stamps"] as const) {
+        const part = Math.min(spend[field], due[field]);
+        spend[field] -= part;
+        due[field] -= part;
+      }
+    }
+  }
+}
+
+/** A free unit of anything but the card's reward is on nobody's account. */
+function rewardsByHolder(bill: Bill, terms: LoyaltyTerms): Map<Holder, number> {
+  const returned = bill.refunds.flatMap(({ status, lines }) =>
+    status === "succeeded" ? lines : [],
+  );
+  const used = new Map<Holder, number>();
+  for (const line of bill.lines.filter(({ rewardQty }) => rewardQty > 0)) {
+    const isReward = line.productId === terms.card?.rewardProductId;
+    const holder = isReward ? (line.rewardCustomerId ?? bill.customerId) : null;
+    const givenBack = sumBy(returned, ({ lineId, units }) =>
+      lineId === line.id ? units.filter((unit) => unit < line.rewardQty).length : 0,
+    );
+    used.set(holder, (used.get(holder) ?? 0) + line.rewardQty - givenBack);
+  }
+  return used;
+}
+
+/** All that a bill, as it now stands, has given to or taken from each account. */
+export function earningsOf(bill: Bill, terms: LoyaltyTerms): Map<Holder, Earning> {
+  const spends = spendByHolder(bill, terms);
+  takeBackRefunds(bill, terms, spends);
+  const rewards = rewardsByHolder(bill, terms);
+  let cheapest = Infinity;
+  for (const line of figuresOf(bill).lines) {
+    for (const unit of line.units) {
+      if (earnsStamp(line, unit, terms)) cheapest = Math.min(cheapest, unit.net);
+    }
+  }
+  const holders = new Set([...spends.keys(), ...rewards.keys()]);
+  return new Map(
+    [...holders].map((holder) => {
+      const { goods, stamps } = spends.get(holder) ?? { goods: 0, stamps: 0 };
+      const earning: Earning = {
+        points: pointsFor(goods, terms.pointsPerPound),
+        // A bare refund names no items, so it leaves the stamps that the money kept could buy.
+        stamps: Math.min(stamps, Math.ceil(goods / cheapest)),
+        rewardsUsed: rewards.get(holder) ?? 0,
+      };
+      return [holder, earning];
+    }),
+  );
+}
+
+export interface EarningChange {
+  before: Bill | undefined;
+  after: Bill;
+  terms: LoyaltyTerms;
+}
+
+/** What one command did to each account, over every bill that it changed, so a merge nets out. */
+export function earningDifferences(changes: readonly EarningChange[]): Map<Holder, Earning> {
+  const totals = new Map<Holder, Earning>();
+  const add = (bill: Bill | undefined, terms: LoyaltyTerms, sign: number): void => {
+    for (const [holder, earning] of bill ? earningsOf(bill, terms) : []) {
+      const total = totals.get(holder) ?? NOTHING;
+      totals.set(holder, {
+        points: total.points + sign * earning.points,
+        stamps: total.stamps + sign * earning.stamps,
+        rewardsUsed: total.rewardsUsed + sign * earning.rewardsUsed,
+      });
+    }
+  };
+  for (const { before, after, terms } of changes) {
+    add(before, terms, -1);
+    add(after, terms, 1);
+  }
+  return new Map([...totals].filter(([, total]) => Object.values(total).some(Boolean)));
+}
+
+/** Most bills name no customer and use no reward, and need no more thought. */
+export const involvesLoyalty = (bill: Bill | undefined): boolean =>
+  bill !== undefined &&
+  (bill.customerId !== null ||
+    bill.payments.some(({ customerId }) => customerId !== null) ||
+    bill.lines.some(({ rewardQty }) => rewardQty > 0));

@@ -1,0 +1,157 @@
+import type { BillFigures, PartFigures } from "../bills/figures";
+import { partName } from "../bills/parts";
+import { changeFor, livePayments } from "../bills/payments";
+import { figuresOf } from "../bills/totals";
+import type { Bill, Payment, PaymentMethod, Refund, VatRow } from "../bills/types";
+import { sumBy } from "../collections";
+import { formatMoney } from "../money/format";
+import type { Pence } from "../money/rounding";
+import { notFound } from "../refusal";
+import { formatDate, type Instant, wallClock } from "../time/venueTime";
+import type { Venue } from "../venue/types";
+import { billItems, type ItemStyle, nameOfLine, partItems } from "./items";
+import type { Receipt, ReceiptOptions, ReceiptRefund, ReceiptRow, ReceiptVat } from "./types";
+
+export type ReceiptVenue = Pick<Venue, "name" | "address" | "vatNumber" | "currency" | "timezone">;
+
+/** What differs between a whole bill and one part of it. */
+type Charges = Pick<Receipt, "items" | "adjustments" | "total" | "balance"> & {
+  vat: VatRow[];
+  payments: Payment[];
+  /** Settled by something other than these payments. */
+  credits: ReceiptRow[];
+};
+
+const METHOD_NAMES: Record<PaymentMethod, string> = {
+  cash: "Cash",
+  card: "Card",
+  online: "Online",
+};
+const SERVICE = "Optional service";
+
+const rowUnlessZero = (label: string, amount: Pence): ReceiptRow[] =>
+  amount === 0 ? [] : [{ label, amount, notes: [] }];
+
+const linesIn = (text: string): string[] =>
+  text.split(/[\r\n]+/).flatMap((line) => line.trim() || []);
+
+function timeAt(at: Instant, venue: ReceiptVenue): string {
+  const { date, time } = wallClock(at, venue.timezone);
+  return `${formatDate(date)}, ${time}`;
+}
+
+function billCharges(bill: Bill, figures: BillFigures, style: ItemStyle): Charges {
+  const items = billItems(figures.lines, style);
+  const listed = sumBy(items, (item) => item.amount);
+  const changes = [
+    ...rowUnlessZero("Discount", figures.goods - listed),
+    ...rowUnlessZero(SERVICE, figures.serviceCharge),
+  ];
+  return {
+    items,
+    adjustments: changes.length > 0 ? [...rowUnlessZero("Subtotal", listed), ...changes] : [],
+    total: figures.total,
+    balance: figures.balance,
+    vat: figures.vat,
+    payments: livePayments(bill),
+    credits: rowUnlessZero("Written off", figures.writtenOff),
+  };
+}
+
+/** An equal share lists the whole bill, since a receipt must say what was sold. */
+function partCharges(bill: Bill, whole: Charges, part: PartFigures, style: ItemStyle): Charges {
+  const byItem = part.mode === "items";
+  const items = byItem ? partItems(bill, part, style) : whole.items;
+  const share = byItem
+    ? rowUnlessZero("Discount", part.goods - sumBy(items, (item) => item.amount))
+    : [...rowUnlessZero("Whole bill", whole.total), ...rowUnlessZero("This share", part.goods)];
+  return {
+    items,
+    adjustments: [...share, ...rowUnlessZero(SERVICE, part.service)],
+    total: part.goods + part.service,
+    balance: part.balance,
+    vat: part.vat,
+    payments: part.payments,
+    credits: rowUnlessZero(part.credit > 0 ? "Paid earlier" : "Carried over", part.credit),
+  };
+}
+
+function paymentRow(payment: Payment, currency: string): ReceiptRow {
+  const money = (amount: Pence): string => formatMoney(amount, currency);
+  const { amount, tip, tendered } = payment;
+  const change = changeFor(payment);
+  return {
+    label: `${METHOD_NAMES[payment.method]}${payment.deposit ? " deposit" : ""}`,
+    amount,
+    notes: [
+      ...(tip > 0 ? [`Plus ${money(tip)} tip: ${money(amount + tip)} in all`] : []),
+      ...(tendered && change > 0 ? [`${money(tendered)} given, ${money(change)} change`] : []),
+    ],
+  };
+}
+
+const vatTable = (rows: VatRow[], venue: ReceiptVenue): ReceiptVat[] =>
+  venue.vatNumber ? rows.map((row) => ({ ...row, net: row.gross - row.vat })) : [];
+
+const refundEntry = (bill: Bill, refund: Refund, venue: ReceiptVenue): ReceiptRefund => ({
+  row: {
+    label: `Refund (${METHOD_NAMES[refund.method].toLowerCase()})`,
+    amount: -refund.amount,
+    notes: [
+      timeAt(refund.at, venue),
+      ...refund.lines.map(({ lineId, qty }) => `${qty} × ${nameOfLine(bill, lineId)}`),
+    ],
+  },
+  vat: vatTable(
+    refund.vat.map(({ rate, gross, vat }) => ({ rate, gross: 0 - gross, vat: 0 - vat })),
+    venue,
+  ),
+});
+
+/**
+ * A bill until it is paid, then a simplified VAT invoice; with a customer's name and address, a
+ * full one. Throws if `part` is not one of the bill's.
+ */
+export function receiptOf(bill: Bill, venue: ReceiptVenue, options: ReceiptOptions = {}): Receipt {
+  const figures = figuresOf(bill);
+  const part = figures.parts.find((each) => each.part === options.part);
+  if (options.part !== undefined && !part) throw notFound("part of the bill");
+  const { currency, vatNumber } = venue;
+  const invoiceTo = linesIn(bill.invoiceTo);
+  const style = { currency, invoice: vatNumber !== "" && invoiceTo.length > 0 };
+  const whole = billCharges(bill, figures, style);
+  const { vat, payments, credits, ...charges } = part
+    ? partCharges(bill, whole, part, style)
+    : whole;
+
+  const taken = payments.filter(({ status }) => status === "succeeded");
+  const paid = charges.balance <= 0 && (taken.length > 0 || bill.status === "closed");
+  const paidTitle = style.invoice ? "VAT invoice" : "Receipt";
+  const paidAt = paid ? (taken.at(-1)?.at ?? bill.closedAt) : null;
+  const refunds = bill.refunds.filter(
+    ({ status, paymentId }) => status === "succeeded" && taken.some(({ id }) => id === paymentId),
+  );
+  return {
+    ...charges,
+    title: paid ? paidTitle : "Bill",
+    marks: [
+      ...(bill.trial ? (["Trial"] as const) : []),
+      ...(options.copy ? (["Copy"] as const) : []),
+    ],
+    venueName: venue.name,
+    venueLines: [...linesIn(venue.address), ...(vatNumber ? [`VAT number ${vatNumber}`] : [])],
+    currency,
+    number: part ? `${bill.number}/${part.part}` : bill.number,
+    time: timeAt(paidAt ?? bill.orders.at(-1)?.createdAt ?? bill.openedAt, venue),
+    subject: [bill.name, part && partName(part.part, part.mode)].filter(Boolean).join(" · "),
+    invoiceTo,
+    vat: vatTable(vat, venue),
+    payments: [...credits, ...taken.map((payment) => paymentRow(payment, currency))],
+    refunds: refunds.map((refund) => refundEntry(bill, refund, venue)),
+    footnotes: [
+      ...(vatNumber && !paid ? ["This is not a VAT receipt."] : []),
+      ...(bill.trial ? ["Made during a trial of this till."] : []),
+      ...(paid ? ["Thank you."] : []),
+    ],
+  };
+}

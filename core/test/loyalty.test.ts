@@ -1,0 +1,162 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { shownBalance, withEarning } from "../src/loyalty/account";
+import { earningDifferences, earningsOf } from "../src/loyalty/earnings";
+import { line, testTill } from "./support/till";
+
+const terms = {
+  pointsPerPound: 1,
+  card: { productIds: ["coffee"], stampsNeeded: 5, rewardProductId: "coffee" },
+};
+
+function tabWith(lines, opening = { customerId: "ann" }) {
+  const till = testTill();
+  const tab = till.open(opening);
+  tab.order(lines);
+  const earned = (who = "ann", under = terms) => {
+    const {
+      points = 0,
+      stamps = 0,
+      rewardsUsed = 0,
+    } = earningsOf(tab.bill(), under).get(who) ?? {};
+    return [points, stamps, rewardsUsed];
+  };
+  return { till, tab, earned };
+}
+
+describe("what a bill earns", () => {
+  test("nothing until it is paid; then whole points on goods alone, and a stamp a unit", () => {
+    const { tab, earned } = tabWith([line("coffee", 320, 2), line("cake", 659)]);
+    tab.act("setService", { percent: 10 });
+    tab.cash(1000);
+    expect(earned()).toEqual([0, 0, 0]);
+    tab.cash(429, { tip: 500 });
+    expect(earned()).toEqual([12, 2, 0]);
+  });
+
+  test("a fractional rate loses no point to floating point", () => {
+    const { tab, earned } = tabWith([line("cake", 10_000)]);
+    tab.cash(10_000);
+    expect(earned("ann", { ...terms, pointsPerPound: 0.29 })[0]).toBe(29);
+  });
+
+  test("a reward is spent when used, and earns no stamp", () => {
+    const { tab, earned } = tabWith([line("coffee", 300, 3)]);
+    tab.act("useReward", { lineId: "coffee" });
+    expect(earned()).toEqual([0, 0, 1]);
+    tab.cash(600);
+    expect(earned()).toEqual([6, 2, 1]);
+  });
+
+  test("a free unit of another product is on nobody's account", () => {
+    const { tab, earned } = tabWith([line("steak", 2500)]);
+    tab.act("useReward", { lineId: "steak" });
+    expect([earned()[2], earned(null)[2]]).toEqual([0, 1]);
+  });
+
+  test("each guest of a split by item earns on their own items, as soon as they pay", () => {
+    const { tab, earned } = tabWith([line("coffee", 300, 3), line("wine", 2000)], {});
+    const moves = [
+      { lineId: "coffee", qty: 2, parts: [2] },
+      { lineId: "wine", qty: 1, parts: [1, 2] },
+    ];
+    tab.act("splitByItem", { moves });
+    tab.card(1600, { splitPart: 2, customerId: "bob" });
+    expect([earned("bob"), earned()]).toEqual([
+      [16, 2, 0],
+      [0, 0, 0],
+    ]);
+    tab.cash(1000, { splitPart: 1, customerId: "ann" });
+    tab.card(300, { splitPart: 1 });
+    expect([earned("bob"), earned()]).toEqual([
+      [16, 2, 0],
+      [13, 1, 0],
+    ]);
+  });
+
+  test("equal shares earn their share, and no stamp is given twice", () => {
+    const { tab, earned } = tabWith([line("coffee", 400, 3)], {});
+    tab.act("splitEqually", { ways: 2 });
+    tab.cash(600, { splitPart: 1, customerId: "ann" });
+    tab.cash(600, { splitPart: 2, customerId: "bob" });
+    expect([earned(), earned("bob")]).toEqual([
+      [6, 2, 0],
+      [6, 1, 0],
+    ]);
+  });
+
+  test("a customer added after paying gets it all, and undoing the payment takes it back", () => {
+    const { tab, earned } = tabWith([line("coffee", 300)], {});
+    const paymentId = tab.cash(300);
+    tab.act("editBill", { details: { customerId: "ann" } });
+    expect(earned()).toEqual([3, 1, 0]);
+    tab.act("reversePayment", { paymentId, reason: "Wrong tap" });
+    expect(earned()).toEqual([0, 0, 0]);
+  });
+
+  test("a refund takes back its items' stamps, and a whole refund everything", () => {
+    const { tab, earned } = tabWith([line("coffee", 300, 3), line("cake", 2000)]);
+    tab.cash(2900, { closesTab: true });
+    tab.refund({ lines: [{ lineId: "cake", qty: 1 }] });
+    expect(earned()).toEqual([9, 3, 0]);
+    tab.refund({ lines: [{ lineId: "coffee", qty: 1 }] });
+    expect(earned()).toEqual([6, 2, 0]);
+    tab.refund({ amount: 50 });
+    expect(earned()).toEqual([5, 2, 0]);
+    tab.refund({ amount: 550 });
+    expect(earned()).toEqual([0, 0, 0]);
+  });
+
+  test("money handed back on an open tab earns nothing until it is paid again", () => {
+    const { tab, earned } = tabWith([line("coffee", 300, 4)]);
+    tab.cash(1200);
+    tab.refund({ amount: 1200 });
+    expect(earned()).toEqual([0, 0, 0]);
+    tab.card(1200);
+    expect(earned()).toEqual([12, 4, 0]);
+  });
+
+  test("a walk-out earns only on what was paid", () => {
+    const { tab, earned } = tabWith([line("coffee", 300, 4)]);
+    tab.cash(300);
+    tab.act("writeOff", { reason: "Left" });
+    expect(earned()).toEqual([3, 1, 0]);
+  });
+
+  test("merging a paid tab into an unpaid one changes no account", () => {
+    const { till, tab } = tabWith([line("coffee", 300, 2)]);
+    tab.cash(600);
+    const other = till.open();
+    other.order([line("cake", 500)]);
+    const before = new Map(till.bills);
+    const { bills } = tab.act("mergeBill", { intoBillId: other.id });
+    const changes = bills.map((after) => ({ before: before.get(after.id), after, terms }));
+    expect(earningDifferences(changes)).toEqual(new Map());
+  });
+});
+
+describe("an account", () => {
+  const stamp = (balance, stamps) => withEarning(balance, { points: 0, stamps, rewardsUsed: 0 }, 5);
+  const account = (stamps, rewards) => ({ points: 0, stamps, rewards });
+
+  test("a full card becomes a reward, and the surplus carries", () => {
+    expect(stamp(account(4, 0), 1)).toEqual(account(0, 1));
+    expect(stamp(account(4, 0), 8)).toEqual(account(2, 2));
+  });
+
+  test("stamps behind a spent reward are owed, and shown as none", () => {
+    const owing = stamp(account(0, 0), -2);
+    expect(shownBalance(owing)).toEqual(account(0, 0));
+    expect(stamp(owing, 2)).toEqual(account(0, 0));
+  });
+
+  test("taking back what was just earned restores it", () => {
+    fc.assert(
+      fc.property(fc.nat(4), fc.nat(3), fc.nat(30), (stamps, rewards, earned) => {
+        const start = account(stamps, rewards);
+        expect(stamp(stamp(start, earned), -earned)).toEqual(start);
+      }),
+      { seed: 19 },
+    );
+  });
+});
