@@ -4,6 +4,7 @@ import { secrets } from "../platform/secrets";
 import { storage } from "../platform/storage";
 import { Device } from "./engine/device";
 import { TIMINGS } from "./engine/ports";
+import { keepUpToDate } from "./updates";
 
 /** The app's one engine. Screens reach it through the other files in this folder. */
 export const device = new Device({
@@ -18,4 +19,5 @@ export const device = new Device({
 /** Call once, before the first render. */
 export function startDevice(): void {
   void device.start();
+  keepUpToDate(device);
 }

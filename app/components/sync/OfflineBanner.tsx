@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "@/components/common/AppText";
+import { Glyph } from "@/components/common/Glyph";
+import { useConnection } from "@/sync/connection";
+import { useSession } from "@/sync/session";
+import { useColors } from "@/theme/scheme";
+import { outageMessage } from "./connectionWords";
+import { useStyles } from "./OfflineBanner.styles";
+
+/** Says when the server is away or slow. It never takes a tap, and the spinner moves nothing. */
+export function OfflineBanner(): ReactElement | null {
+  const styles = useStyles();
+  const colors = useColors();
+  const { top } = useSafeAreaInsets();
+  const connection = useConnection();
+  const { device, access, signedInAs } = useSession();
+  if (!device) return null;
+
+  const message = outageMessage(connection, (access ?? signedInAs?.role) !== "kitchen");
+  if (message) {
+    return (
+      <View role="status" style={styles.banner}>
+        <Glyph name="cloud-offline-outline" size={18} color={colors.onWarning} />
+        <AppText variant="label" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
+    );
+  }
+  if (!connection.slow) return null;
+  return (
+    <View role="status" style={[styles.slow, { top }]}>
+      <ActivityIndicator aria-hidden size="small" color={colors.accentText} />
+      <AppText variant="label">Waiting for the server</AppText>
+    </View>
+  );
+}
