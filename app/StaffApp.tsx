@@ -1,13 +1,33 @@
 import type { ReactElement } from "react";
+import { SafeAreaView } from "react-native-safe-area-context";
 import { AppRoot } from "@/components/common/AppRoot";
-import { LayerOutlet } from "@/components/common/LayerOutlet";
-import { PageHeader } from "@/components/common/PageHeader";
+import { StaffFrame } from "@/components/layout/StaffFrame";
+import { styles } from "@/components/layout/StaffFrame.styles";
+import { useLayout } from "@/hooks/useLayout";
+import { useSchemeChoice } from "@/hooks/useSchemeChoice";
+import { ServerAddressScreen } from "@/screens/ServerAddressScreen";
+import { WelcomeScreen } from "@/screens/WelcomeScreen";
+import { startDevice } from "@/sync/device";
+import { useSession } from "@/sync/session";
+
+void startDevice();
 
 export function App(): ReactElement {
+  const { phase } = useSession();
+  const { phone } = useLayout();
+  const [scheme] = useSchemeChoice();
+  // A phone's tab bar runs under the home bar, and keeps its own buttons clear of it.
+  const bottom = phone && phase === "ready" ? "off" : "additive";
   return (
-    <AppRoot>
-      <PageHeader title="Tillhouse" onBack={() => undefined} />
-      <LayerOutlet />
+    <AppRoot scheme={scheme}>
+      <SafeAreaView
+        edges={{ top: "additive", left: "additive", right: "additive", bottom }}
+        style={styles.fill}
+      >
+        {phase === "needsAddress" && <ServerAddressScreen />}
+        {phase === "signedOut" && <WelcomeScreen />}
+        {(phase === "locked" || phase === "ready") && <StaffFrame locked={phase === "locked"} />}
+      </SafeAreaView>
     </AppRoot>
   );
 }

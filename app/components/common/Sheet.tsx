@@ -1,4 +1,4 @@
-import { useId, useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import { use, useId, useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "@/hooks/useLayout";
@@ -6,7 +6,7 @@ import { space } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { GlyphButton } from "./GlyphButton";
 import { LayerOutlet } from "./LayerOutlet";
-import { LayerContext, raiseLayer, useLayers } from "./layers";
+import { LayerContext, OffstageContext, raiseLayer } from "./layers";
 import { useStyles } from "./Sheet.styles";
 
 export interface SheetProps {
@@ -27,7 +27,11 @@ export interface SheetProps {
 const ORIENTATIONS = ["portrait", "landscape"] as const;
 
 /** A dialog on a tablet and a bottom sheet on a phone. It is open while it is rendered. */
-export function Sheet({
+export function Sheet(props: SheetProps): ReactElement | null {
+  return use(OffstageContext) ? null : <OpenSheet {...props} />;
+}
+
+function OpenSheet({
   title,
   subtitle,
   aside,
@@ -40,7 +44,6 @@ export function Sheet({
   const styles = useStyles();
   const { phone } = useLayout();
   const insets = useSafeAreaInsets();
-  const covered = useLayers((layers) => layers.covered);
   const layer = useId();
   useLayoutEffect(() => raiseLayer(layer), [layer]);
 
@@ -51,7 +54,6 @@ export function Sheet({
   return (
     <Modal
       transparent
-      visible={!covered}
       aria-label={title}
       statusBarTranslucent
       navigationBarTranslucent

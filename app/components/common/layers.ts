@@ -5,6 +5,9 @@ import { create } from "zustand";
 export const SCREEN_LAYER = "screen";
 export const LayerContext = createContext(SCREEN_LAYER);
 
+/** True inside a screen that is kept alive out of sight. Its sheets stay shut until it returns. */
+export const OffstageContext = createContext(false);
+
 interface Presented {
   key: number;
   /** An iPhone shows a modal over another only if it is rendered inside it. */
@@ -16,14 +19,11 @@ interface Presented {
 interface Layers {
   sheets: string[];
   presented: Presented[];
-  /** While the device is locked, every sheet is hidden. */
-  covered: boolean;
 }
 
-export const useLayers = create<Layers>(() => ({ sheets: [], presented: [], covered: false }));
+export const useLayers = create<Layers>(() => ({ sheets: [], presented: [] }));
 
-export const frontLayer = ({ sheets, covered }: Layers): string =>
-  (!covered && sheets.at(-1)) || SCREEN_LAYER;
+export const frontLayer = ({ sheets }: Layers): string => sheets.at(-1) ?? SCREEN_LAYER;
 
 export const isFrontLayer = (layer: string): boolean => frontLayer(useLayers.getState()) === layer;
 
@@ -68,7 +68,6 @@ export function present<Result>(
   });
 }
 
-export function coverLayers(covered: boolean): void {
-  if (covered) for (const each of useLayers.getState().presented) each.dismiss();
-  useLayers.setState({ covered });
+export function dismissPresented(): void {
+  for (const each of useLayers.getState().presented) each.dismiss();
 }

@@ -1,0 +1,42 @@
+import { useIsFocused } from "@react-navigation/native";
+import { Activity, useEffect, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { CrashGuard } from "@/components/common/CrashGuard";
+import { OffstageContext } from "@/components/common/layers";
+import { useSession } from "@/sync/session";
+import { mayOpen } from "./destinations";
+import { useAppNavigation, type RouteName } from "./routes";
+import { styles } from "./Scene.styles";
+
+/**
+ * Only the screen in view does any work. The till is kept ready out of sight, as is whatever the
+ * lock screen covers, with their subscriptions dropped; any other screen is unmounted.
+ */
+export function Scene({
+  name,
+  children,
+}: {
+  name: RouteName;
+  children: ReactNode;
+}): ReactElement | null {
+  const focused = useIsFocused();
+  const navigation = useAppNavigation();
+  const { phase, user } = useSession();
+  const barred = user !== null && !mayOpen(user.role, name);
+
+  useEffect(() => {
+    if (focused && barred) navigation.reset({ routes: [{ name: "Kitchen" }] });
+  }, [focused, barred, navigation]);
+
+  if (barred || (!focused && name !== "Till")) return null;
+  const offstage = !focused || phase !== "ready";
+  return (
+    <Activity mode={offstage ? "hidden" : "visible"}>
+      <OffstageContext value={offstage}>
+        <View role="main" style={styles.scene}>
+          <CrashGuard>{children}</CrashGuard>
+        </View>
+      </OffstageContext>
+    </Activity>
+  );
+}

@@ -1,0 +1,41 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { NavBar } from "@/components/layout/NavBar";
+import { useLayout } from "@/hooks/useLayout";
+import { ROUTE_NAMES } from "./destinations";
+import { linking } from "./linking";
+import type { Routes } from "./routes";
+import { Scene } from "./Scene";
+import { SCREENS } from "./screens";
+import { trailRouter } from "./trailRouter";
+
+const Tabs = createBottomTabNavigator<Routes>();
+
+// The app's own ground shows through, in either scheme.
+const CLEAR = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: "transparent" } };
+
+const Blank = (): null => null;
+
+export function StaffNavigator(): ReactElement {
+  const { phone } = useLayout();
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={CLEAR}
+      documentTitle={{ formatter: (_options, route) => `${route?.name ?? "Till"} · Tillhouse` }}
+    >
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        UNSTABLE_router={(tabs) => trailRouter(tabs, "Till")}
+        tabBar={(props: BottomTabBarProps) => <NavBar {...props} />}
+        screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
+        screenOptions={{ headerShown: false, tabBarPosition: phone ? "bottom" : "left" }}
+      >
+        {ROUTE_NAMES.map((name) => (
+          <Tabs.Screen key={name} name={name} component={SCREENS[`${name}Screen`] ?? Blank} />
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

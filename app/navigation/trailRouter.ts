@@ -1,0 +1,32 @@
+import type { NavigationAction, Router, TabNavigationState } from "@react-navigation/native";
+import type { RouteName, Routes } from "./routes";
+import { extendTrail, isPassing, type Step } from "./trail";
+
+type State = TabNavigationState<Routes>;
+type Entry = State["history"][number];
+
+const named = (entry: Entry, { routes }: State): Entry & Step =>
+  ({ ...entry, name: routes.find((route) => route.key === entry.key)?.name }) as Entry & Step;
+
+/** Has the tab router keep its history by `extendTrail`, and go Back to `home` from a sale opened by its address. */
+export function trailRouter<Action extends NavigationAction>(
+  tabs: Router<State, Action>,
+  home: RouteName,
+): Partial<Router<State, Action>> {
+  return {
+    getStateForAction(state, action, options) {
+      const next = tabs.getStateForAction(state, action, options) as State | null;
+      if (!next && action.type === "GO_BACK") {
+        const index = state.routeNames.indexOf(home);
+        const route = state.routes[index];
+        if (!route || !isPassing(state.routeNames[state.index])) return null;
+        return { ...state, index, history: [{ type: "route", key: route.key }] };
+      }
+      const arrived = next?.history?.at(-1);
+      if (!next || !arrived || (action.type !== "NAVIGATE" && action.type !== "JUMP_TO"))
+        return next;
+      const trail = state.history.map((entry) => named(entry, state));
+      return { ...next, history: extendTrail(trail, named(arrived, next)) };
+    },
+  };
+}
