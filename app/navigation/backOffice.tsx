@@ -10,7 +10,7 @@ const screens: Record<string, ComponentType<object>> = Object.assign(
   ...files.keys().map((file) => files<object>(file)),
 );
 
-export function officeScreen(name: string): ComponentType<object> {
+export function officeScreen(name: string): (props: object) => ReactElement {
   const Screen = screens[name];
   return function OfficeScreen(props: object): ReactElement {
     return (
