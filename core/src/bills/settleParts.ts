@@ -1,5 +1,5 @@
 import { sumBy } from "../collections";
-import { allocate, owedByOpenParts } from "./allocate";
+import { costOpenParts, divideBalance, owedByOpenParts } from "./allocate";
 import { emptyPart, freeNumbers, inPartOrder, openParts } from "./parts";
 import { paymentsOfPart, takenBy } from "./payments";
 import { perUnit, toShareRuns } from "./runs";
@@ -75,11 +75,14 @@ export function settleParts(before: Bill, after: Bill): Bill {
   const bill = thawed.splitMode === "items" ? seatEveryUnit(thawed) : withSomeoneToPay(thawed);
   const open = openParts(bill);
   if (open.length === 0) return bill;
-  const stillStands =
+  const isSameSplit =
     bill.lines === before.lines &&
-    layoutOf(bill) === layoutOf(before) &&
     bill.servicePercent === before.servicePercent &&
-    figuresOf(bill).parts.every((part) => part.frozen || part.paid <= part.amount) &&
-    sumBy(open, ({ share }) => share.amount) === owedByOpenParts(figuresOf(bill));
-  return freeze(stillStands ? bill : allocate(bill));
+    layoutOf(bill) === layoutOf(before);
+  if (!isSameSplit) return freeze(divideBalance(costOpenParts(bill)));
+  const figures = figuresOf(bill);
+  const stillAddsUp =
+    figures.parts.every((part) => part.frozen || part.paid <= part.amount) &&
+    sumBy(open, ({ share }) => share.amount) === owedByOpenParts(figures);
+  return freeze(stillAddsUp ? bill : divideBalance(bill));
 }

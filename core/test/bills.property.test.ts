@@ -1,0 +1,180 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { refundableOf } from "../src/bills/payments";
+import { figuresOf, leftToPay } from "../src/bills/totals";
+import { sumBy } from "../src/collections";
+import { Refusal } from "../src/refusal";
+import { line, offer, testTill } from "./support/till";
+
+const OFFERS = [
+  offer("multibuy", { id: "a", buyQty: 3 }),
+  offer("multibuy", { id: "b", buyQty: 2, value: 900 }),
+  offer("percent_off", { value: 17.5 }),
+  offer("amount_off", { value: 120 }),
+];
+
+const item = fc.record({
+  price: fc.nat(2600),
+  qty: fc.integer({ min: 1, max: 5 }),
+  vatRate: fc.constantFrom(0, 5, 20),
+  offers: fc.subarray(OFFERS),
+  guest: fc.option(fc.integer({ min: 1, max: 4 })),
+});
+const items = fc.array(item, { minLength: 1, maxLength: 4 });
+
+test("three lines of one cost the same as one of three", () => {
+  const totalOf = (lines) => {
+    const tab = testTill().open({ servicePercent: 12.5 });
+    tab.order(lines);
+    tab.act("setDiscount", { size: { percent: 10 }, reason: "Test" });
+    const { total, vat } = tab.figures();
+    return { total, vat };
+  };
+  fc.assert(
+    fc.property(items, (rung) => {
+      const whole = rung.map(({ price, qty, ...rest }, index) =>
+        line(`p${index}`, price, qty, rest),
+      );
+      const singly = whole.flatMap((each) =>
+        Array.from({ length: each.qty }, (_, unit) => ({
+          ...each,
+          id: `${each.id}.${unit}`,
+          qty: 1,
+        })),
+      );
+      expect(totalOf(singly)).toEqual(totalOf(whole));
+    }),
+    { seed: 2, numRuns: 300 },
+  );
+});
+
+const pick = (list, n) => list[n % Math.max(1, list.length)];
+
+/** Each takes a tab, the other tab, and random numbers and items to choose with. */
+const STEPS = {
+  round: (tab, { rung, till }) =>
+    tab.order(rung.map(({ price, qty, ...rest }) => line(till.nextId("line"), price, qty, rest))),
+  void: (tab, { a }) =>
+    tab.act("voidLine", { lineId: pick(tab.bill().lines, a)?.id, qty: 1, reason: "x" }),
+  discount: (tab, { a, b }) =>
+    tab.act("setDiscount", {
+      lineId: a % 2 ? pick(tab.bill().lines, b)?.id : undefined,
+      size: pick([null, { percent: 10 }, { percent: 100 }, { amount: a }], b),
+      reason: "x",
+    }),
+  service: (tab, { a }) => tab.act("setService", { percent: pick([0, 10, 12.5], a) }),
+  partService: (tab, { a, b }) =>
+    tab.act("setPartService", { part: 1 + (a % 4), noService: b % 3 > 0 }),
+  equal: (tab, { a }) => tab.act("splitEqually", { ways: 2 + (a % 6) }),
+  byItem: (tab, { a }) => tab.act("splitByItem", { guests: 1 + (a % 4) }),
+  assign: (tab, { a, b }) =>
+    tab.act("assignUnits", {
+      moves: [
+        {
+          lineId: pick(tab.bill().lines, a)?.id,
+          units: [b % 2],
+          parts: pick([[1], [2], [3], [1, 2], [2, 3, 4]], b),
+        },
+      ],
+    }),
+  drop: (tab) => tab.act("dropSplit"),
+  payPart: (tab, { a, b }) => {
+    const splitPart = pick(tab.figures().parts, a)?.part;
+    const left = leftToPay(tab.bill(), splitPart);
+    tab.card(b % 4 ? left : left >> 1, { splitPart, pending: b % 3 === 0 });
+  },
+  payLoose: (tab, { a }) => tab.cash(a),
+  payOffline: (tab, { a, b }) => tab.cash(a + 1, { splitPart: 1 + (b % 3) }, { committed: true }),
+  answer: (tab, { a }) =>
+    tab.act("resolvePayment", {
+      paymentId: tab.bill().payments.find(({ status }) => status === "pending")?.id,
+      status: a % 3 ? "succeeded" : "failed",
+    }),
+  undo: (tab, { a }) =>
+    tab.act("reversePayment", { paymentId: pick(tab.bill().payments, a)?.id, reason: "x" }),
+  refund: (tab, { a, b }) =>
+    tab.refund(
+      b % 2 ? { amount: a } : { lines: [{ lineId: pick(tab.bill().lines, a)?.id, qty: 1 }] },
+    ),
+  move: (tab, { a, other, till }) =>
+    tab.act("moveLines", {
+      toBillId: other.id,
+      lines: [{ lineId: pick(tab.bill().lines, a)?.id, qty: 1, newLineId: till.nextId("line") }],
+    }),
+  merge: (tab, { other }) => tab.act("mergeBill", { intoBillId: other.id }),
+  close: (tab, { a }) => tab.act(a % 4 ? "closeBill" : "writeOff", { reason: "x" }),
+};
+const COMMON = ["round", "assign", "assign", "payPart", "payPart", "payPart", "answer"];
+const KEEPS_TOTAL = ["payPart", "payLoose", "payOffline"];
+const KEEPS_PAID_PARTS = [
+  "round",
+  "void",
+  "discount",
+  "service",
+  "equal",
+  "byItem",
+  "assign",
+  "drop",
+  "move",
+];
+
+function expectSound(bill) {
+  const { parts, lines, balance, pending, goods, vat, serviceCharge } = figuresOf(bill);
+  const amounts = [
+    serviceCharge,
+    ...lines.flatMap(({ units }) => units.map((unit) => unit.net)),
+    ...parts.flatMap((part) => [part.amount, part.goods, part.service]),
+    ...bill.payments.map((payment) => refundableOf(bill, payment)),
+  ];
+  expect(amounts.filter((amount) => !Number.isInteger(amount) || amount < 0)).toEqual([]);
+  expect(sumBy(vat, (row) => row.gross)).toBe(goods);
+  for (const refund of bill.refunds) {
+    expect(refund.fromHeld + refund.service + sumBy(refund.vat, (row) => row.gross)).toBe(
+      refund.amount,
+    );
+  }
+  for (const { qty, prices, shares } of bill.lines) {
+    expect([prices, shares].map((runs) => sumBy(runs, (run) => run.qty))).toEqual([qty, qty]);
+  }
+  if (bill.splitMode && bill.status === "open" && balance >= pending) {
+    expect(sumBy(parts, (part) => part.balance)).toBe(Math.max(0, balance));
+  }
+}
+
+test("whatever happens to two tabs, the unpaid parts make the balance and paid ones stand", () => {
+  const step = fc.record({
+    name: fc.constantFrom(...Object.keys(STEPS), ...COMMON, ...COMMON),
+    onSecond: fc.constantFrom(false, false, false, true),
+    a: fc.nat(1500),
+    b: fc.nat(1500),
+    rung: items,
+  });
+  fc.assert(
+    fc.property(items, fc.array(step, { minLength: 20, maxLength: 40 }), (rung, steps) => {
+      const till = testTill();
+      const tabs = [till.open({ servicePercent: 12.5 }), till.open()];
+      for (const tab of tabs) STEPS.round(tab, { rung, till });
+      const allGoods = () => sumBy(till.bills.values(), (bill) => figuresOf(bill).goods);
+
+      for (const { name, onSecond, ...chance } of steps) {
+        const [tab, other] = onSecond ? [...tabs].reverse() : tabs;
+        const [before, goodsBefore] = [tab.figures(), allGoods()];
+        try {
+          STEPS[name](tab, { ...chance, other, till });
+        } catch (error) {
+          if (!(error instanceof Refusal)) throw error;
+        }
+        for (const bill of till.bills.values()) expectSound(bill);
+        if (name === "merge") expect(allGoods()).toBe(goodsBefore);
+        if (name === "move") expect(allGoods()).toBe(goodsBefore);
+        if (KEEPS_TOTAL.includes(name)) expect(tab.figures().total).toBe(before.total);
+        if (KEEPS_PAID_PARTS.includes(name)) {
+          expect(tab.figures().parts).toEqual(
+            expect.arrayContaining(before.parts.filter((part) => part.frozen)),
+          );
+        }
+      }
+    }),
+    { seed: 3, numRuns: Number(process.env.PROPERTY_RUNS ?? 200) },
+  );
+});
