@@ -1,0 +1,64 @@
+import { tidyPad } from "@tillhouse/core/drafts/pad";
+import { EMPTY_PAD, type Mint, type OrderPad } from "@tillhouse/core/drafts/types";
+import { create } from "zustand";
+import { host } from "@/platform/host";
+import { newId, newOpening } from "@/sync/commands";
+import { readBooks } from "@/sync/copy";
+import { device } from "@/sync/device";
+import { readPreference, writePreference } from "@/sync/preferences";
+import { readSession } from "@/sync/session";
+
+const KEY = "orderPad";
+
+export const mint: Mint = {
+  id: newId,
+  opening: ({ kind, name, ...rest }) => newOpening(kind, name, rest),
+};
+
+export interface PadState {
+  pad: OrderPad;
+  /** Who is on, or was when the till locked. */
+  staffId: string;
+}
+
+export const usePad = create<PadState>(() => ({ pad: EMPTY_PAD, staffId: "" }));
+
+let saved: OrderPad | undefined;
+
+function save(pad: OrderPad): void {
+  saved = pad;
+  writePreference(KEY, pad);
+}
+
+export function editPad(edit: (pad: OrderPad, staffId: string) => OrderPad): void {
+  const { pad: before, staffId } = usePad.getState();
+  const pad = tidyPad(edit(before, staffId), staffId, readBooks(), mint);
+  usePad.setState({ pad });
+  save(pad);
+}
+
+/** Runs before any screen repaints, so none ever shows a round both sent and unsent. */
+function keepInStep(): void {
+  const { phase, user } = readSession();
+  const stored = readPreference<OrderPad>(KEY);
+  const state = usePad.getState();
+  const isOpen = (phase === "ready" || phase === "locked") && device.shown.getState().loaded;
+  if (!isOpen) {
+    saved = undefined;
+    if (state.pad !== EMPTY_PAD) usePad.setState({ pad: EMPTY_PAD });
+    return;
+  }
+  const before = stored === saved ? state.pad : (stored ?? EMPTY_PAD);
+  const isNews = stored !== saved && saved !== undefined;
+  saved = stored;
+  const staffId = user?.id ?? state.staffId;
+  const pad = tidyPad(before, staffId, readBooks(), mint);
+  if (pad !== state.pad || staffId !== state.staffId) usePad.setState({ pad, staffId });
+  // Another window's pad is never answered, and a hidden window may be behind the one in use.
+  if (pad !== before && !isNews && !host.isHidden()) save(pad);
+}
+
+device.session.subscribe(keepInStep);
+device.shown.subscribe(keepInStep);
+device.preferences.state.subscribe((values) => values[KEY] === saved || keepInStep());
+keepInStep();

@@ -1,0 +1,44 @@
+import { blankDraft, counterDraft, withDraft } from "@tillhouse/core/drafts/pad";
+import { tableName } from "@tillhouse/core/drafts/sale";
+import { COUNTER, type OpeningDetails } from "@tillhouse/core/drafts/types";
+import type { Table } from "@tillhouse/core/venue/types";
+import { readBooks } from "@/sync/copy";
+import { editPad, mint, usePad } from "./store";
+
+/** Puts the till on an open bill, or on a tab that is still only a draft. */
+export function showSale(billId: string): void {
+  editPad((pad, staffId) => {
+    const isOwnCounter = counterDraft(pad, staffId)?.billId === billId;
+    return { ...pad, on: { ...pad.on, [staffId]: isOwnCounter ? COUNTER : billId } };
+  });
+}
+
+export const showCounter = (): void => showSale(COUNTER);
+
+/** A handheld goes back to its tables, and a tablet to the counter. */
+export function leaveSale(): void {
+  editPad((pad, staffId) => {
+    const { [staffId]: _left, ...on } = pad.on;
+    return { ...pad, on };
+  });
+}
+
+/** The tab itself is opened by its first round. */
+export function startTab(details: Omit<OpeningDetails, "kind">): void {
+  const draft = blankDraft(mint, { ...details, kind: "tab" });
+  editPad((pad, staffId) => ({
+    ...withDraft(pad, draft),
+    on: { ...pad.on, [staffId]: draft.billId },
+  }));
+}
+
+/** Joins the table's open tab, or starts one. */
+export function showTable(table: Table, guests: number | null = null): void {
+  const billId =
+    readBooks().openTabAt(table.id)?.id ??
+    usePad.getState().pad.drafts.find(({ opening, billId: id }) => {
+      return opening.tableId === table.id && !readBooks().bill(id);
+    })?.billId;
+  if (billId) showSale(billId);
+  else startTab({ name: tableName(table.label), tableId: table.id, guests });
+}

@@ -1,0 +1,114 @@
+import type { Bill } from "../bills/types";
+import { groupBy } from "../collections";
+import { currentBill } from "../commands/apply";
+import type { Books } from "../commands/types";
+import { COUNTER, type Draft, type Mint, type OpeningDetails, type OrderPad } from "./types";
+
+export const blankDraft = (mint: Mint, details: OpeningDetails, billId = mint.id()): Draft => ({
+  billId,
+  opening: mint.opening(details),
+  orderId: mint.id(),
+  counterOf: null,
+  takeaway: false,
+  lines: [],
+  outlivedTab: false,
+});
+
+export const detailsOf = ({ kind, name, tableId, guests }: OpeningDetails): OpeningDetails => ({
+  kind,
+  name,
+  tableId,
+  guests,
+});
+
+export const draftFor = (pad: OrderPad, billId: string): Draft | undefined =>
+  pad.drafts.find((draft) => draft.billId === billId);
+
+export const counterDraft = (pad: OrderPad, staffId: string): Draft | undefined =>
+  pad.drafts.find((draft) => draft.counterOf === staffId);
+
+/** The bill that this member of staff is ringing into. */
+export function activeBillId(pad: OrderPad, staffId: string): string | undefined {
+  const on = pad.on[staffId] ?? COUNTER;
+  return on === COUNTER ? counterDraft(pad, staffId)?.billId : on;
+}
+
+export const withDraft = (pad: OrderPad, draft: Draft): OrderPad => ({
+  ...pad,
+  drafts: draftFor(pad, draft.billId)
+    ? pad.drafts.map((each) => (each.billId === draft.billId ? draft : each))
+    : [...pad.drafts, draft],
+});
+
+/** Once its order is on the bill, a draft keeps only what was rung while that was on its way. */
+function withoutSent(draft: Draft, bill: Bill, mint: Mint): Draft {
+  if (!bill.orders.some(({ id }) => id === draft.orderId)) return draft;
+  const sent = new Map<string, number>();
+  const count = (lineId: string, qty: number): unknown =>
+    sent.set(lineId, (sent.get(lineId) ?? 0) + qty);
+  for (const line of bill.lines) count(line.id, line.qty);
+  for (const voided of bill.voids) count(voided.lineId, voided.qty);
+  const lines = draft.lines.flatMap((line) => {
+    const qty = line.qty - (sent.get(line.id) ?? 0);
+    return qty > 0 ? { ...line, id: mint.id(), qty } : [];
+  });
+  return { ...draft, orderId: mint.id(), lines, outlivedTab: false };
+}
+
+/** Follows a draft's bill through whatever has happened to it, here or on another device. */
+function followBill(before: Draft, books: Books, mint: Mint): Draft | undefined {
+  const bill = currentBill(books, before.billId);
+  if (!bill) {
+    const seated = before.opening.tableId && books.openTabAt(before.opening.tableId);
+    return seated ? { ...before, billId: seated.id } : before;
+  }
+  const draft = withoutSent(before, bill, mint);
+  if (bill.status === "closed") {
+    if (draft.lines.length === 0) return undefined;
+    const { lines, takeaway } = draft;
+    const isTab = bill.kind !== "counter";
+    const fresh = blankDraft(mint, { ...detailsOf(bill), kind: isTab ? "tab" : "counter" });
+    const counterOf = isTab ? null : draft.counterOf;
+    return followBill({ ...fresh, lines, takeaway, counterOf, outlivedTab: isTab }, books, mint);
+  }
+  const counterOf = bill.kind === "counter" ? draft.counterOf : null;
+  const isUnchanged = bill.id === draft.billId && counterOf === draft.counterOf;
+  return isUnchanged ? draft : { ...draft, billId: bill.id, counterOf };
+}
+
+const joined = ([first, ...others]: [Draft, ...Draft[]]): Draft =>
+  others.length === 0
+    ? first
+    : { ...first, lines: [first, ...others].flatMap(({ lines }) => lines) };
+
+/**
+ * Brings the pad into line with the books: sent rounds leave it, lines follow a merged tab and
+ * outlive a closed one, and the user has a counter sale. It returns the same pad if all is well.
+ */
+export function tidyPad(pad: OrderPad, staffId: string, books: Books, mint: Mint): OrderPad {
+  const followed = new Map(pad.drafts.map((each) => [each.billId, followBill(each, books, mint)]));
+  const on: OrderPad["on"] = {};
+  for (const [user, billId] of Object.entries(pad.on)) {
+    const bill = currentBill(books, billId);
+    const next = followed.get(billId)?.billId ?? (bill?.status === "open" ? bill.id : undefined);
+    if (billId === COUNTER || next) on[user] = next ?? COUNTER;
+  }
+
+  const inUse = new Set(Object.values(on));
+  const isWanted = (draft: Draft): boolean =>
+    draft.lines.length > 0 ||
+    inUse.has(draft.billId) ||
+    draft.counterOf === staffId ||
+    (draft.counterOf !== null && books.bill(draft.billId) !== undefined);
+  const kept = [...followed.values()].flatMap((draft) => (draft && isWanted(draft) ? draft : []));
+  const drafts = [...groupBy(kept, ({ billId }) => billId).values()].map(joined);
+  if (!drafts.some(({ counterOf }) => counterOf === staffId)) {
+    drafts.push({ ...blankDraft(mint, { kind: "counter", name: "" }), counterOf: staffId });
+  }
+
+  const isSame =
+    drafts.length === pad.drafts.length &&
+    drafts.every((draft, index) => draft === pad.drafts[index]) &&
+    Object.entries(pad.on).every(([user, billId]) => on[user] === billId);
+  return isSame ? pad : { drafts, on };
+}

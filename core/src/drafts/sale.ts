@@ -1,0 +1,93 @@
+import type { BillFigures } from "../bills/figures";
+import { figuresOf } from "../bills/totals";
+import type { Bill, Channel, RungLine } from "../bills/types";
+import { applyCommand } from "../commands/apply";
+import type { BillAction, BillActionOf, Books } from "../commands/types";
+import { toInstant } from "../time/venueTime";
+import type { Venue } from "../venue/types";
+import { qtyOf } from "./lines";
+import type { Draft } from "./types";
+
+/** A bill together with the lines that this device has yet to send to it. */
+export interface Sale {
+  billId: string;
+  /** The bill as it will be once the unsent lines are on it. */
+  bill: Bill;
+  figures: BillFigures;
+  /** The bill as it is; there is none until its first round is sent. */
+  stored: Bill | undefined;
+  draft: Draft | undefined;
+  unsent: readonly RungLine[];
+  unsentQty: number;
+}
+
+const NO_LINES: readonly RungLine[] = [];
+
+/** A counter sale reaches the kitchen when it is paid for, and a tab's round at once. */
+export function roundAction(
+  draft: Draft,
+  stored: Bill | undefined,
+  channel: Channel,
+): BillActionOf<"addOrder"> {
+  const { billId, orderId: id, takeaway, lines, opening } = draft;
+  const sendWhenPaid = (stored ?? opening).kind === "counter";
+  const order = { id, channel, takeaway, lines, sendWhenPaid };
+  return { type: "addOrder", billId, order, ...(!stored && { opening }) };
+}
+
+function billWithDraft(venue: Venue, stored: Bill | undefined, draft: Draft): Bill | undefined {
+  const { billId, opening, lines, orderId } = draft;
+  const takesRound = stored?.status === "open" && !stored.orders.some(({ id }) => id === orderId);
+  if (stored && (lines.length === 0 || !takesRound)) return stored;
+  const action: BillAction =
+    lines.length > 0 ? roundAction(draft, stored, "till") : { type: "openBill", billId, opening };
+  const books: Books = {
+    venue,
+    bill: (id) => (id === billId ? stored : undefined),
+    ticket: () => undefined,
+    product: () => undefined,
+    openTabAt: () => undefined,
+  };
+  const [bill] = applyCommand(books, {
+    id: orderId,
+    venueId: venue.id,
+    trial: venue.trial,
+    at: lines[0]?.rungAt ?? toInstant(0),
+    staffId: null,
+    deviceId: null,
+    approvedBy: null,
+    offline: false,
+    committed: false,
+    action,
+  }).bills;
+  return bill;
+}
+
+const known = new WeakMap<object, { venue: Venue; sale: Sale }>();
+
+/** Priced by the command that will send it, so the till never does a sum of its own. */
+export function saleOf(
+  venue: Venue,
+  stored: Bill | undefined,
+  draft: Draft | undefined,
+): Sale | undefined {
+  const key = draft ?? stored;
+  if (!key) return undefined;
+  const last = known.get(key);
+  if (last?.venue === venue && last.sale.stored === stored) return last.sale;
+
+  const bill = draft ? billWithDraft(venue, stored, draft) : stored;
+  if (!bill) return undefined;
+  const unsent = draft && bill !== stored ? draft.lines : NO_LINES;
+  const figures = figuresOf(bill);
+  const sale = { billId: bill.id, bill, figures, stored, draft, unsent, unsentQty: qtyOf(unsent) };
+  known.set(key, { venue, sale });
+  return sale;
+}
+
+export const saleTitle = ({ kind, name }: Pick<Bill, "kind" | "name">): string =>
+  name || (kind === "counter" ? "Counter sale" : "Tab");
+
+/** "Table 4", but "Snug" for a table that has a name. */
+export const tableName = (label: string): string =>
+  /^\p{L}?\d/u.test(label) ? `Table ${label}` : label;
