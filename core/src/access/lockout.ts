@@ -11,10 +11,10 @@ const FIRST_LOCK_MS = 30_000;
 const LONGEST_LOCK_MS = 60 * 60_000;
 
 /** The fifth wrong try locks for 30 s, and each one after it for twice as long, up to an hour. */
-export function afterWrongTry(lockout: Lockout, now: number): Lockout {
+export function afterWrongTry(lockout: Lockout, now: number, freeTries = FREE_TRIES): Lockout {
   const failures = lockout.failures + 1;
-  if (failures < FREE_TRIES) return { failures, lockedUntil: 0 };
-  const wait = Math.min(FIRST_LOCK_MS * 2 ** (failures - FREE_TRIES), LONGEST_LOCK_MS);
+  if (failures < freeTries) return { failures, lockedUntil: 0 };
+  const wait = Math.min(FIRST_LOCK_MS * 2 ** (failures - freeTries), LONGEST_LOCK_MS);
   return { failures, lockedUntil: now + wait };
 }
 

@@ -1,0 +1,39 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import { makeSealKeys } from "@tillhouse/core/access/sealedPin";
+import type { Db } from "./tables";
+
+/** What a database makes for itself once, and every server on it shares. */
+export interface Identity {
+  epoch: string;
+  sealKey: string;
+  openKey: string;
+  setupCode: string;
+}
+
+export async function loadIdentity(db: Db): Promise<Identity> {
+  const fresh: Identity = {
+    epoch: randomUUID(),
+    ...makeSealKeys(randomBytes),
+    setupCode: randomBytes(10).toString("hex"),
+  };
+  await db
+    .insertInto("meta")
+    .values(Object.entries(fresh).map(([key, value]) => ({ key, value })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const rows = await db.selectFrom("meta").selectAll().execute();
+  return { ...fresh, ...Object.fromEntries(rows.map(({ key, value }) => [key, value])) };
+}
+
+/** More sign-ins than a restore is likely to have forgotten. */
+const SKIPPED_PREFIXES = 26;
+
+/** After a restore: devices resync and resend, and new ones get receipt prefixes not used before. */
+export async function renewEpoch(db: Db): Promise<void> {
+  await db.updateTable("meta").set({ value: randomUUID() }).where("key", "=", "epoch").execute();
+  await db
+    .updateTable("counters")
+    .set((eb) => ({ value: eb("value", "+", SKIPPED_PREFIXES) }))
+    .where("name", "=", "device")
+    .execute();
+}

@@ -1,0 +1,7 @@
+import { foundation } from "./foundation";
+import type { Migration } from "./steps";
+
+/** In the order they run. A name, once released, never changes. */
+export const MIGRATIONS: Record<string, Migration> = {
+  foundation,
+};

@@ -1,0 +1,89 @@
+import type { Instant } from "@tillhouse/core/time/venueTime";
+import type { Role } from "@tillhouse/core/venue/types";
+import type { Kysely } from "kysely";
+
+/** SQLite binds no booleans. */
+export type Flag = 0 | 1;
+
+export interface SessionRow {
+  /** Also the device's id: each sign-in is a device. */
+  id: string;
+  venueId: string;
+  tokenHash: string;
+  /** Who signed the device in, and their role. */
+  staffId: string;
+  role: Role;
+  actingStaffId: string | null;
+  access: Role;
+  name: string;
+  shared: Flag;
+  receiptPrefix: string;
+  createdAt: Instant;
+  lastSeenAt: Instant;
+  /** The date on the latest sale that it has sent. */
+  lastSaleAt: Instant | null;
+}
+
+export interface JobRow {
+  venueId: string;
+  kind: string;
+  key: string;
+  payload: string;
+  dueAt: number;
+  /** Runs that have failed so far. */
+  failures: number;
+  /** Set while a server is running it. */
+  claim: string | null;
+}
+
+export interface AuditRow {
+  venueId: string;
+  position: number;
+  at: Instant;
+  action: string;
+  summary: string;
+  subjectId: string | null;
+  staffId: string | null;
+  deviceId: string | null;
+  approvedBy: string | null;
+  reason: string | null;
+  amount: number | null;
+}
+
+/** A feature adds its own tables beside its migration, with `declare module`. */
+export interface Tables {
+  migrations: { name: string };
+  meta: { key: string; value: string };
+  venues: {
+    id: string;
+    /** Advanced by every transaction, which also makes the venue's writes take turns. */
+    change: number;
+    /** The last change to a cached kind of record. */
+    cachedChange: number;
+    pinSalt: string;
+    createdAt: Instant;
+  };
+  counters: { venueId: string; name: string; value: number };
+  records: {
+    venueId: string;
+    kind: string;
+    id: string;
+    change: number;
+    /** "live" or a shelf of the working set; `null` for a record that never syncs. */
+    shelf: string | null;
+    at: string;
+    search: string;
+    data: string;
+  };
+  recordKeys: { key: string; venueId: string; kind: string; id: string };
+  /** Writes already made, by `Idempotency-Key` or by the id that a create brought. */
+  requests: { venueId: string; key: string; fingerprint: string; reply: string | null };
+  auditLog: AuditRow;
+  credentials: { venueId: string; staffId: string; email: string; passwordHash: string | null };
+  sessions: SessionRow;
+  lockouts: { key: string; failures: number; lockedUntil: number; triedAt: number };
+  jobs: JobRow;
+}
+
+export type Db = Kysely<Tables>;
+export type Engine = "sqlite" | "postgres";

@@ -1,0 +1,250 @@
+import { randomUUID } from "node:crypto";
+import { type Instant, toInstant } from "@tillhouse/core/time/venueTime";
+import type { Stored } from "@tillhouse/core/venue/types";
+import { CompiledQuery } from "kysely";
+import { isOutage } from "../database/errors";
+import { prepared } from "../database/prepared";
+import type { AuditRow, Db, Tables } from "../database/tables";
+import { type Identified, type Kind, searchable, storable } from "./kind";
+import { VenueReader } from "./VenueReader";
+
+/** Who is writing. Both are `null` for a web customer or the server itself. */
+export interface Actor {
+  staffId: string | null;
+  deviceId: string | null;
+}
+
+export type AuditEntry = Pick<AuditRow, "action" | "summary"> &
+  Partial<Omit<AuditRow, "venueId" | "position">>;
+
+export interface ChangedRow {
+  kind: string;
+  id: string;
+  data: string;
+}
+
+/** What the writes to one venue that share a commit have in common. */
+export interface Turn {
+  venueId: string;
+  change: number;
+  /** Positions handed out so far. */
+  positions: number;
+  /** Committed records of cached kinds. `null` once this turn has changed one of them. */
+  cache: Map<string, unknown> | null;
+  /** The synced records that it changed, in order. */
+  changed: ChangedRow[];
+  jobsAdded: boolean;
+  sessionsChanged: boolean;
+}
+
+const POSITIONS_PER_CHANGE = 1_000_000;
+
+const SAVEPOINT = CompiledQuery.raw("savepoint attempt");
+const RELEASE = CompiledQuery.raw("release savepoint attempt");
+const UNDO = CompiledQuery.raw("rollback to savepoint attempt");
+
+const upsertRecord = prepared((db, row: Tables["records"]) =>
+  db
+    .insertInto("records")
+    .values({
+      venueId: row.venueId,
+      kind: row.kind,
+      id: row.id,
+      change: row.change,
+      shelf: row.shelf,
+      at: row.at,
+      search: row.search,
+      data: row.data,
+    })
+    .onConflict((conflict) =>
+      conflict.columns(["venueId", "kind", "id"]).doUpdateSet(({ ref }) => ({
+        change: ref("excluded.change"),
+        shelf: ref("excluded.shelf"),
+        at: ref("excluded.at"),
+        search: ref("excluded.search"),
+        data: ref("excluded.data"),
+      })),
+    ),
+);
+
+const insertKey = prepared((db, { key, venueId, kind, id }: Tables["recordKeys"]) =>
+  db.insertInto("recordKeys").values({ key, venueId, kind, id }),
+);
+
+const deleteKey = prepared((db, { key, venueId, kind, id }: Tables["recordKeys"]) =>
+  db
+    .deleteFrom("recordKeys")
+    .where("key", "=", key)
+    .where("kind", "=", kind)
+    .where("venueId", "=", venueId)
+    .where("id", "=", id),
+);
+
+const advanceCounter = prepared((db, { venueId, name }: { venueId: string; name: string }) =>
+  db
+    .insertInto("counters")
+    .values({ venueId, name, value: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(["venueId", "name"])
+        .doUpdateSet((eb) => ({ value: eb("counters.value", "+", 1) })),
+    )
+    .returning("value"),
+);
+
+const keysOf = <T extends Identified>(kind: Kind<T>, record: T | undefined): Set<string> =>
+  new Set(record && kind.keysOf?.(record).map(storable));
+
+/**
+ * One write to a venue, which has the venue to itself. Use only `tx` inside it, and wait for
+ * nothing but the database: calls to the outside belong in a job.
+ */
+export class VenueTx extends VenueReader {
+  readonly now: Instant;
+  /** What this write has read or written, so that each record is parsed once. */
+  private readonly seen = new Map<string, unknown>();
+
+  constructor(
+    db: Db,
+    private readonly turn: Turn,
+    readonly actor: Actor,
+    now: number,
+  ) {
+    super(db, turn.venueId);
+    this.now = toInstant(now);
+  }
+
+  override get<T extends Identified>(kind: Kind<T>, id: string): Promise<T | undefined> {
+    return this.remembered(kind, `${kind.name}:${id}`, () => super.get(kind, id));
+  }
+
+  override all<T extends Identified>(kind: Kind<T>): Promise<readonly T[]> {
+    return this.remembered(kind, kind.name, () => super.all(kind));
+  }
+
+  private async remembered<T extends Identified, R>(
+    kind: Kind<T>,
+    key: string,
+    read: () => Promise<R>,
+  ): Promise<R> {
+    const cache = kind.cached ? this.turn.cache : null;
+    if (cache?.has(key)) return cache.get(key) as R;
+    if (this.seen.has(key)) return this.seen.get(key) as R;
+    const value = await read();
+    (cache && value ? cache : this.seen).set(key, value);
+    return value;
+  }
+
+  /** The venue's change number once this has committed. */
+  get change(): number {
+    return this.turn.change;
+  }
+
+  /** The fields that every new record starts with. */
+  stamp(id: string = randomUUID()): Stored {
+    return { id, venueId: this.venueId, createdAt: this.now };
+  }
+
+  /** Stores a record whole. Once committed, a synced one goes to every device. */
+  async put<T extends Identified>(kind: Kind<T>, record: T): Promise<T> {
+    const { venueId, turn } = this;
+    const address = { venueId, kind: kind.name, id: record.id };
+    if (kind.keysOf) {
+      const before = keysOf(kind, await this.get(kind, record.id));
+      for (const key of keysOf(kind, record)) {
+        if (!before.delete(key)) await insertKey(this.db, { ...address, key });
+      }
+      for (const key of before) await deleteKey(this.db, { ...address, key });
+    }
+    const shelving = kind.shelvingOf?.(record);
+    const data = JSON.stringify(record);
+    await upsertRecord(this.db, {
+      ...address,
+      change: turn.change,
+      shelf: shelving?.shelf ?? null,
+      at: shelving?.at ?? kind.dateOf?.(record) ?? (record as Partial<Stored>).createdAt ?? "",
+      search: searchable(kind.searchOf?.(record).join(" ") ?? ""),
+      data,
+    });
+    if (kind.cached) turn.cache = null;
+    if (shelving) turn.changed.push({ kind: kind.name, id: record.id, data });
+    this.seen.set(`${kind.name}:${record.id}`, record).delete(kind.name);
+    return record;
+  }
+
+  /** Runs `work` so that, if it throws, all that it wrote is undone and this write can go on. */
+  async attempt<R>(work: () => Promise<R>): Promise<R> {
+    const changedBefore = this.turn.changed.length;
+    await this.db.executeQuery(SAVEPOINT);
+    try {
+      const result = await work();
+      await this.db.executeQuery(RELEASE);
+      return result;
+    } catch (error) {
+      if (isOutage(error)) throw error;
+      this.turn.changed.length = changedBefore;
+      this.seen.clear();
+      await this.db.executeQuery(UNDO);
+      await this.db.executeQuery(RELEASE);
+      throw error;
+    }
+  }
+
+  /** Orders the rows of an append-only table: always above every position handed out before. */
+  nextPosition(): number {
+    return this.turn.change * POSITIONS_PER_CHANGE + this.turn.positions++;
+  }
+
+  /** 1, 2, 3 and so on for each name, with no gaps. */
+  async nextNumber(name: string): Promise<number> {
+    const [row] = await advanceCounter(this.db, { venueId: this.venueId, name });
+    return row?.value ?? 1;
+  }
+
+  async audit({ summary, reason, ...entry }: AuditEntry): Promise<void> {
+    await this.db
+      .insertInto("auditLog")
+      .values({
+        at: this.now,
+        ...this.actor,
+        ...entry,
+        summary: storable(summary),
+        reason: reason ? storable(reason) : null,
+        venueId: this.venueId,
+        position: this.nextPosition(),
+      })
+      .execute();
+  }
+
+  /**
+   * Runs a job after this commits, or at `at` (epoch milliseconds). A venue has one job of a kind
+   * for each `key`: scheduling it again starts it afresh.
+   */
+  async schedule<P>(
+    job: { kind: string; example?: P },
+    payload: NoInfer<P>,
+    { at = Date.parse(this.now), key = randomUUID() }: { at?: number; key?: string } = {},
+  ): Promise<void> {
+    const fresh = { payload: JSON.stringify(payload ?? null), dueAt: at, failures: 0, claim: null };
+    await this.db
+      .insertInto("jobs")
+      .values({ venueId: this.venueId, kind: job.kind, key, ...fresh })
+      .onConflict((conflict) => conflict.columns(["venueId", "kind", "key"]).doUpdateSet(fresh))
+      .execute();
+    this.turn.jobsAdded = true;
+  }
+
+  async unschedule(job: { kind: string }, key: string): Promise<void> {
+    await this.db
+      .deleteFrom("jobs")
+      .where("venueId", "=", this.venueId)
+      .where("kind", "=", job.kind)
+      .where("key", "=", key)
+      .execute();
+  }
+
+  /** Has every event stream of the venue check, after the commit, that it is still signed in. */
+  recheckSessions(): void {
+    this.turn.sessionsChanged = true;
+  }
+}

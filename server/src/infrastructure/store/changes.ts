@@ -1,0 +1,72 @@
+import { type Shelf, SHELVES, shelfStart } from "@tillhouse/core/sync/workingSet";
+import type { Db, Engine } from "../database/tables";
+import { LIVE } from "./kind";
+import type { ChangedRow } from "./VenueTx";
+
+/** The synced records that changed after `since`, up to `cursor`. A `null` is the working set. */
+export interface ChangeSet {
+  since: number | null;
+  cursor: number;
+  rows: ChangedRow[];
+}
+
+/** A device that is further behind than this is better served by a fresh working set. */
+const MOST_CHANGES = 3000;
+
+export async function readCursor(db: Db, venueId: string): Promise<number> {
+  const venue = await db
+    .selectFrom("venues")
+    .select("change")
+    .where("id", "=", venueId)
+    .executeTakeFirstOrThrow();
+  return venue.change;
+}
+
+async function readSnapshot(
+  db: Db,
+  venueId: string,
+  since: number | null,
+  now: number,
+): Promise<ChangeSet> {
+  const cursor = await readCursor(db, venueId);
+  const records = db
+    .selectFrom("records")
+    .select(["kind", "id", "data"])
+    .where("venueId", "=", venueId);
+  if (since === cursor) return { since, cursor, rows: [] };
+  if (since !== null && since < cursor) {
+    const rows = await records
+      .where("shelf", "is not", null)
+      .where("change", ">", since)
+      .orderBy("change")
+      .limit(MOST_CHANGES + 1)
+      .execute();
+    if (rows.length <= MOST_CHANGES) return { since, cursor, rows };
+  }
+  const parts = [await records.where("shelf", "=", LIVE).orderBy("at").execute()];
+  for (const shelf of Object.keys(SHELVES) as Shelf[]) {
+    parts.push(
+      await records
+        .where("shelf", "=", shelf)
+        .where("at", ">=", shelfStart(shelf, now))
+        .orderBy("at", "desc")
+        .orderBy("id", "desc")
+        .limit(SHELVES[shelf].most)
+        .execute(),
+    );
+  }
+  return { since: null, cursor, rows: parts.flat() };
+}
+
+/** The cursor and the records are read at one moment, so nothing falls between two calls. */
+export function readChanges(
+  { db, engine }: { db: Db; engine: Engine },
+  venueId: string,
+  since: number | null,
+  now: number,
+): Promise<ChangeSet> {
+  const reading = db.transaction();
+  return (engine === "postgres" ? reading.setIsolationLevel("repeatable read") : reading).execute(
+    (tx) => readSnapshot(tx, venueId, since, now),
+  );
+}

@@ -1,0 +1,122 @@
+import { openPin } from "@tillhouse/core/access/sealedPin";
+import { invalid } from "@tillhouse/core/refusal";
+import { z } from "zod";
+import {
+  listDevices,
+  needDevice,
+  signOutDevice,
+  updateDevice,
+  viewDevice,
+} from "../services/access/devices";
+import { checkApproval, confirmPassword, lockDevice, unlockDevice } from "../services/access/pins";
+import { viewSession } from "../services/access/sessions";
+import { logIn, logInSchema, signUp, signUpSchema } from "../services/access/signIn";
+import * as field from "../services/fields";
+import type { Api } from "./api";
+
+const unlocking = z.object({
+  pin: field.pin.optional(),
+  staffId: field.id.optional(),
+  sealedPin: z
+    .string()
+    .max(200)
+    .optional()
+    .describe("Instead of `pin`: sealed for this device's id."),
+});
+
+export function authRoutes(api: Api): void {
+  const { context } = api;
+
+  api.public(
+    "POST /auth/signup",
+    { summary: "Create a venue and its owner", body: signUpSchema, perMinute: false },
+    ({ body, request }) => signUp(context, body, request.ip),
+  );
+
+  api.public(
+    "POST /auth/login",
+    { summary: "Sign a device in", body: logInSchema, perMinute: false },
+    ({ body, request }) => logIn(context, body, request.ip),
+  );
+
+  api.write(
+    "POST /auth/logout",
+    { role: "kitchen", summary: "Sign this device out" },
+    (tx, { session }) => signOutDevice(tx, session.id),
+  );
+
+  api.route(
+    "GET /auth/session",
+    { role: "kitchen", summary: "Read this device's session" },
+    ({ session }) => viewSession(context, session),
+  );
+
+  api.route(
+    "POST /auth/lock",
+    { role: "kitchen", summary: "Lock this device" },
+    async ({ session }) => viewSession(context, await lockDevice(context, session)),
+  );
+
+  api.route(
+    "POST /auth/unlock",
+    { role: "kitchen", summary: "Hand this device to the holder of a PIN", body: unlocking },
+    async ({ session, body: { staffId, sealedPin, ...body } }) => {
+      const pin = sealedPin ? openPin(sealedPin, session.id, context.identity.openKey) : body.pin;
+      if (pin === undefined) throw invalid("pin", "A PIN is four digits.");
+      return viewSession(context, await unlockDevice(context, session, { pin, staffId }));
+    },
+  );
+
+  api.route(
+    "POST /auth/approve",
+    {
+      role: "staff",
+      summary: "Find the manager whose PIN this is",
+      body: z.object({ pin: field.pin }),
+    },
+    async ({ session, body }) => ({ staffId: await checkApproval(context, session, body) }),
+  );
+
+  api.route(
+    "POST /auth/confirm",
+    {
+      role: "kitchen",
+      summary: "Open an owner's settings with their password",
+      body: logInSchema.pick({ password: true }),
+    },
+    async ({ session, body }) =>
+      viewSession(context, await confirmPassword(context, session, body.password)),
+  );
+}
+
+export function deviceRoutes(api: Api): void {
+  api.route(
+    "GET /devices",
+    { role: "manager", summary: "List the signed-in devices" },
+    async ({ records }) => ({
+      items: await listDevices(records, api.context.clock()),
+    }),
+  );
+
+  api.route(
+    "GET /devices/:id",
+    { role: "manager", summary: "Read one device" },
+    async ({ records, params }) => viewDevice(await needDevice(records, params.id)),
+  );
+
+  api.write(
+    "PATCH /devices/:id",
+    {
+      role: "manager",
+      summary: "Rename a device, or enrol it as shared",
+      body: z.object({ name: field.name.optional(), shared: z.boolean().optional() }),
+    },
+    (tx, { params, body }) => updateDevice(tx, params.id, body),
+  );
+
+  api.write(
+    "DELETE /devices/:id",
+    { role: "owner", summary: "Sign a device out" },
+    (tx, { params }) => signOutDevice(tx, params.id),
+  );
+}

@@ -1,0 +1,41 @@
+import { may } from "@tillhouse/core/access/roles";
+import { forbidden } from "@tillhouse/core/refusal";
+import { categories, modifierGroups, products } from "../services/catalogue/menu";
+import { promotions, stampCards } from "../services/catalogue/offers";
+import { tables, venues } from "../services/catalogue/venue";
+import { venueOf } from "../services/kinds";
+import { updateRecord } from "../services/resources";
+import type { Api } from "./api";
+import { resourceRoutes } from "./resource";
+
+export function catalogueRoutes(api: Api): void {
+  const roles = { read: "staff", write: "manager" } as const;
+  resourceRoutes(api, "/tables", tables, roles);
+  resourceRoutes(api, "/categories", categories, roles);
+  resourceRoutes(api, "/products", products, roles);
+  resourceRoutes(api, "/modifier-groups", modifierGroups, roles);
+  resourceRoutes(api, "/promotions", promotions, roles);
+  resourceRoutes(api, "/stamp-cards", stampCards, roles);
+
+  api.route("GET /venue", { role: "kitchen", summary: "Read the venue" }, ({ records }) =>
+    venueOf(records),
+  );
+
+  api.write(
+    "PATCH /venue",
+    { role: "manager", summary: "Change the venue's settings", body: venues.schema.partial() },
+    async (tx, { body, session }) => {
+      const venue = await venueOf(tx);
+      const forOwners = (["trial", "currency", "publicUrl"] as const).some(
+        (name) => (body[name] ?? venue[name]) !== venue[name],
+      );
+      if (forOwners && !may(session.access, "ownerSettings")) {
+        throw forbidden(
+          "Only an owner, with their password, can go live or change the currency or web address.",
+          "needs_owner",
+        );
+      }
+      return updateRecord(tx, venues, venue.id, body);
+    },
+  );
+}

@@ -1,0 +1,18 @@
+import type { Api } from "./api";
+
+export function statusRoutes(api: Api): void {
+  api.public(
+    "GET /health",
+    { summary: "Check that the server and its database are up", perMinute: false },
+    async () => {
+      const venue = await api.context.db
+        .selectFrom("venues")
+        .select("id")
+        .limit(1)
+        .executeTakeFirst();
+      return { status: "ok", hasVenue: venue !== undefined };
+    },
+  );
+
+  api.public("GET /openapi.json", { summary: "Read this document" }, () => api.http.swagger());
+}

@@ -1,0 +1,25 @@
+import type { AddressInfo } from "node:net";
+import { type App, buildApp } from "./app";
+import type { Config } from "./config";
+import type { Clock } from "./infrastructure/clock";
+
+export interface RunningServer extends App {
+  /** An address that reaches it from this machine, with the real port. */
+  url: string;
+}
+
+export async function startServer(
+  config: Config,
+  overrides: { clock?: Clock } = {},
+): Promise<RunningServer> {
+  const app = await buildApp({ config, ...overrides });
+  try {
+    await app.http.listen({ port: config.port, host: config.host });
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+  const { port } = app.http.server.address() as AddressInfo;
+  const host = ["0.0.0.0", "::"].includes(config.host) ? "127.0.0.1" : config.host;
+  return { ...app, url: `http://${host.includes(":") ? `[${host}]` : host}:${port}` };
+}

@@ -1,0 +1,113 @@
+import { hashPin } from "@tillhouse/core/access/pin";
+import { accessByPin, accessWhenLocked, atLeast, may } from "@tillhouse/core/access/roles";
+import { forbidden } from "@tillhouse/core/refusal";
+import type { Role, Staff } from "@tillhouse/core/venue/types";
+import { passwordMatches } from "../../infrastructure/secrets";
+import type { Context } from "../context";
+import { STAFF } from "../kinds";
+import { countTry, refuseWhileLocked } from "./lockouts";
+import { pinSaltOf, type Session, signedOut } from "./sessions";
+
+/** A PIN as it was offered. It is `null` when its seal would not open, which is a wrong try too. */
+export interface PinTry {
+  pin: string | null;
+  staffId?: string;
+}
+
+async function checkPin(
+  context: Context,
+  session: Session,
+  { pin, staffId }: PinTry,
+  needed: Role,
+): Promise<Staff | undefined> {
+  const records = context.readVenue(session.venueId);
+  const hash = pin && hashPin(pin, await pinSaltOf(records));
+  const member = (await records.all(STAFF)).find(
+    ({ id, active, role, pinHash }) =>
+      active && pinHash === hash && id === (staffId ?? id) && atLeast(role, needed),
+  );
+  // Personal devices count by account, or signing in again would buy five more tries. There, only
+  // a manager's PIN clears the count, or its holder could guess four times between their own.
+  const guard = session.shared
+    ? { key: `pin:${session.id}` }
+    : {
+        key: `pin:${session.venueId}:${session.staffId}`,
+        keepsCount: !member || !may(member.role, "approve"),
+      };
+  await countTry(context, [guard], member !== undefined);
+  return member;
+}
+
+/** The id of the manager whose PIN this is. Refuses with 403, or 429 after too many wrong ones. */
+export async function checkApproval(
+  context: Context,
+  session: Session,
+  offered: PinTry,
+): Promise<string> {
+  const manager = await checkPin(context, session, offered, "manager");
+  if (!manager) throw forbidden("That is not a manager's PIN.", "wrong_pin");
+  return manager.id;
+}
+
+async function handOver(
+  { db }: Context,
+  session: Session,
+  actingStaffId: string | null,
+  access: Role,
+): Promise<Session> {
+  const next = await db
+    .updateTable("sessions")
+    .set({ actingStaffId, access })
+    .where("id", "=", session.id)
+    .returningAll()
+    .executeTakeFirst();
+  if (!next) throw signedOut();
+  return next;
+}
+
+export const lockDevice = (context: Context, session: Session): Promise<Session> =>
+  handOver(context, session, null, accessWhenLocked(session.role));
+
+export async function unlockDevice(
+  context: Context,
+  session: Session,
+  offered: PinTry,
+): Promise<Session> {
+  const member = await checkPin(context, session, offered, "kitchen");
+  if (!member) throw forbidden("That PIN is not right.", "wrong_pin");
+  // Never below a locked device, which can still send the sales that it has waiting.
+  const least = accessWhenLocked(session.role);
+  return handOver(
+    context,
+    session,
+    member.id,
+    atLeast(member.role, least) ? accessByPin(member.role) : least,
+  );
+}
+
+/** Gives whoever holds the device their full rank, for their password. */
+export async function confirmPassword(
+  context: Context,
+  session: Session,
+  password: string,
+): Promise<Session> {
+  const member = await context
+    .readVenue(session.venueId)
+    .need(STAFF, session.actingStaffId ?? session.staffId);
+  const guards = [{ key: `confirm:${session.venueId}:${member.id}` }];
+  await refuseWhileLocked(context, guards);
+  const account = await context.db
+    .selectFrom("credentials")
+    .select("passwordHash")
+    .where("venueId", "=", session.venueId)
+    .where("staffId", "=", member.id)
+    .executeTakeFirst();
+  const right = await passwordMatches(
+    password,
+    account?.passwordHash,
+    context.config.passwordRounds,
+  );
+  await countTry(context, guards, right);
+  if (!right || !member.active) throw forbidden("That password is not right.", "wrong_password");
+  return handOver(context, session, member.id, member.role);
+}

@@ -1,0 +1,146 @@
+import { randomUUID } from "node:crypto";
+import { may } from "@tillhouse/core/access/roles";
+import { Refusal } from "@tillhouse/core/refusal";
+import type { DeviceProfile, SessionView, SignedIn } from "@tillhouse/core/sync/protocol";
+import { toInstant } from "@tillhouse/core/time/venueTime";
+import type { Staff } from "@tillhouse/core/venue/types";
+import { prepared } from "../../infrastructure/database/prepared";
+import type { SessionRow } from "../../infrastructure/database/tables";
+import { logFailure } from "../../infrastructure/log";
+import { digest, randomToken } from "../../infrastructure/secrets";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
+import type { Actor, VenueTx } from "../../infrastructure/store/VenueTx";
+import type { Context } from "../context";
+import { STAFF, venueOf } from "../kinds";
+
+/** A signed-in device. `id` is the device's id, and `access` what its token may do now. */
+export type Session = SessionRow;
+
+export const UNUSED_LIMIT_MS = 30 * 86_400_000;
+const SEEN_EVERY_MS = 5 * 60_000;
+
+export const actorOf = (session: Session): Actor => ({
+  staffId: session.actingStaffId,
+  deviceId: session.id,
+});
+
+const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db.selectFrom("sessions").selectAll().where("tokenHash", "=", tokenHash),
+);
+
+/** Read afresh for every request, so a sign-out on any server takes effect at once. */
+export async function findSession(
+  { db, clock }: Context,
+  tokenHash: string,
+): Promise<Session | undefined> {
+  const [session] = await selectSession(db, { tokenHash });
+  if (!session) return undefined;
+  const unusedFor = clock() - Date.parse(session.lastSeenAt);
+  if (unusedFor > UNUSED_LIMIT_MS) return undefined;
+  if (unusedFor > SEEN_EVERY_MS) {
+    // Reading must go on working when the disk is full.
+    await db
+      .updateTable("sessions")
+      .set({ lastSeenAt: toInstant(clock()) })
+      .where("id", "=", session.id)
+      .execute()
+      .catch((error) => logFailure("Noting a device's visit", error));
+  }
+  return session;
+}
+
+export const signedOut = (): Refusal => new Refusal("signed_out", "signed_out", "Please sign in.");
+
+export async function authenticate(context: Context, authorization = ""): Promise<Session> {
+  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+  const session = token && (await findSession(context, digest(token)));
+  if (!session) throw signedOut();
+  return session;
+}
+
+export async function pinSaltOf({ db, venueId }: VenueReader): Promise<string> {
+  const venue = await db
+    .selectFrom("venues")
+    .select("pinSalt")
+    .where("id", "=", venueId)
+    .executeTakeFirstOrThrow();
+  return venue.pinSalt;
+}
+
+export const deviceOf = ({ id, name, shared, receiptPrefix }: Session): DeviceProfile => ({
+  id,
+  name,
+  shared: shared === 1,
+  receiptPrefix,
+});
+
+export async function viewSession(context: Context, session: Session): Promise<SessionView> {
+  const records = context.readVenue(session.venueId);
+  // The device may be in other hands by now, so pay is left out even for its own sign-in.
+  const { hourlyRate: _hourlyRate, ...staff } = await records.need(STAFF, session.staffId);
+  return {
+    staff,
+    venue: await venueOf(records),
+    device: deviceOf(session),
+    actingStaffId: session.actingStaffId,
+    access: session.access,
+    pinSalt: await pinSaltOf(records),
+    sealKey: context.identity.sealKey,
+  };
+}
+
+/** A, B … Z, AA, AB, as spreadsheets name their columns. */
+const lettersFor = (count: number): string =>
+  count === 0
+    ? ""
+    : lettersFor(Math.floor((count - 1) / 26)) + String.fromCharCode(65 + ((count - 1) % 26));
+
+export interface NewSession {
+  session: Session;
+  token: string;
+}
+
+export async function startSession(
+  tx: VenueTx,
+  staff: Staff,
+  deviceName?: string,
+): Promise<NewSession> {
+  const token = randomToken();
+  const receiptPrefix = lettersFor(await tx.nextNumber("device"));
+  const session: Session = {
+    id: randomUUID(),
+    venueId: tx.venueId,
+    tokenHash: digest(token),
+    staffId: staff.id,
+    role: staff.role,
+    actingStaffId: staff.id,
+    access: staff.role,
+    name: deviceName || `Device ${receiptPrefix}`,
+    shared: may(staff.role, "approve") ? 1 : 0,
+    receiptPrefix,
+    createdAt: tx.now,
+    lastSeenAt: tx.now,
+    lastSaleAt: null,
+  };
+  await tx.db
+    .deleteFrom("sessions")
+    .where("venueId", "=", tx.venueId)
+    .where("lastSeenAt", "<", toInstant(Date.parse(tx.now) - UNUSED_LIMIT_MS))
+    .execute();
+  await tx.db.insertInto("sessions").values(session).execute();
+  await tx.audit({
+    action: "device.signedIn",
+    summary: `${staff.name} signed in on ${session.name}`,
+    subjectId: session.id,
+    ...actorOf(session),
+  });
+  return { session, token };
+}
+
+export const viewSignedIn = async (
+  context: Context,
+  { session, token }: NewSession,
+): Promise<SignedIn> => ({
+  token,
+  ...(await viewSession(context, session)),
+});

@@ -1,0 +1,125 @@
+import { LIMITS } from "@tillhouse/core/limits";
+import { ALLERGENS } from "@tillhouse/core/menu/allergens";
+import { COURSES } from "@tillhouse/core/menu/types";
+import { invalid } from "@tillhouse/core/refusal";
+import { z } from "zod";
+import { privateKind } from "../../infrastructure/store/kind";
+import * as field from "../fields";
+import { CATEGORIES, MODIFIER_GROUPS, PRODUCTS, venueOf } from "../kinds";
+import { checkReferences, defineResource } from "../resources";
+
+const MOST_LINKS = 50;
+const MOST_OPTIONS = 200;
+
+const sort = z.int().min(-1e9).max(1e9).optional();
+const allergens = z
+  .array(z.enum(ALLERGENS))
+  .max(MOST_LINKS)
+  .overwrite((list) => [...new Set(list)]);
+const links = z
+  .array(field.id)
+  .max(MOST_LINKS)
+  .overwrite((list) => [...new Set(list)]);
+const titleOf = ({ name }: { name: string }): string => name;
+
+export const categories = defineResource({
+  kind: CATEGORIES,
+  schema: z.object({ name: field.name, sort, active: z.boolean().optional() }),
+  defaults: async (tx, input) => ({
+    sort: input.sort ?? (await tx.nextNumber("category")),
+    active: true,
+  }),
+  titleOf,
+});
+
+export const products = defineResource({
+  kind: PRODUCTS,
+  schema: z.object({
+    categoryId: field.id,
+    name: field.name,
+    price: field.pence,
+    costPrice: field.pence.nullish(),
+    vatRate: field.percent.optional(),
+    takeawayVatRate: field.percent.nullish(),
+    allergens: allergens.nullish().describe("null is not recorded; an empty list is none."),
+    recipe: field.text().optional(),
+    tastingNotes: field.text().optional(),
+    modifierGroupIds: links.optional(),
+    upsellProductIds: links.optional(),
+    stockItemLinks: z
+      .array(z.object({ stockItemId: field.id, qty: z.number().positive().max(1e6) }))
+      .max(MOST_LINKS)
+      .optional(),
+    course: z.enum(COURSES).optional(),
+    active: z.boolean().optional(),
+    sort,
+    favourite: z.boolean().optional(),
+    openPrice: z.boolean().optional(),
+    remaining: z.int().min(0).max(1e6).nullish(),
+  }),
+  defaults: async (tx, input) => ({
+    costPrice: null,
+    vatRate: (await venueOf(tx)).vatRate,
+    takeawayVatRate: null,
+    allergens: null,
+    recipe: "",
+    tastingNotes: "",
+    modifierGroupIds: [],
+    upsellProductIds: [],
+    stockItemLinks: [],
+    course: "main" as const,
+    active: true,
+    sort: input.sort ?? (await tx.nextNumber("product")),
+    favourite: false,
+    openPrice: false,
+    remaining: null,
+  }),
+  async check(tx, product) {
+    await checkReferences(tx, CATEGORIES, "categoryId", [product.categoryId]);
+    await checkReferences(tx, MODIFIER_GROUPS, "modifierGroupIds", product.modifierGroupIds);
+    await checkReferences(tx, PRODUCTS, "upsellProductIds", product.upsellProductIds);
+    const stockItemIds = product.stockItemLinks.map(({ stockItemId }) => stockItemId);
+    await checkReferences(tx, privateKind("stockItem"), "stockItemLinks", stockItemIds);
+  },
+  titleOf,
+});
+
+export const modifierGroups = defineResource({
+  kind: MODIFIER_GROUPS,
+  schema: z.object({
+    name: field.name,
+    required: z.boolean().optional(),
+    min: z.int().min(0).max(MOST_OPTIONS).optional(),
+    max: z.int().min(1).max(LIMITS.lineQty).optional(),
+    options: z
+      .array(
+        z.object({
+          name: field.name,
+          priceDelta: field.signedPence.default(0),
+          isDefault: z.boolean().default(false),
+          allergens: allergens.default([]),
+          portion: z.number().positive().max(1000).default(1),
+        }),
+      )
+      .min(1, "Add at least one option.")
+      .max(MOST_OPTIONS),
+    active: z.boolean().optional(),
+  }),
+  defaults: (_tx, { required, min = required ? 1 : 0 }) => ({
+    required: min > 0,
+    min,
+    max: Math.max(min, 1),
+    active: true,
+  }),
+  check(_tx, { min, max, options }) {
+    if (min > max) throw invalid("min", "The fewest choices cannot be more than the most.");
+    if (min > options.length) throw invalid("min", "There are not that many options to choose.");
+    if (new Set(options.map(titleOf)).size < options.length) {
+      throw invalid("options", "Two options have the same name.");
+    }
+    if (options.filter(({ isDefault }) => isDefault).length > max) {
+      throw invalid("options", "There are more defaults than choices allowed.");
+    }
+  },
+  titleOf,
+});

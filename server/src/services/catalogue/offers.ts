@@ -1,0 +1,89 @@
+import { LIMITS } from "@tillhouse/core/limits";
+import { type Promotion, PROMOTION_TYPES } from "@tillhouse/core/menu/types";
+import { invalid } from "@tillhouse/core/refusal";
+import { toInstant } from "@tillhouse/core/time/venueTime";
+import { z } from "zod";
+import * as field from "../fields";
+import { PRODUCTS, PROMOTIONS, STAMP_CARDS } from "../kinds";
+import { checkReferences, defineResource } from "../resources";
+
+const productIds = z
+  .array(field.id)
+  .min(1, "Choose at least one product.")
+  .max(10_000)
+  .overwrite((ids) => [...new Set(ids)]);
+
+function checkRule({ type, value, buyQty }: Promotion): void {
+  if (type === "percent_off" || type === "happy_hour") {
+    if (value === null || value > 100) throw invalid("value", "Give a percentage from 0 to 100.");
+    return;
+  }
+  if (type === "multibuy" && buyQty === null)
+    throw invalid("buyQty", "Say how many make up the offer.");
+  if (value === null ? type === "amount_off" : !Number.isInteger(value)) {
+    throw invalid("value", "Give an amount in whole pence.");
+  }
+}
+
+function checkSchedule({ type, startTime, endTime, startDate, endDate }: Promotion): void {
+  const timed = type === "happy_hour" || startTime || endTime;
+  if (timed && !startTime) throw invalid("startTime", "Give the time that it starts.");
+  if (timed && !endTime) throw invalid("endTime", "Give the time that it ends.");
+  if (timed && startTime === endTime) throw invalid("endTime", "It cannot end when it starts.");
+  if (startDate && endDate && endDate < startDate) {
+    throw invalid("endDate", "It cannot end before it starts.");
+  }
+}
+
+export const promotions = defineResource({
+  kind: PROMOTIONS,
+  schema: z.object({
+    name: field.name,
+    type: z.enum(PROMOTION_TYPES),
+    productIds,
+    value: z.number().min(0).max(LIMITS.amount).nullish(),
+    buyQty: field.quantity.min(2).nullish(),
+    days: z.array(field.weekday).max(7).optional(),
+    startTime: field.timeOfDay.nullish(),
+    endTime: field.timeOfDay.nullish(),
+    startDate: field.calendarDate.nullish(),
+    endDate: field.calendarDate.nullish(),
+    active: z.boolean().optional(),
+  }),
+  defaults: () => ({
+    value: null,
+    buyQty: null,
+    days: [],
+    startTime: null,
+    endTime: null,
+    startDate: null,
+    endDate: null,
+    active: true,
+  }),
+  async check(tx, promotion, before) {
+    checkRule(promotion);
+    checkSchedule(promotion);
+    await checkReferences(tx, PRODUCTS, "productIds", promotion.productIds);
+    // The oldest promotion wins a tie, so no two may be the same age.
+    const newest = before ? undefined : (await tx.all(PROMOTIONS)).at(-1);
+    if (!newest || newest.createdAt < promotion.createdAt) return promotion;
+    return { ...promotion, createdAt: toInstant(Date.parse(newest.createdAt) + 1) };
+  },
+  titleOf: ({ name }) => name,
+});
+
+export const stampCards = defineResource({
+  kind: STAMP_CARDS,
+  schema: z.object({
+    productIds,
+    stampsNeeded: field.quantity,
+    rewardProductId: field.id,
+    active: z.boolean().optional(),
+  }),
+  defaults: () => ({ active: true }),
+  async check(tx, card) {
+    await checkReferences(tx, PRODUCTS, "productIds", card.productIds);
+    await checkReferences(tx, PRODUCTS, "rewardProductId", [card.rewardProductId]);
+  },
+  titleOf: ({ stampsNeeded }) => `of ${stampsNeeded} stamps`,
+});

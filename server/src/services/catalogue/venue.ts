@@ -1,0 +1,112 @@
+import { LIMITS } from "@tillhouse/core/limits";
+import { clash } from "@tillhouse/core/refusal";
+import { z } from "zod";
+import { randomToken } from "../../infrastructure/secrets";
+import * as field from "../fields";
+import { BILLS, TABLES, VENUES } from "../kinds";
+import { defineResource } from "../resources";
+
+/** Intl ignores the case of a zone's name; this gives its usual spelling. */
+function knownZone(timeZone: string): string | null {
+  try {
+    return new Intl.DateTimeFormat("en-GB", { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return null;
+  }
+}
+
+export const venues = defineResource({
+  kind: VENUES,
+  schema: z.object({
+    name: field.name,
+    currency: z
+      .string()
+      .toUpperCase()
+      .refine(
+        (code) => Intl.supportedValuesOf("currency").includes(code),
+        "Give a currency code, such as GBP.",
+      )
+      .optional(),
+    vatRate: field.percent.optional(),
+    timezone: field.name.refine(knownZone, "Give a time zone, such as Europe/London.").optional(),
+    openingHours: z
+      .array(z.object({ day: field.weekday, open: field.timeOfDay, close: field.timeOfDay }))
+      .max(50)
+      .optional(),
+    dayCutOff: field.timeOfDay.optional(),
+    trial: z.boolean().optional(),
+    address: field.note.optional(),
+    vatNumber: field.text(30).optional(),
+    servicePercent: field.percent.optional(),
+    pointsPerPound: z.number().min(0).max(1000).optional(),
+    publicUrl: field
+      .text(LIMITS.nameLength)
+      .refine(
+        (url) => url === "" || (/^https?:\/\/[^\s?#@]+$/.test(url) && URL.canParse(url)),
+        "Give an address that starts with https://.",
+      )
+      .overwrite((url) => url.replace(/\/+$/, ""))
+      .optional(),
+  }),
+  defaults: () => ({
+    currency: "GBP",
+    vatRate: 20,
+    timezone: "Europe/London",
+    openingHours: [],
+    dayCutOff: "05:00",
+    trial: false,
+    address: "",
+    vatNumber: "",
+    servicePercent: 0,
+    pointsPerPound: 1,
+    publicUrl: "",
+    accountingProvider: "none" as const,
+  }),
+  async check(tx, venue, before) {
+    if (!before) return venue;
+    if (venue.trial && !before.trial)
+      throw clash("already_live", "A live venue cannot go back to trial.");
+    if (venue.currency !== before.currency && !before.trial) {
+      const { items } = await tx.list(BILLS, { limit: 1, newestFirst: true });
+      if (items.length > 0)
+        throw clash("has_sales", "The currency cannot change once a live venue has sales.");
+    }
+    return before.trial && !venue.trial ? { ...venue, liveAt: tx.now } : venue;
+  },
+  titleOf: ({ name }) => name,
+});
+
+const PLAN = { columns: 6, rows: 5 };
+
+export const tables = defineResource({
+  kind: TABLES,
+  schema: z.object({
+    label: field.name,
+    seats: field.quantity,
+    x: z.number().min(0).max(10_000).optional(),
+    y: z.number().min(0).max(10_000).optional(),
+    active: z.boolean().optional(),
+  }),
+  /** A table with no place takes the next on a grid, so that none hides another. */
+  async defaults(tx) {
+    const place = (await tx.nextNumber("table")) - 1;
+    const centre = (index: number, count: number): number =>
+      Math.round((((index % count) + 0.5) * 100) / count);
+    return {
+      x: centre(place, PLAN.columns),
+      y: centre(Math.floor(place / PLAN.columns), PLAN.rows),
+      qrCode: randomToken(12),
+      active: true,
+    };
+  },
+  async check(tx, table, before) {
+    if (
+      before?.active &&
+      !table.active &&
+      (await tx.byKey(BILLS, `table:${table.id}`)).length > 0
+    ) {
+      throw clash("table_in_use", `Table ${table.label} has an open tab. Close or move it first.`);
+    }
+  },
+  titleOf: ({ label }) => label,
+});

@@ -1,0 +1,4 @@
+import type { Job } from "./context";
+
+/** Every kind of job that the server runs. */
+export const JOBS: Job<unknown>[] = [];

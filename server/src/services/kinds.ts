@@ -1,0 +1,47 @@
+import type { Bill } from "@tillhouse/core/bills/types";
+import type { Instant } from "@tillhouse/core/time/venueTime";
+import type { Venue } from "@tillhouse/core/venue/types";
+import { type Kind, syncedKind } from "../infrastructure/store/kind";
+import type { VenueReader } from "../infrastructure/store/VenueReader";
+
+export type StoredVenue = Venue & { /** When its trial ended. */ liveAt?: Instant };
+
+const named = { cached: true, searchOf: ({ name }: { name: string }) => [name] };
+
+export const VENUES: Kind<StoredVenue> = syncedKind("venue", { cached: true });
+export const STAFF = syncedKind("staff", { ...named, noun: "member of staff" });
+export const TABLES = syncedKind("table", {
+  cached: true,
+  searchOf: ({ label }) => [label],
+  keysOf: ({ qrCode }) => [`qr:${qrCode}`],
+});
+export const CATEGORIES = syncedKind("category", named);
+export const PRODUCTS = syncedKind("product", named);
+export const MODIFIER_GROUPS = syncedKind("modifierGroup", named);
+export const PROMOTIONS = syncedKind("promotion", named);
+export const STAMP_CARDS = syncedKind("stampCard", { cached: true });
+export const TICKETS = syncedKind("ticket");
+
+export const ATTENTION = syncedKind("attention", {
+  noun: "item",
+  keysOf: ({ decision, billId, otherBillId }) =>
+    decision ? [] : [billId, otherBillId].flatMap((id) => (id ? [`bill:${id}`] : [])),
+});
+
+/** `part:` finds a bill by the id of any order, payment, refund or hold in it. */
+function billKeys(bill: Bill): string[] {
+  const parts = [...bill.orders, ...bill.payments, ...bill.refunds, ...bill.holds];
+  const keys = parts.filter(({ id }) => id !== bill.id).map(({ id }) => `part:${id}`);
+  if (bill.status === "open" && bill.kind === "tab" && bill.tableId)
+    keys.push(`table:${bill.tableId}`);
+  return [...keys, `receipt:${bill.receiptCode}`];
+}
+
+export const BILLS = syncedKind("bill", {
+  dateOf: ({ openedAt }) => openedAt,
+  searchOf: ({ number, name }) => [number, name],
+  keysOf: billKeys,
+});
+
+export const venueOf = (records: VenueReader): Promise<StoredVenue> =>
+  records.need(VENUES, records.venueId);
