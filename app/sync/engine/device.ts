@@ -178,6 +178,7 @@ export class Device {
       clock,
       view,
       prefix,
+      deviceId: stored.session.device.id,
       scope: () => scopeOf(standing.stored.session),
       reached: (how) => {
         // The server ends the stream when it changes what this device may hold.

@@ -1,33 +1,90 @@
+import type { Payment } from "@tillhouse/core/bills/types";
+import type { Action, Tender } from "@tillhouse/core/commands/types";
+import type { ChangedRecords } from "@tillhouse/core/sync/records";
 import { toInstant } from "@tillhouse/core/time/venueTime";
 import { billIdOf, type Entry, seqKey } from "./outbox";
 import type { DeviceStorage, Write } from "./ports";
 
 const KEEP_MS = 7 * 24 * 3_600_000;
 
+/** What came of a command afterwards: a terminal's answer, or a decision on its refusal. */
+type Sequel = { payment: Payment } | { decidedId: string };
+
 /** The device's own answered commands of the last seven days, to send again after a restore. */
 export class History {
+  private readonly commandPrefix: string;
+  private readonly sequelPrefix: string;
+
   constructor(
     private readonly storage: DeviceStorage,
-    private readonly prefix: string,
-  ) {}
+    prefix: string,
+  ) {
+    this.commandPrefix = `${prefix}command/`;
+    this.sequelPrefix = `${prefix}sequel/`;
+  }
 
   /** Kitchen bumps and counts are not kept: sent again, they would overwrite newer ones. */
   saving(entry: Entry): Write[] {
-    return billIdOf(entry.command) ? [[this.keyOf(entry), entry]] : [];
+    const { command, seq } = entry;
+    return billIdOf(command) ? [[`${this.commandPrefix}${command.at}/${seqKey(seq)}`, entry]] : [];
   }
 
-  async read(): Promise<Entry[]> {
-    const entries = await this.storage.values<Entry>(this.prefix);
-    return entries.sort((a, b) => a.seq - b.seq);
+  savingSequels({ bill = [], attention = [] }: ChangedRecords, deviceId: string): Write[] {
+    const answers = bill
+      .flatMap(({ payments }) => payments)
+      .filter((each) => each.deviceId === deviceId && each.route === "terminal")
+      .filter(({ status }) => status !== "pending")
+      .map((payment): Write => [`${this.sequelPrefix}${payment.at}/${payment.id}`, { payment }]);
+    const decisions = attention.flatMap(({ command, decision }): Write[] =>
+      command && decision
+        ? [[`${this.sequelPrefix}${command.at}/${command.id}`, { decidedId: command.id }]]
+        : [],
+    );
+    return [...answers, ...decisions];
+  }
+
+  read(): Promise<Entry[]> {
+    return this.storage.values<Entry>(this.commandPrefix);
+  }
+
+  /** Answered entries as they should go again. A refusal that has been dealt with does not. */
+  async forResending(entries: Entry[]): Promise<Entry[]> {
+    const cards = new Map<string, Payment>();
+    const decided = new Set<string>();
+    for (const sequel of await this.storage.values<Sequel>(this.sequelPrefix)) {
+      if ("payment" in sequel) cards.set(sequel.payment.id, sequel.payment);
+      else decided.add(sequel.decidedId);
+    }
+    return entries.flatMap(({ seq, command }): Entry[] => {
+      const action = decided.has(command.id) ? null : withCardsAsRecords(command.action, cards);
+      if (!action) return [];
+      return [
+        { seq, command: { ...command, action, committed: true, offline: true, resent: true } },
+      ];
+    });
   }
 
   async prune(now: number): Promise<void> {
-    const oldest = this.prefix + toInstant(now - KEEP_MS);
-    const expired = (await this.storage.keys(this.prefix)).filter((key) => key < oldest);
-    if (expired.length > 0) await this.storage.write(expired.map((key) => [key, undefined]));
+    for (const prefix of [this.commandPrefix, this.sequelPrefix]) {
+      const oldest = prefix + toInstant(now - KEEP_MS);
+      const expired = (await this.storage.keys(prefix)).filter((key) => key < oldest);
+      if (expired.length > 0) await this.storage.write(expired.map((key) => [key, undefined]));
+    }
   }
+}
 
-  private keyOf({ command, seq }: Entry): string {
-    return `${this.prefix}${command.at}/${seqKey(seq)}`;
-  }
+/** A request to a terminal becomes a record of its answer. One never answered is only looked up. */
+function withCardsAsRecords(action: Action, cards: Map<string, Payment>): Action | null {
+  const asRecord = (tender: Tender): Tender[] => {
+    const answer = cards.get(tender.id);
+    if (!answer) return [tender];
+    if (answer.status === "failed") return [];
+    const { amount, tip, providerRef } = answer;
+    return [{ ...tender, pending: false, amount, tip, providerRef: providerRef ?? undefined }];
+  };
+  if (action.type === "resolvePayment" && cards.has(action.paymentId)) return null;
+  if (action.type === "addOrder") return { ...action, tenders: action.tenders?.flatMap(asRecord) };
+  if (action.type !== "pay") return action;
+  const [tender] = asRecord(action.tender);
+  return tender ? { ...action, tender } : null;
 }

@@ -54,6 +54,8 @@ export const TIMINGS = {
   silenceMs: 20_000,
   /** How long the stream has to deliver what a reply promised, before the device asks for it. */
   streamLagMs: 400,
+  /** After a restore, how long a refused sale waits for the other devices to resend theirs. */
+  resendGraceMs: 30_000,
   firstRetryMs: 250,
   saveMs: 300,
 };

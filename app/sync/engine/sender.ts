@@ -8,7 +8,7 @@ import {
 import { ApiError } from "../../api/http";
 import type { ServerClock } from "./clock";
 import type { Link } from "./link";
-import type { Entry } from "./outbox";
+import { billIdOf, type Entry } from "./outbox";
 import type { Timings } from "./ports";
 import { Alarm } from "./tasks";
 
@@ -35,6 +35,13 @@ export class Sender {
   private sending = false;
   private stopped = false;
   private failures = 0;
+  private graceUntil = 0;
+  /** Resent commands that were refused, and are held back until the next try. */
+  private readonly deferred = new Set<Entry>();
+  private readonly nextTry = new Alarm(() => {
+    this.deferred.clear();
+    this.send();
+  });
   private readonly retry = new Alarm(() => this.send());
 
   constructor(
@@ -49,8 +56,17 @@ export class Sender {
     if (!this.sending && this.link.online) void this.drain();
   }
 
+  /**
+   * After a restore, a round may arrive before another device has resent its tab. So for a while
+   * resent commands go uncommitted, and one that is refused is tried again instead of being filed.
+   */
+  awaitOtherDevices(): void {
+    this.graceUntil = this.clock.now() + this.timings.resendGraceMs;
+  }
+
   stop(): void {
     this.stopped = true;
+    this.nextTry.cancel();
     this.retry.cancel();
   }
 
@@ -85,6 +101,11 @@ export class Sender {
       const result = results.get(item.sent.id);
       return result ? [{ ...item, result }] : [];
     });
+    for (const { entry, sent, result } of answers) {
+      if (result.ok || !sent.resent || sent.committed) continue;
+      this.deferred.add(entry);
+      this.nextTry.set(this.timings.firstRetryMs);
+    }
     await this.source.answered(reply, answers);
     if (answers.length < batch.length) throw new Error("Part of the batch was not answered.");
     return true;
@@ -92,14 +113,18 @@ export class Sender {
 
   private nextBatch(): Omit<Answer, "result">[] {
     const batch: Omit<Answer, "result">[] = [];
-    const waitedSince = this.clock.now() - this.timings.slowMs;
+    const now = this.clock.now();
+    const heldBills = new Set<string | null>();
     let characters = 0;
     for (const entry of this.source.unanswered()) {
       const { command } = entry;
+      if (this.deferred.has(entry)) heldBills.add(billIdOf(command));
+      if (heldBills.has(billIdOf(command))) continue;
       characters += JSON.stringify(command).length + 1;
       if (batch.length > 0 && characters > BATCH_CHARACTERS) break;
-      const waited = command.committed && Date.parse(command.at) < waitedSince;
-      batch.push({ entry, sent: { ...command, offline: command.offline || waited } });
+      const waited = command.committed && now - Date.parse(command.at) > this.timings.slowMs;
+      const committed = command.committed && !(command.resent && now < this.graceUntil);
+      batch.push({ entry, sent: { ...command, committed, offline: command.offline || waited } });
       if (batch.length === MAX_BATCH) break;
     }
     return batch;

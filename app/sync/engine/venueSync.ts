@@ -4,7 +4,7 @@ import { Feed } from "./feed";
 import { History } from "./history";
 import type { Link } from "./link";
 import { type Entry, Outbox } from "./outbox";
-import type { Ports } from "./ports";
+import type { Ports, Write } from "./ports";
 import { refusalFrom } from "./refusals";
 import { type Position, Replica } from "./replica";
 import { type Answer, Sender } from "./sender";
@@ -19,6 +19,7 @@ export interface VenueSyncParts {
   view: View;
   /** Starts every storage key of this venue, so that no queue is ever sent to another. */
   prefix: string;
+  deviceId: string;
   scope(): string;
   reached(how: "poll" | "stream"): void;
 }
@@ -41,6 +42,7 @@ export class VenueSync {
   private readonly sender: Sender;
   /** In the copy and out of the queue, but still queued in storage until the copy is saved. */
   private settled: Entry[] = [];
+  private sequels: Write[] = [];
   private historyPrunedAt = -Infinity;
   private stopped = false;
   private readonly painter = new Alarm(() => this.repaint());
@@ -121,10 +123,13 @@ export class VenueSync {
       const now = this.parts.clock.now();
       if (this.replica.prune(now)) this.repaint();
       const settled = [...this.settled];
-      await this.replica.save(
-        settled.flatMap((entry) => [this.outbox.deleting(entry), ...this.history.saving(entry)]),
-      );
+      const sequels = [...this.sequels];
+      await this.replica.save([
+        ...settled.flatMap((entry) => [this.outbox.deleting(entry), ...this.history.saving(entry)]),
+        ...sequels,
+      ]);
       this.settled = this.settled.slice(settled.length);
+      this.sequels = this.sequels.slice(sequels.length);
       if (now - this.historyPrunedAt < HISTORY_PRUNE_MS) return;
       this.historyPrunedAt = now;
       await this.history.prune(now);
@@ -147,6 +152,7 @@ export class VenueSync {
 
   private take(changes: Changes): void {
     this.replica.take(changes, this.parts.scope());
+    this.sequels.push(...this.history.savingSequels(changes.records, this.parts.deviceId));
     if (this.queueIsShort) this.repaint();
     else this.painter.set(LONG_QUEUE_PAINT_MS);
     this.saver.set(this.parts.ports.timings.saveMs);
@@ -170,14 +176,12 @@ export class VenueSync {
     const kept = await this.history.read().catch((): Entry[] => []);
     const lost = [...kept, ...this.settled, ...this.outbox.entries].filter(isLost);
     if (lost.length === 0) return;
-    const again = lost.map(({ seq, command }) => ({
-      seq,
-      command: { ...command, committed: true, offline: true, resent: true as const },
-    }));
+    const again = await this.history.forResending(lost);
     await this.parts.ports.storage.write(again.map((entry) => this.outbox.saving(entry)));
     this.settled = this.settled.filter((entry) => !isLost(entry));
     for (const entry of lost) this.outbox.release(entry);
     this.outbox.insert(again);
+    this.sender.awaitOtherDevices();
   }
 
   private async answered({ epoch, cursor }: BatchReply, answers: Answer[]): Promise<void> {

@@ -1,0 +1,93 @@
+import { once } from "node:events";
+import { setTimeout as pause } from "node:timers/promises";
+import type { Fetch } from "../../api/http";
+
+/** What happens to one request. Times are in milliseconds. */
+export interface Mishap {
+  loseRequest?: boolean;
+  loseReply?: boolean;
+  delayRequest?: number;
+  delayReply?: number;
+  /** A second copy of the request arrives this much later. */
+  repeatAfter?: number;
+}
+
+/** `off` fails at once, as with no Wi-Fi. `silent` swallows everything, as a dead router does. */
+export type WireState = "up" | "off" | "silent";
+
+type Reply = Awaited<ReturnType<Fetch>>;
+
+const lost = (): Error => new TypeError("fetch failed");
+
+/** One device's network, between its engine and a real server. */
+export class Wire {
+  /** Paths are as the engine asks for them, such as `/api/commands`. */
+  mishapFor: (path: string) => Mishap = () => ({});
+  /** Returns what arrives in place of one server-sent event. */
+  tamper: (event: string) => string[] = (event) => [event];
+  readonly asked: string[] = [];
+  private state: WireState = "up";
+  private line = new AbortController();
+
+  /** `serverUrl` is asked for each request, as a load balancer would be. */
+  constructor(private readonly serverUrl: () => string) {}
+
+  set(state: WireState): void {
+    this.state = state;
+    if (state !== "off") return;
+    this.line.abort();
+    this.line = new AbortController();
+  }
+
+  readonly fetch: Fetch = async (address, options) => {
+    const { pathname, search } = new URL(address);
+    const url = this.serverUrl() + pathname + search;
+    const mishap = this.mishapFor(pathname);
+    const signal = AbortSignal.any([options.signal, this.line.signal]);
+    this.asked.push(pathname);
+    await this.pass(signal, mishap.loseRequest);
+
+    if (pathname === "/api/events") return this.stream(await fetch(url, { ...options, signal }));
+    // A request that has left arrives even if its sender has given up on it.
+    const deliver = async (delay = 0): Promise<Reply> => {
+      if (delay > 0) await pause(delay);
+      const response = await fetch(url, { ...options, signal: null });
+      const text = await response.text();
+      return { ok: response.ok, status: response.status, text: async () => text, body: null };
+    };
+    if (mishap.repeatAfter !== undefined) deliver(mishap.repeatAfter).catch(() => {});
+    const reply = await Promise.race([deliver(mishap.delayRequest), this.untilCut(signal)]);
+    if (mishap.delayReply) await pause(mishap.delayReply, null, { signal });
+    await this.pass(signal, mishap.loseReply);
+    return reply;
+  };
+
+  private async pass(signal: AbortSignal, lose = false): Promise<void> {
+    if (this.state === "silent") await this.untilCut(signal);
+    if (this.state === "off" || lose || signal.aborted) throw lost();
+  }
+
+  private async untilCut(signal: AbortSignal): Promise<never> {
+    if (!signal.aborted) await once(signal, "abort");
+    throw lost();
+  }
+
+  /** A stream that meets silence stays open and says nothing ever again. */
+  private stream(response: Response): Reply {
+    let dead = false;
+    let unfinished = "";
+    const events = new TransformStream<string, string>({
+      transform: (text, output) => {
+        dead ||= this.state === "silent";
+        const parts = (unfinished + text).split("\n\n");
+        unfinished = parts.pop() ?? "";
+        if (!dead) for (const event of parts.flatMap(this.tamper)) output.enqueue(`${event}\n\n`);
+      },
+    });
+    const body = response.body
+      ?.pipeThrough(new TextDecoderStream())
+      .pipeThrough(events)
+      .pipeThrough(new TextEncoderStream());
+    return { ok: response.ok, status: response.status, text: async () => "", body: body ?? null };
+  }
+}
