@@ -25,6 +25,13 @@ export const useCopyLoaded = (): boolean => useStore(device.shown, ({ loaded }) 
 /** Resolves once the copy holds what the server had when it was called, or the server is away. */
 export const refreshCopy = async (): Promise<void> => device.venue.sync.feed.pull();
 
+/**
+ * Keeps a bill in the copy, fetching it if it has left the working set, so that commands work on
+ * last month's bill as on today's. The last few borrowed are kept.
+ */
+export const borrowBill = async (billId: string): Promise<void> =>
+  device.venue.sync.borrowBill(billId);
+
 function signedIn(venue: Venue | null): Venue {
   if (!venue) throw notSignedIn();
   return venue;

@@ -1,7 +1,7 @@
 import { sealPin } from "@tillhouse/core/access/sealedPin";
 import { applyCommand } from "@tillhouse/core/commands/apply";
 import { needsServer, tendersOf } from "@tillhouse/core/commands/approval";
-import type { Action, Books, Command, Effects } from "@tillhouse/core/commands/types";
+import type { Action, Command, Effects } from "@tillhouse/core/commands/types";
 import { LIMITS } from "@tillhouse/core/limits";
 import type { SentCommand, SessionView } from "@tillhouse/core/sync/protocol";
 import { toInstant } from "@tillhouse/core/time/venueTime";
@@ -45,10 +45,6 @@ const COMMAND_BYTES = LIMITS.requestBytes - 1024;
 /** It may move money that has not moved yet, so it can never be taken as done unanswered. */
 const asksTerminal = (action: Action): boolean =>
   action.type === "refund" || tendersOf(action).some((tender) => tender.pending);
-
-/** A correction to a bill too old for the device to keep is left to the server to judge. */
-const isBeyondCopy = (books: Books, action: Action): boolean =>
-  needsServer(action) && "billId" in action && !("opening" in action) && !books.bill(action.billId);
 
 /** Turns what staff did into stored, queued commands. */
 export class Dispatcher {
@@ -95,8 +91,7 @@ export class Dispatcher {
     const { view, sync, actor } = this.parts;
     const { receiptPrefix } = actor().session.device;
     // Judged before it is committed, or the rules would let through cash that they know is not due.
-    const books = view.booksAfter(sync.waits.commands);
-    if (!isBeyondCopy(books, command.action)) applyCommand(books, command);
+    applyCommand(view.booksAfter(sync.waits.commands), command);
     if (new TextEncoder().encode(JSON.stringify(command)).length > COMMAND_BYTES) throw tooLarge();
     try {
       const draft = { command: { ...command, committed: !wait }, wait };

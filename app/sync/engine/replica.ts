@@ -1,3 +1,4 @@
+import type { Bill } from "@tillhouse/core/bills/types";
 import type { Changes } from "@tillhouse/core/sync/protocol";
 import type { SyncedKind } from "@tillhouse/core/sync/records";
 import { staleIds } from "@tillhouse/core/sync/workingSet";
@@ -23,12 +24,15 @@ export interface Position {
 
 type StoredRecord = [kind: SyncedKind, record: AnyRecord];
 
+const MOST_BORROWED = 5;
+
 /** The server's records as of one change number, kept in storage for a warm or offline start. */
 export class Replica {
   records: Copy = EMPTY_COPY;
   position: Position | null = null;
   private unsaved = new Map<string, StoredRecord | undefined>();
   private replaced = false;
+  private borrowedIds: string[] = [];
   private readonly positionKey: string;
   private readonly recordPrefix: string;
 
@@ -70,11 +74,24 @@ export class Replica {
     this.position = { epoch, cursor, scope, heardAt: Date.parse(changes.now) };
   }
 
+  /** Keeps a bill from being pruned, until several others have been borrowed. */
+  borrow(billId: string): void {
+    const others = this.borrowedIds.filter((id) => id !== billId);
+    this.borrowedIds = [billId, ...others].slice(0, MOST_BORROWED);
+  }
+
+  /** A bill that the stream has brought meanwhile is at least as new, and stays. */
+  addBorrowed(bill: Bill): void {
+    if (this.records.bill[bill.id]) return;
+    this.records = toCopy({ ...this.records, bill: withRecords(this.records.bill, [bill]) });
+  }
+
   /** Drops what has left the working set, and says whether anything had. */
   prune(now: number): boolean {
     const changed: Kinds = {};
     for (const kind of kindsIn(this.records)) {
-      const stale = staleIds(kind, Object.values<AnyRecord>(this.records[kind]), now);
+      const held = Object.values<AnyRecord>(this.records[kind]);
+      const stale = staleIds(kind, held, now).filter((id) => !this.borrowedIds.includes(id));
       if (stale.length === 0) continue;
       const kept: Record<string, AnyRecord> = { ...this.records[kind] };
       for (const id of stale) {

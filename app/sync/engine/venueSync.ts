@@ -1,3 +1,4 @@
+import type { Bill } from "@tillhouse/core/bills/types";
 import type { BatchReply, Changes } from "@tillhouse/core/sync/protocol";
 import type { ServerClock } from "./clock";
 import { Feed } from "./feed";
@@ -114,6 +115,19 @@ export class VenueSync {
     await this.queueTurn(() => this.readQueue());
     this.repaint();
     this.sender.send();
+  }
+
+  /** Brings a bill that has left the working set into the copy, with any that it was merged into. */
+  async borrowBill(billId: string): Promise<void> {
+    const { link, view } = this.parts;
+    this.replica.borrow(billId);
+    if (!view.books.bill(billId)) {
+      const path = `/bills/${encodeURIComponent(billId)}`;
+      this.replica.addBorrowed(await link.callPromptly<Bill>("GET", path));
+      this.repaint();
+    }
+    const mergedInto = view.books.bill(billId)?.mergedInto;
+    if (mergedInto) await this.borrowBill(mergedInto);
   }
 
   /** Saves the copy now, and moves what it holds from the queue to the history. */
