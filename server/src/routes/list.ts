@@ -1,6 +1,7 @@
 import type { Api } from "./api";
 import { authRoutes, deviceRoutes } from "./auth";
 import { catalogueRoutes } from "./catalogue";
+import { menuRoutes } from "./menu";
 import { staffRoutes } from "./staff";
 import { statusRoutes } from "./status";
 
@@ -11,4 +12,5 @@ export const ROUTES: ((api: Api) => void)[] = [
   deviceRoutes,
   staffRoutes,
   catalogueRoutes,
+  menuRoutes,
 ];

@@ -1,0 +1,101 @@
+import { LIMITS } from "@tillhouse/core/limits";
+import {
+  IMPORT_FIELD_NAMES,
+  IMPORT_FIELDS,
+  type ImportField,
+} from "@tillhouse/core/menu/importReport";
+import { invalid } from "@tillhouse/core/refusal";
+import { z } from "zod";
+import { changePrices, reorder } from "../services/catalogue/bulkEdits";
+import * as field from "../services/fields";
+import { CATEGORIES, PRODUCTS } from "../services/kinds";
+import { importMenu, previewImport, readMenuFile } from "../services/menuImport/importMenu";
+import { loadSamplePub } from "../services/samplePub/loadSamplePub";
+import type { Api } from "./api";
+
+const role = "manager";
+const MOST_AT_ONCE = 10_000;
+
+const column = z.coerce.number().int().min(0).optional();
+const columns = Object.fromEntries(
+  IMPORT_FIELDS.map((name) => [
+    name,
+    column.describe(
+      `The “${IMPORT_FIELD_NAMES[name]}” column, counted from 1; 0 for none. Guessed if left out.`,
+    ),
+  ]),
+) as Record<ImportField, typeof column>;
+
+const repricing = z.object({
+  products: z
+    .array(
+      z.object({
+        id: field.id,
+        price: field.pence.optional().describe("If its price is no longer this: 409."),
+      }),
+    )
+    .min(1, "Choose at least one product.")
+    .max(MOST_AT_ONCE),
+  percent: z.number().optional(),
+  amount: field.signedPence.optional(),
+});
+
+const ordering = z.object({ ids: z.array(field.id).max(MOST_AT_ONCE) });
+
+export function menuRoutes(api: Api): void {
+  api.write(
+    "POST /sample-menu",
+    { role, summary: "Load the sample pub into an empty menu" },
+    loadSamplePub,
+  );
+
+  // Windows labels a CSV file as Excel's, and curl as a form.
+  api.http.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) =>
+    done(null, body),
+  );
+  api.route(
+    "POST /products/import",
+    {
+      role,
+      summary: "Import products from a CSV file",
+      consumes: ["text/csv"],
+      bodyLimit: LIMITS.csvBytes,
+      query: z.object({
+        preview: z.stringbool().optional().describe("Report, but store nothing."),
+        ...columns,
+      }),
+    },
+    ({ request, query: { preview, ...chosen }, records, write }) => {
+      const bytes = request.body ?? Buffer.alloc(0);
+      if (!Buffer.isBuffer(bytes)) throw invalid("file", "Send the file's bytes as text/csv.");
+      const file = readMenuFile(bytes, chosen);
+      return preview ? previewImport(records, file) : write((tx) => importMenu(tx, file));
+    },
+  );
+
+  api.write(
+    "POST /products/bulk-price",
+    {
+      role,
+      summary: "Change prices by a percentage or an amount, all or nothing",
+      body: repricing,
+    },
+    async (tx, { body: { products, percent, amount } }) => {
+      if ((percent === undefined) === (amount === undefined))
+        throw invalid("percent", "Give either a percentage or an amount.");
+      const change = percent === undefined ? { amount: amount ?? 0 } : { percent };
+      return { items: await changePrices(tx, { products, change }) };
+    },
+  );
+
+  api.write(
+    "PUT /categories/order",
+    { role, summary: "Put categories in order", body: ordering },
+    async (tx, { body }) => ({ items: await reorder(tx, CATEGORIES, body.ids) }),
+  );
+  api.write(
+    "PUT /products/order",
+    { role, summary: "Put products in order", body: ordering },
+    async (tx, { body }) => ({ items: await reorder(tx, PRODUCTS, body.ids) }),
+  );
+}

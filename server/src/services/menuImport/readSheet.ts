@@ -1,0 +1,111 @@
+import { parseMoney } from "@tillhouse/core/money/parse";
+import { invalid } from "@tillhouse/core/refusal";
+import iconv from "iconv-lite";
+import { chardet } from "jschardet";
+import Papa from "papaparse";
+import { candidateColumns } from "./guessColumns";
+
+export interface SheetRow {
+  /** As a spreadsheet numbers it. */
+  row: number;
+  cells: string[];
+}
+
+export interface Sheet {
+  separator: string;
+  /** 0 in a file that has no headings. */
+  headingRow: number;
+  headings: string[];
+  rows: SheetRow[];
+}
+
+const SEPARATORS = [",", ";", "\t", "|"];
+const ROWS_SEARCHED_FOR_HEADINGS = 50;
+/** The width of a spreadsheet. */
+const MOST_COLUMNS = 16_384;
+
+const NOT_A_MENU =
+  "That is not a CSV file with a name and a price in each row. In a spreadsheet, use Save As and choose CSV.";
+
+/** What tills and Excel write. A menu is too short to tell Windows-1252 from its neighbours. */
+const ENCODINGS = ["utf-8", "utf-16", "utf-16-le", "utf-16-be", "windows-1252"];
+
+function decode(bytes: Buffer): string {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length,
+  });
+  if (!encoding || !iconv.encodingExists(encoding)) throw invalid("file", NOT_A_MENU);
+  return iconv.decode(bytes, encoding);
+}
+
+const tidy = (cell: string): string =>
+  cell
+    .replace(/[\u200b\ufeff]/g, "")
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim()
+    .normalize();
+
+const filledCount = (cells: string[]): number => cells.filter((cell) => cell.trim()).length;
+
+interface Layout {
+  separator: string;
+  /** Of the headings, or of the first product where there are none. */
+  index: number;
+  fit: number;
+}
+
+/**
+ * Papa Parse guesses the separator from how evenly rows split, which a title or decimal commas
+ * mislead. The headings are surer, so each separator is tried for the row most like them.
+ */
+function findLayout(text: string): Layout | undefined {
+  let best: Layout | undefined;
+  for (const separator of SEPARATORS) {
+    const { data } = Papa.parse<string[]>(text, {
+      delimiter: separator,
+      newline: "\n",
+      preview: ROWS_SEARCHED_FOR_HEADINGS,
+    });
+    data.forEach((cells, index) => {
+      if (cells.length > MOST_COLUMNS || filledCount(cells) < 2) return;
+      const { name, price } = candidateColumns(cells);
+      const hasAmount = cells.some((cell) => parseMoney(cell) !== null);
+      const named = Math.sign(name.length) + Math.sign(price.length);
+      const splitsAlike = data.filter((other) => other.length === cells.length).length;
+      const fit = (hasAmount && named < 2 ? 0 : named) + splitsAlike / (data.length + 1);
+      if (!best || fit > best.fit) best = { separator, index, fit };
+    });
+  }
+  return best;
+}
+
+/** A CSV file's headings and filled rows, however it was saved. */
+export function readSheet(bytes: Buffer): Sheet {
+  if (bytes.length === 0) throw invalid("file", "The file is empty.");
+  const text = decode(bytes).replace(/\r\n?/g, "\n");
+  const layout = findLayout(text);
+  if (!layout) throw invalid("file", NOT_A_MENU);
+
+  const { separator, index } = layout;
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter: separator, newline: "\n" });
+  const [misquoted] = errors;
+  if (misquoted) {
+    throw invalid(
+      "file",
+      `Row ${(misquoted.row ?? 0) + 1} has a quotation mark (") out of place, so the rows after it cannot be told apart. Remove it and try again.`,
+    );
+  }
+
+  const first = (data[index] ?? []).map(tidy);
+  const isHeaded = layout.fit >= 1 || first.every((cell) => parseMoney(cell) === null);
+  const headingRow = isHeaded ? index + 1 : 0;
+  return {
+    separator,
+    headingRow,
+    headings: isHeaded ? first : first.map(() => ""),
+    rows: data.flatMap((cells, at) =>
+      at >= headingRow && filledCount(cells) > 0 ? [{ row: at + 1, cells: cells.map(tidy) }] : [],
+    ),
+  };
+}

@@ -1,0 +1,108 @@
+import { clash } from "@tillhouse/core/refusal";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { categories, modifierGroups, products } from "../catalogue/menu";
+import { promotions, stampCards } from "../catalogue/offers";
+import { tables } from "../catalogue/venue";
+import { CATEGORIES, PRODUCTS, TABLES } from "../kinds";
+import { createRecord, updateRecord } from "../resources";
+import { SAMPLE_GROUPS } from "./modifierGroups";
+import {
+  SAMPLE_CATEGORIES,
+  SAMPLE_PROMOTIONS,
+  SAMPLE_STAMP_CARD,
+  SAMPLE_TABLES,
+} from "./samplePub";
+
+const UNLOGGED = { audit: false };
+
+type IdOf = (name: string) => string;
+
+/** The sample refers to its own records by name, some before they are made. */
+function idsByName(tx: VenueTx): IdOf {
+  const ids = new Map<string, string>();
+  return (name) => {
+    const id = ids.get(name) ?? tx.stamp().id;
+    ids.set(name, id);
+    return id;
+  };
+}
+
+async function addProducts(tx: VenueTx, productId: IdOf): Promise<void> {
+  const groupId = idsByName(tx);
+  for (const [name, group] of Object.entries(SAMPLE_GROUPS)) {
+    const input = modifierGroups.schema.parse({ name, ...group });
+    await createRecord(tx, modifierGroups, { ...input, id: groupId(name) }, UNLOGGED);
+  }
+
+  const existing = await tx.all(CATEGORIES);
+  for (const { name, course, products: items } of SAMPLE_CATEGORIES) {
+    const category =
+      existing.find((each) => each.active && each.name === name) ??
+      (await createRecord(tx, categories, { name }, UNLOGGED));
+    for (const { groups = [], steps = [], upsells: _upsells, ...product } of items) {
+      const input = {
+        ...product,
+        id: productId(product.name),
+        categoryId: category.id,
+        course,
+        recipe: steps.join("\n"),
+        modifierGroupIds: groups.map(groupId),
+      };
+      await createRecord(tx, products, input, UNLOGGED);
+    }
+  }
+
+  for (const { name, upsells } of SAMPLE_CATEGORIES.flatMap((category) => category.products)) {
+    if (!upsells) continue;
+    await updateRecord(
+      tx,
+      products,
+      productId(name),
+      { upsellProductIds: upsells.map(productId) },
+      UNLOGGED,
+    );
+  }
+}
+
+async function addOffers(tx: VenueTx, productId: IdOf): Promise<void> {
+  for (const { products: names, ...promotion } of SAMPLE_PROMOTIONS) {
+    await createRecord(
+      tx,
+      promotions,
+      { ...promotion, productIds: names.map(productId) },
+      UNLOGGED,
+    );
+  }
+  const { products: names, reward, stampsNeeded } = SAMPLE_STAMP_CARD;
+  await createRecord(
+    tx,
+    stampCards,
+    { productIds: names.map(productId), rewardProductId: productId(reward), stampsNeeded },
+    UNLOGGED,
+  );
+}
+
+async function layOutTables(tx: VenueTx): Promise<void> {
+  const existing = await tx.all(TABLES);
+  for (const table of SAMPLE_TABLES) {
+    const same = existing.find(({ label, active }) => active && label === table.label);
+    await (same
+      ? updateRecord(tx, tables, same.id, table, UNLOGGED)
+      : createRecord(tx, tables, table, UNLOGGED));
+  }
+}
+
+export async function loadSamplePub(tx: VenueTx): Promise<{ products: number; tables: number }> {
+  if ((await tx.all(PRODUCTS)).some(({ active }) => active)) {
+    throw clash("menu_not_empty", "The sample pub loads only into a menu that has no products.");
+  }
+  const productId = idsByName(tx);
+  await addProducts(tx, productId);
+  await addOffers(tx, productId);
+  await layOutTables(tx);
+  await tx.audit({ action: "menu.sampleLoaded", summary: "Loaded the sample pub" });
+  return {
+    products: SAMPLE_CATEGORIES.flatMap((category) => category.products).length,
+    tables: SAMPLE_TABLES.length,
+  };
+}

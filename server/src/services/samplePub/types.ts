@@ -1,0 +1,39 @@
+import type { Allergen, AllergenRecord } from "@tillhouse/core/menu/allergens";
+import type { Course, ModifierOption } from "@tillhouse/core/menu/types";
+import type { Pence } from "@tillhouse/core/money/rounding";
+import type { SampleGroupName } from "./modifierGroups";
+
+export interface SampleGroup {
+  min: number;
+  max: number;
+  options: (Pick<ModifierOption, "name"> & Partial<ModifierOption>)[];
+}
+
+export interface SampleProduct {
+  name: string;
+  price: Pence;
+  costPrice: Pence | null;
+  allergens: AllergenRecord;
+  groups?: SampleGroupName[];
+  /** Names of other sample products. */
+  upsells?: string[];
+  steps?: string[];
+  tastingNotes?: string;
+  favourite?: boolean;
+  openPrice?: boolean;
+  takeawayVatRate?: number;
+}
+
+export interface SampleCategory {
+  name: string;
+  course: Course;
+  products: SampleProduct[];
+}
+
+export const item = (
+  name: string,
+  price: Pence,
+  costPrice: Pence | null,
+  allergens: Allergen[] | null,
+  details: Partial<SampleProduct> = {},
+): SampleProduct => ({ name, price, costPrice, allergens, ...details });
