@@ -1,4 +1,5 @@
 import type { Config } from "../config";
+import { backUp } from "../infrastructure/backups/backUp";
 import type { Clock } from "../infrastructure/clock";
 import { loadIdentity } from "../infrastructure/database/identity";
 import { migrate } from "../infrastructure/database/migrate";
@@ -30,7 +31,7 @@ function relayToListeners(context: Context, { venueId, change, sessionsChanged }
 
 async function assemble(db: Db, config: Config, clock: Clock): Promise<OpenContext> {
   const engine = engineOf(config);
-  await migrate(db, engine);
+  await migrate(db, engine, () => backUp(config, "migration", clock()));
   const identity = await loadIdentity(db);
   const context: Context = {
     config,

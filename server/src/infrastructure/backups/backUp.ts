@@ -1,0 +1,33 @@
+import { existsSync } from "node:fs";
+import { open, rename, rm, writeFile } from "node:fs/promises";
+import { type BackupConfig, backupEngine } from "./engine";
+import { type BackupKind, newBackupFile, prune } from "./folder";
+
+/** A backup gets its name only once it is whole and on disk. Only its owner can read it. */
+export async function backUpTo(config: BackupConfig, file: string): Promise<string> {
+  const engine = backupEngine(config);
+  if (!(await engine.exists())) {
+    throw new Error("There is no database to back up. Check DATA_DIR and DATABASE_URL.");
+  }
+  if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+
+  const partial = `${file}.partial`;
+  try {
+    await writeFile(partial, "", { mode: 0o600 });
+    await engine.dump(partial);
+    const handle = await open(partial, "r+");
+    await handle.sync().finally(() => handle.close());
+    await rename(partial, file);
+  } finally {
+    await rm(partial, { force: true });
+  }
+  return file;
+}
+
+/** Backs up into the data folder, then removes the oldest of that kind. Gives the file's path. */
+export async function backUp(config: BackupConfig, kind: BackupKind, now: number): Promise<string> {
+  const file = newBackupFile(config.dataDir, kind, now, backupEngine(config).extension);
+  await backUpTo(config, file);
+  prune(config.dataDir, kind, file);
+  return file;
+}
