@@ -1,0 +1,25 @@
+import { Command } from "commander";
+import { readConfig } from "../config";
+import { backupEngine } from "../infrastructure/backups/engine";
+import { randomToken } from "../infrastructure/secrets";
+import { resetPassword } from "../services/access/signIn";
+import { openContext } from "../services/openContext";
+
+/** The password is generated, never an argument, so that it stays out of the shell's history. */
+async function reset(email: string): Promise<void> {
+  const config = readConfig(process.env);
+  if (!(await backupEngine(config).exists())) {
+    throw new Error("There is no database here. Check DATA_DIR and DATABASE_URL.");
+  }
+  const { context, close } = await openContext(config);
+  const password = randomToken(12);
+  const { name } = await resetPassword(context, email, password).finally(close);
+  console.log(`${name}'s password is now: ${password}`);
+  console.log("Their devices are signed out. They can change it in Settings, under Staff.");
+}
+
+export const resetPasswordCommand = (): Command =>
+  new Command("reset-password")
+    .description("give someone who is locked out a new password")
+    .argument("<email>", "the address they sign in with")
+    .action(reset);
