@@ -30,6 +30,11 @@ export async function exportWeb(
     verbose,
   });
   rmSync(join(staging, "metadata.json"), { force: true });
+  if (app === "staff" && project === APP_DIR) {
+    // Workbox is slow to load, and most runs have nothing to build.
+    const { writeServiceWorker } = await import("./serviceWorker");
+    await writeServiceWorker(staging);
+  }
   if (!quick) await precompress(staging);
 
   const folder = join(webDir, app);
