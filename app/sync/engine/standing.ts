@@ -6,7 +6,13 @@ import {
   secondsLocked,
 } from "@tillhouse/core/access/lockout";
 import { hashPin } from "@tillhouse/core/access/pin";
-import { accessByPin, accessWhenLocked, may } from "@tillhouse/core/access/roles";
+import {
+  accessByPin,
+  accessWhenLocked,
+  atLeast,
+  lesserRole,
+  may,
+} from "@tillhouse/core/access/roles";
 import { sealPin } from "@tillhouse/core/access/sealedPin";
 import { forbidden, Refusal } from "@tillhouse/core/refusal";
 import type { SealedApproval, SessionView } from "@tillhouse/core/sync/protocol";
@@ -84,13 +90,19 @@ export class Standing {
     return this.stored.untold ? this.turn(() => this.tellUntold()) : Promise.resolve();
   }
 
-  refresh(): Promise<void> {
-    return this.turn(async () => {
+  /** If the server has someone else on, as after a restore, the device locks: it never unlocks. */
+  async refresh(): Promise<void> {
+    await this.turn(async () => {
       await this.tellUntold();
       const before = this.stored;
       const session = await this.parts.link.callPromptly<SessionView>("GET", "/auth/session");
-      if (this.stored === before)
-        await this.set({ ...standingFrom(session), lockout: before.lockout });
+      if (this.stored !== before) return;
+      const allowed = [before.access, accessWhenLocked(session.staff.role)];
+      const agrees =
+        session.actingStaffId === before.userId &&
+        allowed.some((role) => atLeast(role, session.access));
+      await this.set({ session, access: lesserRole(before.access, session.access) });
+      if (!agrees) await this.lock();
     });
   }
 

@@ -1,0 +1,75 @@
+import { refundDue } from "@tillhouse/core/bills/refunds";
+import type { Bill, RungLine } from "@tillhouse/core/bills/types";
+import { tendersOf } from "@tillhouse/core/commands/approval";
+import type { Action } from "@tillhouse/core/commands/types";
+import type { Pence } from "@tillhouse/core/money/rounding";
+import type { Attention, AttentionKind } from "@tillhouse/core/sync/attention";
+
+export interface AttentionWords {
+  title: string;
+  /** What the device had recorded, a line each. */
+  contents: string[];
+}
+
+const TITLES: Record<AttentionKind, string> = {
+  refused: "A change was not saved",
+  overpaid: "A bill was paid twice",
+  table_shared: "Two tabs on one table",
+  price_differs: "Sold at a different price",
+  backdated: "A sale has an early date",
+  card_unknown: "A card has not answered",
+};
+
+const REFUSED_TITLES: Partial<Record<Action["type"], string>> = {
+  openBill: "A tab was not opened",
+  addOrder: "A round was not added",
+  editBill: "A tab was not moved or renamed",
+  closeBill: "A tab was not closed",
+  moveLines: "Items were not moved",
+  mergeBill: "Two tabs were not merged",
+  voidLine: "An item was not voided",
+  setDiscount: "A discount was not given",
+  useReward: "A reward was not given",
+  setService: "A service charge was not changed",
+  splitEqually: "A bill was not split",
+  splitByItem: "A bill was not split",
+  assignUnits: "A split was not changed",
+  pay: "A payment was not recorded",
+  keepChange: "A tip was not recorded",
+  reversePayment: "A payment was not undone",
+  refund: "A refund was not recorded",
+  writeOff: "A bill was not written off",
+  fireCourse: "A course was not fired",
+};
+
+const lineText = ({ qty, name, modifiers }: RungLine): string =>
+  [`${qty} × ${name}`, ...modifiers.map((modifier) => modifier.name)].join(", ");
+
+function contentsOf(action: Action, bill: Bill | undefined, money: Money): string[] {
+  const taken = tendersOf(action).map(
+    ({ amount, tip = 0, method }) => `${money(amount + tip)} taken by ${method}`,
+  );
+  if (action.type === "addOrder") return [...action.order.lines.map(lineText), ...taken];
+  if (action.type !== "voidLine") return taken;
+  const line = bill?.lines.find(({ id }) => id === action.lineId);
+  return [line ? lineText({ ...line, qty: action.qty }) : "", action.reason].filter(Boolean);
+}
+
+type Money = (amount: Pence) => string;
+
+export function describeAttention(
+  { kind, command }: Attention,
+  bill: Bill | undefined,
+  money: Money,
+): AttentionWords {
+  if (kind === "overpaid" && bill) {
+    const due = refundDue(bill);
+    const contents = [due > 0 ? `${money(due)} is due back` : "Nothing is due back now"];
+    return { title: TITLES[kind], contents };
+  }
+  if (kind !== "refused" || !command) return { title: TITLES[kind], contents: [] };
+  const { action } = command;
+  const isSale = action.type === "addOrder" && tendersOf(action).length > 0;
+  const title = isSale ? "A sale was not recorded" : REFUSED_TITLES[action.type];
+  return { title: title ?? TITLES[kind], contents: contentsOf(action, bill, money) };
+}

@@ -1,0 +1,116 @@
+import { setTimeout as pause } from "node:timers/promises";
+import { needsApproval } from "@tillhouse/core/commands/approval";
+import type { Action } from "@tillhouse/core/commands/types";
+import { Refusal } from "@tillhouse/core/refusal";
+import { toInstant } from "@tillhouse/core/time/venueTime";
+import type { Person } from "../../../e2e/support/api";
+import type { Device } from "../../sync/engine/device";
+import { waitingOn } from "../support/actions";
+import { Tablet } from "../support/tablet";
+import type { Mishap } from "../support/wire";
+import type { Fate, Happening } from "./audit";
+import type { Dice } from "./dice";
+import { nextMove } from "./moves";
+
+const TIMINGS = { slowMs: 200, requestMs: 1_500, answerMs: 400, silenceMs: 1_000 };
+const CASH_WAIT_MS = 150;
+/** Staff are slower than this loop, so it lets a backlog clear before adding to it. */
+const MOST_WAITING = 40;
+
+/** One device, the person tapping it, and all that goes wrong with it. */
+export class SimulatedTill {
+  readonly tablet: Tablet;
+  device!: Device;
+  restarts = 0;
+  outages = 0;
+  private outageLeft = 0;
+
+  constructor(
+    serverUrl: () => string,
+    private readonly dice: Dice,
+    private readonly manager: Person,
+  ) {
+    this.tablet = new Tablet(serverUrl, TIMINGS);
+    this.tablet.clockErrorMs = dice.chance(50) ? (dice.below(48) - 24) * 3_600_000 : 0;
+  }
+
+  async signIn(): Promise<void> {
+    this.device = await this.tablet.openWindow();
+    const { email, password } = this.manager;
+    await this.device.signIn("/auth/login", { email, password });
+    while (!this.device.shown.getState().loaded) await pause(10);
+  }
+
+  startTrouble(dice: Dice): void {
+    this.tablet.wire.mishapFor = (): Mishap => ({
+      loseRequest: dice.chance(3),
+      loseReply: dice.chance(4),
+      delayRequest: dice.chance(4) ? dice.below(300) : 0,
+      delayReply: dice.chance(4) ? dice.below(300) : 0,
+      repeatAfter: dice.chance(6) ? dice.below(400) : undefined,
+    });
+    this.tablet.wire.tamper = (event) => (dice.chance(2) ? [event, event] : [event]);
+  }
+
+  endTrouble(): void {
+    this.tablet.wire.mishapFor = () => ({});
+    this.tablet.wire.set("up");
+  }
+
+  /** Does one thing. `null` when there was nothing to do. */
+  async step(): Promise<Happening | null> {
+    const { dice } = this;
+    this.passTime();
+    if (this.outageLeft === 0 && waitingOn(this.device) > MOST_WAITING) {
+      await pause(10);
+      return null;
+    }
+    const { standing } = this.device.venue;
+    if (dice.chance(1)) await standing.lock();
+    if (this.device.session.getState().phase === "locked") await standing.unlock(this.manager.pin);
+
+    const action = nextMove(this.device, dice);
+    if (!action) return null;
+    const outcome = this.perform(action);
+    if (!dice.chance(1)) {
+      const fate = await outcome;
+      await pause(dice.below(8));
+      return { action, fate };
+    }
+    const fate = await Promise.race([outcome, pause(dice.below(6), "cut" as const)]);
+    this.restarts += 1;
+    this.device = await this.tablet.restart();
+    return { action, fate };
+  }
+
+  private passTime(): void {
+    const { dice, tablet } = this;
+    if (this.outageLeft > 0) {
+      if (--this.outageLeft === 0) tablet.wire.set("up");
+    } else if (dice.chance(1)) {
+      this.outages += 1;
+      this.outageLeft = 5 + dice.below(40);
+      tablet.wire.set(dice.chance(70) ? "off" : "silent");
+    }
+  }
+
+  private async perform(action: Action): Promise<Fate> {
+    const { dispatcher, view } = this.device.venue;
+    const { id: staffId, pin } = this.manager;
+    const at = toInstant(this.device.clock.now());
+    const approval = needsApproval(view.books, { action, staffId, at })
+      ? { staffId, pin }
+      : undefined;
+    try {
+      if (action.type === "pay") {
+        await dispatcher.dispatchAndWait(action, { commitAfterMs: CASH_WAIT_MS });
+      } else {
+        await dispatcher.dispatch(action, { approval });
+      }
+      return "done";
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return error.code === "no_answer" ? "cut" : "denied";
+    }
+  }
+}

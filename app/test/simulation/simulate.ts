@@ -1,0 +1,114 @@
+import { setTimeout as pause } from "node:timers/promises";
+import type { Bill } from "@tillhouse/core/bills/types";
+import { range, sumBy } from "@tillhouse/core/collections";
+import type { Changes } from "@tillhouse/core/sync/protocol";
+import { signUpVenue, type TestVenue } from "../../../e2e/support/api";
+import type { ServerProcess } from "../../../e2e/support/serverProcess";
+import { copyOf, waitingOn } from "../support/actions";
+import { type Audit, auditBooks, disagreements, type Happening } from "./audit";
+import { Dice } from "./dice";
+import { SimulatedTill } from "./SimulatedTill";
+
+export interface Plan {
+  seed: string;
+  /** Running, and on one database. Each request goes to any of them. */
+  servers: [ServerProcess, ...ServerProcess[]];
+  commands: number;
+  /** `kill -9`s of a server, spread evenly through the run. */
+  kills: number;
+}
+
+export interface Outcome extends Audit {
+  commands: number;
+  kills: number;
+  outages: number;
+  restarts: number;
+  refused: number;
+}
+
+const DEVICES = 8;
+const PRICES = [280, 495, 560, 1250, 1895];
+const SETTLE_MS = 45_000;
+
+async function stockVenue(url: string): Promise<TestVenue> {
+  const venue = await signUpVenue(url);
+  const { id: categoryId } = await venue.api.post("/categories", { name: "Bar" });
+  for (const price of PRICES) {
+    await venue.api.post("/products", { categoryId, name: `Item at ${price}`, price });
+  }
+  for (const label of range(12, 1))
+    await venue.api.post("/tables", { label: `${label}`, seats: 4 });
+  return venue;
+}
+
+/** Waits for every queue to empty and every copy to match, and says what still does not. */
+async function settle(venue: TestVenue, tills: SimulatedTill[]): Promise<string[]> {
+  const deadline = Date.now() + SETTLE_MS;
+  for (;;) {
+    const waiting = sumBy(tills, ({ device }) => waitingOn(device));
+    const truth = await venue.api.get<Changes>("/sync");
+    const faults = tills.flatMap(({ device }, index) =>
+      disagreements(copyOf(device), truth).map((id) => `Device ${index + 1} disagrees on ${id}`),
+    );
+    if (waiting > 0) faults.push(`${waiting} commands were never sent`);
+    if (faults.length === 0 || Date.now() > deadline) return faults;
+    await pause(200);
+  }
+}
+
+/**
+ * Runs the app's real sync engine as eight devices through a service in which everything fails,
+ * and audits the books. The seed fixes the dice; the order in which things land is the machine's.
+ */
+export async function simulate({ seed, servers, commands, kills }: Plan): Promise<Outcome> {
+  const venue = await stockVenue(servers[0].url);
+  const balancer = new Dice(`${seed}/balancer`);
+  const anyServer = (): ServerProcess => balancer.pick(servers) ?? servers[0];
+  const tills = range(DEVICES).map(
+    (index) => new SimulatedTill(() => anyServer().url, new Dice(`${seed}/${index}`), venue.owner),
+  );
+  const happenings: Happening[] = [];
+  let done = 0;
+  let killed = 0;
+  const nextKillAt = (): number => ((killed + 1) * commands) / (kills + 1);
+  const running = (): boolean => done < commands || killed < kills;
+
+  const serve = async (till: SimulatedTill, index: number): Promise<void> => {
+    till.startTrouble(new Dice(`${seed}/${index}/network`));
+    while (running()) {
+      const happening = await till.step();
+      if (happening) happenings.push(happening);
+      if (happening?.fate === "done") done += 1;
+    }
+    till.endTrouble();
+  };
+  const sabotage = async (): Promise<void> => {
+    for (; killed < kills; killed += 1) {
+      while (done < nextKillAt()) await pause(10);
+      await anyServer().restart();
+    }
+  };
+
+  try {
+    for (const till of tills) await till.signIn();
+    await Promise.all([sabotage(), ...tills.map(serve)]);
+    const unsettled = await settle(venue, tills);
+    const { attention = [] } = (await venue.api.get<Changes>("/sync")).records;
+    const refused = attention.flatMap(({ kind, command }) =>
+      kind === "refused" && command ? [command.action] : [],
+    );
+    const audit = auditBooks(happenings, await venue.api.list<Bill>("/bills?limit=500"), refused);
+    return {
+      ...audit,
+      faults: [...unsettled, ...audit.faults],
+      commands: done,
+      kills: killed,
+      outages: sumBy(tills, (till) => till.outages),
+      restarts: sumBy(tills, (till) => till.restarts),
+      refused: refused.length,
+    };
+  } finally {
+    [done, killed] = [commands, kills];
+    for (const till of tills) till.tablet.kill();
+  }
+}
