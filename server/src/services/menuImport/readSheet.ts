@@ -19,7 +19,8 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-const SEPARATORS = [",", ";", "\t", "|"];
+/** The comma is last, and loses a tie, because it may be a decimal mark. */
+const SEPARATORS = [";", "\t", "|", ","];
 const ROWS_SEARCHED_FOR_HEADINGS = 50;
 /** The width of a spreadsheet. */
 const MOST_COLUMNS = 16_384;
@@ -48,6 +49,12 @@ const tidy = (cell: string): string =>
 
 const filledCount = (cells: string[]): number => cells.filter((cell) => cell.trim()).length;
 
+function splitRows(text: string, delimiter: string, preview = 0): Papa.ParseResult<string[]> {
+  // People type a space after a separator, and Papa Parse honours a quotation mark only straight after it.
+  const spaceBeforeQuote = new RegExp(`([${delimiter}]) +"(?!"[^${delimiter}\\n])`, "g");
+  return Papa.parse(text.replace(spaceBeforeQuote, '$1"'), { delimiter, newline: "\n", preview });
+}
+
 interface Layout {
   separator: string;
   /** Of the headings, or of the first product where there are none. */
@@ -62,11 +69,7 @@ interface Layout {
 function findLayout(text: string): Layout | undefined {
   let best: Layout | undefined;
   for (const separator of SEPARATORS) {
-    const { data } = Papa.parse<string[]>(text, {
-      delimiter: separator,
-      newline: "\n",
-      preview: ROWS_SEARCHED_FOR_HEADINGS,
-    });
+    const { data } = splitRows(text, separator, ROWS_SEARCHED_FOR_HEADINGS);
     data.forEach((cells, index) => {
       if (cells.length > MOST_COLUMNS || filledCount(cells) < 2) return;
       const { name, price } = candidateColumns(cells);
@@ -88,7 +91,7 @@ export function readSheet(bytes: Buffer): Sheet {
   if (!layout) throw invalid("file", NOT_A_MENU);
 
   const { separator, index } = layout;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: separator, newline: "\n" });
+  const { data, errors } = splitRows(text, separator);
   const [misquoted] = errors;
   if (misquoted) {
     throw invalid(

@@ -1,0 +1,64 @@
+import { may } from "@tillhouse/core/access/roles";
+import type { ReactElement } from "react";
+import { api } from "@/api/client";
+import { ActionButton } from "@/components/common/ActionButton";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Notice } from "@/components/common/Notice";
+import { useAttempt } from "@/hooks/useAttempt";
+import { useAppNavigation } from "@/navigation/routes";
+import { refreshCopy, useCopy } from "@/sync/copy";
+import { useSession } from "@/sync/session";
+
+/** What the till shows until there is something to sell. */
+export function EmptyMenu(): ReactElement {
+  const navigation = useAppNavigation();
+  const { access } = useSession();
+  const { busy, problem, run } = useAttempt();
+  const hasCategory = useCopy(({ category }) =>
+    Object.values(category).some(({ active }) => active),
+  );
+  const [thing, section] = hasCategory ? ["product", "products"] : ["category", "categories"];
+  const title = `Add your first ${thing}`;
+
+  if (!access || !may(access, "backOffice")) {
+    return (
+      <EmptyState
+        icon="restaurant-outline"
+        title={title}
+        message="The menu is empty. Ask a manager to set it up."
+      />
+    );
+  }
+
+  const loadSample = async (): Promise<void> => {
+    await api.post("/sample-menu");
+    await refreshCopy();
+  };
+
+  return (
+    <EmptyState
+      icon="restaurant-outline"
+      title={title}
+      message="Build the menu yourself, bring it over from your current till, or try things out on a sample."
+    >
+      <ActionButton
+        icon="beer-outline"
+        label="Load a sample pub"
+        busy={busy}
+        onPress={() => run(loadSample)}
+      />
+      <ActionButton
+        icon="cloud-upload-outline"
+        label="Import a menu"
+        onPress={() => navigation.navigate("Manage", { section: "import" })}
+      />
+      <ActionButton
+        icon="add"
+        label={`Add a ${thing}`}
+        weight="filled"
+        onPress={() => navigation.navigate("Manage", { section })}
+      />
+      {problem && <Notice tone="bad" message={problem} />}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,260 @@
+import { existsSync, readFileSync } from "node:fs";
+import { LIMITS } from "@tillhouse/core/limits";
+import type { ImportReport } from "@tillhouse/core/menu/importReport";
+import type { Category, Product } from "@tillhouse/core/menu/types";
+import iconv from "iconv-lite";
+import { describe, expect, test } from "vitest";
+import { useServer } from "./support/server";
+import type { Client } from "./support/venue";
+
+const server = useServer();
+
+const upload = (client: Client, file: string | Buffer, query = "") =>
+  client.send("POST", `/products/import${query}`, Buffer.from(file), {
+    "content-type": "text/csv",
+  });
+
+async function imported(client: Client, file: string | Buffer, query = ""): Promise<ImportReport> {
+  const { status, body } = await upload(client, file, query);
+  expect({ status, body }).toMatchObject({ status: 200 });
+  return body;
+}
+
+async function menuOf(client: Client) {
+  const categories: Category[] = (await client.get("/categories")).items;
+  const products: Product[] = (await client.get("/products?limit=1000")).items;
+  return products
+    .sort((a, b) => a.sort - b.sort)
+    .map((product) => ({
+      ...product,
+      category: categories.find(({ id }) => id === product.categoryId)?.name,
+    }));
+}
+
+describe("a file as people save or type it gives the same menu", () => {
+  const clean =
+    'Name,Price,Category,Cost,VAT rate,Allergens\nJalapeño poppers,5.50,Starters,1.20,20,"Milk, Gluten"\nChef’s pie,1250.00,Mains,,12.5,None\nRosé,6.2,Wine,0.00,,\n';
+  const excel =
+    "Name;Price;Category;Cost;VAT rate;Allergens\r\nJalapeño poppers;5,50 €;Starters;1,20;20%;Milk, Gluten\r\nChef’s pie;1.250;Mains;;12,5%;None\r\nRosé;6,2;Wine;0,00;;\r\n";
+  const forms: Record<string, string | Buffer> = {
+    clean: clean,
+    "with a byte-order mark and CRLF": `\ufeff${clean.replaceAll("\n", "\r\n")}`,
+    "with mixed line ends": clean.replace("\n", "\r").replace("\n", "\r\n"),
+    "by Excel, in Windows-1252 with semicolons and decimal commas": iconv.encode(excel, "win1252"),
+    "as Excel's Unicode text": iconv.encode(excel.replaceAll(";", "\t"), "utf16"),
+    "with a separator hint": `sep=;\r\n${excel}`,
+    "under a title, among empty rows": `The Crown, summer menu\n,,,\n\n${clean.replaceAll("\n", "\n,,,,,\n\n")}`,
+    "with other headings": clean.replace(
+      /.*/,
+      " ITEM_NAME ,Price (£),section,costPrice,Vat %,allergies",
+    ),
+    "with spaces after the commas": clean.replace(/,(?! )/g, ", "),
+    "with a total and the headings again": `${clean}${clean.split("\n")[0]}\nTotal,1261.70\n`,
+  };
+
+  test.each(Object.keys(forms))("%s", async (form) => {
+    const venue = await server.signUp();
+    expect(await imported(venue, forms[form]!)).toMatchObject({ created: 3, problems: [] });
+    expect(await menuOf(venue)).toMatchObject([
+      {
+        name: "Jalapeño poppers",
+        price: 550,
+        category: "Starters",
+        course: "starter",
+        costPrice: 120,
+        vatRate: 20,
+        allergens: ["gluten", "milk"],
+      },
+      {
+        name: "Chef’s pie",
+        price: 125000,
+        category: "Mains",
+        course: "main",
+        costPrice: null,
+        vatRate: 12.5,
+        allergens: [],
+      },
+      {
+        name: "Rosé",
+        price: 620,
+        category: "Wine",
+        course: "drink",
+        costPrice: null,
+        vatRate: 20,
+        allergens: null,
+      },
+    ]);
+  });
+
+  test.each(["utf8", "win1252"])("a lone pound sign in %s", async (encoding) => {
+    const report = await imported(
+      await server.signUp(),
+      iconv.encode("Name,Price\nAle,£4.50", encoding),
+    );
+    expect(report.sample).toMatchObject([{ name: "Ale", price: 450, category: "Menu" }]);
+  });
+});
+
+test("a row that cannot be read is listed with its number, the cell and the reason", async () => {
+  const venue = await server.signUp();
+  const rows: [string, string][] = [
+    ["Bagel,$6/$7,,", "Price “$6/$7” is not one amount"],
+    ["Soup,,,", "The price is missing"],
+    [",4,,", "The name is missing"],
+    ["Refund,-4,,", "“-4” is below zero"],
+    ['Magnum,"1,250",,', "could mean 1250 or 1.25"],
+    ["Beer,4,50,,", "more cells than there are headings"],
+    ["Satay,7,,kiwi", "Allergens “kiwi”"],
+    ["Toast,2,0.2,", "could mean 0.2% or 20%"],
+    [`${"x".repeat(201)},2,,`, "over 200 characters"],
+    ["Chips,3,,", "also on row 13"],
+    ["chips,4,,", "also on row 12"],
+  ];
+  const report = await imported(
+    venue,
+    ["Name,Price,VAT,Allergens", "", ...rows.map(([row]) => row), "Tea,2,,", "TEA,2,,milk"].join(
+      "\n",
+    ),
+  );
+  expect(report.problems).toEqual(
+    rows.map(([, why], at) => ({ row: at + 3, message: expect.stringContaining(why) })),
+  );
+  expect(report.skipped).toEqual([{ row: 15, message: "“TEA” repeats row 14." }]);
+  expect(await menuOf(venue)).toMatchObject([{ name: "Tea", price: 200, allergens: ["milk"] }]);
+});
+
+test("each variation is a product, and a variable price is keyed in at the till", async () => {
+  const venue = await server.signUp();
+  await imported(
+    venue,
+    "Name,Option 1 value,Category,Price [Shop]\nLatte,Regular,Coffee,3\n,Large,,3.6\nCake,,,variable",
+  );
+  expect(await menuOf(venue)).toMatchObject([
+    { name: "Latte", price: 300, category: "Coffee" },
+    { name: "Latte (Large)", price: 360, category: "Coffee" },
+    { name: "Cake", openPrice: true, category: "Other" },
+  ]);
+});
+
+describe("importing again", () => {
+  const file =
+    "Name,Price,Category,Cost,Allergens\nBread,5,Starters,1,gluten\nBread,3,Sides,,\nTea,2,Hot,0.2,milk";
+
+  test("creates nothing, even after a product has been moved or retired", async () => {
+    const venue = await server.signUp();
+    await imported(venue, file);
+    const before = await menuOf(venue);
+    expect(await imported(venue, file)).toMatchObject({ created: 0, updated: 0, unchanged: 3 });
+    await venue.patch(`/products/${before[2]!.id}`, { categoryId: before[0]!.categoryId });
+    await venue.delete(`/products/${before[1]!.id}`);
+    expect(await imported(venue, file)).toMatchObject({ created: 0, updated: 2 });
+    expect(await menuOf(venue)).toEqual(before);
+  });
+
+  test("changes only what the file states, and will not choose between namesakes", async () => {
+    const venue = await server.signUp();
+    await imported(venue, file);
+    const [starter, side, tea] = await menuOf(venue);
+    const report = await imported(venue, "name,price,allergens\n tea ,2.20,\nBread,9,");
+    expect(report).toMatchObject({ created: 0, updated: 1, problems: [{ row: 3 }] });
+    expect(await menuOf(venue)).toEqual([starter, side, { ...tea, price: 220 }]);
+  });
+});
+
+describe("columns", () => {
+  test("a preview stores nothing, and its guesses can be corrected", async () => {
+    const venue = await server.signUp();
+    const file = "Item,Price,Happy hour,Cost\nAle,5,4,1";
+    expect(await imported(venue, file, "?preview=true")).toMatchObject({
+      created: 1,
+      columns: { name: 1, price: 2, cost: 4, category: 0 },
+    });
+    expect(await menuOf(venue)).toEqual([]);
+    await imported(venue, file, "?price=3&cost=0");
+    expect(await menuOf(venue)).toMatchObject([{ price: 400, costPrice: null }]);
+  });
+
+  test.each([
+    [
+      "Name,Price (half),Price (pint)\nAle,2.50,5",
+      "Both “Price (half)” and “Price (pint)”",
+      "?price=3",
+    ],
+    ["Name,Cost\nAle,5", "which is the “Price” column", "?price=2"],
+    ["Ale;5,00", "which is the “Name” column", "?name=1&price=2"],
+  ])("%j is refused until they are chosen", async (file, why, choice) => {
+    const venue = await server.signUp();
+    const message = expect.stringContaining(why);
+    expect(await upload(venue, file)).toMatchObject({ status: 422, body: { message } });
+    expect(await imported(venue, file, "?preview=true")).toMatchObject({
+      created: 0,
+      problems: [{ row: 1, message }],
+    });
+    await imported(venue, file, choice);
+    expect(await menuOf(venue)).toMatchObject([{ name: "Ale", price: 500, costPrice: null }]);
+  });
+});
+
+test.each([
+  ["an empty file", "", 422, "empty"],
+  ["a workbook", "PK\x03\x04\0\0\0\x08[Content_Types].xml", 422, "choose CSV"],
+  [
+    "an unclosed quotation mark",
+    'Name,Price\nTea,2\n"Ale,5\nPie,9',
+    422,
+    "Row 3 has a quotation mark",
+  ],
+  ["a file over the limit", "x".repeat(LIMITS.csvBytes + 1), 413, "5 MB"],
+])("%s is refused whole", async (_name, file, status, why) => {
+  const venue = await server.signUp();
+  expect(await upload(venue, file)).toMatchObject({
+    status,
+    body: { message: expect.stringContaining(why) },
+  });
+  expect(await menuOf(venue)).toEqual([]);
+});
+
+test("staff cannot import", async () => {
+  const staff = await (await server.signUp()).hire("staff");
+  expect((await upload(staff, "Name,Price\nTea,2")).status).toBe(403);
+});
+
+describe("real menus", () => {
+  const folder = new URL("../../../shared/data/menus/", import.meta.url);
+
+  test.for([
+    ["uk-takeaway-prices.csv", 248, 0, 0, { name: "Mint Sauce", price: 50, category: "Menu" }],
+    [
+      "square-restaurant-2025.csv",
+      59,
+      0,
+      1,
+      { name: "Side Sauce (Tahini)", price: 100, category: "SIDES" },
+    ],
+    [
+      "loyverse-cafe.csv",
+      174,
+      0,
+      0,
+      { name: "100 Plus Bar (Popsicle)", price: 2000, costPrice: null },
+    ],
+    ["toast-cafe-items.csv", 152, 4, 151, { name: "Cookie", price: 400 }],
+    ["handmade-cafe-menu.csv", 37, 1, 0, { name: 'The "Robby"', price: 1500 }],
+  ] as const)("%s", async ([name, created, problems, skipped, example], { skip }) => {
+    skip(!existsSync(folder), "the folder of real menus is not beside this checkout");
+    const venue = await server.signUp();
+    const file = readFileSync(new URL(name, folder));
+    const report = await imported(venue, file);
+    expect([report.created, report.problems.length, report.skipped.length]).toEqual([
+      created,
+      problems,
+      skipped,
+    ]);
+    expect(await menuOf(venue)).toContainEqual(expect.objectContaining(example));
+    expect(await imported(venue, file)).toMatchObject({
+      created: 0,
+      updated: 0,
+      unchanged: created,
+    });
+  });
+});
