@@ -24,11 +24,13 @@ const program = new Command("tillhouse")
   .description(description)
   .version(version)
   .addHelpText("after", SETTINGS)
-  .addCommand(serveCommand(), { isDefault: true });
+  .addCommand(serveCommand());
 for (const command of COMMANDS) program.addCommand(command());
 
 try {
-  await program.parseAsync();
+  // Not commander's default command, which would take a mistyped name for an argument to serve.
+  const args = process.argv.slice(2);
+  await program.parseAsync(args.length > 0 ? args : ["serve"], { from: "user" });
 } catch (error) {
   // A failed connection to several addresses has a code but no message.
   const { message, code } = error as NodeJS.ErrnoException;

@@ -1,6 +1,6 @@
 import { execFile } from "node:child_process";
 import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { devNull, tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { sql } from "kysely";
 import { renewEpoch } from "../database/identity";
@@ -66,6 +66,8 @@ async function dump(databaseUrl: string, file: string): Promise<void> {
 
 async function migrationsIn(databaseUrl: string, file: string): Promise<string[]> {
   const { schema } = await survey(databaseUrl);
+  // Reading it all finds damage anywhere in it.
+  await run("pg_restore", [`--file=${devNull}`, resolve(file)]);
   const args = ["--data-only", `--schema=${schema}`, "--table=migrations", "--file=-"];
   const script = await run("pg_restore", [...args, resolve(file)]);
   return /FROM stdin;\r?\n(.*?)\r?\n\\\./s.exec(script)?.[1]?.split(/\r?\n/) ?? [];

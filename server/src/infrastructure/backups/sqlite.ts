@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import { copyFile, rename, rm } from "node:fs/promises";
 import Sqlite from "better-sqlite3";
 import { renewEpoch } from "../database/identity";
@@ -49,6 +49,9 @@ async function keep(database: string, file: string): Promise<void> {
 }
 
 function readMigrations(file: Sqlite.Database): string[] {
+  // SQLite would take the missing end of a last page for zeros.
+  const pageSize = Number(file.pragma("page_size", { simple: true }));
+  if (statSync(file.name).size % pageSize !== 0) throw new Error("it is cut short");
   if (file.pragma("quick_check", { simple: true }) !== "ok") throw new Error("it is damaged");
   return file.prepare<[], string>("select name from migrations").pluck().all();
 }
