@@ -19,6 +19,7 @@ export const useStyles = themedStyles((colors) => ({
   item: { ...centred, gap: 2, minHeight: 60, borderRadius: radius.control },
   railItem: { width: 68 },
   bottomItem: { flex: 1, outlineOffset: -2 },
+  count: { position: "absolute", top: 2, left: "56%" },
   lit: { backgroundColor: colors.accentTint },
   label: { fontSize: 12, lineHeight: 16, fontWeight: "500", maxWidth: "100%" },
   litLabel: { fontWeight: "700" },

@@ -4,20 +4,31 @@ import { ScrollView, View } from "react-native";
 import { lockDevice } from "@/components/access/autoLock";
 import { AppText } from "@/components/common/AppText";
 import { Glyph, type GlyphName } from "@/components/common/Glyph";
+import { Pill } from "@/components/common/Pill";
 import { Touch, type TouchProps } from "@/components/common/Touch";
+import { SyncPill } from "@/components/sync/SyncPill";
 import { useLayout } from "@/hooks/useLayout";
-import { destinationsFor, litFor } from "@/navigation/destinations";
+import { destinationsFor, litFor, mayOpen } from "@/navigation/destinations";
 import type { RouteName } from "@/navigation/routes";
+import { useAttention } from "@/sync/attention";
 import { useSession } from "@/sync/session";
 import { BrandMark } from "./BrandMark";
 import { useStyles } from "./NavBar.styles";
 import { TrialPill } from "./TrialMark";
 
+/** A phone has no rail for the sync pill, so its More tab counts what needs attention. */
+function AttentionCount(): ReactElement | null {
+  const styles = useStyles();
+  const count = useAttention().length;
+  return count > 0 ? <Pill label={`${count}`} tone="bad" style={styles.count} /> : null;
+}
+
 function NavItem({
   label,
   icon,
+  flagged,
   ...touch
-}: TouchProps & { label: string; icon: GlyphName }): ReactElement {
+}: TouchProps & { label: string; icon: GlyphName; flagged?: boolean }): ReactElement {
   const styles = useStyles();
   const { phone } = useLayout();
   const tone = touch.selected ? "accent" : "muted";
@@ -38,6 +49,7 @@ function NavItem({
       >
         {label}
       </AppText>
+      {flagged && <AttentionCount />}
     </Touch>
   );
 }
@@ -48,6 +60,7 @@ export function NavBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { phone } = useLayout();
   const { user } = useSession();
   if (!user) return null;
+  const sells = mayOpen(user.role, "Attention");
   const lit = litFor(state.routeNames[state.index] as RouteName);
 
   const tabs = (
@@ -59,6 +72,7 @@ export function NavBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           label={label}
           icon={icon}
           selected={route === lit}
+          flagged={phone && sells && route === "Manage"}
           onPress={() => navigation.navigate(route)}
         />
       ))}
@@ -88,6 +102,7 @@ export function NavBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       {tabs}
       <View style={styles.railFoot}>
         <TrialPill />
+        <SyncPill onPress={sells ? () => navigation.navigate("Attention") : undefined} />
         <NavItem
           label={user.name.split(" ")[0] ?? user.name}
           aria-label={`Lock: ${user.name} is on`}

@@ -4,6 +4,7 @@ import { useAutoLock } from "@/components/access/autoLock";
 import { LayerOutlet } from "@/components/common/LayerOutlet";
 import { dismissPresented } from "@/components/common/layers";
 import { hideToast } from "@/components/common/toast";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { CurrencyContext } from "@/context/currency";
 import { useLayout } from "@/hooks/useLayout";
 import { StaffNavigator } from "@/navigation/StaffNavigator";
@@ -30,6 +31,7 @@ export function StaffFrame({ locked }: { locked: boolean }): ReactElement {
   return (
     <CurrencyContext value={currency}>
       <View style={styles.fill} {...activity}>
+        <OfflineBanner />
         {(phone || locked) && <TrialStrip />}
         <View style={locked ? styles.hidden : styles.fill}>
           <StaffNavigator />

@@ -1,0 +1,139 @@
+import { searchIn } from "@tillhouse/core/search";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { FlatList } from "react-native";
+import { usePagedList, withQuery, type Fetched } from "@/api/resources";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Card } from "@/components/common/Card";
+import { EmptyState, type EmptyStateProps } from "@/components/common/EmptyState";
+import { SearchBox } from "@/components/common/SearchBox";
+import { useDebounced } from "@/hooks/useDebounced";
+import { useLayout } from "@/hooks/useLayout";
+import { BesideList } from "./BesideList";
+import { Loaded } from "./Loaded";
+import { styles } from "./RecordList.styles";
+import { RecordRow, type RowView } from "./RecordRow";
+import { SectionPage } from "./SectionPage";
+import { useOpenRecord } from "./useOpenRecord";
+
+interface RecordListProps<T> {
+  title: string;
+  subtitle?: string;
+  /**
+   * A REST path, which the server pages and searches (`?q=`), or records already at hand, which
+   * are searched here by their title and detail.
+   */
+  source: string | readonly T[] | Fetched<readonly T[]>;
+  row: (record: T) => RowView;
+  /** The search box's placeholder; there is no box without one. */
+  search?: string;
+  /** Chips or segments, beneath the title. */
+  filters?: ReactNode;
+  actions?: ReactNode;
+  /** The main button, such as "New product". It opens the editor on `null`. */
+  addLabel?: string;
+  /** A `RecordForm` or a `FormPanel`. Without one, rows do not open. */
+  editor?: (record: T | null, close: () => void) => ReactNode;
+  empty: EmptyStateProps;
+}
+
+/** The back office's one list: a whole page, with the open record's form beside it. */
+export function RecordList<T extends { id: string }>({
+  title,
+  subtitle,
+  source,
+  row,
+  search,
+  filters,
+  actions,
+  addLabel,
+  editor,
+  empty,
+}: RecordListProps<T>): ReactElement {
+  const { phone } = useLayout();
+  const [typed, setTyped] = useState("");
+  const q = useDebounced(typed.trim());
+  const { opened, open, close, place } = useOpenRecord<T>(title);
+
+  const remote = typeof source === "string";
+  const paged = usePagedList<T>(remote ? withQuery(source, { q }) : null, { keepLast: remote });
+  const fetched = remote ? paged : "retry" in source ? source : { ...paged, data: source };
+  const records = fetched.data;
+  const textOf = (record: T): string => {
+    const view = row(record);
+    return `${view.title} ${view.detail ?? ""}`;
+  };
+  const shown = remote || !records ? records : searchIn(records, typed, textOf);
+  const openId = opened?.record?.id;
+  // A search or a filter may hide the open record; its form stays.
+  const editing = records?.find((record) => record.id === openId) ?? opened?.record ?? null;
+
+  const searchBox = search !== undefined && (
+    <SearchBox
+      placeholder={search}
+      value={typed}
+      onChange={setTyped}
+      style={!phone && styles.search}
+    />
+  );
+  const buttons = (
+    <>
+      {!phone && searchBox}
+      {actions}
+      {addLabel !== undefined && (
+        <ActionButton
+          label={addLabel}
+          icon="add"
+          weight="filled"
+          size={phone ? "regular" : "medium"}
+          onPress={() => open(null)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <SectionPage title={title} subtitle={subtitle} actions={buttons} layout="fill">
+      {phone && searchBox}
+      {filters}
+      <BesideList place={place} editor={opened && editor?.(editing, close)}>
+        <Card flush style={styles.card}>
+          <Loaded from={{ ...fetched, data: shown }}>
+            {(rows) =>
+              rows.length === 0 ? (
+                <EmptyState
+                  {...(typed.trim() ? { icon: "search-outline", title: "Nothing matches" } : empty)}
+                />
+              ) : (
+                <FlatList
+                  data={rows}
+                  tabIndex={editor ? undefined : 0}
+                  keyExtractor={(record) => record.id}
+                  keyboardShouldPersistTaps="handled"
+                  initialNumToRender={14}
+                  windowSize={5}
+                  onEndReached={paged.loadMore}
+                  ListFooterComponent={
+                    paged.loadMore && (
+                      <ActionButton
+                        label="Show more"
+                        style={styles.more}
+                        onPress={paged.loadMore}
+                      />
+                    )
+                  }
+                  renderItem={({ item }) => (
+                    <RecordRow
+                      {...row(item)}
+                      selected={item.id === openId || undefined}
+                      onPress={editor && (() => open(item))}
+                    />
+                  )}
+                />
+              )
+            }
+          </Loaded>
+        </Card>
+      </BesideList>
+    </SectionPage>
+  );
+}

@@ -1,0 +1,37 @@
+import { use, useState } from "react";
+import { FormPlaceContext, type FormPlace } from "@/components/form/formPlace";
+import { mayLeave, unsavedWithin } from "@/components/form/unsaved";
+
+export interface OpenRecord<T> {
+  /** `record` is `null` for a new one. */
+  opened: { record: T | null } | undefined;
+  /** Asks first if the form that is open has unsaved changes. */
+  open: (record: T | null) => void;
+  close: () => void;
+  place: FormPlace;
+}
+
+const lastOpened = new Map<string, { record: unknown }>();
+
+/** Which record of a list is open. One that was left with unsaved changes opens again on return. */
+export function useOpenRecord<T extends { id: string }>(listName: string): OpenRecord<T> {
+  const scope = `${use(FormPlaceContext).scope}${listName}#`;
+  const [opened, setOpened] = useState(() =>
+    unsavedWithin(scope).length > 0
+      ? (lastOpened.get(scope) as OpenRecord<T>["opened"])
+      : undefined,
+  );
+  const close = (): void => setOpened(undefined);
+  const open = async (record: T | null): Promise<void> => {
+    if (opened && opened.record?.id === record?.id) return;
+    if (!(await mayLeave(scope))) return;
+    lastOpened.set(scope, { record });
+    setOpened({ record });
+  };
+  return {
+    opened,
+    open,
+    close,
+    place: { scope: `${scope}${opened?.record?.id ?? "new"}/`, close },
+  };
+}

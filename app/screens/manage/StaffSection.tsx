@@ -1,0 +1,144 @@
+import { atLeast } from "@tillhouse/core/access/roles";
+import type { Pence } from "@tillhouse/core/money/rounding";
+import { ROLES, type Role, type Staff } from "@tillhouse/core/venue/types";
+import type { ReactElement } from "react";
+import { saveTo, usePagedList } from "@/api/resources";
+import { AppText } from "@/components/common/AppText";
+import { EMAIL_INPUT, NEW_PASSWORD_INPUT, PIN_INPUT } from "@/components/form/commonFields";
+import { FormPanel } from "@/components/form/FormPanel";
+import { RecordForm } from "@/components/form/RecordForm";
+import { PasswordGate } from "@/components/office/PasswordGate";
+import { RecordList } from "@/components/office/RecordList";
+import { RetireButton } from "@/components/office/RetireButton";
+import type { ManageSection } from "@/components/office/sections";
+import { ROLE_DUTIES, ROLE_NAMES } from "@/components/settings/roleWords";
+import { useMoney } from "@/context/currency";
+import { useSession } from "@/sync/session";
+
+interface StaffValues {
+  name: string;
+  role: Role;
+  pin: string;
+  hourlyRate: Pence | null;
+  email: string;
+  password: string;
+}
+
+/** A PIN or password that is left empty stays as it was. */
+const toBody = ({ pin, password, email, hourlyRate, ...rest }: StaffValues): object => ({
+  ...rest,
+  hourlyRate: hourlyRate ?? 0,
+  email: email.trim() || null,
+  ...(pin && { pin }),
+  ...(password && { password }),
+});
+
+function StaffForm({ person }: { person: Staff | null }): ReactElement {
+  const { user, access } = useSession();
+  const mayGrant = (role: Role): boolean => access !== null && atLeast(access, role);
+  if (person && !mayGrant(person.role)) {
+    return user?.role === "owner" ? (
+      <PasswordGate />
+    ) : (
+      <FormPanel title={person.name}>
+        <AppText tone="muted">Only an owner can change an owner’s details.</AppText>
+      </FormPanel>
+    );
+  }
+  const unchanged = person ? "Leave empty to keep it." : undefined;
+  return (
+    <RecordForm<StaffValues>
+      title={person?.name ?? "New person"}
+      initial={{
+        name: person?.name ?? "",
+        role: person?.role ?? "staff",
+        pin: "",
+        hourlyRate: person?.hourlyRate || null,
+        email: person?.email ?? "",
+        password: "",
+      }}
+      fields={({ role }) => [
+        {
+          kind: "text",
+          name: "name",
+          label: "Name",
+          required: true,
+          input: { autoFocus: !person },
+        },
+        {
+          kind: "picker",
+          name: "role",
+          label: "Role",
+          hint: ROLE_DUTIES[role],
+          options: ROLES.filter(mayGrant).map((value) => ({ value, label: ROLE_NAMES[value] })),
+        },
+        {
+          kind: "text",
+          name: "pin",
+          label: "PIN",
+          hint: unchanged ?? "Four digits",
+          required: !person,
+          half: true,
+          input: PIN_INPUT,
+        },
+        { kind: "money", name: "hourlyRate", label: "Hourly rate", half: true },
+        { kind: "heading", label: "Signing in" },
+        {
+          kind: "note",
+          content: "Only needed to sign a device in. On a shared till, the PIN is enough.",
+        },
+        { kind: "text", name: "email", label: "Email", input: EMAIL_INPUT },
+        {
+          kind: "text",
+          name: "password",
+          label: "Password",
+          hint: unchanged,
+          input: NEW_PASSWORD_INPUT,
+        },
+      ]}
+      onSave={saveTo("/staff", person, toBody)}
+      actions={person?.id !== user?.id && <RetireButton path="/staff" record={person} />}
+    />
+  );
+}
+
+function StaffList(): ReactElement {
+  const money = useMoney();
+  const staff = usePagedList<Staff>("/staff", { all: true });
+  const people = staff.data
+    ?.slice()
+    .sort((a, b) => +b.active - +a.active || a.name.localeCompare(b.name));
+  return (
+    <RecordList<Staff>
+      title="Staff"
+      subtitle={people && `${people.filter(({ active }) => active).length} on the team`}
+      source={{ ...staff, data: people }}
+      search="Name or email"
+      addLabel="New person"
+      empty={{ icon: "people-outline", title: "Nobody yet" }}
+      row={({ name, role, email, hourlyRate, active }) => ({
+        title: name,
+        icon: "person-outline",
+        detail: [email ?? "PIN only", hourlyRate && `${money(hourlyRate)} an hour`]
+          .filter(Boolean)
+          .join(" · "),
+        pills: [
+          active
+            ? { label: ROLE_NAMES[role], tone: atLeast(role, "manager") ? "accent" : "neutral" }
+            : { label: "Retired", tone: "warning" },
+        ],
+      })}
+      editor={(person) => <StaffForm person={person} />}
+    />
+  );
+}
+
+export const section: ManageSection = {
+  id: "staff",
+  title: "Staff",
+  icon: "people-outline",
+  group: "Team",
+  order: 10,
+  needs: "backOffice",
+  Screen: StaffList,
+};
