@@ -16,6 +16,7 @@ export interface Sheet {
   /** 0 in a file that has no headings. */
   headingRow: number;
   headings: string[];
+  /** All that are filled, above the headings too. */
   rows: SheetRow[];
 }
 
@@ -103,12 +104,12 @@ export function readSheet(bytes: Buffer): Sheet {
   const first = (data[index] ?? []).map(tidy);
   const isHeaded = layout.fit >= 1 || first.every((cell) => parseMoney(cell) === null);
   const headingRow = isHeaded ? index + 1 : 0;
-  return {
-    separator,
-    headingRow,
-    headings: isHeaded ? first : first.map(() => ""),
-    rows: data.flatMap((cells, at) =>
-      at >= headingRow && filledCount(cells) > 0 ? [{ row: at + 1, cells: cells.map(tidy) }] : [],
-    ),
-  };
+  const rows = data.flatMap((cells, at) =>
+    filledCount(cells) > 0 && at + 1 !== headingRow
+      ? [{ row: at + 1, cells: cells.map(tidy) }]
+      : [],
+  );
+  if (!rows.some(({ row }) => row > headingRow))
+    throw invalid("file", "The file has headings, but no products under them.");
+  return { separator, headingRow, headings: isHeaded ? first : first.map(() => ""), rows };
 }
