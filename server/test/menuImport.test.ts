@@ -123,6 +123,14 @@ test("a row that cannot be read is listed with its number, the cell and the reas
   expect(await menuOf(venue)).toMatchObject([{ name: "Tea", price: 200, allergens: ["milk"] }]);
 });
 
+test("a product sorted above the headings is not taken for a title", async () => {
+  const report = await imported(await server.signUp(), "Ale,500\nName,Price (pence)\nTea,250");
+  expect(report.problems).toEqual([
+    { row: 1, message: expect.stringContaining("above the headings") },
+  ]);
+  expect(report.sample).toMatchObject([{ name: "Tea", price: 250 }]);
+});
+
 test("each variation is a product, and a variable price is keyed in at the till", async () => {
   const venue = await server.signUp();
   await imported(
@@ -197,6 +205,7 @@ describe("columns", () => {
 
 test.each([
   ["an empty file", "", 422, "empty"],
+  ["a file of headings alone", "Name,Price\n,\n", 422, "no products"],
   ["a workbook", "PK\x03\x04\0\0\0\x08[Content_Types].xml", 422, "choose CSV"],
   [
     "an unclosed quotation mark",

@@ -1,18 +1,15 @@
 import { formatMoneyShort } from "../money/format";
 import { formatDate } from "../time/venueTime";
+import { shortDayName, WEEK } from "../time/weekdays";
 import type { Promotion, Schedule } from "./types";
 
 export type PromotionTerms = Schedule & Pick<Promotion, "type" | "productIds" | "value" | "buyQty">;
-
-/** Monday first, as a rota runs. */
-const WEEK = [1, 2, 3, 4, 5, 6, 0];
-const DAY_NAMES = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 
 /** "Mon–Wed, Sat" */
 function describeDays(days: number[]): string {
   const runs: string[][] = [[]];
   for (const day of WEEK) {
-    if (days.includes(day)) runs.at(-1)?.push(DAY_NAMES[day] ?? "");
+    if (days.includes(day)) runs.at(-1)?.push(shortDayName(day));
     else runs.push([]);
   }
   if (days.length === 0 || runs.length === 1) return "every day";

@@ -8,13 +8,16 @@ import {
 } from "@tillhouse/core/menu/importReport";
 import { readAllergens } from "@tillhouse/core/menu/readAllergens";
 import type { Product } from "@tillhouse/core/menu/types";
+import { formatDecimal } from "@tillhouse/core/money/format";
 import {
   decimalMarkOf,
+  parseMoney,
   readMoney,
   readNumber,
   type DecimalMark,
   type Reading,
 } from "@tillhouse/core/money/parse";
+import { headingWords } from "./guessColumns";
 import { categoryReader } from "./readCategories";
 import type { Sheet, SheetRow } from "./readSheet";
 
@@ -41,9 +44,14 @@ const NO_VALUE = /^(|[-–—]|n\/?a|null)$/i;
 const OPEN_PRICE = /^(variable|open|open price)$/i;
 const TOTAL = /^(sub ?|grand )?totals?:?$/i;
 
-/** Names match whatever their case, spacing or style of apostrophe. */
+/** Names match whatever their case, spacing, apostrophes or final full stop. */
 export const nameKey = (name: string): string =>
-  name.normalize().toLowerCase().replace(/\s+/g, " ").replace(/[‘’]/g, "'");
+  name
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/\.$/, "")
+    .replace(/\s+/g, " ")
+    .replace(/[‘’]/g, "'");
 
 const quoted = (cell: string): string => `“${cell.length > 60 ? `${cell.slice(0, 60)}…` : cell}”`;
 
@@ -58,9 +66,18 @@ function readVatRate(cell: string): Reading<number> {
     : { value };
 }
 
-function readAmount(cell: string, mark: DecimalMark | undefined): Reading<number> {
-  const amount = readMoney(cell, mark);
-  return amount.value !== undefined && amount.value < 0 ? { why: "is below zero" } : amount;
+function amountReader(
+  heading: string,
+  mark: DecimalMark | undefined,
+): (cell: string) => Reading<number> {
+  const inPence = /\b(p|pence|pennies|cents)$/.test(headingWords(heading));
+  return (cell) => {
+    const amount = readMoney(
+      inPence && /^\d+$/.test(cell) ? formatDecimal(Number(cell)) : cell,
+      mark,
+    );
+    return amount.value !== undefined && amount.value < 0 ? { why: "is below zero" } : amount;
+  };
 }
 
 /** The file's decimal mark, when all the amounts that show one agree. */
@@ -90,10 +107,10 @@ export function readEntries(sheet: Sheet, columns: ImportColumns): Entries {
     cells[columns[field] - 1] ?? "";
   const columnOf = (field: ImportField): string[] => sheet.rows.map((row) => cellOf(row, field));
   const mark = agreedDecimalMark([...columnOf("price"), ...columnOf("cost")]);
-  const readCategory = categoryReader(
-    sheet.headings[columns.category - 1] ?? "",
-    columnOf("category"),
-  );
+  const headingOf = (field: ImportField): string => sheet.headings[columns[field] - 1] ?? "";
+  const readPrice = amountReader(headingOf("price"), mark);
+  const readCost = amountReader(headingOf("cost"), mark);
+  const readCategory = categoryReader(headingOf("category"), columnOf("category"));
 
   function reasonToSkip(row: SheetRow): string | undefined {
     const name = cellOf(row, "name");
@@ -117,8 +134,8 @@ export function readEntries(sheet: Sheet, columns: ImportColumns): Entries {
       return value;
     }
     const openPrice = OPEN_PRICE.test(cellOf(row, "price"));
-    const price = openPrice ? undefined : read("price", (cell) => readAmount(cell, mark));
-    const costPrice = read("cost", (cell) => readAmount(cell, mark));
+    const price = openPrice ? undefined : read("price", readPrice);
+    const costPrice = read("cost", readCost);
     const vatRate = read("vatRate", readVatRate);
     const allergens = read("allergens", readAllergens);
     return {
@@ -133,6 +150,12 @@ export function readEntries(sheet: Sheet, columns: ImportColumns): Entries {
 
   let named: SheetRow | undefined;
   for (const row of sheet.rows) {
+    if (row.row < sheet.headingRow) {
+      const isTitle = !cellOf(row, "name") || parseMoney(cellOf(row, "price")) === null;
+      const message = `${quoted(cellOf(row, "name"))} is above the headings. Move it below them.`;
+      if (!isTitle) found.problems.push({ row: row.row, message });
+      continue;
+    }
     // Loyverse names a product only on the row of its first variation.
     const continues =
       !cellOf(row, "name") && cellOf(row, "variation") && named && cellOf(named, "variation");
