@@ -109,3 +109,15 @@ test("a counted product runs out, but a sale already made stands", () => {
   tab.order([line("steak", 2400, 3)], { committed: true });
   expect(till.products.get("steak").remaining).toBe(0);
 });
+
+test("moving a unit from under a percentage loses no penny", () => {
+  const till = testTill();
+  const [from, to] = [till.open(), till.open()];
+  from.order([line("ale", 495, 3)]);
+  from.act("setDiscount", { size: { percent: 10 }, reason: "Wait" });
+  from.act("moveLines", {
+    toBillId: to.id,
+    lines: [{ lineId: "ale", qty: 1, newLineId: "moved" }],
+  });
+  expect(from.figures().total + to.figures().total).toBe(1336);
+});

@@ -5,18 +5,24 @@ import { figuresOf } from "../../bills/totals";
 import type { Bill, BillLine, Discount, Order, Part } from "../../bills/types";
 import { sumBy } from "../../collections";
 import { LIMITS } from "../../limits";
-import type { Pence } from "../../money/rounding";
+import { spreadOver, type Pence } from "../../money/rounding";
 import { clash, invalid } from "../../refusal";
+import type { BillActions } from "../types";
 import { requireLine, requireOpen, requireWhole, type Handler, type Workbench } from "../workbench";
 import { openBill, relabelTickets, signpostTo } from "./tabs";
 
+const manualDiscountOf = ({ price, saving, net }: UnitFigures): Pence => price - saving - net;
+
 /** Units keep the discounts they have, so these become fixed amounts that travel with them. */
-function packed({ line, units }: LineFigures): BillLine {
-  const prices = units.map(({ promoId, promoName, price, saving, net }) => ({
-    promoId,
-    promoName,
-    saving,
-    carried: price - saving - net,
+function packed(
+  { line, units }: Pick<LineFigures, "line" | "units">,
+  carriedBy: (unit: UnitFigures) => Pence,
+): BillLine {
+  const prices = units.map((unit) => ({
+    promoId: unit.promoId,
+    promoName: unit.promoName,
+    saving: unit.saving,
+    carried: carriedBy(unit),
   }));
   return { ...line, prices: toPriceRuns(prices), discount: null, broughtIn: true, guest: null };
 }
@@ -38,6 +44,53 @@ const withOrders = (orders: readonly Order[], more: readonly Order[]): Order[] =
     (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
   );
 
+interface Cut {
+  staying: BillLine;
+  leaving: BillLine;
+  units: UnitFigures[];
+}
+
+type Move = BillActions["moveLines"]["lines"][number];
+
+/** Takes a line's last unpaid units off it. */
+function cutLine(bill: Bill, { line, units: all }: LineFigures, move: Move): Cut {
+  requireWhole(move.qty, "qty", 1, LIMITS.lineQty);
+  const free = unpaidUnits(bill, line);
+  if (move.qty > free.length) {
+    throw clash("line_gone", `Only ${free.length} unpaid of ${line.name} can move.`);
+  }
+  const going = new Set(free.slice(-move.qty));
+  const units = all.filter((_, unit) => going.has(unit));
+  const rest = keepUnits(line, (unit) => !going.has(unit));
+  const lineDiscount = sumBy(units, (unit) => unit.lineDiscount);
+  return {
+    units,
+    staying: { ...rest, discount: lessWhatLeft(line.discount, lineDiscount) },
+    leaving: {
+      ...keepUnits(line, (unit) => going.has(unit)),
+      id: rest.qty > 0 ? move.newLineId : line.id,
+      shares: [{ qty: move.qty, parts: [] }],
+      paidQty: line.paidQty - rest.paidQty,
+      paidAfter: 0,
+    },
+  };
+}
+
+function without(bill: Bill, cuts: readonly Cut[]): Bill {
+  const staying = new Map(cuts.map((cut) => [cut.staying.id, cut.staying]));
+  const lines = bill.lines
+    .map((line) => staying.get(line.id) ?? line)
+    .filter((line) => line.qty > 0 || !staying.has(line.id));
+  const remaining = new Set(lines.map((line) => line.orderId));
+  const billDiscount = sumBy(cuts, (cut) => sumBy(cut.units, (unit) => unit.billDiscount));
+  return {
+    ...bill,
+    lines,
+    orders: bill.orders.filter(({ id }) => remaining.has(id)),
+    discount: lessWhatLeft(bill.discount, billDiscount),
+  };
+}
+
 export const moveLines: Handler<"moveLines"> = (source, action, bench) => {
   if (action.opening && !bench.findBill(action.toBillId)) {
     openBill(action.toBillId, action.opening, bench);
@@ -47,62 +100,30 @@ export const moveLines: Handler<"moveLines"> = (source, action, bench) => {
   if (moves.size === 0 || moves.size < action.lines.length) {
     throw invalid("lines", "Name each line to move once.");
   }
-
-  const staying: BillLine[] = [];
-  const leaving: BillLine[] = [];
-  const movedUnits: UnitFigures[] = [];
-  for (const figures of figuresOf(source).lines) {
-    const { line } = figures;
-    const move = moves.get(line.id);
-    if (!move) {
-      staying.push(line);
-      continue;
-    }
-    requireWhole(move.qty, "qty", 1, LIMITS.lineQty);
-    const free = unpaidUnits(source, line);
-    if (move.qty > free.length) {
-      throw clash("line_gone", `Only ${free.length} unpaid of ${line.name} can move.`);
-    }
-    const going = new Set(free.slice(-move.qty));
-    const units = figures.units.filter((_, unit) => going.has(unit));
-    const rest = keepUnits(line, (unit) => !going.has(unit));
-    const lineDiscount = sumBy(units, (unit) => unit.lineDiscount);
-    if (rest.qty > 0)
-      staying.push({ ...rest, discount: lessWhatLeft(line.discount, lineDiscount) });
-    leaving.push({
-      ...keepUnits(packed(figures), (unit) => going.has(unit)),
-      id: rest.qty > 0 ? move.newLineId : line.id,
-      shares: [{ qty: move.qty, parts: [] }],
-      paidQty: line.paidQty - rest.paidQty,
-      paidAfter: 0,
-    });
-    movedUnits.push(...units);
-  }
-
-  const hasLines = (lines: BillLine[], order: Order): boolean =>
-    lines.some((line) => line.orderId === order.id);
-  const left: Bill = {
-    ...source,
-    lines: staying,
-    orders: source.orders.filter((order) => hasLines(staying, order) || !hasLines(leaving, order)),
-    discount: lessWhatLeft(
-      source.discount,
-      sumBy(movedUnits, (unit) => unit.billDiscount),
-    ),
-  };
-  const { balance, pending } = figuresOf(left);
-  if (balance < pending && !bench.command.committed) {
+  const before = figuresOf(source);
+  const cuts = before.lines.flatMap((figures) => {
+    const move = moves.get(figures.line.id);
+    return move ? cutLine(source, figures, move) : [];
+  });
+  const left = without(source, cuts);
+  const after = figuresOf(left);
+  if (after.balance < after.pending && !bench.command.committed) {
     throw clash("part_paid", "Those items have been paid for. Merge the tabs instead.");
   }
-  const arriving = source.orders.filter((order) => hasLines(leaving, order));
-  const received: Bill = {
-    ...target,
-    lines: [...target.lines, ...leaving],
-    orders: withOrders(target.orders, arriving),
-  };
-  if (new Set(received.lines.map(({ id }) => id)).size < received.lines.length) {
+
+  // A percentage rounds afresh on what stays, so the moved units take up any penny of difference.
+  const units = cuts.flatMap((cut) => cut.units);
+  const discountGone = sumBy(units, (u) => u.price - u.saving) - (before.goods - after.goods);
+  const carried = new Map(spreadOver(Math.max(0, discountGone), units, manualDiscountOf));
+  const lines = [
+    ...target.lines,
+    ...cuts.map((cut) => packed({ ...cut, line: cut.leaving }, (unit) => carried.get(unit) ?? 0)),
+  ];
+  if (new Set(lines.map(({ id }) => id)).size < lines.length) {
     throw invalid("lines", "Each line needs an id of its own.");
   }
+  const arriving = source.orders.filter(({ id }) => cuts.some((c) => c.leaving.orderId === id));
+  const received: Bill = { ...target, lines, orders: withOrders(target.orders, arriving) };
   const wholly = arriving.filter((order) => !left.orders.includes(order)).map(({ id }) => id);
   relabelTickets(received, wholly, bench);
   bench.putBill(received);
@@ -129,7 +150,7 @@ export const mergeBill: Handler<"mergeBill"> = (source, { intoBillId }, bench) =
     },
   }));
   const lines = figuresOf(source).lines.map((figures) => ({
-    ...packed(figures),
+    ...packed(figures, manualDiscountOf),
     paidAfter: figures.line.paidAfter + target.payments.length,
     shares: figures.line.shares.map((run) => ({
       qty: run.qty,
