@@ -1,0 +1,78 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { figuresOf } from "@tillhouse/core/bills/totals";
+import type { Bill } from "@tillhouse/core/bills/types";
+import { billTitle } from "@tillhouse/core/commands/workbench";
+import type { ReactElement } from "react";
+import { api } from "@/api/client";
+import { queryClient } from "@/api/queryClient";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Amount } from "@/components/common/Amount";
+import { Card } from "@/components/common/Card";
+import { ListRow } from "@/components/common/ListRow";
+import { LoadingRows } from "@/components/common/LoadingRows";
+import { Notice } from "@/components/common/Notice";
+import { Pill } from "@/components/common/Pill";
+import { useAppNavigation } from "@/navigation/routes";
+import { useOnline } from "@/sync/connection";
+import { billStatus } from "./bill/billStatus";
+import { sayWhen } from "./paymentWords";
+
+const SHOWN = 20;
+
+/** Closed bills of any age, by receipt number or name. A row opens the bill, to reprint or refund it. */
+export function BillSearchResults({ search }: { search: string }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const text = search.trim();
+  const { data, error, refetch } = useQuery(
+    {
+      queryKey: ["bill search", text],
+      queryFn: () =>
+        api.get<{ items: Bill[]; next?: string }>(
+          `/bills?limit=${SHOWN}&search=${encodeURIComponent(text)}`,
+        ),
+      enabled: text !== "" && online,
+      placeholderData: keepPreviousData,
+    },
+    queryClient,
+  );
+
+  if (text === "") return null;
+  if (!online)
+    return <Notice message="Older bills can be searched once the till is back online." />;
+  if (error) {
+    return (
+      <Notice tone="bad" message={error.message}>
+        <ActionButton label="Try again" onPress={refetch} />
+      </Notice>
+    );
+  }
+  if (!data) return <LoadingRows />;
+  const bills = data.items.filter(({ status, lines }) => status === "closed" && lines.length > 0);
+  if (bills.length === 0)
+    return <Notice message={`No closed bill has the number or name “${text}”.`} />;
+  return (
+    <Card
+      flush
+      title={data.next ? "Newest closed bills · type more to narrow them" : "Closed bills"}
+    >
+      {bills.map((bill, index) => (
+        <ListRow
+          key={bill.id}
+          title={billTitle(bill)}
+          detail={[bill.name && bill.number, sayWhen(bill.closedAt ?? bill.openedAt)]
+            .filter(Boolean)
+            .join(" · ")}
+          last={index === bills.length - 1}
+          trailing={
+            <>
+              <Pill {...billStatus(bill)} />
+              <Amount variant="strong" value={figuresOf(bill).total} />
+            </>
+          }
+          onPress={() => navigation.navigate("Bill", { billId: bill.id })}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Bill, Payment } from "@tillhouse/core/bills/types";
+import type { ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Notice } from "@/components/common/Notice";
+import { useMoney } from "@/context/currency";
+import { answerCard } from "./answerCard";
+import { useIsUnknown } from "./card/TerminalWait";
+import { partPaidBy } from "./paymentWords";
+
+function PendingCard({ billId, payment }: { billId: string; payment: Payment }): ReactElement {
+  const amount = useMoney()(payment.amount + payment.tip);
+  const needsAnswer = useIsUnknown(payment.id) || payment.route === "standalone";
+  return (
+    <Notice
+      tone="warning"
+      message={`${amount} by card ${needsAnswer ? "needs an answer" : "is on the terminal"}`}
+    >
+      <ActionButton
+        label={needsAnswer ? "Answer" : "Show"}
+        aria-label={`${needsAnswer ? "Answer" : "Show"} the ${amount} card payment`}
+        onPress={() => answerCard(billId, payment.id)}
+      />
+    </Notice>
+  );
+}
+
+/** Cards still waiting on a bill or one part, from whichever device began them. */
+export function PendingCards({ bill, part }: { bill: Bill; part?: number }): ReactElement[] {
+  return bill.payments
+    .filter(({ status }) => status === "pending")
+    .filter(({ id }) => part === undefined || partPaidBy(bill, id) === part)
+    .map((payment) => <PendingCard key={payment.id} billId={bill.id} payment={payment} />);
+}

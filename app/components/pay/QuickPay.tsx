@@ -1,0 +1,105 @@
+import { figuresOf, leftToPay } from "@tillhouse/core/bills/totals";
+import type { Bill } from "@tillhouse/core/bills/types";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Column, Row } from "@/components/common/Flex";
+import { useAppNavigation } from "@/navigation/routes";
+import { styles } from "./Buttons.styles";
+import { CashNotes } from "./CashNotes";
+import { RewardOffer } from "./loyalty/RewardOffer";
+import { PendingCards } from "./PendingCards";
+import { openSplit, takeBackUnpaid } from "./sale";
+import { closeSettled, takeCard, takeCash } from "./takeMoney";
+import { useCardBlock } from "./useHardware";
+
+interface QuickPayProps {
+  /** With its unsent lines on it. */
+  bill: Bill;
+  /** A tab's Send button, which then leads the row. */
+  children?: ReactNode;
+}
+
+/** The till's own ways to be paid. A counter sale never has to leave the till. */
+export function QuickPay({ bill, children }: QuickPayProps): ReactElement {
+  const navigation = useAppNavigation();
+  const cardBlock = useCardBlock();
+  const [charging, setCharging] = useState(false);
+  const billId = bill.id;
+  const left = leftToPay(bill);
+  const figures = figuresOf(bill);
+  const isEmpty = bill.orders.length === 0 && bill.payments.length === 0;
+  const isSettled = !isEmpty && figures.balance === 0 && figures.pending === 0;
+
+  const pay = (): void => navigation.navigate("Pay", { billId });
+  const charge = async (): Promise<void> => {
+    setCharging(true);
+    if (!(await takeCard({ billId }))) await takeBackUnpaid(billId);
+    setCharging(false);
+  };
+
+  const large = { size: "large", style: styles.even } as const;
+  const splitButton = (
+    <ActionButton
+      {...large}
+      label="Split"
+      disabled={isEmpty || isSettled}
+      onPress={() => openSplit(billId, navigation)}
+    />
+  );
+  const pending = !charging && <PendingCards bill={bill} />;
+
+  if (bill.kind !== "counter") {
+    return (
+      <Column>
+        {pending}
+        <Row>
+          {splitButton}
+          <ActionButton
+            {...large}
+            label={isSettled ? "Close tab" : "Pay"}
+            weight={children ? "outline" : "filled"}
+            disabled={isEmpty}
+            onPress={isSettled ? () => closeSettled(billId) : pay}
+          />
+          {children}
+        </Row>
+      </Column>
+    );
+  }
+  return (
+    <Column>
+      {pending}
+      {bill.customerId !== null && <RewardOffer bill={bill} customerId={bill.customerId} />}
+      <CashNotes
+        due={left}
+        disabled={left === 0}
+        onTake={(tendered) => takeCash({ billId, tendered })}
+      />
+      <Row>
+        {splitButton}
+        <ActionButton {...large} label="Pay…" disabled={isEmpty} onPress={pay} />
+        {isSettled ? (
+          <ActionButton
+            label="Finish"
+            weight="filled"
+            size="large"
+            style={styles.wider}
+            onPress={() => closeSettled(billId)}
+          />
+        ) : (
+          <ActionButton
+            label="Card"
+            icon={cardBlock ? "cloud-offline-outline" : "card-outline"}
+            detail={cardBlock ? "offline" : undefined}
+            weight="filled"
+            size="large"
+            style={styles.wider}
+            busy={charging}
+            disabled={left === 0 || !!cardBlock}
+            onPress={charge}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,42 @@
+import { figuresOf } from "@tillhouse/core/bills/totals";
+import type { Bill } from "@tillhouse/core/bills/types";
+import type { Action } from "@tillhouse/core/commands/types";
+import type { ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { Row } from "@/components/common/Flex";
+import { useMoney } from "@/context/currency";
+import { dispatch } from "@/sync/commands";
+import { useVenue } from "@/sync/copy";
+import { attempt } from "./attempt";
+import { styles } from "./ServiceRow.styles";
+
+/** The optional service on a bill or one part: one tap takes it off, and one puts it back. */
+export function ServiceRow({ bill, part }: { bill: Bill; part?: number }): ReactElement | null {
+  const money = useMoney();
+  const venue = useVenue();
+  const figures = figuresOf(bill);
+  const own = figures.parts.find((each) => each.part === part);
+  const isOn = own ? own.service > 0 : bill.servicePercent > 0;
+  const canRestore = own ? own.waived > 0 : bill.tableId !== null && venue.servicePercent > 0;
+  if (own?.frozen || !(isOn || canRestore)) return null;
+
+  const billId = bill.id;
+  const toggle: Action = own
+    ? { type: "setPartService", billId, part: own.part, noService: isOn }
+    : { type: "setService", billId, percent: isOn ? 0 : venue.servicePercent };
+  return (
+    <Row style={styles.row}>
+      <AppText variant="small" tone="muted" grow>
+        {isOn
+          ? `Includes ${money(own?.service ?? figures.serviceCharge)} optional service`
+          : "No service charge"}
+      </AppText>
+      <ActionButton
+        label={isOn ? "Remove service" : "Add service"}
+        weight="plain"
+        onPress={() => attempt(`service ${billId}`, () => dispatch(toggle))}
+      />
+    </Row>
+  );
+}

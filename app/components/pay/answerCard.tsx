@@ -1,0 +1,24 @@
+import { present } from "@/components/common/layers";
+import { attempt } from "./attempt";
+import { CardSheet, type CardEnding } from "./card/CardSheet";
+import { notePayment } from "./lastPayment";
+import { readBill } from "./useBill";
+
+/** Shows a card payment until it is answered, or staff leave it waiting. */
+export async function followCard(
+  billId: string,
+  paymentId: string,
+  { canRetry = false } = {},
+): Promise<CardEnding> {
+  const ending = await present<CardEnding>((done) => (
+    <CardSheet billId={billId} paymentId={paymentId} canRetry={canRetry} onEnd={done} />
+  ));
+  const payment = readBill(billId).payments.find(({ id }) => id === paymentId);
+  if (payment?.status !== "succeeded") return ending ?? "unpaid";
+  notePayment(billId, paymentId);
+  return "paid";
+}
+
+/** Picks up a card left waiting by a reload, a lock or another device. */
+export const answerCard = (billId: string, paymentId: string): Promise<boolean> =>
+  attempt(`answer ${paymentId}`, async () => (await followCard(billId, paymentId)) === "paid");

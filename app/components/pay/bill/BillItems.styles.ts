@@ -1,0 +1,16 @@
+import { row } from "@/theme/mixins";
+import { themedStyles } from "@/theme/themedStyles";
+import { space } from "@/theme/tokens";
+
+export const useStyles = themedStyles((colors) => ({
+  howMany: {
+    ...row,
+    paddingLeft: 50,
+    paddingRight: space.lg,
+    paddingBottom: space.sm,
+    backgroundColor: colors.accentTint,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  totals: { gap: space.xs, padding: space.lg },
+}));

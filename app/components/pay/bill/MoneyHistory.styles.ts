@@ -1,0 +1,13 @@
+import { themedStyles } from "@/theme/themedStyles";
+import { space } from "@/theme/tokens";
+
+export const useStyles = themedStyles((colors) => ({
+  entry: {
+    gap: space.xs,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  struck: { textDecorationLine: "line-through" },
+  actions: { marginTop: space.xs },
+}));

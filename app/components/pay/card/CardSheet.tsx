@@ -1,0 +1,111 @@
+import { leftToPay } from "@tillhouse/core/bills/totals";
+import type { Payment } from "@tillhouse/core/bills/types";
+import { useEffect, useState, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Row } from "@/components/common/Flex";
+import { Sheet } from "@/components/common/Sheet";
+import { useMoney } from "@/context/currency";
+import { CASH_WAIT_MS, dispatchAndWait } from "@/sync/commands";
+import { partPaidBy, payerName } from "../paymentWords";
+import { useArmed } from "../useArmed";
+import { useBill } from "../useBill";
+import { CardFace } from "./CardFace";
+import { MachineAnswer, type Answer } from "./MachineAnswer";
+import { TerminalWait } from "./TerminalWait";
+
+export type CardEnding = "paid" | "unpaid" | "retry";
+
+interface CardSheetProps {
+  billId: string;
+  paymentId: string;
+  canRetry: boolean;
+  onEnd: (ending: CardEnding) => void;
+}
+
+/** Staff's word for a standalone machine stands even if the server has gone meanwhile. */
+const recordAnswer = (billId: string, paymentId: string, answer: Answer): Promise<void> =>
+  dispatchAndWait(
+    { type: "resolvePayment", billId, paymentId, ...answer },
+    { commitAfterMs: CASH_WAIT_MS },
+  );
+
+/** Full approval needs no further tap. A decline or a part approval stays up, so it is not missed. */
+function endingOf(
+  payment: Payment | undefined,
+  asked: number,
+  aborted: boolean,
+): CardEnding | null {
+  if (!payment) return "unpaid";
+  if (payment.status === "succeeded") return payment.amount >= asked ? "paid" : null;
+  const staffKnow = aborted || payment.route === "standalone";
+  return payment.status === "failed" && staffKnow ? "unpaid" : null;
+}
+
+export function CardSheet({
+  billId,
+  paymentId,
+  canRetry,
+  onEnd,
+}: CardSheetProps): ReactElement | null {
+  const money = useMoney();
+  const bill = useBill(billId);
+  const payment = bill?.payments.find(({ id }) => id === paymentId);
+  const [asked] = useState(payment?.amount ?? 0);
+  const [aborted, setAborted] = useState(false);
+  const armed = useArmed();
+  const ending = endingOf(payment, asked, aborted);
+  useEffect(() => {
+    if (ending) onEnd(ending);
+  }, [ending, onEnd]);
+  if (!bill || !payment || ending) return null;
+
+  const part = partPaidBy(bill, paymentId) ?? payment.splitPart ?? undefined;
+  const total = payment.amount + payment.tip;
+  const close = (): void => onEnd("unpaid");
+  return (
+    <Sheet title="Card payment" subtitle={payerName(bill, part)} onClose={() => armed && close()}>
+      {payment.status === "pending" && payment.route === "standalone" && (
+        <MachineAnswer
+          prompt="Key this into the card machine"
+          asked={payment}
+          onAnswer={(answer) => recordAnswer(billId, paymentId, answer)}
+        />
+      )}
+      {payment.status === "pending" && payment.route !== "standalone" && (
+        <TerminalWait
+          request={payment}
+          prompt={payment.route === "hold" ? "Charging the held card" : "Waiting for the card"}
+          onAbort={() => setAborted(true)}
+        />
+      )}
+      {payment.status === "failed" && (
+        <>
+          <CardFace tone="bad" caption="Not paid" amount={total} detail={payment.failure} />
+          <Row>
+            <ActionButton label="Pay another way" size="large" grow onPress={close} />
+            {canRetry && (
+              <ActionButton
+                label="Try again"
+                weight="filled"
+                size="large"
+                grow
+                onPress={() => onEnd("retry")}
+              />
+            )}
+          </Row>
+        </>
+      )}
+      {payment.status === "succeeded" && (
+        <>
+          <CardFace
+            tone="warning"
+            caption="Only part was approved"
+            amount={total}
+            detail={`${money(leftToPay(bill, part))} is still to pay.`}
+          />
+          <ActionButton label="Take the rest" weight="filled" size="large" onPress={close} />
+        </>
+      )}
+    </Sheet>
+  );
+}

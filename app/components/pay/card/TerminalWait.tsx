@@ -1,0 +1,81 @@
+import type { Pence } from "@tillhouse/core/money/rounding";
+import { useState, type ReactElement } from "react";
+import { api } from "@/api/client";
+import { askApproval } from "@/components/access/askApproval";
+import { ActionButton } from "@/components/common/ActionButton";
+import { useOnline } from "@/sync/connection";
+import { refreshCopy, useCopy } from "@/sync/copy";
+import { attempt } from "../attempt";
+import { useArmed } from "../useArmed";
+import { CardFace } from "./CardFace";
+import { MachineAnswer, type Answer } from "./MachineAnswer";
+
+interface TerminalWaitProps {
+  /** A payment, a refund or a hold. */
+  request: { id: string; amount: Pence; tip?: Pence };
+  prompt: string;
+  onAbort?: () => void;
+}
+
+/** The server has given up asking the terminal what became of it. */
+export const useIsUnknown = (requestId: string): boolean =>
+  useCopy(({ attention }) => attention[requestId]?.decision === null);
+
+async function recordOutcome(requestId: string, answer: Answer): Promise<void> {
+  const granted = await askApproval({
+    title: `Record it as ${answer.status === "succeeded" ? "approved" : "declined"}`,
+    detail: "Go by the terminal's screen or its last receipt.",
+    reasons: ["The terminal shows it"],
+  });
+  if (!granted) return;
+  await api.post(`/card-requests/${requestId}/outcome`, { ...answer, approval: granted.approval });
+  await refreshCopy();
+}
+
+/** A linked terminal at work. Its answer arrives with the bill, on every device. */
+export function TerminalWait({ request, prompt, onAbort }: TerminalWaitProps): ReactElement {
+  const online = useOnline();
+  const armed = useArmed();
+  const [aborting, setAborting] = useState(false);
+  const unknown = useIsUnknown(request.id);
+
+  if (unknown) {
+    return (
+      <MachineAnswer
+        prompt="The terminal has not answered"
+        detail="It may have gone through, so do not run the card again. A manager records what the terminal shows."
+        tone="warning"
+        asked={request}
+        onAnswer={(answer) => recordOutcome(request.id, answer)}
+      />
+    );
+  }
+
+  const abort = (): Promise<boolean> =>
+    attempt(`abort ${request.id}`, async () => {
+      onAbort?.();
+      await api.post(`/card-requests/${request.id}/abort`);
+      setAborting(true);
+    });
+  return (
+    <>
+      <CardFace
+        waiting
+        caption={aborting ? "Stopping the terminal" : prompt}
+        amount={request.amount + (request.tip ?? 0)}
+        detail={
+          online
+            ? "This closes by itself when the terminal approves."
+            : "The till is offline. The answer will show when it is back, so do not run the card again."
+        }
+      />
+      <ActionButton
+        label="Abort"
+        tone="danger"
+        size="large"
+        disabled={!armed || !online}
+        onPress={abort}
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Bill, Payment } from "@tillhouse/core/bills/types";
+import { askApproval } from "@/components/access/askApproval";
+import { showToast } from "@/components/common/toast";
+import { dispatchAndWait, newId } from "@/sync/commands";
+import { attempt } from "../attempt";
+import { sayMoney } from "../paymentWords";
+
+export const otherMethod = ({ method }: Payment): string => (method === "cash" ? "card" : "cash");
+
+export const correctMethod = (bill: Bill, payment: Payment): Promise<boolean> =>
+  attempt(`undo ${payment.id}`, async () => {
+    const change = `${sayMoney(payment.amount + payment.tip)} as ${otherMethod(payment)}`;
+    const granted = await askApproval({
+      title: `Record ${change}`,
+      detail: "No money moves. The takings are put right.",
+      reasons: ["Wrong button pressed"],
+    });
+    if (!granted) return false;
+    const { approval, reason } = granted;
+    await dispatchAndWait(
+      {
+        type: "correctMethod",
+        billId: bill.id,
+        paymentId: payment.id,
+        newPaymentId: newId(),
+        reason,
+      },
+      { approval },
+    );
+    showToast(`Recorded ${change}.`);
+  });

@@ -1,0 +1,58 @@
+import { isKeyedByHand } from "@tillhouse/core/bills/payments";
+import { refundDue } from "@tillhouse/core/bills/refunds";
+import type { Bill, Refund } from "@tillhouse/core/bills/types";
+import { groupBy, sumBy } from "@tillhouse/core/collections";
+import type { BillActionOf } from "@tillhouse/core/commands/types";
+import { askApproval } from "@/components/access/askApproval";
+import { showToast } from "@/components/common/toast";
+import { dispatchAndWait, newId, preview } from "@/sync/commands";
+import { attempt } from "../attempt";
+import { sayMoney } from "../paymentWords";
+import { readBill } from "../useBill";
+
+type RefundAction = BillActionOf<"refund">;
+export type RefundRequest = Pick<RefundAction, "amount" | "lines" | "restock" | "paymentId">;
+
+const REASONS = ["Not happy with it", "Wrong item", "Charged in error", "Never arrived"];
+
+const WAYS_BACK: Record<Refund["route"], string> = {
+  drawer: "in cash",
+  standalone: "on the card machine",
+  terminal: "to their card",
+  hold: "to their card",
+  gateway: "to the card used online",
+};
+
+/** "£4.00 in cash and £2.50 on the card machine" */
+const waysBack = (refunds: readonly Refund[]): string =>
+  [...groupBy(refunds, ({ route }) => WAYS_BACK[route])]
+    .map(([way, alike]) => `${sayMoney(sumBy(alike, ({ amount }) => amount))} ${way}`)
+    .join(" and ");
+
+const refundsBy = (bill: Bill | undefined, { refundId }: RefundAction): Refund[] =>
+  bill?.refunds.filter(({ id }) => id.startsWith(refundId)) ?? [];
+
+/** The rules try it first, so that a manager is not fetched for a refund that would be refused. */
+export const refund = (bill: Bill, request: RefundRequest, reasons = REASONS): Promise<boolean> =>
+  attempt(`refund ${bill.id}`, async () => {
+    const action: RefundAction = {
+      type: "refund",
+      billId: bill.id,
+      refundId: newId(),
+      reason: "",
+      ...request,
+    };
+    const planned = refundsBy(preview(action).bills[0], action);
+    const granted = await askApproval({
+      title: `Refund ${sayMoney(sumBy(planned, ({ amount }) => amount))}`,
+      detail: `It goes back as it was paid: ${waysBack(planned)}.`,
+      reasons,
+    });
+    if (!granted) return false;
+    await dispatchAndWait({ ...action, reason: granted.reason }, { approval: granted.approval });
+    const byHand = refundsBy(readBill(bill.id), action).filter(isKeyedByHand);
+    if (byHand.length > 0) showToast(`Give back ${waysBack(byHand)}.`, { tone: "good" });
+  });
+
+export const handBack = (bill: Bill): Promise<boolean> =>
+  refund(bill, { amount: refundDue(bill) }, ["Paid twice", "Bill went down after paying"]);

@@ -1,0 +1,24 @@
+import { billTitle } from "@tillhouse/core/commands/workbench";
+import { askApproval } from "@/components/access/askApproval";
+import { showToast } from "@/components/common/toast";
+import { dispatch, preview } from "@/sync/commands";
+import { attempt } from "../attempt";
+import { sayMoney } from "../paymentWords";
+import { readBill } from "../useBill";
+
+export const writeOffBill = (billId: string): Promise<boolean> =>
+  attempt(`write off ${billId}`, async () => {
+    const title = billTitle(readBill(billId));
+    const action = { type: "writeOff", billId, reason: "" } as const;
+    const planned = preview(action).bills[0]?.writeOffs.at(-1);
+    const amount = sayMoney(planned?.amount ?? 0);
+    const service = planned?.serviceDropped ? " Its unpaid service is dropped." : "";
+    const granted = await askApproval({
+      title: `Write off ${amount}`,
+      detail: `${title} closes unpaid, and this cannot be undone.${service}`,
+      reasons: ["Walked out", "Could not pay", "Left open by mistake"],
+    });
+    if (!granted) return false;
+    await dispatch({ ...action, reason: granted.reason }, { approval: granted.approval });
+    showToast(`Wrote off ${amount} on ${title}.`);
+  });

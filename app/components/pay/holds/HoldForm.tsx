@@ -1,0 +1,66 @@
+import { formatMoneyShort } from "@tillhouse/core/money/format";
+import type { Pence } from "@tillhouse/core/money/rounding";
+import { useState, type ReactElement } from "react";
+import { api } from "@/api/client";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { ChipRow } from "@/components/common/ChipRow";
+import { MoneyField } from "@/components/common/MoneyField";
+import { TextField } from "@/components/common/TextField";
+import { useCurrency, useMoney } from "@/context/currency";
+import { newId } from "@/sync/commands";
+import { refreshCopy } from "@/sync/copy";
+import { attempt } from "../attempt";
+import { useCardBlock, useHardware } from "../useHardware";
+
+const USUAL_HOLDS: Pence[] = [2000, 5000, 10_000, 20_000];
+
+export function HoldForm({ billId }: { billId: string }): ReactElement {
+  const money = useMoney();
+  const currency = useCurrency();
+  const { terminal } = useHardware();
+  const cardBlock = useCardBlock();
+  const [amount, setAmount] = useState<Pence | null>(5000);
+  const [reference, setReference] = useState("");
+  const isValid = amount !== null && amount > 0;
+
+  const hold = (): Promise<boolean> =>
+    attempt(`hold ${billId}`, async () => {
+      const providerRef = reference.trim() || undefined;
+      await api.post("/preauth", { id: newId(), tabId: billId, amount, providerRef });
+      await refreshCopy();
+    });
+  return (
+    <>
+      <AppText tone="muted">
+        {terminal
+          ? "The terminal reserves this on their card. Nothing is charged until the tab is settled."
+          : "Run a pre-authorisation on the card machine, then record it here."}
+      </AppText>
+      <ChipRow
+        grow
+        label="Usual amounts"
+        options={USUAL_HOLDS.map((value) => ({ value, label: formatMoneyShort(value, currency) }))}
+        value={amount ?? undefined}
+        onChange={setAmount}
+      />
+      <MoneyField label="Amount to hold" value={amount} onChange={setAmount} />
+      {!terminal && (
+        <TextField
+          label="Reference (optional)"
+          hint="From the machine's slip, to complete it with later."
+          maxLength={60}
+          value={reference}
+          onChange={setReference}
+        />
+      )}
+      <ActionButton
+        label={isValid ? `${terminal ? "Hold" : "Record a hold of"} ${money(amount)}` : "Hold"}
+        weight="filled"
+        size="large"
+        disabled={!isValid || !!cardBlock}
+        onPress={hold}
+      />
+    </>
+  );
+}

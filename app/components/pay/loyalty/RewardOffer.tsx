@@ -1,0 +1,51 @@
+import type { Bill } from "@tillhouse/core/bills/types";
+import type { ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { Column } from "@/components/common/Flex";
+import { Notice } from "@/components/common/Notice";
+import { useOnline } from "@/sync/connection";
+import { useArmed } from "../useArmed";
+import { accountSummary } from "./accountSummary";
+import { redeemReward, rewardableLine, type Redemption } from "./redeemReward";
+import { useCustomer, useStampCard } from "./useCustomer";
+
+export function RewardNotice(redemption: Redemption): ReactElement {
+  const online = useOnline();
+  const armed = useArmed();
+  const { customer, reward } = redemption;
+  const count = customer.rewards > 1 ? ` (${customer.rewards} to claim)` : "";
+  return (
+    <Notice tone="good" message={`Free ${reward.name} earned${count}`}>
+      <ActionButton
+        label={rewardableLine(redemption) ? "Use it" : "Give it now"}
+        icon="gift-outline"
+        disabled={!online || !armed}
+        onPress={() => redeemReward(redemption)}
+      />
+    </Notice>
+  );
+}
+
+/** Where a customer stands after paying, with their reward if the card is full. */
+export function RewardOffer({
+  bill,
+  customerId,
+}: {
+  bill: Bill;
+  customerId: string;
+}): ReactElement | null {
+  const customer = useCustomer(customerId, bill);
+  const { card, reward } = useStampCard();
+  if (!customer) return null;
+  return (
+    <Column>
+      <AppText variant="small" tone="muted" numberOfLines={1}>
+        {customer.name} · {accountSummary(customer, card)}
+      </AppText>
+      {reward && customer.rewards > 0 && (
+        <RewardNotice key={customer.rewards} customer={customer} reward={reward} bill={bill} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,80 @@
+import { unpaidUnits } from "@tillhouse/core/bills/parts";
+import { perUnit } from "@tillhouse/core/bills/runs";
+import type { Bill, BillLine } from "@tillhouse/core/bills/types";
+import type { NewOrder } from "@tillhouse/core/commands/types";
+import type { Customer } from "@tillhouse/core/loyalty/types";
+import { ringLine } from "@tillhouse/core/menu/ringLine";
+import type { Product } from "@tillhouse/core/menu/types";
+import { toInstant } from "@tillhouse/core/time/venueTime";
+import { showToast } from "@/components/common/toast";
+import { sendUnsent } from "@/components/till/pad/sending";
+import { dispatchAndWait, newId, newOpening } from "@/sync/commands";
+import { readMenu } from "@/sync/copy";
+import { serverNow } from "@/sync/time";
+import { attempt } from "../attempt";
+import { readShownBill } from "../sale";
+import { refreshCustomer } from "./useCustomer";
+
+export interface Redemption {
+  customer: Customer;
+  reward: Product;
+  bill: Bill;
+  part?: number;
+}
+
+/** A unit of the reward that this payer is about to be charged for. */
+export const rewardableLine = ({ bill, part, reward }: Redemption): BillLine | undefined =>
+  bill.status !== "open"
+    ? undefined
+    : bill.lines.find(
+        (line) =>
+          line.productId === reward.id &&
+          line.rewardQty + line.paidQty < line.qty &&
+          unpaidUnits(bill, line).includes(line.rewardQty) &&
+          (part === undefined ||
+            bill.splitMode !== "items" ||
+            (perUnit(line.shares)[line.rewardQty]?.parts[0] ?? 1) === part),
+      );
+
+/** It is made as they last had it, or else as the menu has it. */
+function freeOrder({ customer, reward, bill, part }: Redemption): NewOrder {
+  const modifiers = bill.lines.findLast(({ productId }) => productId === reward.id)?.modifiers;
+  const request = {
+    id: newId(),
+    productId: reward.id,
+    qty: 1,
+    modifiers,
+    guest: bill.status === "open" && bill.splitMode === "items" ? part : null,
+    rewardQty: 1,
+    rewardCustomerId: customer.id,
+  };
+  const lines = [ringLine(readMenu(), request, toInstant(serverNow()))];
+  return { id: newId(), channel: "till", lines, sendWhenPaid: bill.kind === "counter" };
+}
+
+/**
+ * Makes one on the bill free, or else adds one. After a sale it is a sale of its own.
+ * The server is waited for, since only it knows whether the reward is still there.
+ */
+export const redeemReward = (redemption: Redemption): Promise<boolean> =>
+  attempt(`reward ${redemption.customer.id}`, async () => {
+    const { customer, reward, bill } = redemption;
+    const customerId = customer.id;
+    const isOpen = bill.status === "open";
+    if (isOpen) await sendUnsent(bill.id);
+    const line = rewardableLine({ ...redemption, bill: readShownBill(bill.id) });
+    if (line) {
+      await dispatchAndWait({ type: "useReward", billId: bill.id, lineId: line.id, customerId });
+    } else {
+      const order = freeOrder(redemption);
+      const opening = isOpen ? undefined : newOpening("counter", "", { customerId });
+      await dispatchAndWait({
+        type: "addOrder",
+        billId: isOpen ? bill.id : newId(),
+        order,
+        opening,
+      });
+    }
+    await refreshCustomer(customerId);
+    showToast(`One free ${reward.name} for ${customer.name}.`, { tone: "good" });
+  });

@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Row } from "@/components/common/Flex";
+import { present } from "@/components/common/layers";
+import { Notice } from "@/components/common/Notice";
+import { Sheet } from "@/components/common/Sheet";
+import { TextField } from "@/components/common/TextField";
+import { useStyles } from "./scanCode.styles";
+
+function ScanSheet({ onDone }: { onDone: (code: string | null) => void }): ReactElement {
+  const styles = useStyles();
+  const [hasCamera] = useState(false);
+  const [typed, setTyped] = useState("");
+  const code = typed.trim();
+  return (
+    <Sheet
+      title="Scan their loyalty code"
+      subtitle="It is on their receipt page."
+      onClose={() => onDone(null)}
+    >
+      {hasCamera ? (
+        <View style={styles.viewfinder}></View>
+      ) : (
+        <Notice message="The camera can't be used here. Type the code shown under their QR code." />
+      )}
+      <Row>
+        <TextField
+          key={String(hasCamera)}
+          grow
+          hideLabel
+          label="Loyalty code"
+          placeholder={hasCamera ? "Or type the code" : "Loyalty code"}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoFocus={!hasCamera}
+          maxLength={40}
+          value={typed}
+          onChange={setTyped}
+          onSubmitEditing={() => code && onDone(code)}
+        />
+        <ActionButton label="Find" weight="filled" disabled={!code} onPress={() => onDone(code)} />
+      </Row>
+    </Sheet>
+  );
+}
+
+export const scanCode = (): Promise<string | null> =>
+  present<string>((done) => <ScanSheet onDone={done} />);

@@ -1,0 +1,117 @@
+import { figuresOf } from "@tillhouse/core/bills/totals";
+import { receiptPath } from "@tillhouse/core/receipts/address";
+import { receiptOf } from "@tillhouse/core/receipts/receiptOf";
+import { headingOf } from "@tillhouse/core/receipts/wording";
+import { useState, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { Column, Row } from "@/components/common/Flex";
+import { Pill } from "@/components/common/Pill";
+import { QrCode } from "@/components/common/QrCode";
+import { Sheet } from "@/components/common/Sheet";
+import { useMoney } from "@/context/currency";
+
+import { useOnline } from "@/sync/connection";
+import { useVenue } from "@/sync/copy";
+import { useSession } from "@/sync/session";
+import { useBill } from "../useBill";
+import { EmailForm } from "./EmailForm";
+import { InvoiceForm } from "./InvoiceForm";
+import { printBill } from "./printBill";
+import { styles } from "./ReceiptSheet.styles";
+
+/** Above this, a business needs its name and address on the receipt to reclaim the VAT. */
+const SIMPLIFIED_INVOICE_LIMIT = 25_000;
+
+interface ReceiptSheetProps {
+  billId: string;
+  part?: number;
+  onOpenBill?: () => void;
+  onClose: () => void;
+}
+
+export function ReceiptSheet({
+  billId,
+  part: asked,
+  onOpenBill,
+  onClose,
+}: ReceiptSheetProps): ReactElement | null {
+  const money = useMoney();
+  const venue = useVenue();
+  const online = useOnline();
+  const { serverAddress } = useSession();
+  const bill = useBill(billId);
+  const [form, setForm] = useState<"email" | "invoice" | null>(null);
+  if (!bill) return null;
+
+  // Another device may have dropped the split since this was opened.
+  const part = figuresOf(bill).parts.find((each) => each.part === asked)?.part;
+  const receipt = receiptOf(bill, venue, { part });
+  const address = (venue.publicUrl || serverAddress) + receiptPath(bill, part);
+  const closeForm = (): void => setForm(null);
+  const openBill = (): void => {
+    onClose();
+    onOpenBill?.();
+  };
+
+  return (
+    <Sheet
+      title={headingOf(receipt)}
+      subtitle={[receipt.subject, money(receipt.total), receipt.time].filter(Boolean).join(" · ")}
+      aside={bill.trial && <Pill label="Trial" tone="warning" />}
+      onClose={onClose}
+    >
+      {form === "email" && (
+        <EmailForm bill={bill} part={part} onBack={closeForm} onSent={onClose} />
+      )}
+      {form === "invoice" && <InvoiceForm bill={bill} onDone={closeForm} />}
+      {form === null && (
+        <>
+          <Column style={styles.code}>
+            <QrCode value={address} size={200} label="QR code for this receipt" />
+            <AppText tone="muted" align="center">
+              {online
+                ? "The guest scans this with their phone's camera."
+                : "The guest can scan this now. It opens once the till is back online."}
+            </AppText>
+          </Column>
+          {receipt.total > SIMPLIFIED_INVOICE_LIMIT && (
+            <ActionButton
+              label={
+                bill.invoiceTo ? "Change the name and address" : "Add a name and address for VAT"
+              }
+              icon="business-outline"
+              onPress={() => setForm("invoice")}
+            />
+          )}
+          <Row>
+            <ActionButton
+              label="Email"
+              icon="mail-outline"
+              size="large"
+              grow
+              onPress={() => setForm("email")}
+            />
+            <ActionButton
+              label="Print"
+              icon="print-outline"
+              weight="filled"
+              size="large"
+              grow
+              onPress={async () =>
+                (await printBill(bill.id, part === undefined ? undefined : [part])) && onClose()
+              }
+            />
+          </Row>
+          {onOpenBill && (
+            <ActionButton
+              label="See the bill, refund or correct"
+              weight="plain"
+              onPress={openBill}
+            />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { livePayments } from "@tillhouse/core/bills/payments";
+import type { Bill } from "@tillhouse/core/bills/types";
+import { notFound } from "@tillhouse/core/refusal";
+import { sendUnsent, takeBack } from "@/components/till/pad/sending";
+import { readActiveBillId, readSale } from "@/components/till/pad/useSale";
+import type { AppNavigation } from "@/navigation/routes";
+import { attempt } from "./attempt";
+import { setPayer } from "./loyalty/payer";
+
+/** The bill as staff see it, with this device's unsent lines on it. */
+export function readShownBill(billId: string): Bill {
+  const sale = readSale(billId);
+  if (!sale) throw notFound("bill");
+  return sale.bill;
+}
+
+export const openSplit = (billId: string, navigation: AppNavigation): Promise<boolean> =>
+  attempt(`split ${billId}`, async () => {
+    await sendUnsent(billId);
+    navigation.navigate("Split", { billId });
+  });
+
+/** Taking a sale back starts a new bill, which would lose its split or a manager's discount. */
+const isUntouched = (bill: Bill): boolean =>
+  bill.kind === "counter" &&
+  bill.status === "open" &&
+  bill.splitMode === null &&
+  livePayments(bill).length === 0 &&
+  bill.orders.length > 0 &&
+  bill.orders.every(({ sentAt }) => sentAt === null) &&
+  [bill, ...bill.lines].every(({ discount }) => discount === null);
+
+/** A counter sale that was not paid after all goes back to being lines that staff can change. */
+export const takeBackUnpaid = (billId: string): Promise<boolean> =>
+  attempt(`take back ${billId}`, async () => {
+    const bill = readSale(billId)?.stored;
+    if (!bill || !isUntouched(bill)) return false;
+    await takeBack(billId);
+    if (bill.customerId)
+      await setPayer(readShownBill(readActiveBillId()), undefined, bill.customerId);
+  });

@@ -1,0 +1,49 @@
+import { isKeyedByHand, refundableOf } from "@tillhouse/core/bills/payments";
+import type { Bill, Payment } from "@tillhouse/core/bills/types";
+import { canUndoAlone } from "@tillhouse/core/commands/approval";
+import { requirePayment } from "@tillhouse/core/commands/handlers/payments";
+import { askApproval } from "@/components/access/askApproval";
+import { showToast } from "@/components/common/toast";
+import { CASH_WAIT_MS, dispatch, dispatchAndWait, newId, preview } from "@/sync/commands";
+import { readSession } from "@/sync/session";
+import { serverNow } from "@/sync/time";
+import { attempt } from "./attempt";
+import { paymentName, sayMoney } from "./paymentWords";
+import { readBill } from "./useBill";
+
+const MISTAP = "Tapped by mistake";
+
+/** Whether to offer Undo. A linked or online card has really been charged, and is refunded instead. */
+export const canUndo = (bill: Bill, payment: Payment): boolean =>
+  isKeyedByHand(payment) &&
+  !payment.deposit &&
+  refundableOf(bill, payment) === payment.amount &&
+  bill.refunds.every((refund) => refund.status === "failed" || refund.amount === refund.fromHeld);
+
+export const undoPayment = (billId: string, paymentId: string): Promise<boolean> =>
+  attempt(`undo ${paymentId}`, async () => {
+    const bill = readBill(billId);
+    const payment = requirePayment(bill, paymentId);
+    const what = `${sayMoney(payment.amount + payment.tip)} ${paymentName(payment).toLowerCase()}`;
+    const action = { type: "reversePayment", billId, paymentId, reason: MISTAP } as const;
+    preview(action);
+    if (canUndoAlone(bill, payment, readSession().user?.id ?? null, serverNow())) {
+      await dispatch(action);
+    } else {
+      const granted = await askApproval({
+        title: `Undo ${what}`,
+        detail: "It goes back on the bill, to be paid again.",
+        reasons: [MISTAP, "Wrong bill", "Card did not go through"],
+      });
+      if (!granted) return false;
+      // Only the server knows whether the payment is already on a Z-report.
+      const { approval, reason } = granted;
+      await dispatchAndWait({ ...action, reason }, { approval, commitAfterMs: CASH_WAIT_MS });
+    }
+    showToast(`Undid ${what}.`);
+  });
+
+export const keepChange = (billId: string, paymentId: string): Promise<boolean> =>
+  attempt(`undo ${paymentId}`, () =>
+    dispatch({ type: "keepChange", billId, paymentId, newPaymentId: newId() }),
+  );

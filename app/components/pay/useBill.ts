@@ -1,0 +1,14 @@
+import type { Bill } from "@tillhouse/core/bills/types";
+import { currentBill } from "@tillhouse/core/commands/apply";
+import { notFound } from "@tillhouse/core/refusal";
+import { readBooks, useCopy } from "@/sync/copy";
+
+/** The bill as it was sent, following merges. */
+export const useBill = (billId: string): Bill | undefined =>
+  useCopy((copy) => currentBill({ bill: (id) => copy.bill[id] }, billId));
+
+export function readBill(billId: string): Bill {
+  const bill = currentBill(readBooks(), billId);
+  if (!bill) throw notFound("bill");
+  return bill;
+}

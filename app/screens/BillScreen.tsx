@@ -1,0 +1,72 @@
+import { billTitle } from "@tillhouse/core/commands/workbench";
+import { useEffect, useState, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { EmptyState } from "@/components/common/EmptyState";
+import { LoadingRows } from "@/components/common/LoadingRows";
+import { messageOf } from "@/components/common/messageOf";
+import { Page } from "@/components/common/Page";
+import { PageHeader } from "@/components/common/PageHeader";
+import { Pill } from "@/components/common/Pill";
+import { billStatus } from "@/components/pay/bill/billStatus";
+import { BillView } from "@/components/pay/bill/BillView";
+import { sayWhen } from "@/components/pay/paymentWords";
+import { showReceipt } from "@/components/pay/receipt/showReceipt";
+import { useBill } from "@/components/pay/useBill";
+import type { ScreenProps } from "@/navigation/routes";
+import { borrowBill } from "@/sync/copy";
+
+export function BillScreen({ route, navigation }: ScreenProps<"Bill">): ReactElement {
+  const { billId } = route.params;
+  const bill = useBill(billId);
+  const [problem, setProblem] = useState<string>();
+  const isMissing = bill === undefined;
+  // A full resync drops a borrowed bill, so it is asked for again whenever it goes missing.
+  useEffect(() => {
+    if (!problem) borrowBill(billId).catch((error: unknown) => setProblem(messageOf(error)));
+  }, [billId, isMissing, problem]);
+
+  if (!bill) {
+    return (
+      <Page>
+        <PageHeader title="Bill" onBack={navigation.goBack} />
+        {problem ? (
+          <EmptyState icon="receipt-outline" title="This bill can't be shown" message={problem}>
+            <ActionButton label="Try again" onPress={() => setProblem(undefined)} />
+          </EmptyState>
+        ) : (
+          <LoadingRows />
+        )}
+      </Page>
+    );
+  }
+
+  const isOpen = bill.status === "open";
+  const facts = [
+    bill.name && `Receipt ${bill.number}`,
+    sayWhen(bill.closedAt ?? bill.openedAt),
+    bill.trial && "Trial",
+  ];
+  return (
+    <Page>
+      <PageHeader
+        title={billTitle(bill)}
+        subtitle={facts.filter(Boolean).join(" · ")}
+        onBack={navigation.goBack}
+      >
+        <Pill large {...billStatus(bill)} />
+        {isOpen && (
+          <ActionButton
+            label="Open on the till"
+            onPress={() => navigation.navigate("Till", { billId: bill.id })}
+          />
+        )}
+        <ActionButton
+          label={isOpen ? "Bill" : "Receipt"}
+          icon="receipt-outline"
+          onPress={() => showReceipt(bill.id)}
+        />
+      </PageHeader>
+      <BillView key={bill.id} bill={bill} />
+    </Page>
+  );
+}

@@ -1,0 +1,72 @@
+import { figuresOf, leftToPay } from "@tillhouse/core/bills/totals";
+import type { ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { EmptyState } from "@/components/common/EmptyState";
+import { GlyphButton } from "@/components/common/GlyphButton";
+import { Page } from "@/components/common/Page";
+import { PageHeader } from "@/components/common/PageHeader";
+import { PaymentDesk } from "@/components/pay/PaymentDesk";
+import { payerName } from "@/components/pay/paymentWords";
+import { printBill } from "@/components/pay/receipt/printBill";
+import { openSplit } from "@/components/pay/sale";
+import { readBill } from "@/components/pay/useBill";
+import { useReturnWhenPaid } from "@/components/pay/useReturnWhenPaid";
+import { leaveSale } from "@/components/till/pad/switching";
+import { useSale } from "@/components/till/pad/useSale";
+import { useLayout } from "@/hooks/useLayout";
+import type { ScreenProps } from "@/navigation/routes";
+
+export function PayScreen({ route, navigation }: ScreenProps<"Pay">): ReactElement {
+  const { billId } = route.params;
+  const { phone } = useLayout();
+  const bill = useSale(billId)?.bill;
+  useReturnWhenPaid(billId);
+  const toTill = (): void => navigation.navigate("Till", {});
+
+  if (!bill) {
+    return (
+      <Page>
+        <EmptyState icon="receipt-outline" title="There is nothing to pay here">
+          <ActionButton label="Go to the till" weight="filled" onPress={toTill} />
+        </EmptyState>
+      </Page>
+    );
+  }
+
+  // The split may have been dropped since this address was made.
+  const part = figuresOf(bill).parts.find((each) => each.part === route.params.part)?.part;
+  const moveOn = (): void => {
+    const paid = readBill(billId);
+    if (paid.status === "closed" || leftToPay(paid, part) > 0) return;
+    if (figuresOf(paid).balance === 0) {
+      leaveSale();
+      toTill();
+    } else if (part !== undefined) {
+      navigation.navigate("Split", { billId });
+    }
+  };
+  const Action = phone ? GlyphButton : ActionButton;
+  const size = phone ? "regular" : "medium";
+
+  return (
+    <Page>
+      <PageHeader title="Payment" subtitle={payerName(bill, part)} onBack={navigation.goBack}>
+        {part === undefined && (
+          <Action
+            label="Split"
+            icon="cut-outline"
+            size={size}
+            onPress={() => openSplit(billId, navigation)}
+          />
+        )}
+        <Action
+          label="Print bill"
+          icon="print-outline"
+          size={size}
+          onPress={() => printBill(billId, part === undefined ? undefined : [part])}
+        />
+      </PageHeader>
+      <PaymentDesk key={`${billId} ${part}`} bill={bill} part={part} onPaidUp={moveOn} />
+    </Page>
+  );
+}
