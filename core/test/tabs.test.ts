@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { flagFor, ticketsOf } from "../src/tabs/standing";
 import { line, offer, refusalOf, testTill } from "./support/till";
 
 const HAPPY = { offers: [offer("happy_hour", { value: 20 })] };
@@ -120,4 +121,21 @@ test("moving a unit from under a percentage loses no penny", () => {
     lines: [{ lineId: "ale", qty: 1, newLineId: "moved" }],
   });
   expect(from.figures().total + to.figures().total).toBe(1336);
+});
+
+test("a tab is flagged with the most pressing thing about it", () => {
+  const till = testTill();
+  const tab = till.open();
+  const flag = () => flagFor(tab.bill(), ticketsOf(tab.bill(), till.books.ticket), "GBP")?.label;
+  const ticketId = tab.order([line("pie", 3000)]);
+  expect(flag()).toBeUndefined();
+  tab.act("markPrinted");
+  expect(flag()).toBe("Bill printed");
+  tab.act("splitEqually", { ways: 3 });
+  tab.cash(1000, { splitPart: 1 });
+  expect(flag()).toBe("1 of 3 paid");
+  till.run({ type: "setKitchenStatus", ticketId, lineIds: ["pie"], status: "ready" });
+  expect(flag()).toBe("Food ready");
+  tab.act("voidLine", { lineId: "pie", qty: 1, reason: "Cold" });
+  expect(flag()).toBe("£10 refund due");
 });

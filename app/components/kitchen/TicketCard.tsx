@@ -1,0 +1,154 @@
+import { guestLetter } from "@tillhouse/core/bills/parts";
+import type { Channel } from "@tillhouse/core/bills/types";
+import {
+  bump,
+  byCourse,
+  COURSE_NAMES,
+  isMade,
+  urgencyAfter,
+  type Docket,
+} from "@tillhouse/core/kitchen/board";
+import type { TicketLine } from "@tillhouse/core/kitchen/types";
+import { ALLERGEN_NAMES } from "@tillhouse/core/menu/allergens";
+import { formatMinutes, minutesSince } from "@tillhouse/core/time/venueTime";
+import { Fragment, type ReactElement } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { Pill } from "@/components/common/Pill";
+import { showFailure } from "@/components/common/toast";
+import { Touch } from "@/components/common/Touch";
+import { dispatch } from "@/sync/commands";
+import { useCopy } from "@/sync/copy";
+import type { StatusTone } from "@/theme/tokens";
+import { useStyles } from "./TicketCard.styles";
+
+const STAGES: Record<Docket["stage"], [label: string, tone: StatusTone, tap: string]> = {
+  new: ["New", "accent", "Tap to start"],
+  in_progress: ["In progress", "warning", "Tap when ready"],
+  held: ["On hold", "neutral", "Waiting to be fired"],
+  voided: ["Voided", "bad", "Tap to clear"],
+  done: ["Ready", "good", "Tap to bring back"],
+};
+
+const ONLINE: Partial<Record<Channel, string>> = {
+  table_qr: "Ordered at the table",
+  collect: "Collection",
+  delivery: "Delivery",
+};
+
+function allergenWords({ allergens }: TicketLine): string {
+  if (allergens === null) return "Allergens not recorded";
+  if (allergens.length === 0) return "None of the 14 allergens";
+  return `Contains ${allergens.map((each) => ALLERGEN_NAMES[each].toLowerCase()).join(", ")}`;
+}
+
+function Dish({
+  line,
+  listsAllergens,
+}: {
+  line: TicketLine;
+  listsAllergens: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  const isVoid = line.qty === 0;
+  const tone = isVoid || isMade(line) || line.firedAt === null ? "muted" : "text";
+  const guest = line.guest === null ? [] : `Guest ${guestLetter(line.guest)}`;
+  const details = [line.modifiers, guest].flat().join(" · ");
+  return (
+    <View style={styles.line}>
+      <AppText
+        variant="strong"
+        tone={tone}
+        style={[styles.dish, styles.qty, isVoid && styles.struck]}
+      >
+        {line.qty || line.voidedQty}
+      </AppText>
+      <View style={styles.titles}>
+        <AppText variant="strong" tone={tone} style={[styles.dish, isVoid && styles.struck]}>
+          {line.name}
+        </AppText>
+        {details !== "" && <AppText tone={tone}>{details}</AppText>}
+        {(line.note !== "" || line.allergy) && (
+          <AppText variant="strong" tone={line.allergy ? "bad" : "accent"}>
+            {line.allergy ? `Allergy: ${line.note}` : line.note}
+          </AppText>
+        )}
+        {(listsAllergens || line.allergy) && (
+          <AppText variant="small" tone="muted">
+            {allergenWords(line)}
+          </AppText>
+        )}
+        {line.voidedQty > 0 && (
+          <AppText variant="label" tone="bad">
+            {line.voidedQty} voided
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function courseState(lines: readonly TicketLine[]): string {
+  if (lines.every(({ firedAt }) => firedAt === null)) return " · on hold";
+  return lines.every(isMade) ? " · made" : "";
+}
+
+export function TicketCard({ docket, now }: { docket: Docket; now: number }): ReactElement {
+  const styles = useStyles();
+  const { ticket, stage } = docket;
+  const waiter = useCopy((copy) => copy.staff[ticket.staffId ?? ""]?.name);
+  const table = useCopy((copy) => copy.table[ticket.tableId ?? ""]?.label);
+  const minutes = minutesSince(docket.since, now);
+  const urgency = stage === "new" || stage === "in_progress" ? urgencyAfter(minutes) : "fresh";
+  const ink = styles[`${urgency}Ink`];
+  const [label, tone, tap] = STAGES[stage];
+  const title = ticket.billName || `Order ${ticket.billNumber}`;
+  const online = ONLINE[ticket.channel];
+  const details = [
+    table && !title.endsWith(table) && `Table ${table}`,
+    online ?? (ticket.takeaway && "Take away"),
+    waiter,
+    urgency === "late" && "Late",
+  ];
+  const press = (): void => {
+    const action = bump(docket);
+    if (action) dispatch(action).catch(showFailure);
+  };
+
+  return (
+    <Touch testID="ticket" style={styles.card} onPress={press}>
+      <View testID={`ticket-${urgency}`} style={[styles.head, styles[urgency]]}>
+        <View style={styles.titles}>
+          <AppText variant="heading" numberOfLines={2} style={ink}>
+            {title}
+          </AppText>
+          <AppText variant="small" numberOfLines={2} style={ink}>
+            {details.filter(Boolean).join(" · ")}
+          </AppText>
+        </View>
+        <AppText variant="heading" tabular style={ink}>
+          {formatMinutes(minutes)}
+        </AppText>
+      </View>
+      <View style={styles.body}>
+        {ticket.toldKitchen && (
+          <Pill tone="bad" icon="chatbubble-outline" label="Already told: do not make twice" />
+        )}
+        {byCourse(docket.lines).map(([course, lines]) => (
+          <Fragment key={course}>
+            <AppText variant="caption">{COURSE_NAMES[course] + courseState(lines)}</AppText>
+            {lines.map((line) => (
+              <Dish key={line.id} line={line} listsAllergens={online !== undefined} />
+            ))}
+          </Fragment>
+        ))}
+      </View>
+      <View style={styles.foot}>
+        <Pill label={label} tone={tone} />
+        <AppText variant="small" tone="muted">
+          {tap}
+        </AppText>
+      </View>
+    </Touch>
+  );
+}

@@ -1,0 +1,42 @@
+import { readyLines } from "@tillhouse/core/kitchen/board";
+import type { Ticket } from "@tillhouse/core/kitchen/types";
+import { useEffect } from "react";
+import { showToast } from "@/components/common/toast";
+import { feelTap } from "@/platform/haptics";
+import { push } from "@/platform/push";
+import { device } from "@/sync/device";
+import { readSession } from "@/sync/session";
+
+// A notice is a courtesy: the tab and its round show "Ready" whatever becomes of it.
+const ignore = (): void => undefined;
+
+function announce(ticket: Ticket, earlier: Ticket | undefined): void {
+  if (!earlier || ticket === earlier || ticket.staffId === null) return;
+  const known = new Set(readyLines(earlier).map(({ id }) => id));
+  const fresh = readyLines(ticket).filter(({ id }) => !known.has(id));
+  if (fresh.length === 0) return;
+  const { user, signedInAs } = readSession();
+  if (ticket.staffId !== (user ?? signedInAs)?.id) return;
+  const title = `Ready for ${ticket.billName || `order ${ticket.billNumber}`}`;
+  const body = fresh.map(({ qty, name }) => `${qty} ${name}`).join(", ");
+  push.send(ticket.staffId, { title, body }).catch(ignore);
+}
+
+/** Tells whoever took an order that the kitchen has made it. */
+export function useReadyNotices(): void {
+  useEffect(() => {
+    push.register().catch(ignore);
+    const stopShowing = push.onMessage((_target, { title, body }) => {
+      feelTap();
+      showToast(`${title}: ${body}`, { tone: "good" });
+    });
+    const stopWatching = device.shown.subscribe(({ copy }, { copy: earlier }) => {
+      if (copy.ticket === earlier.ticket) return;
+      for (const ticket of Object.values(copy.ticket)) announce(ticket, earlier.ticket[ticket.id]);
+    });
+    return () => {
+      stopShowing();
+      stopWatching();
+    };
+  }, []);
+}

@@ -1,0 +1,3 @@
+import { inProcessPush, type PushService } from "./pushService";
+
+export const push: PushService = inProcessPush();
