@@ -7,6 +7,7 @@ import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { signUpVenue } from "../e2e/support/api";
 import { ServerProcess } from "../e2e/support/serverProcess";
+import manifest from "../package.json";
 import { ROOT } from "./paths";
 
 const scratch = mkdtempSync(join(tmpdir(), "tillhouse-package-"));
@@ -67,7 +68,8 @@ async function check(name: string, source: string): Promise<void> {
 }
 
 try {
-  await check("tarball", join(scratch, npm(ROOT, "pack", "--pack-destination", scratch)));
+  npm(ROOT, "pack", "--pack-destination", scratch);
+  await check("tarball", join(scratch, `tillhouse-${manifest.version}.tgz`));
   await check("git URL", `git+${pathToFileURL(ROOT).href}`);
 } finally {
   rmSync(scratch, { recursive: true, force: true });

@@ -1,14 +1,32 @@
 // npm runs `prepare` after an install in this repository, and before packing or installing it
 // from elsewhere. Only the second needs a build.
+import { existsSync, mkdirSync, realpathSync, unlinkSync } from "node:fs";
+import { join } from "node:path";
 import { installIfNeeded, markInstalled, runOrExit } from "./install.js";
 
-const { INIT_CWD = "", npm_command: command = "", npm_config_global: global } = process.env;
-const installingHere =
-  ["ci", "install"].includes(command) && global !== "true" && INIT_CWD.startsWith(process.cwd());
+const { env } = process;
+const here = process.cwd();
+const isGlobal = env.npm_config_global === "true";
 
-if (installingHere) {
+/**
+ * For `npm install --global <git URL>`, npm means to install this temporary clone's build tools,
+ * but passes `--global` on and so links the clone to where the package belongs. It would then
+ * unpack the package through that link and delete it with the clone.
+ */
+function unlinkTemporaryClone() {
+  const lib = process.platform === "win32" ? "" : "lib";
+  const link = join(env.npm_config_global_prefix ?? "", lib, "node_modules", "tillhouse");
+  const isTemporaryClone = /_cacache.tmp.git-clone/.test(here);
+  if (!isTemporaryClone || !existsSync(link) || realpathSync(link) !== here) return;
+  unlinkSync(link);
+  mkdirSync(link);
+}
+
+if (!isGlobal && /^(ci|install)$/.test(env.npm_command ?? "") && env.INIT_CWD?.startsWith(here)) {
   markInstalled();
 } else {
   installIfNeeded();
   runOrExit("npm run --silent build");
+  // The inner install, which sets this variable, still needs its link.
+  if (isGlobal && !env._PACOTE_NO_PREPARE_) unlinkTemporaryClone();
 }
