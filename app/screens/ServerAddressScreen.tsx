@@ -22,7 +22,7 @@ export function ServerAddressScreen(): ReactElement {
         value={address}
         onChange={setAddress}
         error={problem}
-        hint="A manager can see it under Manage, in Devices."
+        hint="A manager can see it under Manage, in Venue."
         placeholder="https://till.example.com"
         inputMode="url"
         autoCapitalize="none"

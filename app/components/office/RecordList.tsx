@@ -19,7 +19,7 @@ interface RecordListProps<T> {
   title: string;
   subtitle?: string;
   /**
-   * A REST path, which the server pages and searches (`?q=`), or records already at hand, which
+   * A REST path, which the server pages and searches (`?search=`), or records already at hand, which
    * are searched here by their title and detail.
    */
   source: string | readonly T[] | Fetched<readonly T[]>;
@@ -51,11 +51,13 @@ export function RecordList<T extends { id: string }>({
 }: RecordListProps<T>): ReactElement {
   const { phone } = useLayout();
   const [typed, setTyped] = useState("");
-  const q = useDebounced(typed.trim());
+  const asked = useDebounced(typed.trim());
   const { opened, open, close, place } = useOpenRecord<T>(title);
 
   const remote = typeof source === "string";
-  const paged = usePagedList<T>(remote ? withQuery(source, { q }) : null, { keepLast: remote });
+  const paged = usePagedList<T>(remote ? withQuery(source, { search: asked }) : null, {
+    keepLast: remote,
+  });
   const fetched = remote ? paged : "retry" in source ? source : { ...paged, data: source };
   const records = fetched.data;
   const textOf = (record: T): string => {

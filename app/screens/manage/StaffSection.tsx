@@ -104,7 +104,7 @@ function StaffForm({ person }: { person: Staff | null }): ReactElement {
 
 function StaffList(): ReactElement {
   const money = useMoney();
-  const staff = usePagedList<Staff>("/staff", { all: true });
+  const staff = usePagedList<Staff>("/staff?retired=true", { all: true });
   const people = staff.data
     ?.slice()
     .sort((a, b) => +b.active - +a.active || a.name.localeCompare(b.name));
