@@ -1,4 +1,5 @@
 import { range } from "../collections";
+import { balanceInWords } from "../loyalty/wording";
 import { formatMoney } from "../money/format";
 import { Html, markup } from "./html";
 import { RECEIPT_CSS } from "./styles";
@@ -37,18 +38,16 @@ function cardHtml(card: ReceiptCard): Html {
   const { stampsNeeded, stamps, rewards } = card;
   const dot = (index: number): Html =>
     markup`<span class="${index < stamps ? "stamp earned" : "stamp"}"></span>`;
-  const progress = stampsNeeded === null ? "" : `${stamps} of ${stampsNeeded} stamps · `;
   return markup`<section class="sheet centre"><h2>Your loyalty card</h2>
 <p class="muted">Show this code when you pay.</p>
 <img class="qr" src="${card.qrImage}" width="200" height="200" alt="Your loyalty QR code">
 <p class="code">${card.code}</p><p>${range(stampsNeeded ?? 0).map(dot)}</p>
-<p>${progress}${card.points} ${card.points === 1 ? "point" : "points"}</p>
+<p>${balanceInWords(card, stampsNeeded)}</p>
 ${rewards > 0 && markup`<p class="reward">${rewards} × free ${card.rewardName ?? "reward"} to claim</p>`}
 </section>`;
 }
 
-/** The one rendering of a receipt: for a print dialog, an email and the public page. */
-export function receiptHtml(receipt: Receipt, card: ReceiptCard | null = null): string {
+function sheetHtml(receipt: Receipt): Html {
   const { currency } = receipt;
   const rows = (list: ReceiptRow[]): Html[] => list.map((row) => rowHtml(row, currency));
   const total = rowHtml({ label: "Total", amount: receipt.total, notes: [] }, currency, "total");
@@ -56,7 +55,7 @@ export function receiptHtml(receipt: Receipt, card: ReceiptCard | null = null): 
   const marks = receipt.marks.map(
     (mark) => markup`<span class="mark">${mark.toUpperCase()}</span>`,
   );
-  const sheet = markup`<section class="sheet"><div class="centre">
+  return markup`<section class="sheet"><div class="centre">
 ${marks.length > 0 && markup`<p class="marks">${marks}</p>`}
 <h1>${receipt.venueName}</h1>${notes(receipt.venueLines)}</div>
 <div class="block"><h2>${headingOf(receipt)}</h2>
@@ -69,6 +68,15 @@ ${vatHtml(receipt.vat, currency)}
 ${receipt.refunds.map((refund) => [block(rows([refund.row])), vatHtml(refund.vat, currency)])}
 ${receipt.footnotes.length > 0 && markup`<div class="block centre">${notes(receipt.footnotes)}</div>`}
 </section>`;
-  const title = `${headingOf(receipt)} · ${receipt.venueName}`;
-  return sheetPage(title, markup`${sheet}${card && cardHtml(card)}`);
 }
+
+/** The one rendering of a receipt: for a print dialog, an email and the public page. */
+export const receiptHtml = (receipt: Receipt, card: ReceiptCard | null = null): string =>
+  sheetPage(
+    `${headingOf(receipt)} · ${receipt.venueName}`,
+    markup`${sheetHtml(receipt)}${card && cardHtml(card)}`,
+  );
+
+/** Several guests' bills for one print dialog, each on its own page. */
+export const receiptsHtml = (receipts: readonly Receipt[]): string =>
+  sheetPage(receipts.map(headingOf).join(", "), markup`${receipts.map(sheetHtml)}`);

@@ -27,5 +27,5 @@ body{background:#111214;color:#ecedee}
 .sheet,.block{border-color:#424446}
 .muted,.note,th{color:#9ca3af}
 }
-@media print{body{padding:0;background:none}.sheet{padding:8px;border:0}}
+@media print{body{padding:0;background:none}.sheet{padding:8px;border:0}.sheet+.sheet{break-before:page}}
 `;

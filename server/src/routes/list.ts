@@ -1,7 +1,10 @@
 import type { Api } from "./api";
 import { authRoutes, deviceRoutes } from "./auth";
 import { catalogueRoutes } from "./catalogue";
+import { customerRoutes } from "./customers";
+import { equipmentRoutes } from "./equipment";
 import { menuRoutes } from "./menu";
+import { receiptRoutes } from "./receipts";
 import { staffRoutes } from "./staff";
 import { statusRoutes } from "./status";
 
@@ -12,5 +15,8 @@ export const ROUTES: ((api: Api) => void)[] = [
   deviceRoutes,
   staffRoutes,
   catalogueRoutes,
+  customerRoutes,
+  equipmentRoutes,
+  receiptRoutes,
   menuRoutes,
 ];

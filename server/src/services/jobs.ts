@@ -1,4 +1,7 @@
 import type { Job } from "./context";
+import { OPEN_DRAWER } from "./receipts/drawer";
+import { EMAIL_RECEIPT } from "./receipts/email";
+import { PRINT_RECEIPT } from "./receipts/print";
 
 /** Every kind of job that the server runs. */
-export const JOBS: Job<unknown>[] = [];
+export const JOBS: Job<unknown>[] = [EMAIL_RECEIPT, PRINT_RECEIPT, OPEN_DRAWER];

@@ -11,8 +11,6 @@ export interface Letter {
   subject: string;
   html: string;
   text: string;
-  /** Shown where the page says `cid:<id>`. */
-  picture?: { id: string; png: Buffer };
 }
 
 /** Trying the same letter again would get the same answer. */
@@ -50,13 +48,12 @@ export async function sendMail(account: MailAccount, reach: Reach, letter: Lette
     disableFileAccess: true,
     disableUrlAccess: true,
   });
-  const { fromName, to, picture, ...content } = letter;
+  const { fromName, to, ...content } = letter;
   await transport
     .sendMail({
       ...content,
       from: { name: fromName, address: account.from },
       to: { name: "", address: to },
-      attachments: picture && [{ cid: picture.id, filename: "code.png", content: picture.png }],
     })
     .catch((error: Error) => Promise.reject(explain(error)));
 }

@@ -1,0 +1,97 @@
+import { createHash } from "node:crypto";
+import { RECEIPT_CSS } from "@tillhouse/core/receipts/styles";
+import { z } from "zod";
+import * as field from "../services/fields";
+import { openDrawerForNoSale } from "../services/receipts/drawer";
+import { queueEmail } from "../services/receipts/email";
+import { queuePrint } from "../services/receipts/print";
+import { NOT_HERE_YET, publicReceiptPage } from "../services/receipts/publicPage";
+import type { Api } from "./api";
+
+const part = z.int().min(1).max(1000).optional().describe("One guest's part of a split.");
+const QUEUED = { queued: true };
+
+const PAGE_HEADERS = {
+  "content-type": "text/html; charset=utf-8",
+  "content-security-policy": [
+    "default-src 'none'",
+    `style-src 'sha256-${createHash("sha256").update(RECEIPT_CSS).digest("base64")}'`,
+    "img-src data:",
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join("; "),
+  "cache-control": "no-store",
+  "referrer-policy": "no-referrer",
+  "x-robots-tag": "noindex",
+};
+
+/** Enough for a full room on one Wi-Fi address. */
+const PAGES_A_MINUTE = 240;
+const LOOK_AGAIN_SECONDS = 20;
+
+/** A mangled address still shows the bill. */
+const pageQuery = z.object({
+  part: z.coerce.number().optional().catch(undefined),
+  for: z.string().optional().catch(undefined),
+});
+
+export function receiptRoutes(api: Api): void {
+  const { context } = api;
+  const serverUrl = context.config.publicUrl;
+
+  api.route(
+    "POST /bills/:id/receipt/email",
+    {
+      role: "staff",
+      summary: "Email a bill or receipt",
+      body: z.object({ to: field.email, part }),
+    },
+    async ({ params, body, write, reply }) => {
+      await write((tx) =>
+        queueEmail(tx, { billId: params.id, part: body.part, serverUrl }, body.to),
+      );
+      return reply.code(202).send(QUEUED);
+    },
+  );
+
+  api.route(
+    "POST /bills/:id/receipt/print",
+    {
+      role: "staff",
+      summary: "Print a bill or receipt on this device's network printer",
+      body: z.object({ part, copy: z.boolean().default(false) }),
+    },
+    async ({ params, body, write, reply }) => {
+      await write((tx) =>
+        queuePrint(tx, { billId: params.id, part: body.part, serverUrl }, body.copy),
+      );
+      return reply.code(202).send(QUEUED);
+    },
+  );
+
+  api.route(
+    "POST /drawer/open",
+    {
+      role: "staff",
+      summary: "Open this device's cash drawer with no sale, which is logged",
+      body: z.object({ reason: field.reason }),
+    },
+    async ({ body, write, reply }) => {
+      await write((tx) => openDrawerForNoSale(tx, body.reason));
+      return reply.code(202).send(QUEUED);
+    },
+  );
+
+  api.http.get<{ Params: { code: string } }>(
+    "/r/:code",
+    { schema: { hide: true }, config: { rateLimit: { max: PAGES_A_MINUTE, timeWindow: 60_000 } } },
+    async (request, reply) => {
+      const asked = pageQuery.parse(request.query);
+      const page = await publicReceiptPage(context, request.params.code, asked);
+      void reply.headers(PAGE_HEADERS);
+      if (page !== null) return reply.send(page);
+      return reply.code(404).header("refresh", LOOK_AGAIN_SECONDS).send(NOT_HERE_YET);
+    },
+  );
+}

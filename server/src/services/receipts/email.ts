@@ -1,0 +1,54 @@
+import { formatMoney } from "@tillhouse/core/money/format";
+import { receiptHtml } from "@tillhouse/core/receipts/receiptHtml";
+import { headingOf } from "@tillhouse/core/receipts/wording";
+import { type Letter, MailRefused, sendMail } from "../../infrastructure/mail/sendMail";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import type { Job } from "../context";
+import { mailAccountOf, needMailAccount } from "../equipment/mail";
+import { reachOf } from "../equipment/reach";
+import { logUndelivered, type Outgoing, outgoingReceipt, type ReceiptChoice } from "./outgoing";
+
+type Email = Outgoing & { to: string };
+
+/** About a day in all. */
+const RETRY_MINUTES = [1, 5, 15, 60, 180, 360, 720];
+
+function letterFor({ receipt, link, to }: Email): Letter {
+  const marks = receipt.marks.map((mark) => `[${mark}] `).join("");
+  const subject = `${marks}${headingOf(receipt)} from ${receipt.venueName}`;
+  const online = link ? [`See it online: ${link}`] : [];
+  const total = `Total ${formatMoney(receipt.total, receipt.currency)}`;
+  return {
+    fromName: receipt.venueName,
+    to,
+    subject,
+    html: receiptHtml({ ...receipt, footnotes: [...receipt.footnotes, ...online] }),
+    text: [subject, receipt.time, total, ...online].join("\n"),
+  };
+}
+
+export const EMAIL_RECEIPT: Job<Email> = {
+  kind: "emailReceipt",
+  async run(context, { venueId, payload }) {
+    const account = await mailAccountOf(context.readVenue(venueId));
+    if (!account) return;
+    try {
+      await sendMail(account, await reachOf(context, venueId), letterFor(payload));
+    } catch (error) {
+      if (!(error instanceof MailRefused)) throw error;
+      await logUndelivered(context, venueId, payload, "emailed", error);
+    }
+  },
+  retryInMs(failures) {
+    const minutes = RETRY_MINUTES[failures - 1];
+    return minutes === undefined ? null : minutes * 60_000;
+  },
+  giveUp: (context, { venueId, payload }, error) =>
+    logUndelivered(context, venueId, payload, "emailed", error),
+};
+
+export async function queueEmail(tx: VenueTx, choice: ReceiptChoice, to: string): Promise<void> {
+  const outgoing = await outgoingReceipt(tx, choice);
+  await needMailAccount(tx);
+  await tx.schedule(EMAIL_RECEIPT, { ...outgoing, to });
+}
