@@ -1,0 +1,31 @@
+import type { TestResult } from "@tillhouse/core/hardware/types";
+import { useState, type ReactElement } from "react";
+import { api } from "@/api/client";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Column, Row } from "@/components/common/Flex";
+import { Notice } from "@/components/common/Notice";
+import { useAttempt } from "@/hooks/useAttempt";
+
+interface TestButtonProps {
+  label: string;
+  /** The route that tries the saved settings. */
+  path: string;
+}
+
+export function TestButton({ label, path }: TestButtonProps): ReactElement {
+  const { busy, problem, run } = useAttempt();
+  const [result, setResult] = useState<TestResult>();
+  const test = async (): Promise<void> => {
+    setResult(undefined);
+    setResult(await api.post<TestResult>(path));
+  };
+  const message = problem ?? result?.message;
+  return (
+    <Column>
+      <Row>
+        <ActionButton label={label} icon="flask-outline" busy={busy} onPress={() => run(test)} />
+      </Row>
+      {!!message && <Notice tone={result?.ok ? "good" : "bad"} message={message} />}
+    </Column>
+  );
+}

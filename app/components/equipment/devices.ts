@@ -1,0 +1,31 @@
+import type { DeviceProfile } from "@tillhouse/core/sync/protocol";
+import { usePagedList } from "@/api/resources";
+import type { SearchChoice } from "@/components/form/fields";
+import type { RowView } from "@/components/office/RecordRow";
+import { useSession } from "@/sync/session";
+
+export const ADDRESS_INPUT = {
+  inputMode: "url",
+  autoCapitalize: "none",
+  autoCorrect: false,
+} as const;
+
+/** The signed-in devices that equipment can be given to. */
+export function useDeviceChoices(): SearchChoice[] {
+  const { device } = useSession();
+  const devices = usePagedList<DeviceProfile>("/devices", { all: true }).data ?? [];
+  return devices.map(({ id, name, receiptPrefix }) => ({
+    value: id,
+    label: `${name} (${id === device?.id ? "this device" : `receipts ${receiptPrefix}`})`,
+  }));
+}
+
+/** A device that has signed out no longer counts. */
+export function usagePills(
+  { deviceIds, active }: { deviceIds: string[]; active: boolean },
+  devices: SearchChoice[],
+): RowView["pills"] {
+  const count = devices.filter(({ value }) => deviceIds.includes(value)).length;
+  if (!active || count === 0) return [{ label: active ? "No device" : "Retired", tone: "warning" }];
+  return [{ label: count === 1 ? "1 device" : `${count} devices`, tone: "accent" }];
+}

@@ -1,0 +1,92 @@
+import { PRINTER_COLUMNS, type PrinterSettings } from "@tillhouse/core/hardware/types";
+import type { ReactElement } from "react";
+import { saveTo } from "@/api/resources";
+import { ADDRESS_INPUT, usagePills, useDeviceChoices } from "@/components/equipment/devices";
+import { TestButton } from "@/components/equipment/TestButton";
+import { RecordForm } from "@/components/form/RecordForm";
+import { RecordList } from "@/components/office/RecordList";
+import { RetireButton } from "@/components/office/RetireButton";
+import type { ManageSection } from "@/components/office/sections";
+
+type Listed = PrinterSettings & { active: boolean };
+
+const PAPER_CHOICES = PRINTER_COLUMNS.map((value) => ({
+  value,
+  label: `${value === 32 ? 58 : 80} mm, ${value} characters a line`,
+}));
+
+function PrinterForm({ printer }: { printer: Listed | null }): ReactElement {
+  const devices = useDeviceChoices();
+  return (
+    <RecordForm<Omit<PrinterSettings, "id">>
+      title={printer?.name ?? "New printer"}
+      initial={{
+        name: printer?.name ?? "",
+        host: printer?.host ?? "",
+        port: printer?.port ?? 9100,
+        columns: printer?.columns ?? 42,
+        hasDrawer: printer?.hasDrawer ?? false,
+        deviceIds: printer?.deviceIds ?? [],
+      }}
+      fields={[
+        { kind: "text", name: "name", label: "Name", required: true },
+        {
+          kind: "text",
+          name: "host",
+          label: "IP address",
+          required: true,
+          half: true,
+          input: ADDRESS_INPUT,
+        },
+        { kind: "number", name: "port", label: "Port", required: true, half: true },
+        { kind: "picker", name: "columns", label: "Paper", options: PAPER_CHOICES },
+        {
+          kind: "switch",
+          name: "hasDrawer",
+          label: "Cash drawer attached",
+          hint: "It opens when these devices take cash.",
+        },
+        { kind: "chips", name: "deviceIds", label: "Used by", options: devices },
+      ]}
+      onSave={saveTo("/printers", printer)}
+      actions={<RetireButton path="/printers" record={printer} />}
+    >
+      {printer && <TestButton label="Print a test page" path={`/printers/${printer.id}/test`} />}
+    </RecordForm>
+  );
+}
+
+function PrinterList(): ReactElement {
+  const devices = useDeviceChoices();
+  return (
+    <RecordList<Listed>
+      title="Printers"
+      subtitle="A device with none uses its own print dialog"
+      source="/printers?retired=true"
+      addLabel="New printer"
+      empty={{
+        icon: "print-outline",
+        title: "No receipt printer yet",
+        message:
+          "Add an ESC/POS printer on the server’s network to print in one tap and open the drawer.",
+      }}
+      row={(printer) => ({
+        title: printer.name,
+        icon: "print-outline",
+        detail: `${printer.host}:${printer.port}${printer.hasDrawer ? " · cash drawer" : ""}`,
+        pills: usagePills(printer, devices),
+      })}
+      editor={(printer) => <PrinterForm printer={printer} />}
+    />
+  );
+}
+
+export const section: ManageSection = {
+  id: "printers",
+  title: "Printers",
+  icon: "print-outline",
+  group: "Settings",
+  order: 40,
+  needs: "ownerSettings",
+  Screen: PrinterList,
+};
