@@ -11,7 +11,7 @@ if (!Object.hasOwn(ROOTS, chosen)) {
 }
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push("woff2");
+config.resolver.assetExts.push("woff2", "wasm");
 config.resolver.resolveRequest = (context, name, platform) =>
   name === "./StaffApp"
     ? { type: "sourceFile", filePath: path.join(__dirname, ROOTS[chosen]) }

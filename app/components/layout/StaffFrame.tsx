@@ -4,6 +4,7 @@ import { useAutoLock } from "@/components/access/autoLock";
 import { LayerOutlet } from "@/components/common/LayerOutlet";
 import { dismissPresented } from "@/components/common/layers";
 import { hideToast } from "@/components/common/toast";
+import { useReadyNotices } from "@/components/kitchen/useReadyNotices";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { CurrencyContext } from "@/context/currency";
 import { useLayout } from "@/hooks/useLayout";
@@ -18,6 +19,7 @@ export function StaffFrame({ locked }: { locked: boolean }): ReactElement {
   const { phone } = useLayout();
   const { currency } = useVenue();
   const activity = useAutoLock(!locked);
+  useReadyNotices();
 
   // One person's open question or undo is not for the next.
   useEffect(() => {

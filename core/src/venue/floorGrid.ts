@@ -12,3 +12,20 @@ export function gridSpots(count: number): Spot[] {
     y: Math.round(((Math.floor(index / columns) + 0.5) / rows) * 100),
   }));
 }
+
+const STEP = 2.5;
+
+/** Rounds a place on the plan so that tables line up, and keeps it inside the walls. */
+export function snapSpot({ x, y }: Spot): Spot {
+  const snap = (at: number): number => Math.max(0, Math.min(100, Math.round(at / STEP) * STEP));
+  return { x: snap(x), y: snap(y) };
+}
+
+/** The first place with room around it, or failing that the roomiest, for a new table. */
+export function freeSpot(taken: readonly Spot[]): Spot {
+  const room = (spot: Spot): number =>
+    Math.min(25, ...taken.map(({ x, y }) => Math.hypot(x - spot.x, y - spot.y)));
+  return gridSpots(100)
+    .map(snapSpot)
+    .reduce((best, spot) => (room(spot) > room(best) ? spot : best));
+}
