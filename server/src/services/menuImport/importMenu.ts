@@ -1,3 +1,4 @@
+import { courseOf } from "@tillhouse/core/menu/courseOf";
 import type {
   ImportColumns,
   ImportedProduct,
@@ -11,7 +12,6 @@ import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { categories, products } from "../catalogue/menu";
 import { CATEGORIES, PRODUCTS, venueOf } from "../kinds";
 import { createRecord, updateRecord } from "../resources";
-import { courseOf } from "./courseOf";
 import { chooseColumns, type ColumnChoice } from "./guessColumns";
 import { matchEntries } from "./matchEntries";
 import { nameKey, readEntries, type Entries, type Entry } from "./readEntries";

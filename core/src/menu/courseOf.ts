@@ -1,4 +1,4 @@
-import type { Course } from "@tillhouse/core/menu/types";
+import type { Course } from "./types";
 
 const COURSE_WORDS: [Course, RegExp][] = [
   ["dessert", /\b(dessert|pudding|sweet|cake|ice cream)s?\b/i],

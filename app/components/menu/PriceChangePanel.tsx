@@ -1,0 +1,147 @@
+import { repriced, type PriceChange } from "@tillhouse/core/menu/bulkPrice";
+import { formatGrossProfit, grossProfitOf } from "@tillhouse/core/menu/grossProfit";
+import type { Product } from "@tillhouse/core/menu/types";
+import { useState, type ReactElement } from "react";
+import { FlatList } from "react-native";
+import { api } from "@/api/client";
+import { written } from "@/api/resources";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Column, Row } from "@/components/common/Flex";
+import { messageOf } from "@/components/common/messageOf";
+import { MoneyField } from "@/components/common/MoneyField";
+import { Notice } from "@/components/common/Notice";
+import { NumberField } from "@/components/common/NumberField";
+import { Segments } from "@/components/common/Segments";
+import { showToast } from "@/components/common/toast";
+import { useMoney } from "@/context/currency";
+import { useAttempt } from "@/hooks/useAttempt";
+import { countOf } from "./menuWords";
+import { useStyles } from "./PriceChangePanel.styles";
+
+const KINDS = [
+  { value: "percent", label: "Percentage" },
+  { value: "amount", label: "Fixed amount" },
+] as const;
+
+function previewOf(
+  products: Product[],
+  change: PriceChange | null,
+): { after?: Product[]; why?: string } {
+  try {
+    return change ? { after: repriced(products, change) } : {};
+  } catch (error) {
+    return { why: messageOf(error) };
+  }
+}
+
+function Figure({ was, now }: { was: string; now: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="none" style={styles.figures}>
+      <AppText variant="strong" align="right" tabular>
+        {now}
+      </AppText>
+      <AppText variant="small" tone="muted" align="right" tabular>
+        {was === now ? " " : `was ${was}`}
+      </AppText>
+    </Column>
+  );
+}
+
+interface PriceChangePanelProps {
+  products: Product[];
+  onSaved: () => void;
+}
+
+/** The change to make, and each chosen product's price and GP% before and after it. */
+export function PriceChangePanel({ products, onSaved }: PriceChangePanelProps): ReactElement {
+  const styles = useStyles();
+  const money = useMoney();
+  const { busy, problem, run } = useAttempt();
+  const [kind, setKind] = useState<(typeof KINDS)[number]["value"]>("percent");
+  const [size, setSize] = useState<number | null>(null);
+  const change = !size ? null : kind === "percent" ? { percent: size } : { amount: size };
+  const { after, why } = previewOf(products, change);
+  const prices = countOf(products.length, "price");
+  const SizeField = kind === "percent" ? NumberField : MoneyField;
+
+  const save = async (): Promise<void> => {
+    const seen = products.map(({ id, price }) => ({ id, price }));
+    await written(api.post("/products/bulk-price", { products: seen, ...change }));
+    showToast(`Changed ${prices}`);
+    setSize(null);
+    onSaved();
+  };
+
+  return (
+    <Column grow gap="md">
+      <Segments
+        label="Kind of change"
+        options={KINDS}
+        value={kind}
+        onChange={(next) => {
+          setKind(next);
+          setSize(null);
+        }}
+      />
+      <SizeField
+        signed
+        label="Change by"
+        hint="A minus sign lowers prices."
+        suffix={kind === "percent" ? "%" : undefined}
+        error={why}
+        value={size}
+        onChange={setSize}
+      />
+      <Row gap="md">
+        <AppText variant="caption" grow>
+          Product
+        </AppText>
+        <AppText variant="caption" align="right" style={styles.figures}>
+          Price
+        </AppText>
+        <AppText variant="caption" align="right" style={styles.figures}>
+          GP
+        </AppText>
+      </Row>
+      <FlatList
+        data={products}
+        extraData={after}
+        tabIndex={0}
+        keyExtractor={({ id }) => id}
+        initialNumToRender={12}
+        windowSize={5}
+        style={styles.list}
+        ListEmptyComponent={
+          <EmptyState icon="pricetags-outline" title="Tick the products to change" />
+        }
+        renderItem={({ item, index }) => {
+          const next = after?.[index] ?? item;
+          return (
+            <Row top gap="md" testID="price-preview" style={styles.row}>
+              <AppText grow numberOfLines={2}>
+                {item.name}
+              </AppText>
+              <Figure was={money(item.price)} now={money(next.price)} />
+              <Figure
+                was={formatGrossProfit(grossProfitOf(item))}
+                now={formatGrossProfit(grossProfitOf(next))}
+              />
+            </Row>
+          );
+        }}
+      />
+      {!!problem && <Notice tone="bad" message={problem} />}
+      <ActionButton
+        label={`Save ${prices}`}
+        weight="filled"
+        size="medium"
+        busy={busy}
+        disabled={!after?.length}
+        onPress={() => run(save)}
+      />
+    </Column>
+  );
+}

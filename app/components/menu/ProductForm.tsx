@@ -1,0 +1,164 @@
+import { courseOf } from "@tillhouse/core/menu/courseOf";
+import { formatGrossProfit, grossProfitOf } from "@tillhouse/core/menu/grossProfit";
+import { COURSES, type Category, type Product } from "@tillhouse/core/menu/types";
+import type { ReactElement } from "react";
+import { saveTo } from "@/api/resources";
+import { RecordForm } from "@/components/form/RecordForm";
+import { RetireButton } from "@/components/office/RetireButton";
+import { useCopy, useVenue } from "@/sync/copy";
+import { AllergenInput } from "./AllergenInput";
+import { StockLinksInput, type TypedStockLink } from "./StockLinksInput";
+import { useCategories, useProductChoices } from "./useMenuRecords";
+
+type ProductValues = Omit<
+  Product,
+  "id" | "venueId" | "createdAt" | "active" | "sort" | "remaining" | "price" | "stockItemLinks"
+> & {
+  price: number | null;
+  stockItemLinks: TypedStockLink[];
+};
+
+const COURSE_CHOICES = COURSES.map((value) => ({
+  value,
+  label: value.replace(/^./, (letter) => letter.toUpperCase()),
+}));
+
+const blankProduct = (category: Category, vatRate: number): ProductValues => ({
+  name: "",
+  categoryId: category.id,
+  course: courseOf(category.name),
+  price: null,
+  costPrice: null,
+  vatRate,
+  takeawayVatRate: null,
+  openPrice: false,
+  favourite: false,
+  modifierGroupIds: [],
+  upsellProductIds: [],
+  allergens: null,
+  recipe: "",
+  tastingNotes: "",
+  stockItemLinks: [],
+});
+
+function profitHint({ price, costPrice, vatRate }: ProductValues): string {
+  const percent =
+    price && Number.isInteger(price) && vatRate !== null
+      ? grossProfitOf({ price, costPrice, vatRate })
+      : null;
+  return percent === null || !Number.isFinite(percent)
+    ? "Before VAT"
+    : `Before VAT · GP ${formatGrossProfit(percent)}`;
+}
+
+interface ProductFormProps {
+  product: Product | null;
+  /** Where a new product starts. */
+  category: Category;
+}
+
+export function ProductForm({ product, category }: ProductFormProps): ReactElement {
+  const { vatRate } = useVenue();
+  const groups = useCopy((copy) => copy.modifierGroup);
+  const categoryChoices = useCategories()
+    .filter(({ id, active }) => active || id === product?.categoryId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const groupChoices = Object.values(groups)
+    .filter(({ id, active }) => active || product?.modifierGroupIds.includes(id))
+    .map(({ id, name, options }) => ({
+      value: id,
+      label: name,
+      detail: options.map((option) => option.name).join(", "),
+    }));
+  const upsellChoices = useProductChoices(product?.upsellProductIds).filter(
+    ({ value }) => value !== product?.id,
+  );
+
+  return (
+    <RecordForm<ProductValues>
+      title={product?.name ?? "New product"}
+      initial={product ?? blankProduct(category, vatRate)}
+      fields={(values) => [
+        {
+          kind: "text",
+          name: "name",
+          label: "Name",
+          required: true,
+          input: { autoFocus: !product },
+        },
+        {
+          kind: "picker",
+          name: "categoryId",
+          label: "Category",
+          options: categoryChoices,
+          half: true,
+        },
+        { kind: "picker", name: "course", label: "Course", options: COURSE_CHOICES, half: true },
+        {
+          kind: "money",
+          name: "price",
+          label: "Price",
+          hint: "Including VAT",
+          required: !values.openPrice,
+          half: true,
+        },
+        { kind: "money", name: "costPrice", label: "Cost", hint: profitHint(values), half: true },
+        {
+          kind: "number",
+          name: "vatRate",
+          label: "VAT rate",
+          suffix: "%",
+          required: true,
+          half: true,
+        },
+        {
+          kind: "number",
+          name: "takeawayVatRate",
+          label: "Takeaway VAT",
+          hint: "Empty if it is the same",
+          suffix: "%",
+          half: true,
+        },
+        { kind: "switch", name: "favourite", label: "Show in Favourites" },
+        {
+          kind: "switch",
+          name: "openPrice",
+          label: "Open price",
+          hint: "Staff key it in at the till.",
+        },
+        { kind: "heading", label: "Prompts at the till" },
+        {
+          kind: "many",
+          name: "modifierGroupIds",
+          label: "Modifier groups",
+          hint: "Asked in the order that you tick them.",
+          options: groupChoices,
+        },
+        { kind: "many", name: "upsellProductIds", label: "Upsells", options: upsellChoices },
+        { kind: "heading", label: "Product info" },
+        {
+          kind: "custom",
+          name: "allergens",
+          label: "Allergens",
+          render: (input) => <AllergenInput {...input} />,
+        },
+        {
+          kind: "text",
+          name: "recipe",
+          label: "Recipe",
+          hint: "One step a line.",
+          input: { multiline: true },
+        },
+        { kind: "text", name: "tastingNotes", label: "Tasting notes", input: { multiline: true } },
+        {
+          kind: "custom",
+          name: "stockItemLinks",
+          label: "Stock",
+          render: (input) => <StockLinksInput {...input} />,
+        },
+      ]}
+      onSave={saveTo("/products", product, (values) => ({ ...values, price: values.price ?? 0 }))}
+      actions={<RetireButton path="/products" record={product} />}
+    />
+  );
+}

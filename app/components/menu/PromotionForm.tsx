@@ -1,0 +1,126 @@
+import { describePromotion, type PromotionTerms } from "@tillhouse/core/menu/describePromotion";
+import { PROMOTION_TYPES, type Promotion, type PromotionType } from "@tillhouse/core/menu/types";
+import type { ReactElement } from "react";
+import { saveTo } from "@/api/resources";
+import { Notice } from "@/components/common/Notice";
+import { DAY_CHOICES } from "@/components/form/commonFields";
+import type { Field } from "@/components/form/fields";
+import { RecordForm } from "@/components/form/RecordForm";
+import { useCopy, useVenue } from "@/sync/copy";
+import { useProductChoices } from "./useMenuRecords";
+
+type PromotionValues = PromotionTerms & Pick<Promotion, "name" | "active">;
+
+const TYPE_NAMES: Record<PromotionType, string> = {
+  percent_off: "Percentage off",
+  amount_off: "Amount off",
+  multibuy: "Multibuy",
+  happy_hour: "Happy hour",
+};
+
+const BLANK: PromotionValues = {
+  name: "",
+  type: "percent_off",
+  productIds: [],
+  value: null,
+  buyQty: null,
+  days: [],
+  startTime: null,
+  endTime: null,
+  startDate: null,
+  endDate: null,
+  active: true,
+};
+
+function ruleFields(type: PromotionType): Field<PromotionValues>[] {
+  if (type === "multibuy") {
+    return [
+      { kind: "number", name: "buyQty", label: "How many", required: true, half: true },
+      {
+        kind: "money",
+        name: "value",
+        label: "Price together",
+        hint: "Empty: the cheapest is free",
+        half: true,
+      },
+    ];
+  }
+  return type === "amount_off"
+    ? [{ kind: "money", name: "value", label: "Amount off each", required: true }]
+    : [{ kind: "number", name: "value", label: "Percentage off", suffix: "%", required: true }];
+}
+
+function isReadable({ type, productIds, value, buyQty }: PromotionValues): boolean {
+  return (
+    productIds.length > 0 && !Number.isNaN(value) && Boolean(type === "multibuy" ? buyQty : value)
+  );
+}
+
+const toBody = (values: PromotionValues): PromotionValues => ({
+  ...values,
+  buyQty: values.type === "multibuy" ? values.buyQty : null,
+});
+
+export function useSentence(): (terms: PromotionTerms) => string {
+  const { currency } = useVenue();
+  const products = useCopy((copy) => copy.product);
+  return (terms) => describePromotion(terms, currency, (id) => products[id]?.name);
+}
+
+export function PromotionForm({ promotion }: { promotion: Promotion | null }): ReactElement {
+  const sentence = useSentence();
+  const products = useProductChoices(promotion?.productIds);
+  return (
+    <RecordForm<PromotionValues>
+      title={promotion?.name ?? "New promotion"}
+      initial={promotion ?? BLANK}
+      fields={(values) => [
+        {
+          kind: "text",
+          name: "name",
+          label: "Name",
+          hint: "Guests see it on the bill.",
+          required: true,
+          input: { autoFocus: !promotion },
+        },
+        {
+          kind: "picker",
+          name: "type",
+          label: "Type",
+          options: PROMOTION_TYPES.map((value) => ({ value, label: TYPE_NAMES[value] })),
+        },
+        { kind: "many", name: "productIds", label: "Products", required: true, options: products },
+        ...ruleFields(values.type),
+        {
+          kind: "chips",
+          name: "days",
+          label: "Days",
+          hint: "With none chosen, it runs every day.",
+          options: DAY_CHOICES,
+        },
+        {
+          kind: "time",
+          name: "startTime",
+          label: "Starts at",
+          required: values.type === "happy_hour",
+          half: true,
+        },
+        {
+          kind: "time",
+          name: "endTime",
+          label: "Ends at",
+          required: values.type === "happy_hour",
+          half: true,
+        },
+        { kind: "date", name: "startDate", label: "First day", half: true },
+        { kind: "date", name: "endDate", label: "Last day", half: true },
+        { kind: "switch", name: "active", label: "Active" },
+        isReadable(values) && {
+          kind: "note",
+          content: <Notice tone="accent" message={sentence(values)} />,
+        },
+      ]}
+      onSave={saveTo("/promotions", promotion, toBody)}
+    />
+  );
+}

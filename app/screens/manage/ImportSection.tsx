@@ -1,0 +1,157 @@
+import { LIMITS } from "@tillhouse/core/limits";
+import type { ImportColumns, ImportReport } from "@tillhouse/core/menu/importReport";
+import { getDocumentAsync } from "expo-document-picker";
+import { useState, type ReactElement } from "react";
+import { api } from "@/api/client";
+import { withQuery, written } from "@/api/resources";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Card } from "@/components/common/Card";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Notice } from "@/components/common/Notice";
+import { showFailure } from "@/components/common/toast";
+import { ColumnsCard, NotesCard, SampleCard } from "@/components/menu/ImportCards";
+import { countOf } from "@/components/menu/menuWords";
+import { SectionPage } from "@/components/office/SectionPage";
+import type { ManageSection } from "@/components/office/sections";
+import { useAttempt } from "@/hooks/useAttempt";
+import { useAppNavigation } from "@/navigation/routes";
+import { CSV_TYPES, pickedBytes } from "@/platform/pickedBytes";
+
+interface Upload {
+  name: string;
+  bytes: Uint8Array;
+  /** The columns that the manager has corrected. */
+  chosen: Partial<ImportColumns>;
+}
+
+interface Progress {
+  upload: Upload;
+  report: ImportReport;
+  preview: boolean;
+}
+
+function summaryOf({
+  report: { created, updated, unchanged, problems },
+  preview,
+}: Progress): string {
+  const counts = [
+    `${countOf(created, "product")} ${preview ? "to add" : "added"}`,
+    updated > 0 && `${updated} ${preview ? "to change" : "changed"}`,
+    unchanged > 0 && `${unchanged} already on the menu`,
+    problems.length > 0 && `${countOf(problems.length, "row")} to put right`,
+  ];
+  return `${counts.filter(Boolean).join(", ")}.${preview ? " Nothing is saved yet." : ""}`;
+}
+
+function MenuImport(): ReactElement {
+  const navigation = useAppNavigation();
+  const { busy, problem, run } = useAttempt();
+  const [progress, setProgress] = useState<Progress>();
+
+  const send = async (upload: Upload, preview: boolean): Promise<void> => {
+    const request = api.upload<ImportReport>(
+      withQuery("/products/import", { ...upload.chosen, preview }),
+      upload.bytes,
+      "text/csv",
+    );
+    setProgress({ upload, preview, report: await (preview ? request : written(request)) });
+  };
+
+  // Outside `run`, since some browsers never say that their file dialog was cancelled.
+  const chooseFile = async (): Promise<void> => {
+    const file = (await getDocumentAsync({ type: CSV_TYPES, base64: false })).assets?.[0];
+    if (!file) return;
+    run(async () => {
+      setProgress(undefined);
+      if ((file.size ?? 0) > LIMITS.csvBytes)
+        throw new Error(`${file.name} is over the limit of ${LIMITS.csvBytes / 2 ** 20} MB.`);
+      await send({ name: file.name, bytes: await pickedBytes(file), chosen: {} }, true);
+    });
+  };
+  const choose = (): Promise<void> => chooseFile().catch(showFailure);
+  const failure = !!problem && <Notice tone="bad" message={problem} />;
+
+  if (!progress) {
+    return (
+      <SectionPage title="Import a menu" subtitle="From your current till, or a spreadsheet">
+        {failure}
+        <Card>
+          <EmptyState
+            icon="cloud-upload-outline"
+            title="Bring your menu over"
+            message="Choose a CSV file with a name and a price in each row. You see a preview first, and importing it again makes no duplicates."
+          >
+            <ActionButton
+              label="Choose a file"
+              weight="filled"
+              size="medium"
+              busy={busy}
+              onPress={choose}
+            />
+          </EmptyState>
+        </Card>
+      </SectionPage>
+    );
+  }
+
+  const { upload, report, preview } = progress;
+  const count = report.created + report.updated;
+  const actions = (
+    <>
+      <ActionButton label="Another file" size="medium" disabled={busy} onPress={choose} />
+      {preview ? (
+        <ActionButton
+          label={`Import ${countOf(count, "product")}`}
+          weight="filled"
+          size="medium"
+          busy={busy}
+          disabled={count === 0}
+          onPress={() => run(() => send(upload, false))}
+        />
+      ) : (
+        <ActionButton
+          label="Go to the till"
+          weight="filled"
+          size="medium"
+          onPress={() => navigation.navigate("Till")}
+        />
+      )}
+    </>
+  );
+  return (
+    <SectionPage title="Import a menu" subtitle={upload.name} actions={actions} layout="wide">
+      {failure}
+      <Notice
+        tone={report.problems.length > 0 ? "warning" : preview ? "accent" : "good"}
+        message={summaryOf(progress)}
+      />
+      <NotesCard
+        title={preview ? "Will not be imported" : "Not imported"}
+        notes={report.problems}
+      />
+      {preview && (
+        <ColumnsCard
+          report={report}
+          onChoose={(field, column) =>
+            run(() => send({ ...upload, chosen: { ...upload.chosen, [field]: column } }, true))
+          }
+        />
+      )}
+      <SampleCard report={report} />
+      <NotesCard
+        title={`${countOf(report.skipped.length, "row")} not needed`}
+        notes={report.skipped}
+      />
+    </SectionPage>
+  );
+}
+
+export const section: ManageSection = {
+  id: "import",
+  title: "Import a menu",
+  icon: "cloud-upload-outline",
+  group: "Menu",
+  order: 60,
+  needs: "backOffice",
+  Screen: MenuImport,
+};
