@@ -19,15 +19,14 @@ const lockfileHash = () =>
 const INHERITED = /^npm_config_(global|prefix|local_prefix|location|dry_run|json|omit)$/i;
 
 /**
- * Runs a command in the repository, and exits as it did if it fails. Its output goes to standard
- * error, since `npm pack` prints the tarball's name on standard output.
+ * Runs a command, and exits as it did if it fails.
  * @param {string} command
  */
-export function runOrExit(command) {
+export function runOrExit(command, cwd = root) {
   const env = Object.fromEntries(
     Object.entries(process.env).filter(([name]) => !INHERITED.test(name)),
   );
-  const { status } = spawnSync(command, { cwd: root, env, shell: true, stdio: ["inherit", 2, 2] });
+  const { status } = spawnSync(command, { cwd, env, shell: true, stdio: "inherit" });
   if (status !== 0) process.exit(status ?? 1);
 }
 
