@@ -10,6 +10,7 @@ services:
     environment:
       # Safe because the port is not published: only Caddy can reach it.
       TRUST_PROXY: uniquelocal
+      PUBLIC_URL: https://${TILLHOUSE_HOST}
       TZ: ${TZ:-Europe/London}
     volumes:
       - data:/data
