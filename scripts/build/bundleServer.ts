@@ -1,3 +1,5 @@
+import { rmSync } from "node:fs";
+import { parse } from "node:path";
 import { build } from "esbuild";
 import { ROOT } from "../paths";
 
@@ -6,13 +8,17 @@ const REQUIRE_SHIM =
   'import { createRequire as __createRequire } from "node:module";' +
   "const require = __createRequire(import.meta.url);";
 
-/** One file with everything but the native SQLite driver, which is the package's one dependency. */
+/** Fills `outfile`'s folder with all but the native SQLite driver, the package's one dependency. */
 export async function bundleServer(entry: string, outfile: string): Promise<void> {
+  const { dir, name } = parse(outfile);
+  rmSync(dir, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: [entry],
-    outfile,
+    entryPoints: { [name]: entry },
+    outdir: dir,
     bundle: true,
+    // What is behind an `import()` takes no memory until it is used.
+    splitting: true,
     platform: "node",
     format: "esm",
     target: "node20.19",
