@@ -1,0 +1,86 @@
+import { leftToPay, figuresOf } from "@tillhouse/core/bills/totals";
+import type { Bill } from "@tillhouse/core/bills/types";
+import { range } from "@tillhouse/core/collections";
+import { LIMITS } from "@tillhouse/core/limits";
+import { equalShares } from "@tillhouse/core/money/rounding";
+import { useState, type ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Row } from "@/components/common/Flex";
+import { useMoney } from "@/context/currency";
+import { useLayout, useNarrowerThan } from "@/hooks/useLayout";
+import { styles } from "./EqualShares.styles";
+import { PartRow } from "./PartRow";
+import type { EditSplit } from "./useSplitEditor";
+
+const USUAL_WAYS = 6;
+
+export function EqualShares({ bill, edit }: { bill: Bill; edit: EditSplit }): ReactElement {
+  const { phone } = useLayout();
+  const narrow = useNarrowerThan(1200);
+  const money = useMoney();
+  const [showsAll, setShowsAll] = useState(false);
+  const { parts } = figuresOf(bill);
+  const unpaid = parts.filter((part) => !part.frozen);
+  const due = leftToPay(bill);
+  const most = phone && !showsAll ? USUAL_WAYS : LIMITS.splitParts;
+  const width = phone ? "100%" : narrow ? "50%" : "33.33%";
+
+  const share = (ways: number): void => {
+    setShowsAll(false);
+    edit({ type: "splitEqually", billId: bill.id, ways });
+  };
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {unpaid.length < parts.length && (
+        <AppText variant="caption">Share the {money(due)} left between</AppText>
+      )}
+      <Row wrap role="group" aria-label="Number of ways">
+        {range(most - 1, 2).map((ways) => (
+          <ActionButton
+            key={ways}
+            label={String(ways)}
+            aria-label={`${ways} ways`}
+            size="medium"
+            grow={most === USUAL_WAYS || !narrow}
+            selected={ways === unpaid.length}
+            disabled={due < ways}
+            style={styles.way}
+            onPress={() => share(ways)}
+          />
+        ))}
+        {most === USUAL_WAYS && (
+          <ActionButton
+            label={`${USUAL_WAYS + 1}–${LIMITS.splitParts}`}
+            size="medium"
+            selected={unpaid.length > USUAL_WAYS}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </Row>
+      {parts.length === 0 && (
+        <EmptyState
+          icon="people-outline"
+          title="How many are sharing?"
+          message={`Two ways is ${money(equalShares(due, 2)[0] ?? 0)} each.`}
+        />
+      )}
+      <View style={styles.shares}>
+        {parts.map((part) => (
+          <View key={part.part} style={[styles.cell, { width }]}>
+            <PartRow
+              billId={bill.id}
+              part={part}
+              edit={edit}
+              next={part === unpaid[0]}
+              style={styles.share}
+            />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,113 @@
+import { FlashList } from "@shopify/flash-list";
+import type { PartFigures } from "@tillhouse/core/bills/figures";
+import { partName } from "@tillhouse/core/bills/parts";
+import { describeItems } from "@tillhouse/core/bills/splitEdits";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Amount } from "@/components/common/Amount";
+import { AppText } from "@/components/common/AppText";
+import { Row } from "@/components/common/Flex";
+import { Glyph } from "@/components/common/Glyph";
+import { Touch } from "@/components/common/Touch";
+import { canReceive, useDraggedOver, type BoardProps } from "./board";
+import { useStyles } from "./GuestColumns.styles";
+import { ItemRow } from "./ItemRow";
+import { PartActions, PartStatus } from "./PartActions";
+import { useTargetStyles } from "./targets.styles";
+
+function Extra({ label, value }: { label: string; value: number }): ReactElement | null {
+  if (value === 0) return null;
+  return (
+    <Row spread>
+      <AppText variant="small" tone="muted">
+        {label}
+      </AppText>
+      <Amount variant="small" tone="muted" value={value} />
+    </Row>
+  );
+}
+
+function GuestColumn({ part, board }: { part: PartFigures; board: BoardProps }): ReactElement {
+  const styles = useStyles();
+  const targets = useTargetStyles();
+  const { billId, hands, picks, picked, edit } = board;
+  const hovered = useDraggedOver(hands.drag, part.part);
+  const name = partName(part.part, part.mode);
+  const receives = canReceive(part, picked);
+  return (
+    <Pressable
+      ref={part.frozen ? undefined : hands.drag.targetRef(part.part)}
+      role="group"
+      aria-label={name}
+      accessible={false}
+      tabIndex={-1}
+      style={[styles.column, hovered && targets.hovered]}
+      onPress={() => receives && hands.give(part.part)}
+    >
+      <View style={styles.heading}>
+        <AppText variant="heading" role="heading" aria-level={2}>
+          {name}
+        </AppText>
+        <PartStatus part={part} />
+      </View>
+      <View style={styles.list}>
+        <FlashList
+          data={board.items.filter((item) => item.part === part.part)}
+          extraData={picks}
+          keyExtractor={({ key }) => key}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <ItemRow item={item} picked={picks[item.key] ?? 0} hands={hands} />
+          )}
+        />
+      </View>
+      {receives && (
+        <ActionButton
+          label={`Move ${describeItems(picked)} here`}
+          aria-label={`Move to ${name}`}
+          tone="accent"
+          size="large"
+          style={targets.inviting}
+          onPress={() => hands.give(part.part)}
+        />
+      )}
+      <View>
+        <Extra label="Optional service" value={part.service} />
+        <Extra label={part.credit > 0 ? "Already covered" : "Carried over"} value={-part.credit} />
+        <Row spread>
+          <AppText variant="total">Total</AppText>
+          <Amount variant="total" value={part.amount} />
+        </Row>
+      </View>
+      <PartActions large {...{ billId, part, edit }} />
+    </Pressable>
+  );
+}
+
+/** Up to three guests on a tablet, side by side. */
+export function GuestColumns(board: BoardProps): ReactElement {
+  const styles = useStyles();
+  const targets = useTargetStyles();
+  const { parts, newGuest, hands, picked } = board;
+  const hovered = useDraggedOver(hands.drag, newGuest);
+  return (
+    <View style={styles.columns}>
+      {parts.map((part) => (
+        <GuestColumn key={part.part} part={part} board={board} />
+      ))}
+      {newGuest !== null && (
+        <Touch
+          ref={hands.drag.targetRef(newGuest)}
+          style={[styles.adder, picked.length > 0 && targets.inviting, hovered && targets.hovered]}
+          onPress={board.addGuest}
+        >
+          <Glyph name="person-add-outline" size={26} tone="accent" />
+          <AppText variant="strong" tone="accent" align="center">
+            Add guest
+          </AppText>
+        </Touch>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,163 @@
+import { FlashList } from "@shopify/flash-list";
+import type { PartFigures } from "@tillhouse/core/bills/figures";
+import { guestLetter, partName } from "@tillhouse/core/bills/parts";
+import type { GuestItem } from "@tillhouse/core/bills/splitEdits";
+import { groupBy } from "@tillhouse/core/collections";
+import { memo, type ReactElement } from "react";
+import { Pressable, ScrollView, View } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { Glyph } from "@/components/common/Glyph";
+import { Touch } from "@/components/common/Touch";
+import { useLayout } from "@/hooks/useLayout";
+import { canReceive, useDraggedOver, type BoardHands, type BoardProps } from "./board";
+import { useStyles } from "./GuestList.styles";
+import { ItemRow } from "./ItemRow";
+import type { PartProps } from "./PartActions";
+import { PartRow } from "./PartRow";
+import { useTargetStyles } from "./targets.styles";
+
+interface TargetProps extends PartProps {
+  hands: BoardHands;
+  receives: boolean;
+  next: boolean;
+}
+
+function GuestTarget({ hands, receives, ...row }: TargetProps): ReactElement {
+  const styles = useStyles();
+  const targets = useTargetStyles();
+  const { part, frozen, mode } = row.part;
+  const hovered = useDraggedOver(hands.drag, part);
+  const give = (): unknown => receives && hands.give(part);
+  return (
+    <Pressable
+      ref={frozen ? undefined : hands.drag.targetRef(part)}
+      accessible={false}
+      tabIndex={-1}
+      onPress={give}
+    >
+      <PartRow {...row} style={[styles.guestRow, hovered && targets.hovered]}>
+        {receives ? (
+          <ActionButton
+            label="Move here"
+            aria-label={`Move to ${partName(part, mode)}`}
+            tone="accent"
+            style={targets.inviting}
+            onPress={give}
+          />
+        ) : undefined}
+      </PartRow>
+    </Pressable>
+  );
+}
+
+const shown = ({ part, receives, next }: TargetProps): string =>
+  JSON.stringify([{ ...part, items: 0, vat: 0 }, receives, next]);
+
+// With twenty guests, a move changes two of them.
+const SteadyGuestTarget = memo(
+  GuestTarget,
+  (a, b) => a.hands === b.hands && a.edit === b.edit && shown(a) === shown(b),
+);
+
+function GuestChip({ part, board }: { part: PartFigures; board: BoardProps }): ReactElement {
+  const styles = useStyles();
+  const targets = useTargetStyles();
+  const { hands, picked } = board;
+  const hovered = useDraggedOver(hands.drag, part.part);
+  const receives = canReceive(part, picked);
+  return (
+    <Touch
+      ref={hands.drag.targetRef(part.part)}
+      aria-label={`Move to ${partName(part.part, part.mode)}`}
+      style={[styles.chip, receives && targets.inviting, hovered && targets.hovered]}
+      onPress={() => hands.give(part.part)}
+    >
+      <AppText variant="heading" tone={receives ? "accent" : "text"}>
+        {guestLetter(part.part)}
+      </AppText>
+    </Touch>
+  );
+}
+
+function GuestAdder({ hands, newGuest, addGuest }: BoardProps): ReactElement | null {
+  const styles = useStyles();
+  const targets = useTargetStyles();
+  const { phone } = useLayout();
+  const hovered = useDraggedOver(hands.drag, newGuest);
+  if (newGuest === null) return null;
+  return (
+    <Touch
+      ref={hands.drag.targetRef(newGuest)}
+      aria-label="Add guest"
+      style={[styles.chip, hovered && targets.hovered]}
+      onPress={addGuest}
+    >
+      <View style={styles.heading}>
+        <Glyph name="person-add-outline" tone="accent" />
+        {!phone && (
+          <AppText variant="strong" tone="accent">
+            Add guest
+          </AppText>
+        )}
+      </View>
+    </Touch>
+  );
+}
+
+/** For a phone, or many guests: every item in one list, and the guests always within reach. */
+export function GuestList(board: BoardProps): ReactElement {
+  const styles = useStyles();
+  const { phone } = useLayout();
+  const { billId, parts, picks, picked, hands, edit } = board;
+  const byGuest = groupBy(board.items, (item) => item.part);
+  const rows = parts.flatMap((part) => {
+    const items = byGuest.get(part.part) ?? [];
+    return items.length > 0 || (phone && part.amount > 0) ? [part, ...items] : [];
+  });
+  const next = parts.find((part) => !part.frozen && part.balance > 0);
+
+  const draw = (row: PartFigures | GuestItem): ReactElement => {
+    if ("key" in row) return <ItemRow item={row} picked={picks[row.key] ?? 0} hands={hands} />;
+    return phone ? (
+      <PartRow {...{ billId, edit }} part={row} next={row === next} style={styles.phoneHeading} />
+    ) : (
+      <View style={styles.heading}>
+        <AppText variant="caption">{partName(row.part, row.mode)}</AppText>
+      </View>
+    );
+  };
+
+  return (
+    <View style={phone ? styles.phone : styles.tablet}>
+      <View style={styles.items}>
+        <FlashList
+          data={rows}
+          extraData={picks}
+          keyExtractor={(row) => ("key" in row ? row.key : `guest ${row.part}`)}
+          getItemType={(row) => ("key" in row ? "item" : "guest")}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => draw(item)}
+        />
+      </View>
+      {phone ? (
+        <View role="group" aria-label="Guests" style={styles.strip}>
+          {parts.map((part) => part.frozen || <GuestChip key={part.part} {...{ part, board }} />)}
+          <GuestAdder {...board} />
+        </View>
+      ) : (
+        <ScrollView style={styles.guests} contentContainerStyle={styles.guestRows}>
+          {parts.map((part) => (
+            <SteadyGuestTarget
+              key={part.part}
+              {...{ billId, part, edit, hands }}
+              receives={canReceive(part, picked)}
+              next={part === next}
+            />
+          ))}
+          <GuestAdder {...board} />
+        </ScrollView>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,137 @@
+import { freeNumbers } from "@tillhouse/core/bills/parts";
+import {
+  describeItems,
+  giveItems,
+  guestItems,
+  pickAnother,
+  pickedItems,
+  type GuestItem,
+  type Picks,
+} from "@tillhouse/core/bills/splitEdits";
+import { figuresOf } from "@tillhouse/core/bills/totals";
+import type { Bill } from "@tillhouse/core/bills/types";
+import { LIMITS } from "@tillhouse/core/limits";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { Animated, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { createStore, useStore, type StoreApi } from "zustand";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { Row } from "@/components/common/Flex";
+import { present } from "@/components/common/layers";
+import { showToast } from "@/components/common/toast";
+import { useLayout, useNarrowerThan } from "@/hooks/useLayout";
+import { feelTap } from "@/platform/haptics";
+import { readBooks } from "@/sync/copy";
+import type { BoardHands } from "./board";
+import { createDrag, type Drag } from "./dragToGuest";
+import { GuestColumns } from "./GuestColumns";
+import { GuestList } from "./GuestList";
+import { useStyles } from "./ItemBoard.styles";
+import { ShareSheet } from "./ShareSheet";
+import type { EditSplit } from "./useSplitEditor";
+
+function createHands(billId: string, picks: StoreApi<Picks>, edit: EditSplit): BoardHands {
+  const drag = createDrag();
+  const picked = (): GuestItem[] => {
+    const bill = readBooks().bill(billId);
+    return bill ? pickedItems(guestItems(figuresOf(bill)), picks.getState()) : [];
+  };
+  const hand = (items: GuestItem[], parts: number[]): void => {
+    if (items.length === 0) return showToast("Tap the items first, then the guest.");
+    picks.setState({}, true);
+    edit(giveItems(billId, items, parts));
+  };
+  return {
+    drag,
+    pick: (item) => picks.setState(pickAnother(picks.getState(), item), true),
+    give: (...parts) => hand(picked(), parts),
+    lift(item, x, y) {
+      feelTap();
+      drag.lift(picks.getState()[item.key] ? picked() : [item], x, y);
+    },
+    drop() {
+      const { items, over } = drag.release();
+      if (items && over !== null) hand(items, [over]);
+    },
+  };
+}
+
+function Ghost({ drag }: { drag: Drag }): ReactElement | null {
+  const styles = useStyles();
+  const items = useStore(drag.state, (state) => state.items);
+  return (
+    items && (
+      <Animated.View style={[styles.ghost, { transform: drag.position.getTranslateTransform() }]}>
+        <AppText variant="strong" tone="onAccent" numberOfLines={1}>
+          {describeItems(items)}
+        </AppText>
+      </Animated.View>
+    )
+  );
+}
+
+interface ItemBoardProps {
+  bill: Bill;
+  edit: EditSplit;
+  /** The screen's own buttons, which share the foot with those for what is picked. */
+  children: ReactNode;
+}
+
+export function ItemBoard({ bill, edit, children }: ItemBoardProps): ReactElement {
+  const styles = useStyles();
+  const { phone } = useLayout();
+  const mostColumns = useNarrowerThan(1200) ? 2 : 3;
+  const [store] = useState(() => createStore<Picks>(() => ({})));
+  const [hands] = useState(() => createHands(bill.id, store, edit));
+  const picks = useStore(store);
+
+  const figures = figuresOf(bill);
+  const { parts } = figures;
+  const items = guestItems(figures);
+  const picked = pickedItems(items, picks);
+  const guests = parts.flatMap((part) => (part.frozen ? [] : part.part));
+  const [newGuest = null] = guests.length < LIMITS.splitParts ? freeNumbers(parts, 1) : [];
+  const whole = items.filter(({ key }) => picked.some((item) => item.key === key));
+  const leavesSome = whole.some(({ key, units }) => (picks[key] ?? 0) < units.length);
+
+  const addGuest = (): void => {
+    if (picked.length > 0 && newGuest !== null) hands.give(newGuest);
+    else edit({ type: "splitByItem", billId: bill.id, guests: guests.length + 1 });
+  };
+  const pickAll = (): void =>
+    store.setState(Object.fromEntries(whole.map(({ key, units }) => [key, units.length])));
+  const share = async (): Promise<void> => {
+    const sharers = await present<number[]>((done) => (
+      <ShareSheet items={picked} guests={guests} newGuest={newGuest} onDone={done} />
+    ));
+    if (sharers) hands.give(...sharers);
+  };
+
+  const Layout = phone || parts.length > mostColumns ? GuestList : GuestColumns;
+  return (
+    <GestureHandlerRootView style={styles.board}>
+      <View ref={hands.drag.boardRef} collapsable={false} style={styles.board}>
+        <Layout
+          billId={bill.id}
+          {...{ parts, items, picks, picked, newGuest, addGuest, hands, edit }}
+        />
+        <Ghost drag={hands.drag} />
+      </View>
+      {picked.length > 0 ? (
+        <Row>
+          {!phone && (
+            <AppText variant="small" tone="muted" numberOfLines={1}>
+              {describeItems(picked)} selected
+            </AppText>
+          )}
+          {leavesSome && <ActionButton label="Select all" grow={phone} onPress={pickAll} />}
+          <ActionButton label="Share between…" grow={phone} onPress={share} />
+          <ActionButton label="Clear" onPress={() => store.setState({}, true)} />
+        </Row>
+      ) : (
+        children
+      )}
+    </GestureHandlerRootView>
+  );
+}

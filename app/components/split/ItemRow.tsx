@@ -1,0 +1,97 @@
+import { guestLetter } from "@tillhouse/core/bills/parts";
+import type { GuestItem } from "@tillhouse/core/bills/splitEdits";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Amount } from "@/components/common/Amount";
+import { AppText } from "@/components/common/AppText";
+import { Glyph } from "@/components/common/Glyph";
+import { Touch } from "@/components/common/Touch";
+import type { BoardHands } from "./board";
+import { useStyles } from "./ItemRow.styles";
+
+const FRACTIONS: Record<number, string> = { 2: "½", 3: "⅓", 4: "¼" };
+
+function quantityOf({ units, sharedBy }: GuestItem): string {
+  if (sharedBy.length === 0) return String(units.length);
+  return (units.length === 1 && FRACTIONS[sharedBy.length]) || `${units.length}/${sharedBy.length}`;
+}
+
+function detailOf({ sharedBy, promoName, modifiers }: GuestItem): string {
+  const sharers = sharedBy.filter((part) => part > 0).map(guestLetter);
+  if (sharers.length > 0) return `Shared by ${sharers.join(", ")}`;
+  return [...modifiers, promoName ?? []].flat().join(" · ");
+}
+
+interface ItemRowProps {
+  item: GuestItem;
+  /** How many of its units are picked. */
+  picked: number;
+  hands: BoardHands;
+}
+
+function UnmemoisedItemRow({ item, picked, hands }: ItemRowProps): ReactElement {
+  const styles = useStyles();
+  const tone = item.fixed ? "muted" : "text";
+  const isSome = picked > 0 && picked < item.units.length;
+  const detail = isSome ? `${picked} of ${item.units.length} selected` : detailOf(item);
+  // Only the handle drags, so that the list still scrolls under a finger.
+  const pan = Gesture.Pan()
+    .enabled(!item.fixed)
+    .runOnJS(true)
+    .minDistance(4)
+    .onStart(({ absoluteX, absoluteY }) => hands.lift(item, absoluteX, absoluteY))
+    .onUpdate(({ absoluteX, absoluteY }) => hands.drag.move(absoluteX, absoluteY))
+    .onEnd((_event, finished) => (finished ? hands.drop() : hands.drag.release()));
+
+  const words = (
+    <>
+      <AppText variant="strong" tone={tone} style={styles.qty}>
+        {quantityOf(item)}
+      </AppText>
+      <View style={styles.words}>
+        <AppText tone={tone} numberOfLines={2}>
+          {item.name}
+        </AppText>
+        {detail !== "" && (
+          <AppText variant="small" tone={isSome ? "accent" : "muted"} numberOfLines={1}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      <Amount variant="strong" tone={tone} value={item.amount} />
+    </>
+  );
+  return (
+    <View
+      testID="split-item"
+      style={[styles.row, picked > 0 && styles.picked, item.fixed && styles.fixed]}
+    >
+      <GestureDetector gesture={pan}>
+        <View collapsable={false} testID="drag-handle" style={styles.handle}>
+          <Glyph
+            name={item.fixed ? "lock-closed-outline" : "reorder-two-outline"}
+            size={18}
+            tone="muted"
+          />
+        </View>
+      </GestureDetector>
+      {item.fixed ? (
+        <View style={styles.body}>{words}</View>
+      ) : (
+        <Touch selected={picked > 0} style={styles.body} onPress={() => hands.pick(item)}>
+          {words}
+        </Touch>
+      )}
+    </View>
+  );
+}
+
+// Every move makes the items afresh, though it changes few of them.
+export const ItemRow = memo(
+  UnmemoisedItemRow,
+  (a, b) =>
+    a.picked === b.picked &&
+    a.hands === b.hands &&
+    JSON.stringify(a.item) === JSON.stringify(b.item),
+);

@@ -1,0 +1,120 @@
+import type { PartFigures } from "@tillhouse/core/bills/figures";
+import { partName } from "@tillhouse/core/bills/parts";
+import { changeFor, isKeyedByHand } from "@tillhouse/core/bills/payments";
+import { sumBy } from "@tillhouse/core/collections";
+import { useState, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Row } from "@/components/common/Flex";
+import { GlyphButton } from "@/components/common/GlyphButton";
+import { Pill } from "@/components/common/Pill";
+import { answerCard } from "@/components/pay/answerCard";
+import { askCash } from "@/components/pay/askCash";
+import { paidByLabel } from "@/components/pay/paymentWords";
+import { showReceipt } from "@/components/pay/receipt/showReceipt";
+import { takeCard } from "@/components/pay/takeMoney";
+import { undoPayment } from "@/components/pay/undoPayment";
+import { useCardBlock } from "@/components/pay/useHardware";
+import { useMoney } from "@/context/currency";
+import { useAppNavigation } from "@/navigation/routes";
+import { PartOptions } from "./PartOptions";
+import type { EditSplit } from "./useSplitEditor";
+
+export interface PartProps {
+  billId: string;
+  part: PartFigures;
+  edit: EditSplit;
+}
+
+export function PartStatus({ part }: { part: PartFigures }): ReactElement | null {
+  const money = useMoney();
+  if (part.pending > 0) return <Pill tone="warning" icon="time-outline" label="Card waiting" />;
+  if (!part.settled) {
+    return part.paid > 0 ? <Pill tone="accent" label={`${money(part.paid)} paid`} /> : null;
+  }
+  const change = sumBy(part.payments, changeFor);
+  const label = change > 0 ? `Paid · ${money(change)} change` : paidByLabel(part.payments);
+  return <Pill tone="good" icon="checkmark" label={label} />;
+}
+
+interface PartActionsProps extends PartProps {
+  /** Fills the foot of a guest's column. */
+  large?: boolean;
+  /** In a list, only the next part to pay has a filled button. */
+  next?: boolean;
+}
+
+export function PartActions({ billId, part, edit, large, next }: PartActionsProps): ReactElement {
+  const cardBlock = useCardBlock();
+  const navigation = useAppNavigation();
+  const [choosing, setChoosing] = useState(false);
+  const name = partName(part.part, part.mode);
+  const size = large ? "large" : "regular";
+  const target = { billId, part: part.part };
+  const waiting = part.payments.find(({ status }) => status === "pending");
+  const undoable = part.payments.filter(isKeyedByHand).at(-1);
+  const button = (label: string): { label: string; "aria-label": string; grow?: boolean } => ({
+    label,
+    "aria-label": `${label}, ${name}`,
+    grow: large,
+  });
+
+  if (waiting) {
+    return (
+      <Row>
+        <ActionButton
+          {...button("See card")}
+          size={size}
+          onPress={() => answerCard(billId, waiting.id)}
+        />
+      </Row>
+    );
+  }
+  if (part.settled) {
+    return (
+      <Row>
+        {undoable && (
+          <GlyphButton
+            icon="arrow-undo-outline"
+            label={`Undo payment, ${name}`}
+            size={size}
+            onPress={() => undoPayment(billId, undoable.id)}
+          />
+        )}
+        <ActionButton
+          {...button("Receipt")}
+          icon={large ? "receipt-outline" : undefined}
+          size={size}
+          onPress={() => showReceipt(billId, part.part)}
+        />
+      </Row>
+    );
+  }
+  const nothingDue = part.balance === 0;
+  return (
+    <Row>
+      <GlyphButton
+        icon="ellipsis-horizontal"
+        label={`More, ${name}`}
+        weight={large ? "outline" : "plain"}
+        size={size}
+        disabled={nothingDue}
+        onPress={() => setChoosing(true)}
+      />
+      <ActionButton
+        {...button("Cash")}
+        size={size}
+        disabled={nothingDue}
+        onPress={() => askCash(target, () => navigation.navigate("Pay", target))}
+      />
+      <ActionButton
+        {...button("Card")}
+        size={size}
+        tone="accent"
+        weight={large || next ? "filled" : "outline"}
+        disabled={nothingDue || cardBlock !== null}
+        onPress={() => takeCard(target)}
+      />
+      {choosing && <PartOptions {...{ billId, part, edit }} onClose={() => setChoosing(false)} />}
+    </Row>
+  );
+}

@@ -1,0 +1,33 @@
+import { partName } from "@tillhouse/core/bills/parts";
+import type { ReactElement, ReactNode } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import { Amount } from "@/components/common/Amount";
+import { AppText } from "@/components/common/AppText";
+import { PartActions, PartStatus, type PartProps } from "./PartActions";
+import { useStyles } from "./PartRow.styles";
+
+interface PartRowProps extends PartProps {
+  next: boolean;
+  /** Takes the place of the pay buttons. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A share or a guest on one line, paid in place. */
+export function PartRow({ children, style, ...props }: PartRowProps): ReactElement {
+  const styles = useStyles();
+  const { part } = props;
+  const name = partName(part.part, part.mode);
+  return (
+    <View role="group" aria-label={name} style={[styles.row, style]}>
+      <View style={styles.words}>
+        <AppText variant="small" tone="muted" numberOfLines={1}>
+          {part.waived > 0 ? `${name} · no service` : name}
+        </AppText>
+        <Amount variant="total" value={part.amount} style={styles.amount} />
+        <PartStatus part={part} />
+      </View>
+      {children ?? <PartActions {...props} />}
+    </View>
+  );
+}

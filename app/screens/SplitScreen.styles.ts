@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+
+export const styles = StyleSheet.create({
+  switch: { width: 220 },
+  foot: { justifyContent: "flex-end" },
+});

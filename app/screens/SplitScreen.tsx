@@ -1,0 +1,153 @@
+import { openParts } from "@tillhouse/core/bills/parts";
+import { figuresOf } from "@tillhouse/core/bills/totals";
+import type { Bill, SplitMode } from "@tillhouse/core/bills/types";
+import { saleTitle } from "@tillhouse/core/drafts/sale";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Row } from "@/components/common/Flex";
+import { LoadingRows } from "@/components/common/LoadingRows";
+import { Notice } from "@/components/common/Notice";
+import { Page } from "@/components/common/Page";
+import { PageHeader } from "@/components/common/PageHeader";
+import { Segments } from "@/components/common/Segments";
+import { showFailure } from "@/components/common/toast";
+import { printBill } from "@/components/pay/receipt/printBill";
+import { useCardBlock } from "@/components/pay/useHardware";
+import { useReturnWhenPaid } from "@/components/pay/useReturnWhenPaid";
+import { EqualShares } from "@/components/split/EqualShares";
+import { ItemBoard } from "@/components/split/ItemBoard";
+import { SplitProgress, useBalanceWords } from "@/components/split/SplitProgress";
+import { useSplitEditor } from "@/components/split/useSplitEditor";
+import { sendUnsent } from "@/components/till/pad/sending";
+import { useSale } from "@/components/till/pad/useSale";
+import { useMoney } from "@/context/currency";
+import { useLayout } from "@/hooks/useLayout";
+import type { ScreenProps } from "@/navigation/routes";
+import { useCopyLoaded } from "@/sync/copy";
+import { styles } from "./SplitScreen.styles";
+
+const MODES = [
+  { value: "equal", label: "Equal" },
+  { value: "items", label: "By item" },
+] as const;
+
+const HINTS: Record<SplitMode, string> = {
+  equal: "Choose how many ways, then take each share",
+  items: "Drag an item to a guest, or tap items and then the guest",
+};
+
+function Splitter({ bill, goBack }: { bill: Bill; goBack: () => void }): ReactElement {
+  const { phone } = useLayout();
+  const money = useMoney();
+  const balanceWords = useBalanceWords();
+  const cardBlock = useCardBlock();
+  const { edit, undo } = useSplitEditor(bill);
+  const figures = figuresOf(bill);
+  const billId = bill.id;
+  const mode = bill.splitMode ?? "equal";
+  const unpaid = figures.parts.flatMap((part) =>
+    !part.frozen && part.amount > 0 ? part.part : [],
+  );
+
+  const choose = (next: SplitMode): void => {
+    if (next === mode) return;
+    const ways = Math.max(2, next === "equal" ? openParts(bill).length : 0);
+    edit(
+      next === "equal" ? { type: "splitEqually", billId, ways } : { type: "splitByItem", billId },
+    );
+  };
+  const seatMarkedGuests = useEffectEvent(() => {
+    if (bill.splitMode === null && bill.lines.some(({ guest }) => guest !== null)) choose("items");
+  });
+  useEffect(() => seatMarkedGuests(), []);
+
+  const switcher = (
+    <Segments
+      label="Split"
+      options={MODES}
+      value={mode}
+      onChange={choose}
+      style={!phone && styles.switch}
+    />
+  );
+  const foot = (
+    <Row style={styles.foot}>
+      <ActionButton
+        label="Unsplit"
+        grow={phone}
+        disabled={bill.splitMode === null}
+        onPress={() => edit({ type: "dropSplit", billId })}
+      />
+      <ActionButton
+        label="Undo"
+        icon={phone ? undefined : "arrow-undo-outline"}
+        grow={phone}
+        disabled={!undo}
+        onPress={() => undo?.()}
+      />
+      <ActionButton
+        label="Print bills"
+        icon={phone ? undefined : "print-outline"}
+        grow={phone}
+        disabled={unpaid.length === 0}
+        onPress={() => printBill(billId, unpaid)}
+      />
+    </Row>
+  );
+  const summary = (
+    <>
+      Total {money(figures.total)} ·{" "}
+      <AppText variant="label" aria-live="polite">
+        {balanceWords(figures.balance)}
+      </AppText>
+    </>
+  );
+
+  return (
+    <Page>
+      <PageHeader
+        title={`Split ${saleTitle(bill)}`}
+        subtitle={phone ? summary : HINTS[mode]}
+        onBack={goBack}
+      >
+        {!phone && switcher}
+      </PageHeader>
+      {phone ? switcher : <SplitProgress figures={figures} />}
+      {cardBlock !== null && <Notice tone="warning" message={cardBlock} />}
+      {mode === "items" ? (
+        <ItemBoard bill={bill} edit={edit}>
+          {foot}
+        </ItemBoard>
+      ) : (
+        <>
+          <EqualShares bill={bill} edit={edit} />
+          {foot}
+        </>
+      )}
+    </Page>
+  );
+}
+
+export function SplitScreen({ route, navigation }: ScreenProps<"Split">): ReactElement {
+  const { billId } = route.params;
+  const sale = useSale(billId);
+  const loaded = useCopyLoaded();
+  const hasUnsent = (sale?.unsent.length ?? 0) > 0;
+  useReturnWhenPaid(billId);
+  // A split is kept on the bill, so every line has to be on it.
+  useEffect(() => {
+    if (hasUnsent) sendUnsent(billId).catch(showFailure);
+  }, [billId, hasUnsent]);
+
+  const bill = sale?.stored;
+  if (bill?.status === "open")
+    return <Splitter key={bill.id} bill={bill} goBack={navigation.goBack} />;
+  if (!loaded) return <LoadingRows />;
+  return (
+    <EmptyState icon="receipt-outline" title="There is nothing to split">
+      <ActionButton label="Back to the till" onPress={() => navigation.navigate("Till")} />
+    </EmptyState>
+  );
+}
