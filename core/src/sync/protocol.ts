@@ -24,11 +24,15 @@ export interface SealedApproval {
 
 export interface SentCommand extends Command {
   approval?: SealedApproval;
+  /** History sent again after a restore. It starts no card, printer or kitchen work. */
+  resent?: true;
 }
 
 /** The body of `POST /commands`. The server applies them in order, each on its own. */
 export interface CommandBatch {
   commands: SentCommand[];
+  /** If this is not the database's, nothing is applied: the device has history to resend first. */
+  epoch?: string;
 }
 
 export const MAX_BATCH = 200;

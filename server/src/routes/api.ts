@@ -194,6 +194,7 @@ export class Api {
       method,
       url: `/api${path}`,
       bodyLimit,
+      exposeHeadRoute: path === "/health",
       schema: {
         ...documented,
         summary,

@@ -101,7 +101,7 @@ export function deviceRoutes(api: Api): void {
   api.route(
     "GET /devices/:id",
     { role: "manager", summary: "Read one device" },
-    async ({ records, params }) => viewDevice(await needDevice(records, params.id)),
+    async ({ records, params }) => viewDevice(records, await needDevice(records, params.id)),
   );
 
   api.write(

@@ -1,12 +1,19 @@
 import type { Api } from "./api";
 import { authRoutes, deviceRoutes } from "./auth";
+import { billRoutes } from "./bills";
 import { catalogueRoutes } from "./catalogue";
 import { customerRoutes } from "./customers";
 import { equipmentRoutes } from "./equipment";
 import { menuRoutes } from "./menu";
 import { receiptRoutes } from "./receipts";
+import { orderRoutes } from "./orders";
+import { oversightRoutes } from "./oversight";
+import { paymentRoutes } from "./payments";
+import { reportRoutes } from "./reports";
 import { staffRoutes } from "./staff";
 import { statusRoutes } from "./status";
+import { syncRoutes } from "./sync";
+import { tabRoutes } from "./tabs";
 
 /** Every group of routes that the server answers. */
 export const ROUTES: ((api: Api) => void)[] = [
@@ -19,4 +26,11 @@ export const ROUTES: ((api: Api) => void)[] = [
   equipmentRoutes,
   receiptRoutes,
   menuRoutes,
+  syncRoutes,
+  tabRoutes,
+  orderRoutes,
+  paymentRoutes,
+  billRoutes,
+  oversightRoutes,
+  reportRoutes,
 ];

@@ -1,4 +1,6 @@
+import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
+import { formatDecimal } from "@tillhouse/core/money/format";
 import type { Instant } from "@tillhouse/core/time/venueTime";
 import type { Venue } from "@tillhouse/core/venue/types";
 import { type Kind, syncedKind } from "../infrastructure/store/kind";
@@ -34,12 +36,12 @@ function billKeys(bill: Bill): string[] {
   const keys = parts.filter(({ id }) => id !== bill.id).map(({ id }) => `part:${id}`);
   if (bill.status === "open" && bill.kind === "tab" && bill.tableId)
     keys.push(`table:${bill.tableId}`);
-  return [...keys, `receipt:${bill.receiptCode}`];
+  return [...keys, `receipt:${bill.receiptCode}`, `number:${bill.number.toLowerCase()}`];
 }
 
 export const BILLS = syncedKind("bill", {
   dateOf: ({ openedAt }) => openedAt,
-  searchOf: ({ number, name }) => [number, name],
+  searchOf: (bill) => [bill.number, formatDecimal(figuresOf(bill).total), bill.name],
   keysOf: billKeys,
 });
 

@@ -32,7 +32,7 @@ function relayToListeners(context: Context, { venueId, change, sessionsChanged }
 async function assemble(db: Db, config: Config, clock: Clock): Promise<OpenContext> {
   const engine = engineOf(config);
   await migrate(db, engine, () => backUp(config, "migration", clock()));
-  const identity = await loadIdentity(db);
+  const identity = await loadIdentity(db, clock());
   const context: Context = {
     config,
     clock,

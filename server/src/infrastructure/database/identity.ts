@@ -1,18 +1,22 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { makeSealKeys } from "@tillhouse/core/access/sealedPin";
+import { type Instant, toInstant } from "@tillhouse/core/time/venueTime";
 import type { Db } from "./tables";
 
 /** What a database makes for itself once, and every server on it shares. */
 export interface Identity {
   epoch: string;
+  /** When a server first ran on this epoch. Only what is older can be history that a restore lost. */
+  epochBegan: Instant;
   sealKey: string;
   openKey: string;
   setupCode: string;
 }
 
-export async function loadIdentity(db: Db): Promise<Identity> {
+export async function loadIdentity(db: Db, now: number): Promise<Identity> {
   const fresh: Identity = {
     epoch: randomUUID(),
+    epochBegan: toInstant(now),
     ...makeSealKeys(randomBytes),
     setupCode: randomBytes(10).toString("hex"),
   };
@@ -31,6 +35,7 @@ const SKIPPED_PREFIXES = 26;
 /** After a restore: devices resync and resend, and new ones get receipt prefixes not used before. */
 export async function renewEpoch(db: Db): Promise<void> {
   await db.updateTable("meta").set({ value: randomUUID() }).where("key", "=", "epoch").execute();
+  await db.deleteFrom("meta").where("key", "=", "epochBegan").execute();
   await db
     .updateTable("counters")
     .set((eb) => ({ value: eb("value", "+", SKIPPED_PREFIXES) }))

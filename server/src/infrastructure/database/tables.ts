@@ -1,3 +1,4 @@
+import type { AuditRecord } from "@tillhouse/core/access/types";
 import type { Instant } from "@tillhouse/core/time/venueTime";
 import type { Role } from "@tillhouse/core/venue/types";
 import type { Kysely } from "kysely";
@@ -36,19 +37,7 @@ export interface JobRow {
   claim: string | null;
 }
 
-export interface AuditRow {
-  venueId: string;
-  position: number;
-  at: Instant;
-  action: string;
-  summary: string;
-  subjectId: string | null;
-  staffId: string | null;
-  deviceId: string | null;
-  approvedBy: string | null;
-  reason: string | null;
-  amount: number | null;
-}
+export type AuditRow = AuditRecord & { venueId: string };
 
 /** A feature adds its own tables beside its migration, with `declare module`. */
 export interface Tables {

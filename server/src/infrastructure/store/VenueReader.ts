@@ -1,5 +1,5 @@
 import { invalid, notFound } from "@tillhouse/core/refusal";
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import { prepared } from "../database/prepared";
 import type { Db } from "../database/tables";
 import { type Identified, type Kind, searchable, storable } from "./kind";
@@ -59,6 +59,12 @@ function readCursor(cursor: string): Place {
   if (at === undefined || !id) throw invalid("cursor", "That is not a cursor from this list.");
   return [at, id];
 }
+
+/** A condition for each word of a search, on a column that holds lower-case text. */
+export const matching = (column: RawBuilder<unknown>, search = ""): RawBuilder<boolean>[] =>
+  (searchable(search).match(/\S+/g) ?? []).map(
+    (word) => sql<boolean>`${column} like ${`%${word.replace(/[!%_]/g, "!$&")}%`} escape '!'`,
+  );
 
 /** One venue's records, and no other's. What it returns may be shared: never mutate it. */
 export class VenueReader {
@@ -159,10 +165,7 @@ export class VenueReader {
         .where("venueId", "=", this.venueId);
       rows = rows.where("id", "in", keyed);
     }
-    for (const word of searchable(search ?? "").match(/\S+/g) ?? []) {
-      const pattern = `%${word.replace(/[!%_]/g, "!$&")}%`;
-      rows = rows.where(sql<boolean>`search like ${pattern} escape '!'`);
-    }
+    for (const match of matching(sql.ref("search"), search)) rows = rows.where(match);
     if (after) {
       const beyond = sql.raw(newestFirst ? "<" : ">");
       rows = rows.where(sql<boolean>`(at, id) ${beyond} (${after[0]}, ${after[1]})`);

@@ -37,6 +37,8 @@ export interface Turn {
   sessionsChanged: boolean;
 }
 
+/** The search text is part of an index, whose entries PostgreSQL limits in size. */
+const SEARCH_LENGTH = 600;
 const POSITIONS_PER_CHANGE = 1_000_000;
 
 const SAVEPOINT = CompiledQuery.raw("savepoint attempt");
@@ -163,7 +165,7 @@ export class VenueTx extends VenueReader {
       change: turn.change,
       shelf: shelving?.shelf ?? null,
       at: shelving?.at ?? kind.dateOf?.(record) ?? (record as Partial<Stored>).createdAt ?? "",
-      search: searchable(kind.searchOf?.(record).join(" ") ?? ""),
+      search: searchable(kind.searchOf?.(record).join(" ") ?? "").slice(0, SEARCH_LENGTH),
       data,
     });
     if (kind.cached) turn.cache = null;

@@ -1,26 +1,21 @@
+import type { Device } from "@tillhouse/core/access/types";
 import { notFound } from "@tillhouse/core/refusal";
-import type { DeviceProfile } from "@tillhouse/core/sync/protocol";
-import { type Instant, toInstant } from "@tillhouse/core/time/venueTime";
+import { toInstant } from "@tillhouse/core/time/venueTime";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { STAFF } from "../kinds";
 import { deviceOf, type Session, UNUSED_LIMIT_MS } from "./sessions";
 
-export interface Device extends DeviceProfile {
-  /** Who signed it in. */
-  staffId: string;
-  createdAt: Instant;
-  lastSeenAt: Instant;
-}
-
-export const viewDevice = (session: Session): Device => ({
+export const viewDevice = async (records: VenueReader, session: Session): Promise<Device> => ({
   ...deviceOf(session),
   staffId: session.staffId,
+  staffName: (await records.need(STAFF, session.staffId)).name,
   createdAt: session.createdAt,
   lastSeenAt: session.lastSeenAt,
 });
 
-export async function listDevices({ db, venueId }: VenueReader, now: number): Promise<Device[]> {
+export async function listDevices(records: VenueReader, now: number): Promise<Device[]> {
+  const { db, venueId } = records;
   const sessions = await db
     .selectFrom("sessions")
     .selectAll()
@@ -28,7 +23,7 @@ export async function listDevices({ db, venueId }: VenueReader, now: number): Pr
     .where("lastSeenAt", ">=", toInstant(now - UNUSED_LIMIT_MS))
     .orderBy("createdAt")
     .execute();
-  return sessions.map(viewDevice);
+  return Promise.all(sessions.map((session) => viewDevice(records, session)));
 }
 
 export async function needDevice({ db, venueId }: VenueReader, id: string): Promise<Session> {
@@ -42,6 +37,12 @@ export async function needDevice({ db, venueId }: VenueReader, id: string): Prom
   return session;
 }
 
+/** When a device starts or stops being shared, its copy of the staff must gain or lose PIN hashes. */
+export async function resendStaff(tx: VenueTx): Promise<void> {
+  for (const member of await tx.all(STAFF)) await tx.put(STAFF, member);
+  tx.recheckSessions();
+}
+
 export async function updateDevice(
   tx: VenueTx,
   id: string,
@@ -53,12 +54,8 @@ export async function updateDevice(
   await tx.db.updateTable("sessions").set({ name, shared }).where("id", "=", id).execute();
   const summary = `Set ${name} as a ${shared ? "shared" : "personal"} device`;
   await tx.audit({ action: "device.changed", subjectId: id, summary });
-  if (shared !== before.shared) {
-    // Its copy of the staff must gain or lose their PIN hashes, so they all count as changed.
-    for (const member of await tx.all(STAFF)) await tx.put(STAFF, member);
-    tx.recheckSessions();
-  }
-  return viewDevice({ ...before, name, shared });
+  if (shared !== before.shared) await resendStaff(tx);
+  return viewDevice(tx, { ...before, name, shared });
 }
 
 export async function signOutDevice(tx: VenueTx, id: string): Promise<Device> {
@@ -70,5 +67,5 @@ export async function signOutDevice(tx: VenueTx, id: string): Promise<Device> {
     summary: `Signed out ${session.name}`,
   });
   tx.recheckSessions();
-  return viewDevice(session);
+  return viewDevice(tx, session);
 }

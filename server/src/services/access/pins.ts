@@ -12,12 +12,14 @@ import { pinSaltOf, type Session, signedOut } from "./sessions";
 export interface PinTry {
   pin: string | null;
   staffId?: string;
+  /** It may be days old and since changed, so its wrong tries are counted apart from the keypad's. */
+  resent?: boolean;
 }
 
 async function checkPin(
   context: Context,
   session: Session,
-  { pin, staffId }: PinTry,
+  { pin, staffId, resent }: PinTry,
   needed: Role,
 ): Promise<Staff | undefined> {
   const records = context.readVenue(session.venueId);
@@ -34,7 +36,8 @@ async function checkPin(
         key: `pin:${session.venueId}:${session.staffId}`,
         keepsCount: !member || !may(member.role, "approve"),
       };
-  await countTry(context, [guard], member !== undefined);
+  const ofHistory = { key: `resent:${session.venueId}`, freeTries: 50, keepsCount: true };
+  await countTry(context, [resent ? ofHistory : guard], member !== undefined);
   return member;
 }
 

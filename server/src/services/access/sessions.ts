@@ -19,8 +19,9 @@ export type Session = SessionRow;
 export const UNUSED_LIMIT_MS = 30 * 86_400_000;
 const SEEN_EVERY_MS = 5 * 60_000;
 
+/** A locked device writes under its sign-in: no staff id at all would mean the server itself. */
 export const actorOf = (session: Session): Actor => ({
-  staffId: session.actingStaffId,
+  staffId: session.actingStaffId ?? session.staffId,
   deviceId: session.id,
 });
 

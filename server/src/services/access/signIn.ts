@@ -10,7 +10,7 @@ import {
   randomToken,
   sameSecret,
 } from "../../infrastructure/secrets";
-import { venues } from "../catalogue/venue";
+import { tables, venues } from "../catalogue/venue";
 import type { Context } from "../context";
 import * as field from "../fields";
 import { STAFF } from "../kinds";
@@ -28,6 +28,7 @@ export const signUpSchema = z.object({
   password: field.password,
   pin: field.pin,
   venue: venues.schema,
+  tables: z.array(tables.schema).max(500).default([]),
   deviceName,
 });
 
@@ -39,7 +40,14 @@ export const logInSchema = z.object({
 
 export async function signUp(
   context: Context,
-  { setupCode = "", venue, deviceName, password, ...owner }: z.output<typeof signUpSchema>,
+  {
+    setupCode = "",
+    venue,
+    tables: layout,
+    deviceName,
+    password,
+    ...owner
+  }: z.output<typeof signUpSchema>,
   address: string,
 ): Promise<SignedIn> {
   const right = sameSecret(setupCode, context.identity.setupCode);
@@ -65,6 +73,7 @@ export async function signUp(
     id,
     async (tx) => {
       await createRecord(tx, venues, { publicUrl: context.config.publicUrl, ...venue, id });
+      for (const table of layout) await createRecord(tx, tables, table, { audit: false });
       const staff = await createStaff(tx, { ...owner, role: "owner", passwordHash });
       return startSession(tx, staff, deviceName);
     },

@@ -7,6 +7,7 @@ import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import * as field from "../fields";
 import { STAFF } from "../kinds";
 import { createRecord, defineResource, updateRecord } from "../resources";
+import { resendStaff } from "./devices";
 import { pinSaltOf } from "./sessions";
 
 const taken = (name: string, why: string): Refusal =>
@@ -115,8 +116,10 @@ export async function createStaff(
 }
 
 /** Locks every device that is in someone's hands or under their sign-in, at their new rank. */
-async function rerankDevices(tx: VenueTx, member: Staff): Promise<void> {
-  if (!member.active) await signOutDevicesOf(tx, member.id, null);
+async function rerankDevices(tx: VenueTx, member: Staff, before: Staff): Promise<void> {
+  // The kitchen's copy holds different records from a till's, so crossing over means signing in afresh.
+  const crossesOver = may(member.role, "sell") !== may(before.role, "sell");
+  if (!member.active || crossesOver) await signOutDevicesOf(tx, member.id, null);
   const sessions = await tx.db
     .selectFrom("sessions")
     .selectAll()
@@ -133,7 +136,7 @@ async function rerankDevices(tx: VenueTx, member: Staff): Promise<void> {
       .where("id", "=", session.id)
       .execute();
   }
-  tx.recheckSessions();
+  await resendStaff(tx);
 }
 
 export async function updateStaff(
@@ -155,6 +158,6 @@ export async function updateStaff(
       summary: `Changed ${member.name}'s password`,
     });
   if (member.role !== before.role || member.active !== before.active)
-    await rerankDevices(tx, member);
+    await rerankDevices(tx, member, before);
   return member;
 }

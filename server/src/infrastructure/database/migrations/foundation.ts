@@ -14,7 +14,7 @@ export const foundation: Migration = (db, engine) =>
       "venueId" text not null, kind text not null, id text not null, change bigint not null,
       shelf text, at text not null, search text not null, data text not null,
       primary key ("venueId", kind, id))`,
-    `create index records_by_date on records ("venueId", kind, at, id)`,
+    `create index records_by_date on records ("venueId", kind, at, id, search)`,
     `create index records_by_change on records ("venueId", change) where shelf is not null`,
     `create index records_by_shelf on records ("venueId", shelf, at, id) where shelf is not null`,
     `create table "recordKeys" (

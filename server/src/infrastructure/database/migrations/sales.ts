@@ -1,0 +1,46 @@
+import type { CalendarDate, Instant } from "@tillhouse/core/time/venueTime";
+import type { Flag } from "../tables";
+import { appendOnly, clustered, type Migration, runAll } from "./steps";
+
+declare module "../tables" {
+  interface Tables {
+    commands: {
+      venueId: string;
+      id: string;
+      /** `declined` was not yet committed, and may come again as committed. `filed` is final. */
+      outcome: "applied" | "declined" | "filed";
+      /** Of its action alone. */
+      fingerprint: string;
+      type: string;
+      receivedAt: Instant;
+      deviceId: string;
+      /** The status and problem that it was refused with, as JSON. */
+      refusal: string | null;
+    };
+    ledger: {
+      venueId: string;
+      position: number;
+      businessDate: CalendarDate;
+      trial: Flag;
+      kind: string;
+      /** A `LedgerEntry`, as JSON. */
+      data: string;
+    };
+  }
+}
+
+export const sales: Migration = (db, engine) =>
+  runAll(db, [
+    `create table commands (
+      "venueId" text not null, id text not null, outcome text not null, fingerprint text not null,
+      type text not null, "receivedAt" text not null, "deviceId" text not null, refusal text,
+      primary key ("venueId", id, outcome)) ${clustered(engine)}`,
+    ...appendOnly(engine, "commands"),
+
+    `create table ledger (
+      "venueId" text not null, position bigint not null, "businessDate" text not null,
+      trial integer not null, kind text not null, data text not null,
+      primary key ("venueId", position))`,
+    `create index ledger_by_date on ledger ("venueId", "businessDate", position)`,
+    ...appendOnly(engine, "ledger"),
+  ]);

@@ -1,0 +1,48 @@
+import { figuresOf } from "@tillhouse/core/bills/totals";
+import type { Bill } from "@tillhouse/core/bills/types";
+import type { z } from "zod";
+import type { Page, VenueReader } from "../infrastructure/store/VenueReader";
+import * as field from "../services/fields";
+import { BILLS } from "../services/kinds";
+import { needBill, searchBills } from "../services/sales/findBills";
+import type { Api } from "./api";
+
+export const byBillQuery = field.pageQuery.extend({ tabId: field.id.optional() });
+
+/** Orders and payments are listed a bill at a time, so `limit` counts bills. */
+export async function billsFor(
+  records: VenueReader,
+  { tabId, ...paging }: z.output<typeof byBillQuery>,
+  having: "orders" | "payments",
+): Promise<Page<Bill>> {
+  if (tabId) return { items: [await needBill(records, tabId, "tab")] };
+  return records.list(BILLS, {
+    ...paging,
+    newestFirst: true,
+    where: (bill) => bill[having].length > 0,
+  });
+}
+
+export function billRoutes(api: Api): void {
+  api.route(
+    "GET /bills",
+    {
+      role: "staff",
+      summary: "Find bills by receipt number, name or total",
+      query: field.searchQuery,
+    },
+    async ({ records, query }) => {
+      const page = await searchBills(records, { limit: 50, ...query });
+      return {
+        ...page,
+        items: page.items.map((bill) => ({ ...bill, total: figuresOf(bill).total })),
+      };
+    },
+  );
+
+  api.route(
+    "GET /bills/:id",
+    { role: "staff", summary: "Read a bill whole, as devices hold it" },
+    ({ records, params }) => records.need(BILLS, params.id),
+  );
+}

@@ -1,0 +1,64 @@
+import { notFound } from "@tillhouse/core/refusal";
+import type { VenueReader } from "../infrastructure/store/VenueReader";
+import * as field from "../services/fields";
+import { billsWith, needPart } from "../services/sales/findBills";
+import { orderSchema, placeOrder, replayed, sell } from "../services/sales/sell";
+import { viewOrders } from "../services/sales/views";
+import type { Api } from "./api";
+import { billsFor, byBillQuery } from "./bills";
+
+async function viewOrder(records: VenueReader, id: string): Promise<unknown> {
+  const [order, bill] = await needPart(records, "orders", id);
+  return (await viewOrders(records, bill, [order]))[0];
+}
+
+const voiding = replayed.extend({
+  reason: field.reason,
+  approval: field.approval,
+  qty: field.quantity.optional(),
+});
+
+export function orderRoutes(api: Api): void {
+  api.route(
+    "GET /orders",
+    { role: "staff", summary: "List the orders, by bill, newest bill first", query: byBillQuery },
+    async ({ records, query }) => {
+      const page = await billsFor(records, query, "orders");
+      const items: object[] = [];
+      for (const bill of page.items) items.push(...(await viewOrders(records, bill)));
+      return { ...page, items };
+    },
+  );
+
+  api.route("GET /orders/:id", { role: "staff", summary: "Read an order" }, ({ records, params }) =>
+    viewOrder(records, params.id),
+  );
+
+  api.route(
+    "POST /orders",
+    { role: "staff", summary: "Ring an order and send it to the kitchen", body: orderSchema },
+    (call) => {
+      const { id } = call.body;
+      return call.write(
+        async (tx) => viewOrder(tx, await placeOrder(tx, call)),
+        id ? (tx) => viewOrder(tx, id) : undefined,
+      );
+    },
+  );
+
+  api.write(
+    "POST /orders/:id/lines/:lineId/void",
+    { role: "staff", summary: "Void a sent line, or some of it", body: voiding },
+    async (tx, call) => {
+      const { id, lineId } = call.params;
+      for (const bill of await billsWith(tx, "orders", id)) {
+        const line = bill.lines.find((each) => each.id === lineId && each.orderId === id);
+        if (!line) continue;
+        const { reason, qty = Math.max(1, line.qty) } = call.body;
+        await sell(tx, call, { type: "voidLine", billId: bill.id, lineId, qty, reason });
+        return viewOrder(tx, id);
+      }
+      throw notFound("line");
+    },
+  );
+}

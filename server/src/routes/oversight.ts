@@ -1,0 +1,45 @@
+import { may } from "@tillhouse/core/access/roles";
+import { ATTENTION_DECISIONS } from "@tillhouse/core/sync/attention";
+import { z } from "zod";
+import { LIVE } from "../infrastructure/store/kind";
+import { auditQuery, readAuditLog } from "../services/auditLog";
+import * as field from "../services/fields";
+import { ATTENTION } from "../services/kinds";
+import { decideAttention } from "../services/sales/attention";
+import type { Api } from "./api";
+
+const decision = z.object({
+  choice: z.enum(ATTENTION_DECISIONS),
+  note: field.note.optional(),
+  approval: field.approval,
+});
+
+export function oversightRoutes(api: Api): void {
+  api.route(
+    "GET /audit",
+    { role: "manager", summary: "Read the audit log, newest first", query: auditQuery },
+    ({ records, query }) => readAuditLog(records, query),
+  );
+
+  api.route(
+    "GET /attention",
+    { role: "staff", summary: "List what needs attention", query: field.pageQuery },
+    ({ records, query }) => records.list(ATTENTION, { ...query, shelf: LIVE }),
+  );
+
+  api.write(
+    "POST /attention/:id/decide",
+    {
+      role: "staff",
+      summary: "Take something off the list, with a logged decision",
+      body: decision,
+    },
+    (tx, { params, body, session, approvedBy }) =>
+      decideAttention(
+        tx,
+        params.id,
+        body,
+        approvedBy ?? (may(session.access, "approve") ? session.actingStaffId : null),
+      ),
+  );
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import { z } from "zod";
+import type { VenueReader } from "../infrastructure/store/VenueReader";
+import * as field from "../services/fields";
+import { forEachLine, lineQty } from "../services/sales/commandSchema";
+import { needPart } from "../services/sales/findBills";
+import { paymentSchema, replayed, sell, takePayment } from "../services/sales/sell";
+import { viewPayment, viewRefund } from "../services/sales/views";
+import type { Api } from "./api";
+import { billsFor, byBillQuery } from "./bills";
+
+const readPayment = async (records: VenueReader, id: string): Promise<object> =>
+  viewPayment(...(await needPart(records, "payments", id)));
+
+const readRefund = async (records: VenueReader, id: string): Promise<object> =>
+  viewRefund(...(await needPart(records, "refunds", id)));
+
+const correction = replayed.extend({ reason: field.reason, approval: field.approval });
+
+const refunding = correction.extend({
+  id: field.ownId.optional(),
+  amount: field.pence.min(1).optional(),
+  lines: forEachLine(lineQty).min(1).optional(),
+  restock: z.boolean().optional(),
+});
+
+export function paymentRoutes(api: Api): void {
+  api.route(
+    "GET /payments",
+    { role: "staff", summary: "List the payments, by bill, newest bill first", query: byBillQuery },
+    async ({ records, query }) => {
+      const page = await billsFor(records, query, "payments");
+      return {
+        ...page,
+        items: page.items.flatMap((bill) =>
+          bill.payments.map((payment) => viewPayment(payment, bill)),
+        ),
+      };
+    },
+  );
+
+  api.route(
+    "GET /payments/:id",
+    { role: "staff", summary: "Read a payment" },
+    ({ records, params }) => readPayment(records, params.id),
+  );
+
+  api.route(
+    "POST /payments",
+    { role: "staff", summary: "Pay a tab, a part of one, or an order", body: paymentSchema },
+    (call) => {
+      const { id } = call.body;
+      return call.write(
+        async (tx) => readPayment(tx, await takePayment(tx, call)),
+        id ? (tx) => readPayment(tx, id) : undefined,
+      );
+    },
+  );
+
+  api.write(
+    "POST /payments/:id/refund",
+    { role: "staff", summary: "Refund items or an amount", body: refunding },
+    async (tx, call) => {
+      const [{ id: paymentId }, { id: billId }] = await needPart(tx, "payments", call.params.id);
+      const { id: refundId = randomUUID(), amount, lines, restock, reason } = call.body;
+      await sell(tx, call, {
+        type: "refund",
+        billId,
+        refundId,
+        paymentId,
+        amount,
+        lines,
+        restock,
+        reason,
+      });
+      return readRefund(tx, refundId);
+    },
+  );
+
+  api.write(
+    "POST /payments/:id/reverse",
+    { role: "staff", summary: "Undo a cash or standalone-card payment", body: correction },
+    async (tx, call) => {
+      const [{ id: paymentId }, { id: billId }] = await needPart(tx, "payments", call.params.id);
+      await sell(tx, call, { type: "reversePayment", billId, paymentId, reason: call.body.reason });
+      return readPayment(tx, paymentId);
+    },
+  );
+}

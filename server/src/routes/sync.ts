@@ -1,0 +1,80 @@
+import { MAX_BATCH } from "@tillhouse/core/sync/protocol";
+import { z } from "zod";
+import { readChanges } from "../infrastructure/store/changes";
+import { receiveCommands } from "../services/sales/receiveCommands";
+import { ChangeFeed } from "../services/sync/ChangeFeed";
+import { serialiseChanges } from "../services/sync/serialise";
+import type { Api } from "./api";
+
+const HEARTBEAT_MS = 10_000;
+/** A device this far behind has stopped reading. It catches up when it reconnects. */
+const MOST_UNSENT_BYTES = 16 * 1024 * 1024;
+
+const position = z.object({
+  since: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .optional()
+    .describe("The last `cursor`. Left out, the working set is sent."),
+  epoch: z.string().max(100).optional().describe("The epoch that `since` belongs to."),
+});
+
+const batch = z.object({
+  epoch: position.shape.epoch,
+  commands: z
+    .array(z.unknown().describe("A `SentCommand`. Each is checked, and answered, on its own."))
+    .max(MAX_BATCH),
+});
+
+export function syncRoutes(api: Api): void {
+  const { context } = api;
+  const { epoch } = context.identity;
+  const cursorIn = (query: z.output<typeof position>): number | null =>
+    (query.epoch || epoch) === epoch ? (query.since ?? null) : null;
+
+  api.route(
+    "POST /commands",
+    { role: "kitchen", summary: "Apply a device's commands, each exactly once", body: batch },
+    ({ session, body }) => receiveCommands(context, session, body),
+  );
+
+  api.route(
+    "GET /sync",
+    { role: "kitchen", summary: "Read the changes after a cursor", query: position },
+    async ({ session, query, reply }) => {
+      const changes = await readChanges(context, session.venueId, cursorIn(query), context.clock());
+      void reply.type("application/json");
+      return serialiseChanges(context, session, changes);
+    },
+  );
+
+  api.route(
+    "GET /events",
+    { role: "kitchen", summary: "Follow the changes as server-sent events", query: position },
+    ({ session, query, reply }) => {
+      const stream = reply.hijack().raw;
+      if (stream.destroyed) return;
+      stream.writeHead(200, {
+        "content-type": "text/event-stream; charset=utf-8",
+        "cache-control": "no-store, no-transform",
+        "x-accel-buffering": "no",
+      });
+      const feed = new ChangeFeed(context, session, cursorIn(query), {
+        send(changes) {
+          if (stream.writableLength > MOST_UNSENT_BYTES) stream.destroy();
+          else stream.write(`event: changes\ndata: ${changes}\n\n`);
+        },
+        end() {
+          clearInterval(heartbeat);
+          stream.end();
+        },
+      });
+      const heartbeat = setInterval(() => {
+        stream.write(": ping\n\n");
+        feed.check();
+      }, HEARTBEAT_MS);
+      stream.on("close", () => feed.stop());
+    },
+  );
+}

@@ -1,0 +1,99 @@
+import { figuresOf } from "@tillhouse/core/bills/totals";
+import type { Bill } from "@tillhouse/core/bills/types";
+import type { Command } from "@tillhouse/core/commands/types";
+import { billTitle } from "@tillhouse/core/commands/workbench";
+import { sumBy } from "@tillhouse/core/collections";
+import type { Pence } from "@tillhouse/core/money/rounding";
+import { added, type BillChange } from "@tillhouse/core/reports/ledger";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+
+type Noted = [what: string, summary: string, amount: Pence];
+
+function describe(
+  { action }: Command,
+  before: Bill,
+  after: Bill,
+  changes: readonly BillChange[],
+): Noted | undefined {
+  const title = billTitle(before);
+  const fall = figuresOf(before).total - figuresOf(after).total;
+  const paid = (id: string): Pence =>
+    sumBy(after.payments, (payment) => (payment.id === id ? payment.amount : 0));
+  switch (action.type) {
+    case "voidLine": {
+      const item = after.voids.at(-1);
+      return ["void", `Voided ${item?.qty} × ${item?.name} on ${title}`, item?.amount ?? 0];
+    }
+    case "setDiscount": {
+      const off = figuresOf(after).discountTotal - figuresOf(before).discountTotal;
+      return [
+        "discount",
+        `${action.size ? "Gave a discount on" : "Removed a discount from"} ${title}`,
+        off,
+      ];
+    }
+    case "refund":
+      return [
+        "refund",
+        `Refunded from ${title}`,
+        sumBy(
+          added(changes, (bill) => bill.refunds),
+          ([refund]) => refund.amount,
+        ),
+      ];
+    case "writeOff":
+      return ["writeOff", `Wrote off ${title}`, after.writeOffs.at(-1)?.amount ?? 0];
+    case "reversePayment":
+      return ["reversal", `Undid a payment on ${title}`, paid(action.paymentId)];
+    case "correctMethod":
+      return [
+        "correction",
+        `Corrected a payment on ${title} to ${after.payments.at(-1)?.method}`,
+        paid(action.paymentId),
+      ];
+    case "withdrawOrder":
+      return ["withdrawal", `Took back an unsent order on ${title}`, fall];
+    case "useReward":
+      return ["reward", `Used a reward on ${title}`, fall];
+    case "setService":
+    case "setPartService":
+      return ["service", `Changed the service charge on ${title}`, -fall];
+    case "moveLines":
+    case "mergeBill": {
+      const target = changes.find(
+        (change) => change.after !== after && change.after.status === "open",
+      );
+      const verb =
+        action.type === "mergeBill" ? `Merged ${title} into` : `Moved items from ${title} to`;
+      return ["move", `${verb} ${target ? billTitle(target.after) : "another tab"}`, fall];
+    }
+    default:
+      return undefined;
+  }
+}
+
+/** Logs everything that could hide a sale, with who did it, who allowed it and why. */
+export async function auditBills(
+  tx: VenueTx,
+  changes: readonly BillChange[],
+  command: Command,
+): Promise<void> {
+  // The bill that the action was aimed at is the last to be put down.
+  const { before, after } = changes.at(-1) ?? {};
+  const noted = before && after && describe(command, before, after, changes);
+  if (!noted) return;
+  const [what, summary, amount] = noted;
+  const { at, staffId, deviceId, approvedBy, action } = command;
+  const reason = "reason" in action ? action.reason : null;
+  await tx.audit({
+    action: `bill.${what}`,
+    summary,
+    amount,
+    subjectId: after.id,
+    at,
+    staffId,
+    deviceId,
+    approvedBy,
+    reason,
+  });
+}

@@ -1,0 +1,161 @@
+import type { RungLine } from "@tillhouse/core/bills/types";
+import { tendersOf } from "@tillhouse/core/commands/approval";
+import type { Action, Command, NewOrder } from "@tillhouse/core/commands/types";
+import { billTitle } from "@tillhouse/core/commands/workbench";
+import { LIMITS } from "@tillhouse/core/limits";
+import { type Menu, ringLine } from "@tillhouse/core/menu/ringLine";
+import { formatMoney } from "@tillhouse/core/money/format";
+import { unitPriceOf } from "@tillhouse/core/pricing/promotions";
+import { invalid, Refusal } from "@tillhouse/core/refusal";
+import { type Instant, wallClock } from "@tillhouse/core/time/venueTime";
+import { privateKind } from "../../infrastructure/store/kind";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import type { Session } from "../access/sessions";
+import { loadMenu, withRetired } from "../catalogue/loadMenu";
+import { BILLS, TABLES, TICKETS, venueOf } from "../kinds";
+import { checkReferences, idTaken } from "../resources";
+import { fileAttention } from "./attention";
+import { needBill } from "./findBills";
+import { runCommand, type ServerCommand } from "./runCommand";
+
+/** A line keeps the offers it was rung under while it waits to be sent, but not for ever. */
+const LONGEST_UNSENT_MS = 3 * 3_600_000;
+/** Devices keep the server's time only roughly. */
+const CLOCK_SLACK_MS = 5 * 60_000;
+
+const termsOf = ({ offers }: RungLine): string =>
+  offers.map(({ id, type, value, buyQty }) => [id, type, value, buyQty]).join();
+
+function differenceFrom(line: RungLine, listed: RungLine, currency: string): string | null {
+  const [charged, asked] = [unitPriceOf(line), unitPriceOf(listed)];
+  if (charged !== asked || line.unitPrice !== listed.unitPrice) {
+    return `${listed.name} was charged at ${formatMoney(charged, currency)}, where the menu has ${formatMoney(asked, currency)}.`;
+  }
+  if (line.vatRate !== listed.vatRate)
+    return `${listed.name} had VAT at ${line.vatRate}%, where the menu has ${listed.vatRate}%.`;
+  return termsOf(line) === termsOf(listed)
+    ? null
+    : `${listed.name} had other promotions than the menu gives.`;
+}
+
+/** The line as the menu would ring it, or why it would not. */
+function ringAgain(menu: Menu, line: RungLine, order: NewOrder, at: Instant): RungLine | Refusal {
+  const waited = Date.parse(at) - Date.parse(line.rungAt);
+  const rungAt = waited >= 0 && waited <= LONGEST_UNSENT_MS ? line.rungAt : at;
+  try {
+    return ringLine(
+      menu,
+      { ...line, productId: line.productId ?? "", takeaway: order.takeaway },
+      rungAt,
+    );
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+/** An order stands at the prices charged, but costs and stock come from the server's menu. */
+async function checkOrder(
+  tx: VenueTx,
+  order: NewOrder,
+  { at, committed }: Command,
+): Promise<[NewOrder, differences: string[]]> {
+  const loaded = await loadMenu(
+    tx,
+    order.lines.flatMap(({ productId }) => productId ?? []),
+  );
+  const menu = committed ? withRetired(loaded) : loaded;
+  const { currency } = await venueOf(tx);
+  const differences = new Set<string>();
+  const lines = order.lines.map((line): RungLine => {
+    if (unitPriceOf(line) * line.qty > LIMITS.amount)
+      throw invalid("qty", `${line.name} comes to more than the limit.`);
+    if (line.rewardQty > line.qty)
+      throw invalid("rewardQty", `${line.name} has more rewards than units.`);
+    const listed = ringAgain(menu, line, order, at);
+    if (listed instanceof Refusal) {
+      if (!committed) throw listed;
+      differences.add(`${line.name} did not match the menu. ${listed.message}`);
+      const product = menu.product(line.productId ?? "");
+      return {
+        ...line,
+        unitCost: product?.costPrice ?? null,
+        stockUse: product?.stockItemLinks ?? [],
+      };
+    }
+    const difference = differenceFrom(line, listed, currency);
+    if (difference) differences.add(difference);
+    return { ...line, unitCost: listed.unitCost, stockUse: listed.stockUse };
+  });
+  return [{ ...order, lines }, [...differences]];
+}
+
+/** An id that is already on another bill would leave two records answering to it. */
+async function checkNewIds(tx: VenueTx, action: Action): Promise<void> {
+  if (action.type === "addOrder" && (await tx.get(TICKETS, action.order.id))) throw idTaken();
+  const ids = tendersOf(action).map(({ id }) => id);
+  if ("newPaymentId" in action) ids.push(action.newPaymentId);
+  if (action.type === "refund") ids.push(action.refundId);
+  for (const id of ids) if ((await tx.byKey(BILLS, `part:${id}`)).length > 0) throw idTaken();
+}
+
+async function checkLinks(tx: VenueTx, action: Action): Promise<void> {
+  const details =
+    "details" in action ? action.details : "opening" in action ? action.opening : undefined;
+  await checkReferences(tx, TABLES, "tableId", [details?.tableId]);
+  const customerIds = [details, ...tendersOf(action)].map((each) => each?.customerId);
+  await checkReferences(tx, privateKind("customer"), "customerId", customerIds);
+}
+
+const MOVES_MONEY = new Set<Action["type"]>(["addOrder", "pay", "reversePayment"]);
+
+/** A device sends in order, so one dated before what it last sent was not made when it says. */
+async function isBackdated(
+  tx: VenueTx,
+  session: Session,
+  { at, action }: Command,
+): Promise<boolean> {
+  const since = session.lastSaleAt ? Date.parse(at) - Date.parse(session.lastSaleAt) : Infinity;
+  if (since > CLOCK_SLACK_MS / 10) {
+    session.lastSaleAt = at;
+    await tx.db
+      .updateTable("sessions")
+      .set({ lastSaleAt: at })
+      .where("id", "=", session.id)
+      .execute();
+  }
+  return since < -CLOCK_SLACK_MS && MOVES_MONEY.has(action.type);
+}
+
+/** Runs a till's command, having checked what it says against the venue's own records. */
+export async function checkAndRun(
+  tx: VenueTx,
+  session: Session,
+  command: ServerCommand,
+): Promise<void> {
+  let { action } = command;
+  let differences: string[] = [];
+  await checkNewIds(tx, action);
+  if (!command.committed) await checkLinks(tx, action);
+  if (action.type === "addOrder") {
+    const [order, found] = await checkOrder(tx, action.order, command);
+    action = { ...action, order };
+    differences = found;
+  }
+  await runCommand(tx, { ...command, action });
+
+  const venue = await venueOf(tx);
+  if (command.resent || command.at < venue.createdAt || !("billId" in action)) return;
+  const backdated = await isBackdated(tx, session, command);
+  if (!backdated && differences.length === 0) return;
+  const bill = await needBill(tx, action.billId);
+  if (differences.length > 0) {
+    const message = `${billTitle(bill)}: ${differences.slice(0, 3).join(" ")}`;
+    await fileAttention(tx, { kind: "price_differs", billId: bill.id, message });
+  }
+  if (backdated) {
+    const { date, time } = wallClock(command.at, venue.timezone);
+    const message = `${billTitle(bill)} arrived dated ${date} ${time}, before ${session.name} was last in contact.`;
+    await fileAttention(tx, { kind: "backdated", billId: bill.id, message });
+  }
+}

@@ -1,0 +1,205 @@
+import { CHANNELS, PAYMENT_METHODS, PAYMENT_ROUTES } from "@tillhouse/core/bills/types";
+import type { Action } from "@tillhouse/core/commands/types";
+import { KITCHEN_STATUSES } from "@tillhouse/core/kitchen/types";
+import { LIMITS } from "@tillhouse/core/limits";
+import { ALLERGENS } from "@tillhouse/core/menu/allergens";
+import { COURSES, PROMOTION_TYPES } from "@tillhouse/core/menu/types";
+import type { SentCommand } from "@tillhouse/core/sync/protocol";
+import { z } from "zod";
+import { id, instant, pence, percent, quantity, signedPence } from "../fields";
+
+/** A queued sale is not worth refusing over a stray character, so these check only the length. */
+const name = z.string().max(LIMITS.nameLength);
+const note = z.string().max(LIMITS.noteLength);
+const reason = note.regex(/\S/, "Give a reason.");
+
+const MOST_BILL_LINES = 10 * LIMITS.orderLines;
+export const part = z.int().min(1).max(1000);
+export const parts = z.array(part).min(1).max(LIMITS.splitParts);
+export const lineQty = z.object({ lineId: id, qty: quantity });
+export const forEachLine = <T extends z.ZodType>(item: T): z.ZodArray<T> =>
+  z.array(item).max(MOST_BILL_LINES);
+export const guests = z.int().min(0).max(10_000).nullish();
+
+const opening = z.object({
+  kind: z.enum(["tab", "counter"]),
+  number: z.string().regex(/^[\w-]{1,30}$/),
+  receiptCode: z.string().regex(/^[\w-]{16,64}$/),
+  name,
+  tableId: id.nullish(),
+  guests,
+  customerId: id.nullish(),
+  bookingId: id.nullish(),
+  servicePercent: percent.optional(),
+});
+
+const offer = z
+  .object({
+    id,
+    name,
+    type: z.enum(PROMOTION_TYPES),
+    value: z.number().min(0).max(LIMITS.amount).nullable(),
+    buyQty: quantity.nullable(),
+    createdAt: instant,
+  })
+  .refine(
+    ({ type, value }) =>
+      type === "percent_off" || type === "happy_hour"
+        ? (value ?? 0) <= 100
+        : Number.isInteger(value ?? 0),
+    "That is not an offer that a menu could hold.",
+  );
+
+const line = z.object({
+  id,
+  productId: id.nullable(),
+  name,
+  qty: quantity,
+  unitPrice: pence,
+  modifiers: z.array(z.object({ groupId: id, name, priceDelta: signedPence })).max(LIMITS.lineQty),
+  vatRate: percent,
+  course: z.enum(COURSES),
+  allergens: z.array(z.enum(ALLERGENS)).max(ALLERGENS.length).nullable(),
+  note,
+  allergy: z.boolean(),
+  guest: part.max(2 * LIMITS.splitParts).nullable(),
+  held: z.boolean(),
+  rewardQty: z.int().min(0).max(LIMITS.lineQty),
+  rewardCustomerId: id.optional(),
+  rungAt: instant,
+  offers: z.array(offer).max(200),
+  // Whatever a device says of these two, the server's menu decides.
+  unitCost: z.null().catch(null),
+  stockUse: z.tuple([]).catch([]),
+});
+
+const tender = z.object({
+  id,
+  method: z.enum(PAYMENT_METHODS),
+  route: z.enum(PAYMENT_ROUTES),
+  amount: pence,
+  tip: pence.optional(),
+  tendered: pence.optional(),
+  splitPart: part.optional(),
+  customerId: id.optional(),
+  pending: z.boolean().optional(),
+  providerRef: name.optional(),
+  closesTab: z.boolean().optional(),
+});
+
+const answer = {
+  status: z.enum(["succeeded", "failed"]),
+  providerRef: name.optional(),
+  failure: note.optional(),
+};
+
+const onBill = <Type extends Action["type"], Shape extends z.ZodRawShape>(
+  type: Type,
+  shape: Shape,
+): z.ZodObject<{ type: z.ZodLiteral<Type>; billId: typeof id } & Shape> =>
+  z.object({ type: z.literal(type), billId: id, ...shape });
+
+/** Every action that a device may send: all but `recordHold`, which is the server's. */
+const action = z.discriminatedUnion("type", [
+  onBill("openBill", { opening }),
+  onBill("addOrder", {
+    order: z.object({
+      id,
+      channel: z.enum(CHANNELS),
+      takeaway: z.boolean().optional(),
+      lines: z.array(line).min(1).max(LIMITS.orderLines),
+      sendWhenPaid: z.boolean().optional(),
+    }),
+    opening: opening.optional(),
+    tenders: z.array(tender).max(LIMITS.splitParts).optional(),
+  }),
+  onBill("withdrawOrder", { orderId: id }),
+  onBill("editBill", {
+    details: z
+      .object({ name, tableId: id.nullable(), guests, customerId: id.nullable(), invoiceTo: note })
+      .partial(),
+    asTab: z.boolean().optional(),
+  }),
+  onBill("markPrinted", {}),
+  onBill("closeBill", {}),
+  onBill("moveLines", {
+    toBillId: id,
+    opening: opening.optional(),
+    lines: forEachLine(lineQty.extend({ newLineId: id })),
+  }),
+  onBill("mergeBill", { intoBillId: id }),
+  onBill("voidLine", { lineId: id, qty: quantity, reason }),
+  onBill("setDiscount", {
+    lineId: id.optional(),
+    size: z.union([z.object({ percent }), z.object({ amount: pence })]).nullable(),
+    reason: note,
+  }).refine(({ size, reason }) => !size || reason.trim(), {
+    error: "Give a reason.",
+    path: ["reason"],
+  }),
+  onBill("useReward", { lineId: id, customerId: id.optional() }),
+  onBill("setService", { percent }),
+  onBill("setPartService", { part, noService: z.boolean() }),
+  onBill("splitEqually", { ways: z.int() }),
+  onBill("splitByItem", {
+    guests: z.int().optional(),
+    moves: forEachLine(lineQty.extend({ parts })).optional(),
+  }),
+  onBill("assignUnits", {
+    moves: forEachLine(
+      z.object({ lineId: id, units: z.array(z.int().min(0)).max(LIMITS.lineQty), parts }),
+    ),
+  }),
+  onBill("dropSplit", {}),
+  onBill("pay", { tender }),
+  onBill("resolvePayment", {
+    paymentId: id,
+    amount: pence.optional(),
+    tip: pence.optional(),
+    ...answer,
+  }),
+  onBill("keepChange", { paymentId: id, newPaymentId: id }),
+  onBill("reversePayment", { paymentId: id, reason }),
+  onBill("correctMethod", { paymentId: id, newPaymentId: id, reason }),
+  onBill("refund", {
+    refundId: id,
+    paymentId: id.optional(),
+    amount: pence.optional(),
+    lines: forEachLine(lineQty).optional(),
+    restock: z.boolean().optional(),
+    reason,
+  }),
+  onBill("resolveRefund", { refundId: id, ...answer }),
+  onBill("writeOff", { reason }),
+  onBill("fireCourse", { course: z.enum(COURSES) }),
+  onBill("markToldKitchen", { orderId: id }),
+  z.object({
+    type: z.literal("setKitchenStatus"),
+    ticketId: id,
+    lineIds: z.array(id).max(LIMITS.orderLines),
+    status: z.enum(KITCHEN_STATUSES),
+  }),
+  z.object({ type: z.literal("setRemaining"), productId: id, remaining: z.int().nullable() }),
+]);
+
+/** Fails to compile if an action is added to core without a schema here. */
+export const EVERY_ACTION_HAS_A_SCHEMA: Exclude<Action["type"], "recordHold"> extends z.output<
+  typeof action
+>["type"]
+  ? true
+  : never = true;
+
+export const commandSchema: z.ZodType<SentCommand> = z.object({
+  id,
+  venueId: id,
+  trial: z.boolean(),
+  at: instant,
+  staffId: id.nullable(),
+  deviceId: id.nullable(),
+  approvedBy: z.null().catch(null),
+  offline: z.boolean(),
+  committed: z.boolean(),
+  resent: z.literal(true).optional(),
+  approval: z.object({ staffId: id, sealedPin: z.string().max(200) }).optional(),
+  action,
+});

@@ -1,0 +1,7 @@
+import { watchBills } from "./attention";
+import { auditBills } from "./auditBills";
+import { writeLedger } from "./ledger";
+import type { BillHook } from "./runCommand";
+
+/** All that follows on the server from a change to a bill, in order. */
+export const BILL_HOOKS: BillHook[] = [writeLedger, auditBills, watchBills];

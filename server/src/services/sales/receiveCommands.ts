@@ -1,0 +1,251 @@
+import { may } from "@tillhouse/core/access/roles";
+import { openPin } from "@tillhouse/core/access/sealedPin";
+import { isServerOnly, tendersOf } from "@tillhouse/core/commands/approval";
+import type { Action, Command } from "@tillhouse/core/commands/types";
+import { clash, forbidden, notFound, Refusal } from "@tillhouse/core/refusal";
+import type { Attention } from "@tillhouse/core/sync/attention";
+import type { BatchReply, CommandResult, SentCommand } from "@tillhouse/core/sync/protocol";
+import { z } from "zod";
+import { isOutage } from "../../infrastructure/database/errors";
+import { prepared } from "../../infrastructure/database/prepared";
+import type { Tables } from "../../infrastructure/database/tables";
+import { logFailure } from "../../infrastructure/log";
+import { digest } from "../../infrastructure/secrets";
+import { readCursor } from "../../infrastructure/store/changes";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { checkApproval } from "../access/pins";
+import { actorOf, type Session } from "../access/sessions";
+import type { Context } from "../context";
+import * as field from "../fields";
+import { STAFF, venueOf } from "../kinds";
+import { parseInput, STATUS_OF } from "../validation";
+import { fileAttention } from "./attention";
+import { checkAndRun } from "./checkSale";
+import { commandSchema } from "./commandSchema";
+import type { ServerCommand } from "./runCommand";
+
+/** A command after the checks that happen outside the write. */
+interface Arrival {
+  command: ServerCommand;
+  /** Why its approval failed. That matters only if the command turns out to be new. */
+  refusal?: Refusal;
+}
+
+/** One that does not fit the schema, and what could be made out of it. */
+interface Unreadable {
+  id: string;
+  isSale: boolean;
+  refusal: Refusal;
+}
+
+const selectOutcomes = prepared((db, { venueId, id }: { venueId: string; id: string }) =>
+  db
+    .selectFrom("commands")
+    .select(["outcome", "fingerprint", "refusal"])
+    .where("venueId", "=", venueId)
+    .where("id", "=", id),
+);
+
+const insertOutcome = prepared(
+  (
+    db,
+    { venueId, id, outcome, fingerprint, type, receivedAt, deviceId, refusal }: Tables["commands"],
+  ) =>
+    db
+      .insertInto("commands")
+      .values({ venueId, id, outcome, fingerprint, type, receivedAt, deviceId, refusal }),
+);
+
+/** A fault in our own code refuses one command, so that it cannot jam the queue behind it. */
+function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  if (isOutage(error)) throw error;
+  logFailure("Applying a command", error);
+  return new Refusal("invalid", "not_applied", "The server could not apply that.");
+}
+
+const refused = (id: string, { kind, code, message, fields }: Refusal): CommandResult => ({
+  id,
+  ok: false,
+  status: STATUS_OF[kind],
+  problem: { code, message, fields },
+});
+
+const envelope = z
+  .object({ id: field.id, venueId: field.id, committed: z.boolean() })
+  .partial()
+  .catch({});
+
+async function admit(
+  context: Context,
+  session: Session,
+  raw: unknown,
+): Promise<Arrival | Unreadable> {
+  let sent: SentCommand;
+  try {
+    sent = parseInput(commandSchema, raw);
+  } catch (error) {
+    const { id = "", venueId, committed } = envelope.parse(raw);
+    return {
+      id,
+      isSale: id !== "" && venueId === session.venueId && committed === true,
+      refusal: asRefusal(error),
+    };
+  }
+  const { approval, ...command } = {
+    ...sent,
+    resent: sent.resent && sent.at <= context.identity.epochBegan,
+  };
+  if (command.venueId !== session.venueId)
+    return { id: command.id, isSale: false, refusal: notFound("venue") };
+  if (!approval) return { command };
+  const earlier = await selectOutcomes(context.db, command);
+  if (earlier.some(({ outcome }) => outcome !== "declined")) return { command };
+  try {
+    const pin = openPin(approval.sealedPin, command.id, context.identity.openKey);
+    const approvedBy = await checkApproval(context, session, {
+      pin,
+      staffId: approval.staffId,
+      resent: command.resent,
+    });
+    return { command: { ...command, approvedBy } };
+  } catch (error) {
+    return { command, refusal: asRefusal(error) };
+  }
+}
+
+const KITCHEN_ACTIONS = new Set<Action["type"]>(["setKitchenStatus", "setRemaining"]);
+
+function checkAllowed({ access }: Session, { action, resent }: ServerCommand): void {
+  if (!may(access, "sell") && !KITCHEN_ACTIONS.has(action.type))
+    throw forbidden("The kitchen's sign-in cannot do that.");
+  const claimsTerminal = tendersOf(action).some(
+    ({ route, pending }) => route === "terminal" && !pending,
+  );
+  if (isServerOnly(action) || (claimsTerminal && !resent))
+    throw forbidden("Only the server can record that payment.");
+}
+
+/**
+ * A shared device checks PINs itself, and a queue may hold the work of whoever had the device
+ * before, so those name their own staff. Otherwise it is whoever the server last saw.
+ */
+async function staffFor(
+  tx: VenueTx,
+  session: Session,
+  { staffId, offline, committed }: Command,
+): Promise<string | null> {
+  const named = staffId ? await tx.get(STAFF, staffId) : undefined;
+  if (named && !named.active && !committed) throw forbidden(`${named.name} no longer has access.`);
+  const believed = session.shared || offline || !named?.active || staffId === session.staffId;
+  return named && believed ? named.id : tx.actor.staffId;
+}
+
+/** The command with everything that the server knows better put right. */
+async function trusted(
+  tx: VenueTx,
+  session: Session,
+  command: ServerCommand,
+): Promise<ServerCommand> {
+  const venue = await venueOf(tx);
+  // A clock that is a little out is brought into range. One that is far out says nothing of the time.
+  const early = Date.parse(venue.createdAt) - Date.parse(command.at);
+  const at =
+    command.at > tx.now || early > 60_000 ? tx.now : early > 0 ? venue.createdAt : command.at;
+  return {
+    ...command,
+    at,
+    trial: venue.trial
+      ? command.trial || !command.resent
+      : command.trial && at <= (venue.liveAt ?? ""),
+    staffId: await staffFor(tx, session, command),
+    deviceId: session.id,
+  };
+}
+
+function fileRefusal(
+  tx: VenueTx,
+  id: string,
+  { code, message }: Pick<Refusal, "code" | "message">,
+  command: Command | null,
+): Promise<Attention> {
+  const billId = command && "billId" in command.action ? command.action.billId : null;
+  return fileAttention(tx, { id, kind: "refused", code, message, billId, command });
+}
+
+async function applyOnce(
+  tx: VenueTx,
+  session: Session,
+  { command, refusal }: Arrival,
+): Promise<CommandResult> {
+  const { id, action, committed, resent } = command;
+  const { db, venueId } = tx;
+  const fingerprint = digest(JSON.stringify(action));
+  // A late copy of a declined command must not succeed after staff were told no.
+  const earlier = (await selectOutcomes(db, { venueId, id })).sort(
+    (a, b) => Number(a.outcome === "declined") - Number(b.outcome === "declined"),
+  )[0];
+  if (earlier && (earlier.outcome !== "declined" || !(committed || resent))) {
+    if (earlier.fingerprint === fingerprint || resent) {
+      return earlier.refusal ? (JSON.parse(earlier.refusal) as CommandResult) : { id, ok: true };
+    }
+    const reused = clash("id_reused", "That id was already used for something else.");
+    if (committed) await fileRefusal(tx, id, reused, command);
+    return refused(id, reused);
+  }
+
+  const row = {
+    venueId,
+    id,
+    fingerprint,
+    type: action.type,
+    receivedAt: tx.now,
+    deviceId: session.id,
+  };
+  try {
+    if (refusal) throw refusal;
+    checkAllowed(session, command);
+    await tx.attempt(async () => checkAndRun(tx, session, await trusted(tx, session, command)));
+  } catch (error) {
+    const why = asRefusal(error);
+    const result = refused(id, why);
+    if (committed) await fileRefusal(tx, id, why, command);
+    // History is tried again while other devices resend what it depends on.
+    if (committed || !resent) {
+      await insertOutcome(db, {
+        ...row,
+        outcome: committed ? "filed" : "declined",
+        refusal: JSON.stringify(result),
+      });
+    }
+    return result;
+  }
+  await insertOutcome(db, { ...row, outcome: "applied", refusal: null });
+  return { id, ok: true };
+}
+
+/** Applies a device's commands in order, each exactly once and each on its own. */
+export async function receiveCommands(
+  context: Context,
+  session: Session,
+  batch: { commands: unknown[]; epoch?: string },
+): Promise<BatchReply> {
+  const { epoch } = context.identity;
+  if ((batch.epoch ?? epoch) !== epoch)
+    return { epoch, cursor: await readCursor(context.db, session.venueId), results: [] };
+  const arrivals: (Arrival | Unreadable)[] = [];
+  for (const raw of batch.commands) arrivals.push(await admit(context, session, raw));
+
+  const applyAll = async (tx: VenueTx): Promise<BatchReply> => {
+    const results: CommandResult[] = [];
+    for (const arrival of arrivals) {
+      if ("command" in arrival) results.push(await applyOnce(tx, session, arrival));
+      else {
+        if (arrival.isSale) await fileRefusal(tx, arrival.id, arrival.refusal, null);
+        results.push(refused(arrival.id, arrival.refusal));
+      }
+    }
+    return { epoch, cursor: tx.change, results };
+  };
+  return context.writeVenue(session.venueId, applyAll, { actor: actorOf(session) });
+}

@@ -1,0 +1,101 @@
+import { randomUUID } from "node:crypto";
+import type { Bill } from "@tillhouse/core/bills/types";
+import { applyCommand } from "@tillhouse/core/commands/apply";
+import { needsOf, productIdsNeeded, ticketIdsNeeded } from "@tillhouse/core/commands/needs";
+import type { Action, BillAction, Books, Command } from "@tillhouse/core/commands/types";
+import type { Ticket } from "@tillhouse/core/kitchen/types";
+import type { BillChange } from "@tillhouse/core/reports/ledger";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { BILLS, PRODUCTS, TICKETS, venueOf } from "../kinds";
+import { needBill, openTabsAt } from "./findBills";
+import { BILL_HOOKS } from "./hooks";
+
+export interface ServerCommand extends Command {
+  /** History sent again after a restore: it must start no card, printer or mail job. */
+  resent?: boolean;
+}
+
+/**
+ * Sees every bill that one command changed, inside its write and after they are stored.
+ * Throwing a `Refusal` undoes the command.
+ */
+export type BillHook = (
+  tx: VenueTx,
+  changes: readonly BillChange[],
+  command: ServerCommand,
+) => Promise<void>;
+
+async function loadBooks(tx: VenueTx, action: Action): Promise<Books> {
+  const needs = needsOf(action);
+  const seated = needs.tableId ? (await openTabsAt(tx, needs.tableId))[0] : undefined;
+  const bills = new Map<string, Bill>(seated && [[seated.id, seated]]);
+  for (const id of needs.billIds) {
+    let bill = await tx.get(BILLS, id);
+    for (; bill; bill = bill.mergedInto ? await tx.get(BILLS, bill.mergedInto) : undefined) {
+      bills.set(bill.id, bill);
+    }
+  }
+  const loaded = [...bills.values()];
+  const tickets = await tx.many(TICKETS, [...needs.ticketIds, ...ticketIdsNeeded(action, loaded)]);
+  const products = await tx.many(PRODUCTS, [
+    ...needs.productIds,
+    ...productIdsNeeded(action, loaded),
+  ]);
+  return {
+    venue: await venueOf(tx),
+    bill: (id) => bills.get(id),
+    ticket: (id) => tickets.get(id),
+    product: (id) => products.get(id),
+    openTabAt: () => seated,
+  };
+}
+
+const asServed = (ticket: Ticket): Ticket => ({
+  ...ticket,
+  lines: ticket.lines.map((line) => ({ ...line, status: "served" })),
+});
+
+/** Applies a command that is already trusted, with all that follows from it. */
+export async function runCommand(tx: VenueTx, command: ServerCommand): Promise<void> {
+  const books = await loadBooks(tx, command.action);
+  const { bills, tickets, products } = applyCommand(books, command);
+  for (const bill of bills) await tx.put(BILLS, bill);
+  // What happened before a restore, or before the venue existed, must not be cooked again.
+  const isHistory = command.resent || command.at < (await venueOf(tx)).createdAt;
+  for (const ticket of tickets) {
+    await tx.put(TICKETS, isHistory && !books.ticket(ticket.id) ? asServed(ticket) : ticket);
+  }
+  for (const product of products) await tx.put(PRODUCTS, product);
+  if (bills.length === 0) return;
+  const changes = bills.map((after) => ({ before: books.bill(after.id), after }));
+  for (const hook of BILL_HOOKS) await hook(tx, changes, command);
+}
+
+export async function commandFor<A extends Action>(
+  tx: VenueTx,
+  action: A,
+  envelope: Partial<Omit<Command, "action">> = {},
+): Promise<Command<A>> {
+  return {
+    id: randomUUID(),
+    venueId: tx.venueId,
+    trial: (await venueOf(tx)).trial,
+    at: tx.now,
+    ...tx.actor,
+    approvedBy: null,
+    offline: false,
+    committed: false,
+    ...envelope,
+    action,
+  };
+}
+
+/** Does an action now, as whoever is writing, and gives the bill as it leaves it. */
+export async function issue(
+  tx: VenueTx,
+  action: BillAction,
+  envelope?: Partial<Omit<Command, "action">>,
+): Promise<Bill> {
+  await runCommand(tx, await commandFor(tx, action, envelope));
+  return needBill(tx, action.billId);
+}

@@ -1,0 +1,183 @@
+import type { LineFigures } from "@tillhouse/core/bills/figures";
+import { changeFor, isReversed, refundableOf } from "@tillhouse/core/bills/payments";
+import { figuresOf } from "@tillhouse/core/bills/totals";
+import type { Bill, Order, Payment, Refund } from "@tillhouse/core/bills/types";
+import { groupBy, sumBy } from "@tillhouse/core/collections";
+import type { Ticket } from "@tillhouse/core/kitchen/types";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
+import { TICKETS } from "../kinds";
+
+/* A bill as the REST API shows it: as tabs, orders, payments and refunds. */
+
+const placeOf = (bill: Bill): object => ({
+  venueId: bill.venueId,
+  billId: bill.id,
+  tabId: bill.kind === "tab" ? bill.id : null,
+  orderId: bill.kind === "tab" ? null : (bill.orders[0]?.id ?? null),
+});
+
+export function viewPayment(payment: Payment, bill: Bill): object {
+  const { at: createdAt, closesTab: _closesTab, ...fields } = payment;
+  const reversed = isReversed(bill, payment);
+  const stands = payment.status === "succeeded" && !reversed;
+  const refunded = stands ? payment.amount - refundableOf(bill, payment) : 0;
+  const inFull = reversed || (refunded > 0 && refunded === payment.amount);
+  return {
+    ...fields,
+    ...placeOf(bill),
+    status: inFull ? "refunded" : payment.status,
+    change: changeFor(payment),
+    refunded,
+    reversed,
+    createdAt,
+  };
+}
+
+export const viewRefund = ({ at: createdAt, ...refund }: Refund, bill: Bill): object => ({
+  ...refund,
+  ...placeOf(bill),
+  createdAt,
+});
+
+function viewLine(
+  { line, rows, subtotal, total }: LineFigures,
+  ticket: Ticket | undefined,
+): object {
+  const { id, orderId, productId, name, qty, unitPrice, modifiers, note, vatRate, course } = line;
+  return {
+    ...{ id, orderId, productId, name, qty, unitPrice, modifiers, note, vatRate, course },
+    kitchenStatus: ticket?.lines.find((each) => each.id === line.ticketLineId)?.status ?? "new",
+    promoId: rows.find(({ promoId }) => promoId)?.promoId ?? null,
+    rows,
+    subtotal,
+    total,
+  };
+}
+
+function statusOf(order: Order, lines: readonly LineFigures[], bill: Bill): string {
+  if (lines.every(({ line }) => line.qty === 0)) return "void";
+  if (bill.status === "closed" || lines.every(({ line }) => line.paidQty >= line.qty))
+    return "paid";
+  return order.sentAt ? "sent" : "open";
+}
+
+export async function viewOrders(
+  records: VenueReader,
+  bill: Bill,
+  orders: readonly Order[] = bill.orders,
+): Promise<object[]> {
+  const figures = figuresOf(bill);
+  const byOrder = groupBy(figures.lines, ({ line }) => line.orderId);
+  const tickets = await records.many(
+    TICKETS,
+    orders.map(({ id }) => id),
+  );
+  const ofSale = bill.kind !== "tab" && {
+    vat: figures.vat,
+    paid: figures.paid,
+    balance: figures.balance,
+    payments: bill.payments.map((payment) => viewPayment(payment, bill)),
+  };
+  return orders.map((order) => {
+    const lines = byOrder.get(order.id) ?? [];
+    const [subtotal, total] = [
+      sumBy(lines, (line) => line.subtotal),
+      sumBy(lines, (line) => line.total),
+    ];
+    return {
+      ...order,
+      venueId: bill.venueId,
+      billId: bill.id,
+      tabId: bill.kind === "tab" ? bill.id : null,
+      tableId: bill.tableId,
+      customerId: bill.customerId,
+      number: bill.number,
+      status: statusOf(order, lines, bill),
+      lines: lines.flatMap((line) =>
+        line.line.qty > 0 ? viewLine(line, tickets.get(order.id)) : [],
+      ),
+      voids: bill.voids.filter(({ orderId }) => orderId === order.id),
+      subtotal,
+      discountTotal: subtotal - total,
+      total,
+      ...ofSale,
+    };
+  });
+}
+
+export function viewTab(bill: Bill): object {
+  const {
+    id,
+    venueId,
+    name,
+    number,
+    status,
+    tableId,
+    guests,
+    customerId,
+    openedAt,
+    closedAt,
+    servicePercent,
+  } = bill;
+  const {
+    subtotal,
+    discountTotal,
+    serviceCharge,
+    total,
+    paid,
+    pending,
+    tips,
+    writtenOff,
+    balance,
+    vat,
+    parts,
+  } = figuresOf(bill);
+  return {
+    ...{
+      id,
+      venueId,
+      name,
+      number,
+      status,
+      tableId,
+      guests,
+      customerId,
+      openedAt,
+      closedAt,
+      servicePercent,
+    },
+    ...{
+      subtotal,
+      discountTotal,
+      serviceCharge,
+      total,
+      paid,
+      pending,
+      tips,
+      writtenOff,
+      balance,
+      vat,
+    },
+    preAuthId: bill.holds.findLast((hold) => hold.status === "held")?.id ?? null,
+    orderIds: bill.orders.map((order) => order.id),
+    split: parts[0] && {
+      mode: bill.splitMode ?? parts[0].mode,
+      parts: parts.map(({ part, amount, paid, pending, balance, settled, vat }) => ({
+        part,
+        amount,
+        paid,
+        pending,
+        balance,
+        settled,
+        vat,
+      })),
+    },
+  };
+}
+
+/** A tab with its orders and payments. */
+export const viewWholeTab = async (records: VenueReader, bill: Bill): Promise<object> => ({
+  ...viewTab(bill),
+  orders: await viewOrders(records, bill),
+  payments: bill.payments.map((payment) => viewPayment(payment, bill)),
+});

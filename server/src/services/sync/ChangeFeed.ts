@@ -1,0 +1,82 @@
+import type { VenueNews } from "../../infrastructure/events/EventHub";
+import { logFailure } from "../../infrastructure/log";
+import { type ChangeSet, readChanges } from "../../infrastructure/store/changes";
+import { findSession, type Session } from "../access/sessions";
+import type { Context } from "../context";
+import { serialiseChanges } from "./serialise";
+
+export interface Outlet {
+  send(changes: string): void;
+  /** The device reconnects, and is told then if it has been signed out. */
+  end(): void;
+}
+
+/** One device's changes, in order and with no gaps, from its cursor on. */
+export class ChangeFeed {
+  private steps: Promise<void> = Promise.resolve();
+  private stopped = false;
+  private readonly stopListening: () => void;
+
+  constructor(
+    private readonly context: Context,
+    private session: Session,
+    private cursor: number | null,
+    private readonly outlet: Outlet,
+  ) {
+    this.stopListening = context.events.listen(session.venueId, (news) =>
+      this.inTurn(() => this.pass(news)),
+    );
+    this.inTurn(async () => this.send(await this.missed()));
+  }
+
+  /** Finds what no notice told of: an expired session, or a write by another process. */
+  check(): void {
+    this.inTurn(async () => {
+      await this.renewSession();
+      const changes = await this.missed();
+      if (changes.cursor !== this.cursor) this.send(changes);
+    });
+  }
+
+  stop(): void {
+    if (this.stopped) return;
+    this.stopped = true;
+    this.stopListening();
+    this.outlet.end();
+  }
+
+  private inTurn(step: () => Promise<void>): void {
+    this.steps = this.steps
+      .then(() => (this.stopped ? undefined : step()))
+      .catch((error) => {
+        if (!this.stopped) logFailure("Sending changes", error);
+        this.stop();
+      });
+  }
+
+  private async pass({ changes, sessionsChanged }: VenueNews): Promise<void> {
+    const cursor = this.cursor ?? 0;
+    const followsOn = changes.since !== null && changes.since <= cursor;
+    // A missed notice, or one read late from another server, may hide a sign-out.
+    if (sessionsChanged || changes.cursor !== cursor + 1) await this.renewSession();
+    if (changes.cursor <= cursor) return;
+    if (followsOn) this.send(changes, cursor);
+    else this.send(await this.missed());
+  }
+
+  private async renewSession(): Promise<void> {
+    const session = await findSession(this.context, this.session.tokenHash);
+    if (session) this.session = session;
+    else this.stop();
+  }
+
+  private missed(): Promise<ChangeSet> {
+    return readChanges(this.context, this.session.venueId, this.cursor, this.context.clock());
+  }
+
+  private send(changes: ChangeSet, since = changes.since): void {
+    this.cursor = changes.cursor;
+    if (!this.stopped)
+      this.outlet.send(serialiseChanges(this.context, this.session, changes, since));
+  }
+}
