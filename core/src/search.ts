@@ -1,4 +1,4 @@
-const fold = (text: string): string =>
+export const fold = (text: string): string =>
   text
     .normalize("NFD")
     .replace(/[\u0300-\u036f'’]/g, "")

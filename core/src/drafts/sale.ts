@@ -3,7 +3,7 @@ import { figuresOf } from "../bills/totals";
 import type { Bill, Channel, RungLine } from "../bills/types";
 import { applyCommand } from "../commands/apply";
 import type { BillAction, BillActionOf, Books } from "../commands/types";
-import { toInstant } from "../time/venueTime";
+import { notFound } from "../refusal";
 import type { Venue } from "../venue/types";
 import { qtyOf } from "./lines";
 import type { Draft } from "./types";
@@ -35,32 +35,38 @@ export function roundAction(
   return { type: "addOrder", billId, order, ...(!stored && { opening }) };
 }
 
-function billWithDraft(venue: Venue, stored: Bill | undefined, draft: Draft): Bill | undefined {
+/** One bill as an action would leave it, if a manager allowed it. */
+export function billAfter(venue: Venue, bill: Bill | undefined, action: BillAction): Bill {
+  const books: Books = {
+    venue,
+    bill: (id) => (id === bill?.id ? bill : undefined),
+    ticket: () => undefined,
+    product: () => undefined,
+    openTabAt: () => undefined,
+  };
+  const [after] = applyCommand(books, {
+    id: `preview ${bill?.commandIds.length ?? 0}`,
+    venueId: venue.id,
+    trial: venue.trial,
+    at: bill?.openedAt ?? venue.createdAt,
+    staffId: null,
+    deviceId: null,
+    approvedBy: "preview",
+    offline: false,
+    committed: false,
+    action,
+  }).bills;
+  if (!after) throw notFound("tab");
+  return after;
+}
+
+function billWithDraft(venue: Venue, stored: Bill | undefined, draft: Draft): Bill {
   const { billId, opening, lines, orderId } = draft;
   const takesRound = stored?.status === "open" && !stored.orders.some(({ id }) => id === orderId);
   if (stored && (lines.length === 0 || !takesRound)) return stored;
   const action: BillAction =
     lines.length > 0 ? roundAction(draft, stored, "till") : { type: "openBill", billId, opening };
-  const books: Books = {
-    venue,
-    bill: (id) => (id === billId ? stored : undefined),
-    ticket: () => undefined,
-    product: () => undefined,
-    openTabAt: () => undefined,
-  };
-  const [bill] = applyCommand(books, {
-    id: orderId,
-    venueId: venue.id,
-    trial: venue.trial,
-    at: lines[0]?.rungAt ?? toInstant(0),
-    staffId: null,
-    deviceId: null,
-    approvedBy: null,
-    offline: false,
-    committed: false,
-    action,
-  }).bills;
-  return bill;
+  return billAfter(venue, stored, action);
 }
 
 const known = new WeakMap<object, { venue: Venue; sale: Sale }>();

@@ -1,0 +1,91 @@
+import { qtyOf } from "@tillhouse/core/drafts/lines";
+import { saleTitle } from "@tillhouse/core/drafts/sale";
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { Row } from "@/components/common/Flex";
+import { GlyphButton } from "@/components/common/GlyphButton";
+import { useMoney } from "@/context/currency";
+import { AllergenFilter } from "../menu/AllergenFilter";
+import { CategoryTabs } from "../menu/CategoryTabs";
+import { MenuSearch } from "../menu/MenuSearch";
+import { ProductGrid } from "../menu/ProductGrid";
+import { PromotionPill } from "../menu/PromotionPill";
+import { SaleFacts } from "../order/SaleHeader";
+import { SendButton } from "../order/SendButton";
+import { leaveSale } from "../pad/switching";
+import { useActiveBillId, useSale } from "../pad/useSale";
+import { useStyles } from "./Handheld.styles";
+import { LineBar } from "./LineBar";
+
+interface HandheldMenuProps {
+  onShowOrder: () => void;
+}
+
+function Heading(): ReactElement {
+  const styles = useStyles();
+  const sale = useSale(useActiveBillId());
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText variant="title" role="heading" aria-level={1} numberOfLines={1}>
+          {sale && saleTitle(sale.bill)}
+        </AppText>
+        {sale && <SaleFacts sale={sale} />}
+      </View>
+      <PromotionPill style={styles.promotion} />
+    </View>
+  );
+}
+
+function OrderBar({ onShowOrder }: HandheldMenuProps): ReactElement | null {
+  const styles = useStyles();
+  const money = useMoney();
+  const sale = useSale(useActiveBillId());
+  if (!sale) return null;
+  const { bill, figures, unsentQty } = sale;
+  const isSending = bill.kind !== "counter" && unsentQty > 0;
+  const total = money(figures.balance);
+  return (
+    <Row style={styles.inset}>
+      <GlyphButton
+        icon="chevron-back"
+        label="Tables"
+        size="large"
+        onPress={leaveSale}
+        style={styles.back}
+      />
+      <ActionButton
+        label={isSending ? `Order ${total}` : `Order and pay · ${total}`}
+        aria-label={`Order, ${qtyOf(bill.lines)} in all, ${total}`}
+        weight={isSending || bill.lines.length === 0 ? "outline" : "filled"}
+        size="large"
+        onPress={onShowOrder}
+        style={styles.order}
+      />
+      {isSending && <SendButton qty={unsentQty} />}
+    </Row>
+  );
+}
+
+/** One column, with the categories, the last line and the total all under the thumb. */
+export function HandheldMenu({ onShowOrder }: HandheldMenuProps): ReactElement {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  return (
+    <View role="region" aria-label="Menu" style={styles.screen}>
+      <Heading />
+      <View style={styles.tools}>
+        <MenuSearch />
+        <AllergenFilter compact />
+      </View>
+      <ProductGrid width={width} />
+      <View style={styles.dock}>
+        <LineBar />
+        <CategoryTabs width={width} lines={1} />
+        <OrderBar onShowOrder={onShowOrder} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import { counterDraft } from "@tillhouse/core/drafts/pad";
+import { tablesInOrder } from "@tillhouse/core/drafts/tables";
+import type { ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import { lockDevice } from "@/components/access/autoLock";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Row } from "@/components/common/Flex";
+import { present } from "@/components/common/layers";
+import { LastSale } from "@/components/pay/LastSale";
+import { SyncPill } from "@/components/sync/SyncPill";
+import { useMoney } from "@/context/currency";
+import { useAppNavigation } from "@/navigation/routes";
+import { useCopy } from "@/sync/copy";
+import { useSession } from "@/sync/session";
+import { KitchenOutage } from "../order/KitchenOutage";
+import { usePad } from "../pad/store";
+import { showCounter, showSale, showTable } from "../pad/switching";
+import { useSale } from "../pad/useSale";
+import { showChoice } from "../ringing/saleActions";
+import { NamedTabs } from "../tables/NamedTabs";
+import { TableGrid } from "../tables/TableGrid";
+import { TabPicker, type TabChoice } from "../tables/TabPicker";
+import { useStyles } from "./Handheld.styles";
+
+async function askForName(): Promise<void> {
+  const choice = await present<TabChoice>((done) => (
+    <TabPicker title="Named tab" action="Open tab" namesOnly onDone={done} />
+  ));
+  if (choice) showChoice(choice);
+}
+
+/** Where a handheld starts, and returns after each round. */
+export function TablePicker(): ReactElement {
+  const styles = useStyles();
+  const money = useMoney();
+  const navigation = useAppNavigation();
+  const name = useSession().user?.name ?? "";
+  const hasTables = useCopy((copy) => tablesInOrder(copy.table).length > 0);
+  const counter = useSale(usePad(({ pad, staffId }) => counterDraft(pad, staffId)?.billId ?? ""));
+  return (
+    <View style={styles.screen}>
+      <View style={styles.header}>
+        <AppText variant="title" role="heading" aria-level={1} grow>
+          {hasTables ? "Pick a table" : "Pick a tab"}
+        </AppText>
+        <SyncPill onPress={() => navigation.navigate("Attention")} />
+        <ActionButton
+          label={name.split(" ")[0] ?? name}
+          aria-label={`Lock: ${name} is on`}
+          icon="lock-closed-outline"
+          onPress={() => lockDevice()}
+          style={styles.user}
+        />
+      </View>
+      <ScrollView contentContainerStyle={styles.tables}>
+        <TableGrid columns={3} height={100} onPick={(table) => showTable(table)} />
+        <NamedTabs onPick={showSale} />
+        {!hasTables && (
+          <EmptyState
+            icon="grid-outline"
+            title="No tables yet"
+            message="Open a tab by name, or sell without one."
+          />
+        )}
+      </ScrollView>
+      <View style={styles.dock}>
+        <KitchenOutage style={styles.inset} />
+        <LastSale compact style={styles.inset} />
+        <Row style={styles.inset}>
+          <ActionButton label="Named tab" size="large" onPress={askForName} style={styles.even} />
+          <ActionButton
+            label="No table"
+            detail={counter?.bill.lines.length ? money(counter.figures.balance) : undefined}
+            size="large"
+            grow
+            onPress={showCounter}
+            style={styles.even}
+          />
+        </Row>
+      </View>
+    </View>
+  );
+}

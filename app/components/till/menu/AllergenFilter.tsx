@@ -1,0 +1,72 @@
+import { allergenList } from "@tillhouse/core/drafts/allergenFilter";
+import { ALLERGEN_NAMES, ALLERGENS, type Allergen } from "@tillhouse/core/menu/allergens";
+import { useState, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Sheet } from "@/components/common/Sheet";
+import { ChoiceGrid } from "../prompts/ChoiceGrid";
+import { useMenuView } from "./menuView";
+
+const avoid = (avoided: Allergen[]): void => useMenuView.setState({ avoided });
+
+export function AllergenFilter({ compact }: { compact: boolean }): ReactElement {
+  const avoided = useMenuView((view) => view.avoided);
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const isOn = avoided.length > 0;
+  const named = allergenList(avoided).toLowerCase();
+  const summary = avoided.length > 1 ? `${avoided.length} allergens` : `No ${named}`;
+
+  return (
+    <>
+      <ActionButton
+        icon="warning-outline"
+        label={isOn ? summary : compact ? "" : "Allergens"}
+        aria-label={isOn ? `Allergens: no ${named}` : "Allergens"}
+        weight={isOn ? "filled" : "outline"}
+        tone={isOn ? "danger" : "neutral"}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet
+          title="What must the guest avoid?"
+          subtitle="The menu dims what they cannot have, and whatever has no allergens recorded."
+          onClose={close}
+          footer={
+            <>
+              <ActionButton
+                label="Clear"
+                size="large"
+                disabled={!isOn}
+                onPress={() => {
+                  avoid([]);
+                  close();
+                }}
+              />
+              <ActionButton
+                label="Show the menu"
+                weight="filled"
+                size="large"
+                grow
+                onPress={close}
+              />
+            </>
+          }
+        >
+          <ChoiceGrid columns={3}>
+            {ALLERGENS.map((allergen) => (
+              <ActionButton
+                key={allergen}
+                label={ALLERGEN_NAMES[allergen]}
+                grow
+                selected={avoided.includes(allergen)}
+                onPress={() =>
+                  avoid(ALLERGENS.filter((each) => avoided.includes(each) !== (each === allergen)))
+                }
+              />
+            ))}
+          </ChoiceGrid>
+        </Sheet>
+      )}
+    </>
+  );
+}

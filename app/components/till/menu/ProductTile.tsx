@@ -1,0 +1,120 @@
+import { NOT_RECORDED, whyUnsuitable } from "@tillhouse/core/drafts/allergenFilter";
+import { qtyByProduct } from "@tillhouse/core/drafts/lines";
+import { activeBillId, draftFor } from "@tillhouse/core/drafts/pad";
+import { optionsChosen, shelfPrice } from "@tillhouse/core/drafts/prompts";
+import { defaultChoices } from "@tillhouse/core/menu/modifiers";
+import { groupsOf } from "@tillhouse/core/menu/ringLine";
+import type { Product, Promotion } from "@tillhouse/core/menu/types";
+import { offersOn } from "@tillhouse/core/pricing/schedule";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { Pill, type PillProps } from "@/components/common/Pill";
+import { Touch } from "@/components/common/Touch";
+import { useMoney } from "@/context/currency";
+import { useCopy } from "@/sync/copy";
+import { usePad } from "../pad/store";
+import { ringProduct } from "../ringing/ring";
+import { setSearch, showInfo, useMenuView } from "./menuView";
+import { useStyles } from "./ProductTile.styles";
+import { secondaryPress } from "./secondaryPress";
+
+const useUnsentCount = (productId: string): number =>
+  usePad(({ pad, staffId }) => {
+    const lines = draftFor(pad, activeBillId(pad, staffId) ?? "")?.lines;
+    return (lines && qtyByProduct(lines).get(productId)) ?? 0;
+  });
+
+function Count({ productId }: { productId: string }): ReactElement | null {
+  const styles = useStyles();
+  const count = useUnsentCount(productId);
+  if (count === 0) return null;
+  return (
+    <View aria-hidden testID={`count ${productId}`} style={styles.count}>
+      <AppText variant="label" tone="onAccent" tabular>
+        {count}
+      </AppText>
+    </View>
+  );
+}
+
+export function pickProduct(product: Product): void {
+  if (useMenuView.getState().search !== "") setSearch("");
+  void ringProduct(product);
+}
+
+interface ProductTileProps {
+  product: Product;
+  hue: string | undefined;
+  running: readonly Promotion[];
+}
+
+export const ProductTile = memo(function ProductTile({
+  product,
+  hue,
+  running,
+}: ProductTileProps): ReactElement {
+  const styles = useStyles();
+  const money = useMoney();
+  const avoided = useMenuView((view) => view.avoided);
+  const allGroups = useCopy((copy) => copy.modifierGroup);
+  const { id, name, remaining, openPrice } = product;
+
+  const groups = groupsOf({ modifierGroup: (groupId) => allGroups[groupId] }, product);
+  const usual = optionsChosen(groups, defaultChoices(groups));
+  const offers = offersOn(id, running);
+  const { now, usually } = shelfPrice(product.price, usual, offers);
+  const isReduced = !openPrice && now < usually;
+  const unsuitable = whyUnsuitable(product.allergens, usual, avoided);
+  const multibuy = offers.find(({ type }) => type === "multibuy");
+  const isDimmed = remaining === 0 || unsuitable !== null;
+
+  let flag: PillProps | undefined;
+  if (remaining === 0) flag = { label: "Sold out" };
+  else if (unsuitable)
+    flag = { label: unsuitable, tone: unsuitable === NOT_RECORDED ? "warning" : "bad" };
+  else if (remaining !== null) flag = { label: `${remaining} left`, tone: "warning" };
+  else if (multibuy) flag = { label: multibuy.name, tone: "good" };
+
+  const price = openPrice ? "Open price" : money(now);
+  const spoken = [name, price, isReduced && `usually ${money(usually)}`, flag?.label];
+  return (
+    <View style={styles.cell}>
+      <Touch
+        aria-label={spoken.filter(Boolean).join(", ")}
+        onPress={() => pickProduct(product)}
+        {...secondaryPress("Product information", () => showInfo(id))}
+        pressedStyle={styles.pressed}
+        style={[styles.tile, isDimmed && styles.dimmed]}
+      >
+        <View style={[styles.stripe, { backgroundColor: hue }, isDimmed && styles.faded]} />
+        <AppText
+          variant="strong"
+          tone={isDimmed ? "muted" : "text"}
+          numberOfLines={3}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+        <View style={styles.foot}>
+          <AppText
+            variant="label"
+            tone={isReduced && !isDimmed ? "good" : "muted"}
+            tabular
+            style={styles.price}
+          >
+            {price}
+            {isReduced && " "}
+            {isReduced && (
+              <AppText variant="small" tone="muted" tabular style={styles.was}>
+                {money(usually)}
+              </AppText>
+            )}
+          </AppText>
+          {flag && <Pill {...flag} style={styles.pill} />}
+        </View>
+      </Touch>
+      <Count productId={id} />
+    </View>
+  );
+});

@@ -1,0 +1,23 @@
+import { themedStyles } from "@/theme/themedStyles";
+import { space, TARGET } from "@/theme/tokens";
+
+export const useStyles = themedStyles((colors) => ({
+  row: {
+    justifyContent: "center",
+    minHeight: TARGET,
+    paddingHorizontal: space.lg,
+    paddingVertical: 5,
+    outlineOffset: -2,
+  },
+  selected: { backgroundColor: colors.accentTint },
+  head: { flexDirection: "row", gap: space.sm },
+  qty: { minWidth: 20 },
+  detail: { paddingLeft: 28 },
+  struck: { textDecorationLine: "line-through" },
+  editor: {
+    gap: 6,
+    paddingHorizontal: space.lg,
+    paddingBottom: 10,
+    backgroundColor: colors.accentTint,
+  },
+}));

@@ -1,0 +1,80 @@
+import type { VoidedItem } from "@tillhouse/core/bills/types";
+import type { LineView } from "@tillhouse/core/drafts/lineView";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+import { shallow } from "zustand/shallow";
+import { AppText } from "@/components/common/AppText";
+import { Touch } from "@/components/common/Touch";
+import { toggleLine } from "../ringing/selection";
+import { useStyles } from "./LineRow.styles";
+
+interface LineRowProps {
+  view: LineView;
+  selected: boolean;
+}
+
+function Line({ view, selected }: LineRowProps): ReactElement {
+  const styles = useStyles();
+  const { id, qty, name, amount, details, savings, note, allergy } = view;
+  return (
+    <Touch
+      aria-label={[`${qty} ${name}`, details, note, savings, amount].filter(Boolean).join(", ")}
+      aria-expanded={selected}
+      onPress={() => toggleLine(id)}
+      style={[styles.row, selected && styles.selected]}
+    >
+      <View style={styles.head}>
+        <AppText variant="strong" tabular style={styles.qty}>
+          {qty}
+        </AppText>
+        <AppText variant={selected ? "strong" : "body"} grow>
+          {name}
+        </AppText>
+        <AppText variant="strong" tabular>
+          {amount}
+        </AppText>
+      </View>
+      {details !== "" && (
+        <AppText variant="small" tone="muted" style={styles.detail}>
+          {details}
+        </AppText>
+      )}
+      {note !== "" && (
+        <AppText
+          variant={allergy ? "label" : "small"}
+          tone={allergy ? "bad" : "text"}
+          style={styles.detail}
+        >
+          {note}
+        </AppText>
+      )}
+      {savings !== "" && (
+        <AppText variant="small" tone="good" tabular style={styles.detail}>
+          {savings}
+        </AppText>
+      )}
+    </Touch>
+  );
+}
+
+/** Every tap prices the whole round afresh, but only a line that now reads differently repaints. */
+export const LineRow = memo(Line, (a, b) => a.selected === b.selected && shallow(a.view, b.view));
+
+export function VoidedRow({ voided }: { voided: VoidedItem }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.head}>
+        <AppText tone="muted" tabular style={styles.qty}>
+          {voided.qty}
+        </AppText>
+        <AppText tone="muted" grow style={styles.struck}>
+          {voided.name}
+        </AppText>
+      </View>
+      <AppText variant="small" tone="muted" style={styles.detail}>
+        Voided: {voided.reason}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { row } from "@/theme/mixins";
+import { themedStyles } from "@/theme/themedStyles";
+import { space } from "@/theme/tokens";
+
+export const useStyles = themedStyles((colors) => ({
+  pane: { flex: 1, backgroundColor: colors.card },
+  header: {
+    ...row,
+    gap: space.sm,
+    minHeight: 72,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  titles: { flex: 1, minWidth: 0 },
+  lines: { flex: 1 },
+  linesContent: { flexGrow: 1, paddingBottom: space.sm },
+  caption: {
+    ...row,
+    gap: space.sm,
+    minHeight: 32,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+  },
+  inset: { marginHorizontal: space.lg, marginTop: space.sm },
+  aboveFoot: { marginHorizontal: space.lg, marginBottom: space.md },
+  foot: {
+    gap: space.sm,
+    padding: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  tight: { paddingHorizontal: space.xs },
+  send: { flex: 1.5, paddingHorizontal: space.xs },
+  // A thumb-sized target on a row of small type.
+  service: { ...row, gap: space.sm, minHeight: 44, marginVertical: -12 },
+}));

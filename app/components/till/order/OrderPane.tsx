@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { LastSale } from "@/components/pay/LastSale";
+import { QuickPay } from "@/components/pay/QuickPay";
+import { useActiveBillId, useSale } from "../pad/useSale";
+import { KitchenOutage } from "./KitchenOutage";
+import { useStyles } from "./Order.styles";
+import { OrderLines } from "./OrderLines";
+import { RoundSwitches } from "./RoundSwitches";
+import { SaleHeader } from "./SaleHeader";
+import { SendButton } from "./SendButton";
+import { Totals } from "./Totals";
+
+interface OrderPaneProps {
+  /** Icons in place of some words. */
+  compact: boolean;
+  /** Beneath the buttons that take money. */
+  children?: ReactNode;
+}
+
+/** The sale that the till is on: its lines, its total and the ways to finish it. */
+export function OrderPane({ compact, children }: OrderPaneProps): ReactElement | null {
+  const styles = useStyles();
+  const sale = useSale(useActiveBillId());
+  if (!sale) return null;
+  const { bill, unsentQty } = sale;
+  const isCounter = bill.kind === "counter";
+  return (
+    <View role="region" aria-label="Order" style={styles.pane}>
+      <SaleHeader sale={sale} compact={compact} />
+      <OrderLines sale={sale} />
+      <KitchenOutage style={styles.aboveFoot} />
+      {isCounter && <LastSale compact={compact} style={styles.aboveFoot} />}
+      <RoundSwitches sale={sale} />
+      <View style={styles.foot}>
+        <Totals sale={sale} />
+        <QuickPay bill={bill}>
+          {!isCounter && unsentQty > 0 && <SendButton qty={unsentQty} />}
+        </QuickPay>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { lastDrinks } from "@tillhouse/core/drafts/rounds";
+import { saleTitle } from "@tillhouse/core/drafts/sale";
+import { formatMinutes, minutesSince } from "@tillhouse/core/time/venueTime";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { GlyphButton } from "@/components/common/GlyphButton";
+import { useSession } from "@/sync/session";
+import { useNow } from "@/sync/time";
+import type { Sale } from "../pad/useSale";
+import { sameAgain } from "../ringing/ring";
+import { putOnTab } from "../ringing/saleActions";
+import { useStyles } from "./Order.styles";
+import { SaleOptions } from "./SaleOptions";
+
+export function SaleFacts({ sale }: { sale: Sale }): ReactElement {
+  const now = useNow(60_000);
+  const { user } = useSession();
+  const { bill, stored, draft } = sale;
+  const facts =
+    bill.kind === "counter"
+      ? [`${user?.name.split(" ")[0] ?? "Nobody"} is on`]
+      : [
+          !!bill.guests && `${bill.guests} ${bill.guests === 1 ? "guest" : "guests"}`,
+          stored ? `open ${formatMinutes(minutesSince(stored.openedAt, now))}` : "new tab",
+        ];
+  const text = [...facts, draft?.takeaway && "take away"].filter(Boolean).join(" · ");
+  return (
+    <AppText variant="small" tone="muted" numberOfLines={2}>
+      {text.charAt(0).toUpperCase() + text.slice(1)}
+    </AppText>
+  );
+}
+
+export function MoreButton({ sale, compact }: { sale: Sale; compact: boolean }): ReactElement {
+  const [openFor, setOpenFor] = useState<string | null>(null);
+  const open = (): void => setOpenFor(sale.billId);
+  return (
+    <>
+      {compact ? (
+        <GlyphButton icon="ellipsis-horizontal" label="More" onPress={open} />
+      ) : (
+        <ActionButton label="More" onPress={open} />
+      )}
+      {openFor === sale.billId && <SaleOptions sale={sale} onClose={() => setOpenFor(null)} />}
+    </>
+  );
+}
+
+export function SaleHeader({ sale, compact }: { sale: Sale; compact: boolean }): ReactElement {
+  const styles = useStyles();
+  const { bill, stored } = sale;
+  const isCounter = bill.kind === "counter";
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText variant="heading" role="heading" aria-level={1} numberOfLines={2}>
+          {saleTitle(bill)}
+        </AppText>
+        <SaleFacts sale={sale} />
+      </View>
+      {isCounter && (
+        <ActionButton label="Tab or table" icon={compact ? undefined : "add"} onPress={putOnTab} />
+      )}
+      {!isCounter && stored && lastDrinks(stored).length > 0 && (
+        <ActionButton
+          label="Same again"
+          icon={compact ? undefined : "repeat-outline"}
+          onPress={sameAgain}
+        />
+      )}
+      <MoreButton sale={sale} compact={compact || isCounter} />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { showToast } from "@/components/common/toast";
+import { useLayout } from "@/hooks/useLayout";
+import { readConnection } from "@/sync/connection";
+import { leaveSale } from "../pad/switching";
+import { orToast } from "../ringing/orToast";
+import { sendRound } from "../ringing/saleActions";
+import { useStyles } from "./Order.styles";
+
+const send = orToast(sendRound);
+
+/** A waiter's next job is at another table. */
+const sendAndLeave = orToast(async () => {
+  const note = await sendRound();
+  if (note === null) return;
+  leaveSale();
+  if (readConnection().online) showToast(note, { tone: "good" });
+});
+
+export function SendButton({ qty }: { qty: number }): ReactElement {
+  const styles = useStyles();
+  const { phone } = useLayout();
+  return (
+    <ActionButton
+      label={`Send ${qty}`}
+      icon="send"
+      weight="filled"
+      size="large"
+      onPress={phone ? sendAndLeave : send}
+      style={styles.send}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import type { Bill, BillLine } from "@tillhouse/core/bills/types";
+import { sumBy } from "@tillhouse/core/collections";
+import { lineView } from "@tillhouse/core/drafts/lineView";
+import { latestRounds, roundsOf, type Round } from "@tillhouse/core/drafts/rounds";
+import { Fragment, memo, useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Row } from "@/components/common/Flex";
+import { useCurrency } from "@/context/currency";
+import { askDiscount, comp, voidLine } from "../ringing/corrections";
+import { ringAnother } from "../ringing/ring";
+import { useSelection } from "../ringing/selection";
+import { useKeptInView } from "./keepInView";
+import { LineRow, VoidedRow } from "./LineRow";
+import { useStyles } from "./LineRow.styles";
+import { RoundHeading } from "./RoundHeading";
+
+/** A long night's tab opens as quickly as a short one. */
+const LINES_AT_FIRST = 30;
+
+function SentLineActions({ billId, line }: { billId: string; line: BillLine }): ReactElement {
+  const styles = useStyles();
+  const ref = useKeptInView(line);
+  return (
+    <View ref={ref} role="group" aria-label={`Change ${line.name}`} style={styles.editor}>
+      <Row gap={6}>
+        {line.productId !== null && (
+          <ActionButton label="Another" grow onPress={() => ringAnother(line)} />
+        )}
+        <ActionButton label="Discount" grow onPress={() => askDiscount(billId, line.id)} />
+        <ActionButton label="Comp" grow onPress={() => comp(billId, line.id)} />
+        <ActionButton label="Void" tone="danger" grow onPress={() => voidLine(billId, line)} />
+      </Row>
+    </View>
+  );
+}
+
+function SentRound({ billId, round }: { billId: string; round: Round }): ReactElement {
+  const currency = useCurrency();
+  const selectedId = useSelection(({ lineId }) =>
+    round.lines.some(({ line }) => line.id === lineId) ? lineId : null,
+  );
+  return (
+    <View>
+      <RoundHeading order={round.order} />
+      {round.lines.map((priced) => (
+        <Fragment key={priced.line.id}>
+          <LineRow view={lineView(priced, currency)} selected={priced.line.id === selectedId} />
+          {priced.line.id === selectedId && <SentLineActions billId={billId} line={priced.line} />}
+        </Fragment>
+      ))}
+      {round.voids.map((voided) => (
+        <VoidedRow key={voided.id} voided={voided} />
+      ))}
+    </View>
+  );
+}
+
+/** Drawn from the stored bill, so that ringing a new line leaves all of this alone. */
+export const SentRounds = memo(function SentRounds({ bill }: { bill: Bill }): ReactElement {
+  const [showsAll, setShowsAll] = useState(false);
+  const rounds = roundsOf(bill);
+  const earlier = showsAll ? 0 : sumBy(rounds, ({ lines }) => lines.length) - LINES_AT_FIRST;
+  return (
+    <View role="group" aria-label="Sent">
+      {earlier > 0 && (
+        <ActionButton
+          label={`Show ${earlier} earlier`}
+          icon="chevron-up"
+          weight="plain"
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {(earlier > 0 ? latestRounds(rounds, LINES_AT_FIRST) : rounds).map((round) => (
+        <SentRound key={round.order.id} billId={bill.id} round={round} />
+      ))}
+    </View>
+  );
+});

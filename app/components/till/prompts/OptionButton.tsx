@@ -1,0 +1,33 @@
+import { whyUnsuitable } from "@tillhouse/core/drafts/allergenFilter";
+import type { Allergen } from "@tillhouse/core/menu/allergens";
+import type { ModifierOption } from "@tillhouse/core/menu/types";
+import type { ReactElement } from "react";
+import { ActionButton, type ActionButtonProps } from "@/components/common/ActionButton";
+import { useMoney } from "@/context/currency";
+
+interface OptionButtonProps extends Omit<ActionButtonProps, "label"> {
+  option: ModifierOption;
+  avoided: readonly Allergen[];
+  priced?: boolean;
+}
+
+/** A modifier option, which names any avoided allergen that it would add. */
+export function OptionButton({
+  option,
+  avoided,
+  priced,
+  ...button
+}: OptionButtonProps): ReactElement {
+  const money = useMoney();
+  const { name, priceDelta } = option;
+  const adds = whyUnsuitable([], [option], avoided);
+  const price = priced && priceDelta !== 0 && `${priceDelta > 0 ? "+" : ""}${money(priceDelta)}`;
+  return (
+    <ActionButton
+      {...button}
+      label={adds ? `${name} (${adds.toLowerCase()})` : name}
+      tone={adds ? "danger" : undefined}
+      detail={price || undefined}
+    />
+  );
+}

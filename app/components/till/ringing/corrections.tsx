@@ -1,0 +1,79 @@
+import { figuresOf } from "@tillhouse/core/bills/totals";
+import type { BillLine, DiscountSize } from "@tillhouse/core/bills/types";
+import type { BillActionOf } from "@tillhouse/core/commands/types";
+import { billAfter, saleTitle } from "@tillhouse/core/drafts/sale";
+import { formatMoney } from "@tillhouse/core/money/format";
+import { askApproval } from "@/components/access/askApproval";
+import { present } from "@/components/common/layers";
+import { dispatch } from "@/sync/commands";
+import { readVenue } from "@/sync/copy";
+import { ensureOpened, sendUnsent } from "../pad/sending";
+import { readSale } from "../pad/useSale";
+import { DiscountSheet, type DiscountChoice } from "../prompts/DiscountSheet";
+import { VoidCountSheet } from "../prompts/VoidCountSheet";
+import { orToast } from "./orToast";
+import { selectLine } from "./selection";
+
+const VOID_REASONS = ["Rung by mistake", "Guest changed their mind", "Sent back", "Not available"];
+const DISCOUNT_REASONS = ["Staff", "Regular", "Voucher", "Complaint"];
+const COMP_REASONS = ["Complaint", "Long wait", "Celebration", "On the house"];
+
+const COMP: DiscountSize = { percent: 100 };
+
+type Correction = BillActionOf<"voidLine"> | BillActionOf<"setDiscount">;
+
+/** The manager sees the new total before giving their PIN. */
+async function approve(title: string, reasons: string[], action: Correction): Promise<void> {
+  const sale = readSale(action.billId);
+  if (!sale) return;
+  const venue = readVenue();
+  const money = (amount: number): string => formatMoney(amount, venue.currency);
+  const after = figuresOf(billAfter(venue, sale.bill, action)).total;
+  const sendsFirst = sale.unsent.some(({ id }) => id === action.lineId);
+  const detail = [
+    `The total goes from ${money(sale.figures.total)} to ${money(after)}.`,
+    ...(sendsFirst && sale.bill.kind === "tab" ? ["This also sends the round."] : []),
+  ].join(" ");
+  const approved = await askApproval({ title, detail, reasons });
+  if (!approved) return;
+  await (sendsFirst ? sendUnsent : ensureOpened)(action.billId);
+  await dispatch({ ...action, reason: approved.reason }, { approval: approved.approval });
+  selectLine(null);
+}
+
+export const voidLine = orToast(async (billId: string, line: BillLine) => {
+  const qty =
+    line.qty === 1
+      ? 1
+      : await present<number>((done) => <VoidCountSheet line={line} onDone={done} />);
+  if (qty === null) return;
+  const action: Correction = { type: "voidLine", billId, lineId: line.id, qty, reason: "" };
+  await approve(`Void ${qty} ${line.name}`, VOID_REASONS, action);
+});
+
+async function discount(billId: string, { lineId, size }: DiscountChoice): Promise<void> {
+  const bill = readSale(billId)?.bill;
+  if (!bill) return;
+  const action: Correction = { type: "setDiscount", billId, lineId, size, reason: "" };
+  if (size === null) return dispatch(action);
+  const line = bill.lines.find(({ id }) => id === lineId);
+  const what = line ? `${line.qty} ${line.name}` : saleTitle(bill);
+  if ("percent" in size && size.percent === 100)
+    return approve(`Comp ${what}`, COMP_REASONS, action);
+  const off =
+    "percent" in size ? `${size.percent}%` : formatMoney(size.amount, readVenue().currency);
+  return approve(`${off} off ${what}`, DISCOUNT_REASONS, action);
+}
+
+export const askDiscount = orToast(async (billId: string, lineId?: string) => {
+  const bill = readSale(billId)?.bill;
+  if (!bill) return;
+  const choice = await present<DiscountChoice>((done) => (
+    <DiscountSheet bill={bill} lineId={lineId} onDone={done} />
+  ));
+  if (choice) await discount(billId, choice);
+});
+
+export const comp = orToast((billId: string, lineId?: string) =>
+  discount(billId, { lineId, size: COMP }),
+);

@@ -1,0 +1,15 @@
+import { create } from "zustand";
+
+interface Selection {
+  lineId: string | null;
+  /** A change is for one unit, as it is straight after a tap on a tile, or for the whole line. */
+  justOne: boolean;
+}
+
+export const useSelection = create<Selection>(() => ({ lineId: null, justOne: false }));
+
+export const selectLine = (lineId: string | null, justOne = false): void =>
+  useSelection.setState({ lineId, justOne });
+
+export const toggleLine = (lineId: string): void =>
+  selectLine(useSelection.getState().lineId === lineId ? null : lineId);

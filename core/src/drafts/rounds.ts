@@ -1,0 +1,71 @@
+import type { LineFigures } from "../bills/figures";
+import { figuresOf } from "../bills/totals";
+import type { Bill, Order, RungLine, VoidedItem } from "../bills/types";
+import { cachedPerObject, groupBy } from "../collections";
+import type { KitchenStatus, Ticket, TicketLine } from "../kitchen/types";
+import { COURSES, type Course } from "../menu/types";
+
+export interface Round {
+  order: Order;
+  lines: LineFigures[];
+  voids: VoidedItem[];
+}
+
+/** A bill's orders that still show anything, oldest first. */
+export const roundsOf = cachedPerObject((bill: Bill): Round[] => {
+  const standing = figuresOf(bill).lines.filter(({ line }) => line.qty > 0);
+  const lines = groupBy(standing, ({ line }) => line.orderId);
+  const voids = groupBy(bill.voids, ({ orderId }) => orderId);
+  return bill.orders
+    .map((order) => ({ order, lines: lines.get(order.id) ?? [], voids: voids.get(order.id) ?? [] }))
+    .filter((round) => round.lines.length + round.voids.length > 0)
+    .sort((a, b) => Date.parse(a.order.createdAt) - Date.parse(b.order.createdAt));
+});
+
+/** The newest rounds, cut to this many lines in all. */
+export function latestRounds(rounds: readonly Round[], most: number): Round[] {
+  const latest: Round[] = [];
+  let room = most;
+  for (const round of [...rounds].reverse()) {
+    if (room <= 0) break;
+    const fits = round.lines.length <= room;
+    latest.unshift(fits ? round : { ...round, lines: round.lines.slice(-room) });
+    room -= round.lines.length;
+  }
+  return latest;
+}
+
+/** What "Same again" repeats: the drinks of the last round that had any. */
+export const lastDrinks = cachedPerObject((bill: Bill): RungLine[] => {
+  const drinksIn = ({ lines }: Round): RungLine[] =>
+    lines.flatMap(({ line }) => (line.course === "drink" && line.productId ? line : []));
+  return (
+    roundsOf(bill)
+      .map(drinksIn)
+      .filter((drinks) => drinks.length > 0)
+      .at(-1) ?? []
+  );
+});
+
+export const listOf = (lines: readonly Pick<RungLine, "qty" | "name">[]): string =>
+  lines.map(({ qty, name }) => `${qty} ${name}`).join(", ");
+
+export const coursesIn = (lines: readonly RungLine[]): Course[] =>
+  COURSES.filter((course) => lines.some((line) => line.course === course && line.qty > 0));
+
+export const hasFood = (lines: readonly (RungLine | TicketLine)[]): boolean =>
+  lines.some((line) => line.course !== "drink" && line.qty > 0);
+
+/** Whatever is ready comes first. Beside food, drinks that nobody bumps do not hold a round back. */
+export function roundStatus(ticket: Ticket): KitchenStatus | "held" | null {
+  const wanted = ticket.lines.filter(({ qty }) => qty > 0);
+  if (wanted.some(({ status }) => status === "ready")) return "ready";
+  const isFood = hasFood(wanted);
+  const due = wanted.filter(
+    ({ course, status }) => status !== "served" && (!isFood || course !== "drink"),
+  );
+  if (due.length === 0) return wanted.length > 0 ? "served" : null;
+  if (due.some(({ status }) => status === "in_progress")) return "in_progress";
+  if (due.every(({ firedAt }) => firedAt === null)) return "held";
+  return isFood ? "new" : null;
+}

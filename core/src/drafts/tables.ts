@@ -1,0 +1,40 @@
+import type { Bill } from "../bills/types";
+import { cachedPerObject } from "../collections";
+import type { Table } from "../venue/types";
+
+type ById<T> = Readonly<Record<string, T>>;
+
+const byLabel = new Intl.Collator("en-GB", { numeric: true });
+
+/** Tables in use, with 2 before 10. */
+export const tablesInOrder = cachedPerObject((tables: ById<Table>): Table[] =>
+  Object.values(tables)
+    .filter(({ active }) => active)
+    .sort((a, b) => byLabel.compare(a.label, b.label)),
+);
+
+/** Oldest first. */
+export const openBills = cachedPerObject((bills: ById<Bill>): Bill[] =>
+  Object.values(bills)
+    .filter(({ status }) => status === "open")
+    .sort((a, b) => Date.parse(a.openedAt) - Date.parse(b.openedAt)),
+);
+
+/** Each table's open tab: the older, where an outage left two. */
+export const tabsByTable = cachedPerObject((bills: ById<Bill>): Map<string, Bill> => {
+  const seated = new Map<string, Bill>();
+  for (const bill of openBills(bills)) {
+    const { kind, tableId } = bill;
+    if (kind === "tab" && tableId !== null && !seated.has(tableId)) seated.set(tableId, bill);
+  }
+  return seated;
+});
+
+const lastUsed = (bill: Bill): number => Date.parse(bill.orders.at(-1)?.createdAt ?? bill.openedAt);
+
+/** The tabs in hand and those used last, in the order given, so that none moves under a finger. */
+export function handyTabs(tabs: readonly Bill[], inHand: readonly string[], most: number): Bill[] {
+  if (tabs.length <= most) return [...tabs];
+  const latest = new Set([...tabs].sort((a, b) => lastUsed(b) - lastUsed(a)).slice(0, most));
+  return tabs.filter((tab) => latest.has(tab) || inHand.includes(tab.id));
+}
