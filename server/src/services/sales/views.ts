@@ -9,6 +9,12 @@ import { TICKETS } from "../kinds";
 
 /* A bill as the REST API shows it: as tabs, orders, payments and refunds. */
 
+function pick<T>(record: T, ...names: (keyof T)[]): Partial<T> {
+  const picked: Partial<T> = {};
+  for (const name of names) picked[name] = record[name];
+  return picked;
+}
+
 const placeOf = (bill: Bill): object => ({
   venueId: bill.venueId,
   billId: bill.id,
@@ -43,9 +49,9 @@ function viewLine(
   { line, rows, subtotal, total }: LineFigures,
   ticket: Ticket | undefined,
 ): object {
-  const { id, orderId, productId, name, qty, unitPrice, modifiers, note, vatRate, course } = line;
   return {
-    ...{ id, orderId, productId, name, qty, unitPrice, modifiers, note, vatRate, course },
+    ...pick(line, "id", "orderId", "productId", "name", "qty", "unitPrice", "modifiers"),
+    ...pick(line, "note", "vatRate", "course"),
     kitchenStatus: ticket?.lines.find((each) => each.id === line.ticketLineId)?.status ?? "new",
     promoId: rows.find(({ promoId }) => promoId)?.promoId ?? null,
     rows,
@@ -106,71 +112,18 @@ export async function viewOrders(
 }
 
 export function viewTab(bill: Bill): object {
-  const {
-    id,
-    venueId,
-    name,
-    number,
-    status,
-    tableId,
-    guests,
-    customerId,
-    openedAt,
-    closedAt,
-    servicePercent,
-  } = bill;
-  const {
-    subtotal,
-    discountTotal,
-    serviceCharge,
-    total,
-    paid,
-    pending,
-    tips,
-    writtenOff,
-    balance,
-    vat,
-    parts,
-  } = figuresOf(bill);
+  const { lines: _lines, goods: _goods, parts, ...figures } = figuresOf(bill);
   return {
-    ...{
-      id,
-      venueId,
-      name,
-      number,
-      status,
-      tableId,
-      guests,
-      customerId,
-      openedAt,
-      closedAt,
-      servicePercent,
-    },
-    ...{
-      subtotal,
-      discountTotal,
-      serviceCharge,
-      total,
-      paid,
-      pending,
-      tips,
-      writtenOff,
-      balance,
-      vat,
-    },
+    ...pick(bill, "id", "venueId", "name", "number", "status", "tableId", "guests", "customerId"),
+    ...pick(bill, "openedAt", "closedAt", "servicePercent"),
+    ...figures,
     preAuthId: bill.holds.findLast((hold) => hold.status === "held")?.id ?? null,
     orderIds: bill.orders.map((order) => order.id),
     split: parts[0] && {
       mode: bill.splitMode ?? parts[0].mode,
-      parts: parts.map(({ part, amount, paid, pending, balance, settled, vat }) => ({
-        part,
-        amount,
-        paid,
-        pending,
-        balance,
-        settled,
-        vat,
-      })),
+      parts: parts.map((part) =>
+        pick(part, "part", "amount", "paid", "pending", "balance", "settled", "vat"),
+      ),
     },
   };
 }
