@@ -13,7 +13,7 @@ import { Loaded } from "./Loaded";
 import { styles } from "./RecordList.styles";
 import { RecordRow, type RowView } from "./RecordRow";
 import { SectionPage } from "./SectionPage";
-import { useOpenRecord } from "./useOpenRecord";
+import { idOf, useOpenRecord } from "./useOpenRecord";
 
 interface RecordListProps<T> {
   title: string;
@@ -37,7 +37,7 @@ interface RecordListProps<T> {
 }
 
 /** The back office's one list: a whole page, with the open record's form beside it. */
-export function RecordList<T extends { id: string }>({
+export function RecordList<T extends object>({
   title,
   subtitle,
   source,
@@ -65,9 +65,9 @@ export function RecordList<T extends { id: string }>({
     return `${view.title} ${view.detail ?? ""}`;
   };
   const shown = remote || !records ? records : searchIn(records, typed, textOf);
-  const openId = opened?.record?.id;
+  const openId = idOf(opened?.record);
   // A search or a filter may hide the open record; its form stays.
-  const editing = records?.find((record) => record.id === openId) ?? opened?.record ?? null;
+  const editing = records?.find((record) => idOf(record) === openId) ?? opened?.record ?? null;
 
   const searchBox = search !== undefined && (
     <SearchBox
@@ -109,7 +109,6 @@ export function RecordList<T extends { id: string }>({
                 <FlatList
                   data={rows}
                   tabIndex={editor ? undefined : 0}
-                  keyExtractor={(record) => record.id}
                   keyboardShouldPersistTaps="handled"
                   initialNumToRender={14}
                   windowSize={5}
@@ -126,7 +125,7 @@ export function RecordList<T extends { id: string }>({
                   renderItem={({ item }) => (
                     <RecordRow
                       {...row(item)}
-                      selected={item.id === openId || undefined}
+                      selected={(opened && idOf(item) === openId) || undefined}
                       onPress={editor && (() => open(item))}
                     />
                   )}

@@ -11,10 +11,13 @@ export interface OpenRecord<T> {
   place: FormPlace;
 }
 
+/** Entries of a log have none, and never open. */
+export const idOf = (record: { id?: string } | null | undefined): string | undefined => record?.id;
+
 const lastOpened = new Map<string, { record: unknown }>();
 
 /** Which record of a list is open. One that was left with unsaved changes opens again on return. */
-export function useOpenRecord<T extends { id: string }>(listName: string): OpenRecord<T> {
+export function useOpenRecord<T extends object>(listName: string): OpenRecord<T> {
   const scope = `${use(FormPlaceContext).scope}${listName}#`;
   const [opened, setOpened] = useState(() =>
     unsavedWithin(scope).length > 0
@@ -23,7 +26,7 @@ export function useOpenRecord<T extends { id: string }>(listName: string): OpenR
   );
   const close = (): void => setOpened(undefined);
   const open = async (record: T | null): Promise<void> => {
-    if (opened && opened.record?.id === record?.id) return;
+    if (opened && idOf(opened.record) === idOf(record)) return;
     if (!(await mayLeave(scope))) return;
     lastOpened.set(scope, { record });
     setOpened({ record });
@@ -32,6 +35,6 @@ export function useOpenRecord<T extends { id: string }>(listName: string): OpenR
     opened,
     open,
     close,
-    place: { scope: `${scope}${opened?.record?.id ?? "new"}/`, close },
+    place: { scope: `${scope}${idOf(opened?.record) ?? "new"}/`, close },
   };
 }

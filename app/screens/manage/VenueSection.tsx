@@ -1,5 +1,5 @@
 import { LIMITS } from "@tillhouse/core/limits";
-import { may } from "@tillhouse/core/access/roles";
+import { forbidden } from "@tillhouse/core/refusal";
 import type { Venue } from "@tillhouse/core/venue/types";
 import type { ReactElement } from "react";
 import { api } from "@/api/client";
@@ -9,14 +9,20 @@ import { QrCode } from "@/components/common/QrCode";
 import { CURRENCY_CHOICES, timeZoneChoices } from "@/components/form/commonFields";
 import { FormPanel } from "@/components/form/FormPanel";
 import { RecordForm } from "@/components/form/RecordForm";
+import { askForOwnerAccess } from "@/components/office/PasswordGate";
 import { SectionPage } from "@/components/office/SectionPage";
 import type { ManageSection } from "@/components/office/sections";
 import { OpeningHoursInput } from "@/components/settings/OpeningHoursInput";
 import { useVenue } from "@/sync/copy";
 import { useSession } from "@/sync/session";
 
-const saveVenue = (values: Venue, { initial }: SaveContext<Venue>): Promise<unknown> =>
-  written(api.patch("/venue", changedFields(initial, values)));
+async function saveVenue(values: Venue, { initial }: SaveContext<Venue>): Promise<void> {
+  const changes = changedFields(initial, values);
+  if (("currency" in changes || "publicUrl" in changes) && !(await askForOwnerAccess())) {
+    throw forbidden("That change needs your password.");
+  }
+  await written(api.patch("/venue", changes));
+}
 
 function PublicAddress({ editable }: { editable: boolean }): ReactElement {
   const venue = useVenue();
@@ -40,7 +46,7 @@ function PublicAddress({ editable }: { editable: boolean }): ReactElement {
       <FormPanel {...heading}>
         {code}
         <AppText variant="small" tone="muted" align="center">
-          An owner who has given their password can change it.
+          Only an owner can change it.
         </AppText>
       </FormPanel>
     );
@@ -73,8 +79,7 @@ function PublicAddress({ editable }: { editable: boolean }): ReactElement {
 
 function VenueSettings(): ReactElement {
   const venue = useVenue();
-  const { access } = useSession();
-  const owner = access !== null && may(access, "ownerSettings");
+  const owner = useSession().user?.role === "owner";
   return (
     <SectionPage title="Venue" subtitle="What goes on receipts, and when a day begins and ends">
       <RecordForm<Venue>
