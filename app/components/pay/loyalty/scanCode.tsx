@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
+import { deferred } from "@/components/common/deferred";
 import { Row } from "@/components/common/Flex";
 import { present } from "@/components/common/layers";
 import { Notice } from "@/components/common/Notice";
@@ -8,9 +9,12 @@ import { Sheet } from "@/components/common/Sheet";
 import { TextField } from "@/components/common/TextField";
 import { useStyles } from "./scanCode.styles";
 
+// The camera and its decoder are fetched only when someone scans.
+const QrScanner = deferred(async () => (await import("@/platform/QrScanner")).QrScanner);
+
 function ScanSheet({ onDone }: { onDone: (code: string | null) => void }): ReactElement {
   const styles = useStyles();
-  const [hasCamera] = useState(false);
+  const [hasCamera, setHasCamera] = useState(true);
   const [typed, setTyped] = useState("");
   const code = typed.trim();
   return (
@@ -20,7 +24,9 @@ function ScanSheet({ onDone }: { onDone: (code: string | null) => void }): React
       onClose={() => onDone(null)}
     >
       {hasCamera ? (
-        <View style={styles.viewfinder}></View>
+        <View style={styles.viewfinder}>
+          <QrScanner onCode={onDone} onUnavailable={() => setHasCamera(false)} />
+        </View>
       ) : (
         <Notice message="The camera can't be used here. Type the code shown under their QR code." />
       )}

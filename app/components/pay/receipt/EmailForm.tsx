@@ -31,7 +31,7 @@ export function EmailForm({ bill, part, onBack, onSent }: EmailFormProps): React
   if (!canEmail) {
     return (
       <>
-        <Notice message="Email is not set up yet. An owner can add the venue's mail server under Manage, in Mail. Until then, show the QR code or print." />
+        <Notice message="Email is not set up yet. An owner can add the venue's mail server under Manage, in Email. Until then, show the QR code or print." />
         <Row>{back}</Row>
       </>
     );

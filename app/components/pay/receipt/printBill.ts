@@ -1,5 +1,5 @@
 import type { Bill } from "@tillhouse/core/bills/types";
-import { receiptHtml } from "@tillhouse/core/receipts/receiptHtml";
+import { receiptsHtml } from "@tillhouse/core/receipts/receiptHtml";
 import { receiptOf } from "@tillhouse/core/receipts/receiptOf";
 import { api } from "@/api/client";
 import { showToast } from "@/components/common/toast";
@@ -44,8 +44,7 @@ async function sendToPrinter(bill: Bill, parts: PartNumber[]): Promise<void> {
     showToast(`Sent to ${printer.name}.`);
   } else {
     await dispatch(marking);
-    const pages = jobs.map((job) => receiptHtml(receiptOf(bill, readVenue(), job)));
-    await printPage(pages.join('<div style="break-after:page"></div>'));
+    await printPage(receiptsHtml(jobs.map((job) => receiptOf(bill, readVenue(), job))));
   }
 }
 

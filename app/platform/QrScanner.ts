@@ -1,0 +1,1 @@
+export { CameraScanner as QrScanner } from "./CameraScanner";
