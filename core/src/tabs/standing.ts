@@ -5,6 +5,7 @@ import { COURSE_NAMES, readyLines } from "../kitchen/board";
 import type { Ticket } from "../kitchen/types";
 import { COURSES, type Course } from "../menu/types";
 import { formatMoneyShort } from "../money/format";
+import type { Instant } from "../time/venueTime";
 
 export interface TabFlag {
   label: string;
@@ -14,6 +15,16 @@ export interface TabFlag {
 /** Tabs, and counter sales that were left part-way. Bookings and web orders have their own lists. */
 export const isListedOpen = ({ status, kind }: Bill): boolean =>
   status === "open" && (kind === "tab" || kind === "counter");
+
+export const isServedBy = (bill: Bill, staffId: string | undefined): boolean =>
+  bill.openedBy === staffId || bill.orders.some(({ createdBy }) => createdBy === staffId);
+
+/** Bills that closed with something on them, newest first. */
+export const closedSince = (start: Instant, bills: readonly Bill[]): Bill[] =>
+  bills
+    .filter(({ status, lines }) => status === "closed" && lines.length > 0)
+    .filter(({ closedAt }) => closedAt !== null && closedAt >= start)
+    .sort((a, b) => Date.parse(b.closedAt ?? "") - Date.parse(a.closedAt ?? ""));
 
 export const heldCourses = (bill: Bill): Course[] =>
   COURSES.filter((course) => bill.lines.some((l) => l.held && l.qty > 0 && l.course === course));
