@@ -1,4 +1,4 @@
-import { lesserRole } from "@tillhouse/core/access/roles";
+import { lesserRole, may } from "@tillhouse/core/access/roles";
 import { forbidden } from "@tillhouse/core/refusal";
 import type { DeviceProfile, SessionView, SignedIn } from "@tillhouse/core/sync/protocol";
 import type { Role, Staff, Venue } from "@tillhouse/core/venue/types";
@@ -179,6 +179,7 @@ export class Device {
       view,
       prefix,
       deviceId: stored.session.device.id,
+      maySell: () => may(standing.stored.session.staff.role, "sell"),
       scope: () => scopeOf(standing.stored.session),
       reached: (how) => {
         // The server ends the stream when it changes what this device may hold.

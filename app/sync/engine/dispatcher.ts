@@ -95,7 +95,7 @@ export class Dispatcher {
     if (new TextEncoder().encode(JSON.stringify(command)).length > COMMAND_BYTES) throw tooLarge();
     try {
       const draft = { command: { ...command, committed: !wait }, wait };
-      return await sync.outbox.store(draft, receiptPrefix);
+      return await sync.store(draft, receiptPrefix);
     } catch {
       throw notStored();
     }

@@ -6,7 +6,7 @@ import type { DeviceStorage, Write } from "./ports";
 export interface Entry {
   /** Its place in the order that all of the device's windows share. */
   seq: number;
-  command: SentCommand & { resent?: true };
+  command: SentCommand;
   /** Until the command is `committed`: when staff stop waiting, and whether it then stands. */
   wait?: { until: number; thenCommit: boolean };
   /** The server's answer, and the change number from which the copy holds it. */

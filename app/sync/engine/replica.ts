@@ -74,6 +74,10 @@ export class Replica {
     this.position = { epoch, cursor, scope, heardAt: Date.parse(changes.now) };
   }
 
+  isUnsaved(billId: string): boolean {
+    return this.unsaved.has(this.keyOf("bill", billId));
+  }
+
   /** Keeps a bill from being pruned, until several others have been borrowed. */
   borrow(billId: string): void {
     const others = this.borrowedIds.filter((id) => id !== billId);

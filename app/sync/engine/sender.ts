@@ -1,5 +1,10 @@
 import { LIMITS } from "@tillhouse/core/limits";
-import { type BatchReply, type CommandResult, MAX_BATCH } from "@tillhouse/core/sync/protocol";
+import {
+  type BatchReply,
+  type CommandResult,
+  MAX_BATCH,
+  type SentCommand,
+} from "@tillhouse/core/sync/protocol";
 import { ApiError } from "../../api/http";
 import type { ServerClock } from "./clock";
 import type { Link } from "./link";
@@ -10,7 +15,7 @@ import { Alarm } from "./tasks";
 export interface Answer {
   entry: Entry;
   /** The entry's command as it was sent; it may have been committed since. */
-  sent: Entry["command"];
+  sent: SentCommand;
   result: CommandResult;
 }
 

@@ -157,7 +157,7 @@ export class Standing {
       if (lockout.failures > 0) await this.set({ lockout: NO_LOCKOUT });
       return holder;
     }
-    const knowsEveryone = session.device.shared && people.length > 0;
+    const knowsEveryone = people.length > 0 && people.every((each) => each.pinHash !== undefined);
     if (!knowsEveryone && this.parts.link.online) return null;
     await this.set({ lockout: afterWrongTry(lockout, now) });
     throw forbidden(knowsEveryone ? otherwise : ONLY_OWN_PIN, "wrong_pin");

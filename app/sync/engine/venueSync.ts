@@ -4,7 +4,7 @@ import type { ServerClock } from "./clock";
 import { Feed } from "./feed";
 import { History } from "./history";
 import type { Link } from "./link";
-import { type Entry, Outbox } from "./outbox";
+import { billIdOf, type Entry, Outbox } from "./outbox";
 import type { Ports, Write } from "./ports";
 import { refusalFrom } from "./refusals";
 import { type Position, Replica } from "./replica";
@@ -21,6 +21,8 @@ export interface VenueSyncParts {
   /** Starts every storage key of this venue, so that no queue is ever sent to another. */
   prefix: string;
   deviceId: string;
+  /** A kitchen's sign-in may not send sales, so any left by an earlier one go on waiting. */
+  maySell(): boolean;
   scope(): string;
   reached(how: "poll" | "stream"): void;
 }
@@ -32,7 +34,7 @@ const HISTORY_PRUNE_MS = 3_600_000;
 
 /** Keeps one venue's copy and queue in step with the server. */
 export class VenueSync {
-  readonly outbox: Outbox;
+  private readonly outbox: Outbox;
   readonly waits: Waits;
   readonly feed: Feed;
   /** Orders the reads and writes of the queue in this window. */
@@ -60,7 +62,7 @@ export class VenueSync {
     });
     this.sender = new Sender(ports.timings, link, clock, {
       epoch: () => this.position()?.epoch ?? null,
-      unanswered: () => this.waits.sendable(),
+      unanswered: () => this.sendable(),
       answered: (reply, answers) => this.answered(reply, answers),
     });
     this.feed = new Feed(ports, link, clock, {
@@ -96,6 +98,13 @@ export class VenueSync {
   /** On signing out. The queue and the history stay. */
   async eraseCopy(): Promise<void> {
     await this.saveTurn(() => this.replica.erase());
+  }
+
+  /** A bill that has only just arrived is saved first, or an offline restart could not show it. */
+  async store(draft: Omit<Entry, "seq">, receiptPrefix: string): Promise<Entry> {
+    const billId = billIdOf(draft.command);
+    if (billId && this.replica.isUnsaved(billId)) await this.save().catch(ignore);
+    return this.outbox.store(draft, receiptPrefix);
   }
 
   /** Queues an entry that is already stored. Call it in `queueTurn`. */
@@ -154,6 +163,11 @@ export class VenueSync {
     return this.outbox.size < LONG_QUEUE;
   }
 
+  private *sendable(): Generator<Entry> {
+    const maySell = this.parts.maySell();
+    for (const entry of this.waits.sendable()) if (maySell || !billIdOf(entry.command)) yield entry;
+  }
+
   private position(): Position | null {
     const { position } = this.replica;
     return position?.scope === this.parts.scope() ? position : null;
@@ -181,6 +195,7 @@ export class VenueSync {
     if (this.stopped) return;
     this.take(changes);
     this.repaint();
+    this.saver.reset(0);
   }
 
   private async requeueLost({ epoch, cursor }: Changes): Promise<void> {

@@ -1,0 +1,158 @@
+import { range } from "@tillhouse/core/collections";
+import type { SessionView } from "@tillhouse/core/sync/protocol";
+import { describe, expect, test } from "vitest";
+import { Api } from "../../../e2e/support/api";
+import type { Device } from "../../sync/engine/device";
+import { findServer } from "../../sync/engine/serverAddress";
+import { TIMINGS } from "../../sync/engine/ports";
+import { cashSale, copyOf } from "../support/actions";
+import { goOffline, openPub, until, useStandIn } from "../support/pub";
+
+const standIn = useStandIn();
+
+const sessionOf = (device: Device) => device.session.getState();
+const tokenOf = (device: Device) => new Api(standIn.url, device.link.token!);
+const tokenAccess = async (device: Device) =>
+  (await tokenOf(device).get<SessionView>("/auth/session")).access;
+const addCategory = (device: Device) =>
+  device.call({ method: "POST", path: "/categories", body: { name: "Wine" } });
+
+async function staffedPub() {
+  const pub = await openPub(standIn.url, [500]);
+  const sam = await pub.addStaff("Sam", "staff", "2222");
+  const mo = await pub.addStaff("Mo", "manager", "3333");
+  return { pub, sam, mo };
+}
+
+describe("a shared device", () => {
+  test("changes hands offline, and its token is cut down before it is next used", async () => {
+    const { pub, sam } = await staffedPub();
+    const { tablet, device } = await pub.till({ timings: { pollMs: 3_600_000 } });
+    tablet.wire.set("off");
+    await device.venue.standing.lock();
+    const sale = device.venue.dispatcher.dispatch(cashSale(pub.lines(device, 500)));
+    await expect(sale).rejects.toMatchObject({ code: "locked" });
+    await device.venue.standing.unlock("2222");
+    expect(sessionOf(device)).toMatchObject({ user: { id: sam.id }, access: "staff" });
+    expect([...tablet.disk.files.values()].join()).not.toContain('"2222"');
+
+    tablet.wire.set("up");
+    await expect(addCategory(device)).rejects.toMatchObject({ status: 403 });
+  });
+
+  test("stays locked through a restart, and tells the server by itself", async () => {
+    const { pub } = await staffedPub();
+    const { tablet, device } = await pub.till();
+    await goOffline(tablet, device);
+    await device.venue.standing.lock();
+    const restarted = await tablet.restart();
+    expect(sessionOf(restarted).phase).toBe("locked");
+    expect(await tokenAccess(restarted)).toBe("owner");
+    tablet.wire.set("up");
+    await until(async () => (await tokenAccess(restarted)) === "staff");
+  });
+
+  test("gives an owner's PIN a manager's access, and their password the rest", async () => {
+    const { pub } = await staffedPub();
+    const { device } = await pub.till();
+    const { standing } = device.venue;
+    await standing.lock();
+    await standing.unlock(pub.owner.pin);
+    await addCategory(device);
+    expect([sessionOf(device).access, await tokenAccess(device)]).toEqual(["manager", "manager"]);
+    await expect(standing.confirmPassword("not the password")).rejects.toThrow(/not right/);
+    await standing.confirmPassword(pub.owner.password);
+    expect([sessionOf(device).access, await tokenAccess(device)]).toEqual(["owner", "owner"]);
+  });
+
+  test("locks again if the PIN was changed during the outage", async () => {
+    const { pub, mo } = await staffedPub();
+    const { tablet, device } = await pub.till();
+    await goOffline(tablet, device);
+    await pub.api.patch(`/staff/${mo.id}`, { pin: "4444" });
+    await device.venue.standing.unlock("3333");
+    tablet.wire.set("up");
+    await until(() => sessionOf(device).phase === "locked");
+    await until(async () => (await tokenAccess(device)) === "staff");
+  });
+
+  test("never unlocks because the server has someone on", async () => {
+    const { pub } = await staffedPub();
+    const { device } = await pub.till();
+    await device.venue.standing.lock();
+    await device.venue.standing.tellServer();
+    await tokenOf(device).post("/auth/unlock", { pin: "3333" });
+    await device.venue.standing.refresh();
+    expect(sessionOf(device).phase).toBe("locked");
+    await until(async () => (await tokenAccess(device)) === "staff");
+  });
+
+  test("stops taking PINs after five wrong ones, through a restart too", async () => {
+    const { pub } = await staffedPub();
+    const { tablet, device } = await pub.till();
+    await device.venue.sync.save();
+    await goOffline(tablet, device);
+    const { standing } = device.venue;
+    for (const _ of range(3)) await expect(standing.unlock("0000")).rejects.toThrow(/recognised/);
+    for (const _ of range(2))
+      await expect(standing.checkApproval("2222")).rejects.toThrow(/manager/);
+    const restarted = await tablet.restart();
+    await expect(restarted.venue.standing.unlock("2222")).rejects.toThrow(/Try again in \d+ s/);
+
+    tablet.clockErrorMs = 31_000;
+    await (await tablet.restart()).venue.standing.unlock("2222");
+  });
+
+  test("locks and signs out in all of its windows", async () => {
+    const { pub } = await staffedPub();
+    const { tablet, device } = await pub.till();
+    const second = await tablet.openWindow();
+    await device.venue.standing.lock();
+    await until(() => sessionOf(second).phase === "locked");
+    await device.signOut();
+    await until(() => sessionOf(second).phase === "signedOut");
+    expect(copyOf(second).staff).toEqual({});
+  });
+});
+
+describe("a personal device", () => {
+  test("has the server check other people's PINs, and knows only its own offline", async () => {
+    const { pub, sam, mo } = await staffedPub();
+    const { tablet, device } = await pub.till({ as: sam });
+    const { standing } = device.venue;
+    expect(copyOf(device).staff[mo.id]?.pinHash).toBeUndefined();
+    expect(await standing.checkApproval("3333")).toEqual({ staffId: mo.id, pin: "3333" });
+    await expect(standing.checkApproval("2222")).rejects.toThrow(/manager/);
+    await standing.lock();
+    await standing.unlock("3333");
+    expect(sessionOf(device)).toMatchObject({ user: { id: mo.id }, access: "manager" });
+
+    await goOffline(tablet, device);
+    await standing.lock();
+    await expect(standing.unlock("3333")).rejects.toThrow(/offline/);
+    await standing.unlock("2222");
+    expect(sessionOf(device).user?.id).toBe(sam.id);
+  });
+
+  test("gains everyone's hashes when it is enrolled, and loses them again", async () => {
+    const { pub, sam, mo } = await staffedPub();
+    const { tablet, device } = await pub.till({ as: sam });
+    const path = `/devices/${sessionOf(device).device!.id}`;
+    await pub.api.patch(path, { shared: true });
+    await until(() => copyOf(device).staff[mo.id]?.pinHash);
+    const hash = copyOf(device).staff[mo.id]!.pinHash!;
+
+    await pub.api.patch(path, { shared: false });
+    await until(() => !copyOf(device).staff[mo.id]?.pinHash);
+    await device.venue.sync.save();
+    expect([...tablet.disk.files.values()].join()).not.toContain(hash);
+  });
+});
+
+test("a phone finds its server at the address typed, and never falls back to plain HTTP", async () => {
+  const ports = { host: { fetch }, timings: TIMINGS } as Parameters<typeof findServer>[0];
+  expect(await findServer(ports, ` ${standIn.url}/till?x=1 `)).toBe(standIn.url);
+  const bare = standIn.url.replace("http://", "");
+  await expect(findServer(ports, bare)).rejects.toThrow(`answered at https://${bare}`);
+  await expect(findServer(ports, "two words")).rejects.toThrow(/Enter an address/);
+});
