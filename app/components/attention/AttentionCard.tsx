@@ -1,0 +1,100 @@
+import { refundDue } from "@tillhouse/core/bills/refunds";
+import { currentBill } from "@tillhouse/core/commands/apply";
+import type { Attention } from "@tillhouse/core/sync/attention";
+import { formatDate, wallClock } from "@tillhouse/core/time/venueTime";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { Card } from "@/components/common/Card";
+import { Column, Row } from "@/components/common/Flex";
+import { Notice } from "@/components/common/Notice";
+import { useMoney } from "@/context/currency";
+import { useAttempt } from "@/hooks/useAttempt";
+import { useAppNavigation } from "@/navigation/routes";
+import { newOpening } from "@/sync/commands";
+import { useOnline } from "@/sync/connection";
+import { useCopy, useVenue } from "@/sync/copy";
+import { useStyles } from "./AttentionCard.styles";
+import { applyRemedy, dismiss } from "./decisions";
+import { describeAttention } from "./describeAttention";
+import { remedyFor } from "./remedy";
+
+export function AttentionCard({ attention }: { attention: Attention }): ReactElement {
+  const styles = useStyles();
+  const money = useMoney();
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const { timezone } = useVenue();
+  const { busy, problem, run } = useAttempt();
+  const bills = useCopy((copy) => copy.bill);
+  const records = useCopy((copy) => copy.attention);
+  const { kind, command, message, billId } = attention;
+  const staffName = useCopy((copy) => copy.staff[command?.staffId ?? ""]?.name);
+
+  const bill = billId ? currentBill({ bill: (id) => bills[id] }, billId) : undefined;
+  const { title, contents } = describeAttention(attention, bill, money);
+  const remedy = remedyFor(attention, {
+    bills,
+    records,
+    newTab: (name, tableId) => newOpening("tab", name, { tableId }),
+  });
+  const { date, time } = wallClock(command?.at ?? attention.createdAt, timezone);
+  const when = [staffName, `${formatDate(date, "ddd D MMM")}, ${time}`].filter(Boolean).join(" · ");
+
+  // A refund and a card's answer are given on the bill itself.
+  const due = kind === "overpaid" && bill ? refundDue(bill) : 0;
+  const billFix = kind === "card_unknown" ? "Answer the card" : due > 0 && `Refund ${money(due)}`;
+  const hasBill = billId !== null && (bill !== undefined || kind !== "refused");
+
+  return (
+    <Card role="article" aria-label={title}>
+      <Column gap="xs">
+        <Row spread wrap>
+          <AppText variant="heading" role="heading" aria-level={2}>
+            {title}
+          </AppText>
+          <AppText variant="small" tone="muted">
+            {when}
+          </AppText>
+        </Row>
+        <AppText tone="muted">{message}</AppText>
+      </Column>
+      {contents.length > 0 && (
+        <View style={styles.contents}>
+          {contents.map((line, index) => (
+            <AppText key={index} variant="strong">
+              {line}
+            </AppText>
+          ))}
+        </View>
+      )}
+      {problem !== undefined && <Notice tone="bad" message={problem} />}
+      <Row wrap style={styles.actions}>
+        {kind !== "card_unknown" && (
+          <ActionButton
+            label={kind === "table_shared" && remedy ? "Keep both" : "Dismiss"}
+            disabled={!online || busy}
+            onPress={() => run(() => dismiss(attention, title))}
+          />
+        )}
+        {hasBill && (
+          <ActionButton
+            label={billFix || "Open the bill"}
+            weight={billFix ? "filled" : "outline"}
+            onPress={() => navigation.navigate("Bill", { billId })}
+          />
+        )}
+        {remedy && (
+          <ActionButton
+            label={remedy.label}
+            weight="filled"
+            busy={busy}
+            disabled={!online}
+            onPress={() => run(() => applyRemedy(attention, remedy))}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { needsApproval } from "@tillhouse/core/commands/approval";
+import { Refusal } from "@tillhouse/core/refusal";
+import type { Attention } from "@tillhouse/core/sync/attention";
+import { toInstant } from "@tillhouse/core/time/venueTime";
+import { api } from "@/api/client";
+import { askApproval } from "@/components/access/askApproval";
+import { dispatchAndWait } from "@/sync/commands";
+import { readBooks, refreshCopy } from "@/sync/copy";
+import { type Approval, readSession } from "@/sync/session";
+import { serverNow } from "@/sync/time";
+import type { Remedy } from "./remedy";
+
+type Choice = NonNullable<Attention["decision"]>["choice"];
+
+async function decide(id: string, choice: Choice, note = "", approval?: Approval): Promise<void> {
+  await api.post(`/attention/${id}/decide`, { choice, note, approval });
+  await refreshCopy();
+}
+
+/** The fix comes first, so that a failure in between leaves the record on the list. */
+export async function applyRemedy({ id }: Attention, remedy: Remedy): Promise<void> {
+  const { action, label, choice } = remedy;
+  const asked = { action, staffId: readSession().user?.id ?? null, at: toInstant(serverNow()) };
+  let approval: Approval | undefined;
+  if (needsApproval(readBooks(), asked)) {
+    approval = (await askApproval({ title: label, reasons: [] }))?.approval;
+    if (!approval) return;
+  }
+  try {
+    await dispatchAndWait(action, { approval });
+  } catch (error) {
+    const doneAlready = error instanceof Refusal && ["duplicate", "id_taken"].includes(error.code);
+    if (!doneAlready) throw error;
+  }
+  await decide(id, choice, "", approval);
+}
+
+const REASONS: Record<Attention["kind"], string[]> = {
+  refused: ["Rung again", "Never served", "No longer needed"],
+  overpaid: ["Refunded", "The guest has left"],
+  table_shared: ["Two parties", "Already sorted"],
+  price_differs: ["The price was right", "Spoke to staff"],
+  backdated: ["The sale was real", "Spoke to staff"],
+  card_unknown: [],
+};
+
+/** Taking something off the list with no fix needs a manager and a reason. */
+export async function dismiss({ id, kind }: Attention, title: string): Promise<void> {
+  const approved = await askApproval({ title: "Dismiss", detail: title, reasons: REASONS[kind] });
+  if (approved) await decide(id, "dismissed", approved.reason, approved.approval);
+}

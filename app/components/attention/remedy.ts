@@ -1,0 +1,65 @@
+import type { Bill } from "@tillhouse/core/bills/types";
+import { currentBill } from "@tillhouse/core/commands/apply";
+import type { Action, BillOpening } from "@tillhouse/core/commands/types";
+import type { Attention } from "@tillhouse/core/sync/attention";
+import type { ById } from "@/sync/copy";
+
+/** The command that puts a record right, and the decision that is logged for it. */
+export interface Remedy {
+  label: string;
+  choice: "moved" | "retried" | "merged";
+  action: Action;
+}
+
+export interface RemedyContext {
+  bills: ById<Bill>;
+  /** Every attention record that the device holds, decided or not. */
+  records: ById<Attention>;
+  newTab(name: string, tableId: string | null): BillOpening;
+}
+
+const billIn = (bills: ById<Bill>, id: string): Bill | undefined =>
+  currentBill({ bill: (each) => bills[each] }, id);
+
+/**
+ * The new tab takes the record's id, so two people who both move the round make one tab, and the
+ * rules refuse the second copy of the order. Later rounds for the same old tab join it.
+ */
+function moveRound(
+  { id, billId }: Attention,
+  round: Extract<Action, { type: "addOrder" }>,
+  { bills, records, newTab }: RemedyContext,
+): Remedy {
+  const made = Object.values(records).find(
+    (each) => each.billId === billId && billIn(bills, each.id)?.status === "open",
+  );
+  const old = billIn(bills, round.billId);
+  // Whoever is at that table now may be another party.
+  const taken = Object.values(bills).some((b) => b.status === "open" && b.tableId === old?.tableId);
+  const tableId = taken ? null : (old?.tableId ?? null);
+  const opening = made ? undefined : newTab(old?.name || "Moved round", tableId);
+  return {
+    label: made ? "Add to the new tab" : "Move to a new tab",
+    choice: "moved",
+    action: { ...round, billId: made?.id ?? id, opening },
+  };
+}
+
+export function remedyFor(attention: Attention, context: RemedyContext): Remedy | null {
+  const { kind, command, billId, otherBillId } = attention;
+  const { bills } = context;
+  if (kind === "table_shared" && billId && otherBillId) {
+    const [from, into] = [billIn(bills, billId), billIn(bills, otherBillId)];
+    if (from?.status !== "open" || into?.status !== "open" || from === into) return null;
+    const action: Action = { type: "mergeBill", billId: from.id, intoBillId: into.id };
+    return { label: "Merge the tabs", choice: "merged", action };
+  }
+  if (kind !== "refused" || !command) return null;
+  const { action } = command;
+  if (action.type === "addOrder") {
+    const bill = billIn(bills, action.billId);
+    const hasHome = bill ? bill.status === "open" : action.opening !== undefined;
+    if (!hasHome) return moveRound(attention, action, context);
+  }
+  return { label: "Try again", choice: "retried", action };
+}
