@@ -4,7 +4,9 @@ const startingWith = (text: string): RegExp =>
   new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&")}(,|$)`);
 
 const within = (page: Page, group: string, name: string): Locator =>
-  page.getByRole("group", { name: group, exact: true }).getByRole("button", { name: startingWith(name) });
+  page
+    .getByRole("group", { name: group, exact: true })
+    .getByRole("button", { name: startingWith(name) });
 
 export const button = (scope: Page | Locator, name: string): Locator =>
   scope.getByRole("button", { name, exact: true });
@@ -13,7 +15,8 @@ export const tile = (page: Page, product: string): Locator => within(page, "Prod
 
 export const category = (page: Page, name: string): Locator => within(page, "Categories", name);
 
-export const tableTile = (page: Page, label: string): Locator => within(page, "Tables", `Table ${label}`);
+export const tableTile = (page: Page, label: string): Locator =>
+  within(page, "Tables", `Table ${label}`);
 
 /** In the strip beneath a tablet's menu. */
 export const tabButton = (page: Page, name: string): Locator => within(page, "Open tabs", name);
