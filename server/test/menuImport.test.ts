@@ -107,8 +107,8 @@ test("a row that cannot be read is listed with its number, the cell and the reas
     ["Satay,7,,kiwi", "Allergens “kiwi”"],
     ["Toast,2,0.2,", "could mean 0.2% or 20%"],
     [`${"x".repeat(201)},2,,`, "over 200 characters"],
-    ["Chips,3,,", "also on row 13"],
-    ["chips,4,,", "also on row 12"],
+    ["Chips,3,,", "one price on row 12 and another on row 13"],
+    ["chips,4,,", "one price on row 12 and another on row 13"],
   ];
   const report = await imported(
     venue,

@@ -83,6 +83,7 @@ export function PromotionForm({ promotion }: { promotion: Promotion | null }): R
           required: true,
           input: { autoFocus: !promotion },
         },
+        { kind: "switch", name: "active", label: "Active" },
         {
           kind: "picker",
           name: "type",
@@ -114,7 +115,6 @@ export function PromotionForm({ promotion }: { promotion: Promotion | null }): R
         },
         { kind: "date", name: "startDate", label: "First day", half: true },
         { kind: "date", name: "endDate", label: "Last day", half: true },
-        { kind: "switch", name: "active", label: "Active" },
         isReadable(values) && {
           kind: "note",
           content: <Notice tone="accent" message={sentence(values)} />,

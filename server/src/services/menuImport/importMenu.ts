@@ -16,6 +16,7 @@ import { chooseColumns, type ColumnChoice } from "./guessColumns";
 import { matchEntries } from "./matchEntries";
 import { nameKey, readEntries, type Entries, type Entry } from "./readEntries";
 import { readSheet } from "./readSheet";
+import { withoutRepeats } from "./withoutRepeats";
 
 const SAMPLE_SIZE = 30;
 const UNLOGGED = { audit: false };
@@ -31,7 +32,8 @@ export function readMenuFile(bytes: Buffer, chosen: Partial<ImportColumns>): Men
   const filled = new Set<number>();
   for (const { cells } of rows) cells.forEach((cell, index) => cell && filled.add(index + 1));
   const choice = chooseColumns(headings, (column) => filled.has(column), chosen);
-  if (!choice.doubt) return { ...choice, headings, ...readEntries(sheet, choice.columns) };
+  if (!choice.doubt)
+    return { ...choice, headings, ...withoutRepeats(readEntries(sheet, choice.columns)) };
   const problems = [{ row: headingRow || 1, message: choice.doubt.why }];
   return { ...choice, headings, entries: [], skipped: [], problems };
 }

@@ -1,4 +1,3 @@
-import { groupBy } from "@tillhouse/core/collections";
 import { LIMITS } from "@tillhouse/core/limits";
 import {
   IMPORT_FIELD_NAMES,
@@ -53,7 +52,8 @@ export const nameKey = (name: string): string =>
     .replace(/\s+/g, " ")
     .replace(/[‘’]/g, "'");
 
-const quoted = (cell: string): string => `“${cell.length > 60 ? `${cell.slice(0, 60)}…` : cell}”`;
+export const quoted = (cell: string): string =>
+  `“${cell.length > 60 ? `${cell.slice(0, 60)}…` : cell}”`;
 
 function readVatRate(cell: string): Reading<number> {
   if (/^(zero([ -]rated)?|exempt)$/i.test(cell)) return { value: 0 };
@@ -189,31 +189,5 @@ export function readEntries(sheet: Sheet, columns: ImportColumns): Entries {
         message: `${product ? `${quoted(name)}: ` : ""}${faults.join(" ")}`,
       });
   }
-  return withoutRepeats(found);
-}
-
-/** Rows that repeat a product count once. If they disagree, there is no telling which is right. */
-function withoutRepeats({ entries, problems, skipped }: Entries): Entries {
-  const unique: Entry[] = [];
-  const sameProduct = groupBy(
-    entries,
-    ({ name, category }) => `${nameKey(category)}\n${nameKey(name)}`,
-  );
-  for (const [first, ...repeats] of sameProduct.values()) {
-    const stated: StatedFields = { ...first.stated };
-    const rival = repeats.find((repeat) => {
-      const before = JSON.stringify({ ...stated, ...repeat.stated, ...stated });
-      return JSON.stringify(Object.assign(stated, repeat.stated)) !== before;
-    });
-    if (!rival) unique.push({ ...first, stated });
-    for (const { row, name } of rival ? [first, ...repeats] : repeats) {
-      if (!rival) skipped.push({ row, message: `${quoted(name)} repeats row ${first.row}.` });
-      else
-        problems.push({
-          row,
-          message: `${quoted(name)} is also on row ${row === first.row ? rival.row : first.row}, and the rows differ in price, cost, VAT rate or allergens. Keep one, or rename one.`,
-        });
-    }
-  }
-  return { entries: unique, problems, skipped };
+  return found;
 }
