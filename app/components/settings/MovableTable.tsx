@@ -2,7 +2,7 @@ import type { Size } from "@tillhouse/core/tabs/floorPlan";
 import { snapSpot, type Spot } from "@tillhouse/core/venue/floorGrid";
 import type { Table } from "@tillhouse/core/venue/types";
 import { useRef, useState, type ReactElement } from "react";
-import { View, type GestureResponderEvent } from "react-native";
+import { Platform, View, type GestureResponderEvent } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Touch } from "@/components/common/Touch";
 import { useStyles } from "./MovableTable.styles";
@@ -41,31 +41,32 @@ export function MovableTable({
         styles.grip,
         offset && { transform: [{ translateX: offset.x }, { translateY: offset.y }] },
       ]}
-      onStartShouldSetResponderCapture={({ nativeEvent: { pageX, pageY } }) => {
+      onStartShouldSetResponderCapture={() => true}
+      onResponderGrant={({ nativeEvent: { pageX, pageY } }) => {
         touch.current = { pageX, pageY, dragged: false };
-        return false;
-      }}
-      onMoveShouldSetResponderCapture={(event) => {
-        const { x, y } = travel(event);
-        touch.current.dragged = Math.hypot(x, y) > TAP_SLOP;
-        return touch.current.dragged;
       }}
       onResponderTerminationRequest={() => false}
-      onResponderMove={(event) => setOffset(travel(event))}
+      onResponderMove={(event) => {
+        const moved = travel(event);
+        if (Math.hypot(moved.x, moved.y) > TAP_SLOP) touch.current.dragged = true;
+        if (touch.current.dragged) setOffset(moved);
+      }}
       onResponderTerminate={() => setOffset(null)}
       onResponderRelease={(event) => {
         const { x, y } = travel(event);
         setOffset(null);
-        onMove(
-          snapSpot({ x: table.x + (100 * x) / plan.width, y: table.y + (100 * y) / plan.height }),
-        );
+        if (touch.current.dragged) {
+          onMove(
+            snapSpot({ x: table.x + (100 * x) / plan.width, y: table.y + (100 * y) / plan.height }),
+          );
+        } else if (Platform.OS !== "web") onOpen();
       }}
     >
       <Touch
         aria-label={`Table ${table.label}, ${table.seats} seats`}
         selected={selected}
         onPress={() => {
-          // A browser sends a click at the end of a drag.
+          // A browser sends a click after every touch, a drag too.
           if (!touch.current.dragged) onOpen();
           touch.current.dragged = false;
         }}
