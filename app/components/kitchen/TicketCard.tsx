@@ -1,5 +1,6 @@
 import { guestLetter } from "@tillhouse/core/bills/parts";
 import type { Channel } from "@tillhouse/core/bills/types";
+import { noteText } from "@tillhouse/core/drafts/allergenFilter";
 import {
   bump,
   byCourse,
@@ -70,7 +71,7 @@ function Dish({
         {details !== "" && <AppText tone={tone}>{details}</AppText>}
         {(line.note !== "" || line.allergy) && (
           <AppText variant="strong" tone={line.allergy ? "bad" : "accent"}>
-            {line.allergy ? `Allergy: ${line.note}` : line.note}
+            {noteText(line)}
           </AppText>
         )}
         {(listsAllergens || line.allergy) && (

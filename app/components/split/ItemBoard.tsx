@@ -39,8 +39,7 @@ function createHands(billId: string, picks: StoreApi<Picks>, edit: EditSplit): B
   };
   const hand = (items: GuestItem[], parts: number[]): void => {
     if (items.length === 0) return showToast("Tap the items first, then the guest.");
-    picks.setState({}, true);
-    edit(giveItems(billId, items, parts));
+    void edit(giveItems(billId, items, parts)).then(() => picks.setState({}, true));
   };
   return {
     drag,

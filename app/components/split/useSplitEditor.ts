@@ -6,7 +6,7 @@ import { showFailure } from "@/components/common/toast";
 import { dispatch } from "@/sync/commands";
 import { readBooks } from "@/sync/copy";
 
-export type EditSplit = (action: BillAction) => void;
+export type EditSplit = (action: BillAction) => Promise<void>;
 
 interface Step {
   undo: BillAction;
@@ -19,11 +19,11 @@ export function useSplitEditor(bill: Bill): { edit: EditSplit; undo: (() => void
   const billId = bill.id;
   const last = steps.at(-1);
 
-  const edit: EditSplit = (action) => {
+  const edit: EditSplit = async (action) => {
     const before = readBooks().bill(billId);
     if (!before) return;
     const step = { undo: undoOf(before, action), payments: before.payments.length };
-    dispatch(action).then(() => setSteps((earlier) => [...earlier, step]), showFailure);
+    await dispatch(action).then(() => setSteps((earlier) => [...earlier, step]), showFailure);
   };
 
   if (last?.payments !== bill.payments.length) return { edit, undo: null };

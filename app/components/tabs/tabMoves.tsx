@@ -1,0 +1,113 @@
+import type { Bill, LineQty } from "@tillhouse/core/bills/types";
+import type { BillDetails, BillOpening } from "@tillhouse/core/commands/types";
+import { saleTitle, tableName } from "@tillhouse/core/drafts/sale";
+import { readyLines, setStatus } from "@tillhouse/core/kitchen/board";
+import { ticketsOf } from "@tillhouse/core/tabs/standing";
+import type { Table } from "@tillhouse/core/venue/types";
+import { askToConfirm } from "@/components/common/askToConfirm";
+import { present } from "@/components/common/layers";
+import { showToast } from "@/components/common/toast";
+import { ensureOpened } from "@/components/till/pad/sending";
+import { readSale } from "@/components/till/pad/useSale";
+import { orToast } from "@/components/till/ringing/orToast";
+import { TabPicker, type TabChoice } from "@/components/till/tables/TabPicker";
+import { dispatch, newId, newOpening } from "@/sync/commands";
+import { readBooks, readCopy } from "@/sync/copy";
+import { MoveItemsSheet } from "./MoveItemsSheet";
+import { MoveTableSheet } from "./MoveTableSheet";
+import { TabDetailsSheet } from "./TabDetailsSheet";
+
+const edit = (billId: string, details: BillDetails): Promise<void> =>
+  dispatch({ type: "editBill", billId, details });
+
+export const editDetails = orToast(async (bill: Bill) => {
+  const details = await present<BillDetails>((done) => (
+    <TabDetailsSheet bill={bill} onDone={done} />
+  ));
+  if (details) await edit(bill.id, details);
+});
+
+async function merge(bill: Bill, intoBillId: string): Promise<void> {
+  await ensureOpened(intoBillId);
+  const into = saleTitle(readSale(intoBillId)?.bill ?? bill);
+  const confirmed = await askToConfirm({
+    title: `Merge ${saleTitle(bill)} into ${into}?`,
+    message: "They become one bill, with every payment kept.",
+    action: "Merge tabs",
+    tone: "accent",
+  });
+  if (confirmed) await dispatch({ type: "mergeBill", billId: bill.id, intoBillId });
+}
+
+/** A tab named after its table takes the new table's name. */
+async function seatAt(bill: Bill, table: Table): Promise<void> {
+  if (table.id === bill.tableId) return;
+  const seated = readBooks().openTabAt(table.id);
+  if (seated) return merge(bill, seated.id);
+  const oldLabel = readCopy().table[bill.tableId ?? ""]?.label;
+  const followsTable = oldLabel !== undefined && bill.name === tableName(oldLabel);
+  await edit(bill.id, {
+    tableId: table.id,
+    name: followsTable ? tableName(table.label) : bill.name,
+  });
+  showToast(`Moved to ${tableName(table.label)}.`, {
+    undo: orToast(() => edit(bill.id, { tableId: bill.tableId, name: bill.name })),
+  });
+}
+
+export const moveTable = orToast(async (bill: Bill) => {
+  const choice = await present<Table | "none">((done) => (
+    <MoveTableSheet bill={bill} onDone={done} />
+  ));
+  if (choice === "none") await edit(bill.id, { tableId: null });
+  else if (choice) await seatAt(bill, choice);
+});
+
+const askForTab = (title: string, action: string): Promise<TabChoice | null> =>
+  present<TabChoice>((done) => <TabPicker title={title} action={action} onDone={done} />);
+
+export const mergeTab = orToast(async (bill: Bill) => {
+  const choice = await askForTab(`Merge ${saleTitle(bill)} into`, "Rename this tab instead");
+  if (!choice) return;
+  if ("billId" in choice) await merge(bill, choice.billId);
+  else if ("table" in choice) await seatAt(bill, choice.table);
+  else await edit(bill.id, { name: choice.name });
+});
+
+function destinationOf(choice: TabChoice): { toBillId: string; opening?: BillOpening } {
+  if ("billId" in choice) {
+    return { toBillId: choice.billId, opening: readSale(choice.billId)?.draft?.opening };
+  }
+  const { guests } = choice;
+  if ("name" in choice)
+    return { toBillId: newId(), opening: newOpening("tab", choice.name, { guests }) };
+  const { id: tableId, label } = choice.table;
+  const seated = readBooks().openTabAt(tableId);
+  if (seated) return { toBillId: seated.id };
+  return { toBillId: newId(), opening: newOpening("tab", tableName(label), { tableId, guests }) };
+}
+
+export const moveItems = orToast(async (bill: Bill) => {
+  const chosen = await present<LineQty[]>((done) => <MoveItemsSheet bill={bill} onDone={done} />);
+  const choice = chosen && (await askForTab("Move them to", "Move to a new tab"));
+  if (!choice) return;
+  const destination = destinationOf(choice);
+  const lines = chosen.map((line) => ({ ...line, newLineId: newId() }));
+  await dispatch({ type: "moveLines", billId: bill.id, lines, ...destination });
+  showToast(`Moved to ${saleTitle(readSale(destination.toBillId)?.bill ?? bill)}.`);
+});
+
+export const markServed = orToast(async (bill: Bill) => {
+  for (const ticket of ticketsOf(bill, readBooks().ticket)) {
+    const ready = readyLines(ticket);
+    if (ready.length > 0) await dispatch(setStatus(ticket, ready, "served"));
+  }
+});
+
+export const closeTab = orToast(async (bill: Bill) => {
+  if (readSale(bill.id)?.unsentQty) {
+    return showToast("Send or remove the unsent items first.", { tone: "bad" });
+  }
+  await dispatch({ type: "closeBill", billId: bill.id });
+  showToast(`Closed ${saleTitle(bill)}.`);
+});

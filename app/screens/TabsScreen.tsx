@@ -1,0 +1,165 @@
+import { FlashList } from "@shopify/flash-list";
+import { figuresOf } from "@tillhouse/core/bills/totals";
+import type { Bill } from "@tillhouse/core/bills/types";
+import { sumBy } from "@tillhouse/core/collections";
+import { saleTitle, tableName } from "@tillhouse/core/drafts/sale";
+import { openBills, tablesInOrder } from "@tillhouse/core/drafts/tables";
+import { searchIn } from "@tillhouse/core/search";
+import { closedSince, isListedOpen, isServedBy } from "@tillhouse/core/tabs/standing";
+import { businessDate, businessDayStart } from "@tillhouse/core/time/venueTime";
+import { useState, type ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Card } from "@/components/common/Card";
+import { ChipRow } from "@/components/common/ChipRow";
+import { EmptyState } from "@/components/common/EmptyState";
+import { present } from "@/components/common/layers";
+import { Page } from "@/components/common/Page";
+import { PageHeader } from "@/components/common/PageHeader";
+import { SearchBox } from "@/components/common/SearchBox";
+import { BillSearchResults } from "@/components/pay/BillSearchResults";
+import { FloorPlan } from "@/components/tabs/FloorPlan";
+import { TabRow } from "@/components/tabs/TabRow";
+import { showChoice } from "@/components/till/ringing/saleActions";
+import { LiveTable } from "@/components/till/tables/LiveTable";
+import { TabPicker, type TabChoice } from "@/components/till/tables/TabPicker";
+import { useMoney } from "@/context/currency";
+import { useLayout, useNarrowerThan } from "@/hooks/useLayout";
+import type { ScreenProps } from "@/navigation/routes";
+import { useCopy, useVenue } from "@/sync/copy";
+import { useSession } from "@/sync/session";
+import { useNow } from "@/sync/time";
+import { styles } from "./TabsScreen.styles";
+
+const FILTERS = [
+  { value: "open", label: "All open" },
+  { value: "mine", label: "Mine" },
+  { value: "closed", label: "Closed today" },
+  { value: "floor", label: "Floor" },
+] as const;
+type Filter = (typeof FILTERS)[number]["value"];
+
+const NOTHING: Record<Filter, string> = {
+  open: "No open tabs",
+  mine: "You have no open tabs",
+  closed: "Nothing closed yet today",
+  floor: "No open tabs",
+};
+
+const MOST_FOUND = 30;
+
+export function TabsScreen({ navigation }: ScreenProps<"Tabs">): ReactElement {
+  const { phone } = useLayout();
+  const upright = useNarrowerThan(1000);
+  const narrow = useNarrowerThan(1200);
+  const money = useMoney();
+  const venue = useVenue();
+  const { user } = useSession();
+  const now = useNow(60_000);
+  const bills = useCopy((copy) => copy.bill);
+  const tablesById = useCopy((copy) => copy.table);
+  const [filter, setFilter] = useState<Filter>("open");
+  const [search, setSearch] = useState("");
+
+  const tables = tablesInOrder(tablesById);
+  const open = openBills(bills).filter(isListedOpen);
+  const toCollect = sumBy(open, (bill) => Math.max(0, figuresOf(bill).balance));
+  const listed =
+    filter === "closed"
+      ? closedSince(businessDayStart(businessDate(now, venue), venue), Object.values(bills))
+      : open.filter((bill) => filter !== "mine" || isServedBy(bill, user?.id));
+  const isSearching = search.trim() !== "";
+  const found = searchIn(listed, search, (bill) => {
+    const label = tablesById[bill.tableId ?? ""]?.label;
+    return `${saleTitle(bill)} ${label ? tableName(label) : ""} ${bill.closedAt ? bill.number : ""}`;
+  });
+
+  const toTill = (choice: TabChoice | null): void => {
+    if (!choice) return;
+    showChoice(choice);
+    navigation.navigate("Till");
+  };
+  const openBill = ({ id: billId, status }: Bill): void =>
+    status === "open" ? toTill({ billId }) : navigation.navigate("Bill", { billId });
+  const newTab = async (): Promise<void> =>
+    toTill(
+      await present<TabChoice>((done) => (
+        <TabPicker title="New tab" action="Open tab" onDone={done} />
+      )),
+    );
+  const row = (bill: Bill): ReactElement => (
+    <TabRow
+      key={bill.id}
+      bill={bill}
+      now={now}
+      narrow={phone || (narrow && !upright)}
+      onOpen={openBill}
+    />
+  );
+
+  const searchBox = (
+    <SearchBox
+      placeholder="Name, table or receipt"
+      value={search}
+      onChange={setSearch}
+      style={!phone && styles.search}
+    />
+  );
+  const list = isSearching ? (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.results}
+    >
+      {found.length > 0 && <Card flush>{found.slice(0, MOST_FOUND).map(row)}</Card>}
+      <BillSearchResults search={search} />
+    </ScrollView>
+  ) : (
+    <Card flush style={styles.list}>
+      {listed.length === 0 ? (
+        <EmptyState icon="receipt-outline" title={NOTHING[filter]} />
+      ) : (
+        <FlashList
+          data={listed}
+          extraData={now}
+          keyExtractor={({ id }) => id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => row(item)}
+        />
+      )}
+    </Card>
+  );
+  const floor = tables.length > 0 && (
+    <FloorPlan
+      tables={tables}
+      renderTable={(table, { width, height }) => (
+        <LiveTable
+          table={table}
+          style={[styles.table, width === height && styles.round]}
+          onPick={() => toTill({ table, guests: null })}
+        />
+      )}
+    />
+  );
+  const showsFloorAlone = phone && filter === "floor" && !isSearching;
+
+  return (
+    <Page>
+      <PageHeader title="Tabs" subtitle={`${open.length} open · ${money(toCollect)} to collect`}>
+        {!phone && searchBox}
+        <ActionButton label="New tab" icon="add" weight="filled" size="medium" onPress={newTab} />
+      </PageHeader>
+      {phone && searchBox}
+      <ChipRow
+        label="Show"
+        options={FILTERS.filter(({ value }) => value !== "floor" || (phone && floor))}
+        value={filter}
+        onChange={setFilter}
+      />
+      <View style={upright ? styles.stacked : styles.beside}>
+        {!showsFloorAlone && list}
+        {(!phone || showsFloorAlone) && floor}
+      </View>
+    </Page>
+  );
+}
