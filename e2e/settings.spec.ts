@@ -68,7 +68,7 @@ test("the venue's details and hours are saved, and the change is in the audit lo
   await button(page, /^Time zone/).click();
   await page.getByRole("searchbox").fill("dublin");
   await screenshots(page, "choice-list");
-  await page.getByRole("radio", { name: "Europe/Dublin" }).click();
+  await page.getByRole("radio", { name: "Dublin" }).click();
   await button(page, "Save hours").click();
   await screenshots(page, "venue-hours");
 

@@ -109,10 +109,11 @@ export function FieldInput<Values>({
       const chosen = held<(string | number)[] | null>() ?? [];
       return (
         <FieldFrame {...labels}>
-          <Row wrap role="group" aria-label={label}>
+          <Row wrap gap={6} role="group" aria-label={label}>
             {field.options.map((option) => (
               <Chip
                 key={option.value}
+                style={styles.chip}
                 label={option.label}
                 selected={chosen.includes(option.value)}
                 onPress={() => onChange(toggled(chosen, option.value))}

@@ -1,5 +1,6 @@
 import { shortDayName, WEEK } from "@tillhouse/core/time/weekdays";
 import type { Choice } from "@/components/common/choices";
+import type { SearchChoice } from "./fields";
 
 export const EMAIL_INPUT = {
   inputMode: "email",
@@ -34,17 +35,17 @@ export const CURRENCY_CHOICES: Choice<string>[] = Object.entries({
   ZAR: "South African rand",
 }).map(([value, label]) => ({ value, label }));
 
-export function timeZoneChoices(current: string): Choice<string>[] {
+export function timeZoneChoices(current: string): SearchChoice[] {
   // Hermes cannot list its zones, so a phone offers its own and the usual ones.
   const known = Intl.supportedValuesOf?.("timeZone") ?? [
     deviceTimeZone(),
     "Europe/London",
     "Europe/Dublin",
   ];
-  return [...new Set([current, ...known])].map((zone) => ({
-    value: zone,
-    label: zone.replaceAll("_", " "),
-  }));
+  return [...new Set([current, ...known])].map((zone) => {
+    const places = zone.replaceAll("_", " ").split("/");
+    return { value: zone, label: places.pop() ?? zone, detail: places.join(", ") };
+  });
 }
 
 /** A machine left on UTC is most likely in Britain, where UTC would be an hour out all summer. */

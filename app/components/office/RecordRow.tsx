@@ -28,7 +28,7 @@ export function RecordRow({
   const styles = useStyles();
   const shown = pills.filter((pill) => pill !== false);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, row.selected && styles.selected]}>
       <ListRow
         {...row}
         last

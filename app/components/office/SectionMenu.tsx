@@ -1,7 +1,7 @@
 import { groupBy } from "@tillhouse/core/collections";
 import type { Staff } from "@tillhouse/core/venue/types";
-import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { useRef, type ReactElement } from "react";
+import { Dimensions, ScrollView, View } from "react-native";
 import { lockDevice } from "@/components/access/autoLock";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
@@ -16,6 +16,7 @@ import { useLayout } from "@/hooks/useLayout";
 import { mayOpen } from "@/navigation/destinations";
 import { useAppNavigation } from "@/navigation/routes";
 import { useVenue } from "@/sync/copy";
+import { TARGET } from "@/theme/tokens";
 import { useStyles } from "./SectionMenu.styles";
 import { SectionPage } from "./SectionPage";
 import type { ManageSection } from "./sections";
@@ -39,8 +40,15 @@ export function SectionSidebar({
   onOpen,
 }: MenuProps & { currentId?: string }): ReactElement {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  // Opened by its address, a section may lie beneath the fold.
+  const reveal = (groupTop: number, place: number): void => {
+    const overhang = groupTop + (place + 3) * TARGET - Dimensions.get("window").height;
+    if (place >= 0 && overhang > 0) scroller.current?.scrollTo({ y: overhang, animated: false });
+  };
   return (
     <ScrollView
+      ref={scroller}
       role="navigation"
       aria-label="Manage"
       style={styles.sidebar}
@@ -55,7 +63,15 @@ export function SectionSidebar({
         </AppText>
       </View>
       {inGroups(sections).map(([group, members]) => (
-        <View key={group}>
+        <View
+          key={group}
+          onLayout={({ nativeEvent }) =>
+            reveal(
+              nativeEvent.layout.y,
+              members.findIndex(({ id }) => id === currentId),
+            )
+          }
+        >
           <AppText variant="caption" style={styles.heading}>
             {group}
           </AppText>

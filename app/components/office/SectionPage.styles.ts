@@ -2,5 +2,5 @@ import { StyleSheet } from "react-native";
 import { space } from "@/theme/tokens";
 
 export const styles = StyleSheet.create({
-  cards: { width: "100%", maxWidth: 640, gap: space.lg },
+  cards: { width: "100%", maxWidth: 720, gap: space.lg },
 });

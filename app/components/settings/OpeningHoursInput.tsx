@@ -31,7 +31,7 @@ export function OpeningHoursInput({
       />
     );
     return (
-      <Row key={index} top gap="xs">
+      <Row key={index} top>
         {timeField("open")}
         {timeField("close")}
         <GlyphButton
