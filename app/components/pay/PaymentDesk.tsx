@@ -39,14 +39,17 @@ export function PaymentDesk({ bill, part, onPaidUp }: PaymentDeskProps): ReactEl
   const cardBlock = useCardBlock();
   const [picked, setPicked] = useState<TenderMethod>();
   const [tip, setTip] = useState<TipChoice>(NO_TIP);
+  const [typed, setTyped] = useState(0);
+  // Each payment starts a new pad, which ignores the second half of a double tap.
+  const [round, setRound] = useState(0);
   const [keepOpen, setKeepOpen] = useState(false);
   const method = picked ?? (cardBlock ? "cash" : "card");
   const left = leftToPay(bill, part);
   const request = { billId: bill.id, part, keepOpen };
-  const [round, setRound] = useState(0);
 
   const startAfresh = (plan?: PaymentPlan): void => {
     setTip(NO_TIP);
+    setTyped(0);
     setRound(round + 1);
     if (!plan || plan.stillToPay === 0) onPaidUp();
   };
@@ -83,7 +86,7 @@ export function PaymentDesk({ bill, part, onPaidUp }: PaymentDeskProps): ReactEl
             value={keepOpen}
             onChange={setKeepOpen}
           />
-          {phone && holds.length === 0 && (
+          {holds.length === 0 && (
             <ActionButton
               label="Hold a card"
               icon="card-outline"
@@ -101,7 +104,12 @@ export function PaymentDesk({ bill, part, onPaidUp }: PaymentDeskProps): ReactEl
         <Segments label="Payment method" options={METHODS} value={method} onChange={setPicked} />
       )}
       {left > 0 ? (
-        <TenderPad key={round} {...{ method, left, tip, request }} onTaken={startAfresh} />
+        <TenderPad
+          key={round}
+          {...{ method, left, typed, tip, request }}
+          onType={setTyped}
+          onTaken={startAfresh}
+        />
       ) : (
         <NothingToPay bill={bill} />
       )}

@@ -28,6 +28,8 @@ export type TenderMethod = "card" | "cash";
 interface TenderPadProps {
   method: TenderMethod;
   left: Pence;
+  typed: Pence;
+  onType: (typed: Pence) => void;
   tip: TipChoice;
   request: Pick<PaymentRequest, "billId" | "part" | "keepOpen">;
   onTaken: (plan: PaymentPlan) => void;
@@ -59,11 +61,19 @@ function Figure({ caption, value, tone, align }: Reading & { align?: "right" }):
 }
 
 /** The keypad and its button. With nothing typed it takes all that is left; less makes a mixed payment. */
-export function TenderPad({ method, left, tip, request, onTaken }: TenderPadProps): ReactElement {
+export function TenderPad({
+  method,
+  left,
+  typed,
+  onType,
+  tip,
+  request,
+  onTaken,
+}: TenderPadProps): ReactElement {
   const money = useMoney();
   const cardBlock = useCardBlock();
   const armed = useArmed();
-  const [typed, setTyped] = useState(0);
+
   const [busy, setBusy] = useState(false);
   const isCash = method === "cash";
   const plan = (isCash ? planCash : planCard)(left, typed, tip);
@@ -102,7 +112,7 @@ export function TenderPad({ method, left, tip, request, onTaken }: TenderPadProp
         />
       )}
       {blocked && <Notice tone="warning" message={blocked} />}
-      <Keypad value={typed} onChange={setTyped} onSubmit={() => canTake && void take(plan)} />
+      <Keypad value={typed} onChange={onType} onSubmit={() => canTake && void take(plan)} />
       <ActionButton
         label={label}
         weight="filled"

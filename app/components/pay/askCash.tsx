@@ -1,6 +1,6 @@
 import { leftToPay } from "@tillhouse/core/bills/totals";
 import { NO_TIP } from "@tillhouse/core/money/tendering";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { present } from "@/components/common/layers";
 import { Sheet } from "@/components/common/Sheet";
@@ -26,6 +26,7 @@ interface CashSheetProps {
 function CashSheet({ payer, onMore, onDone }: CashSheetProps): ReactElement | null {
   const money = useMoney();
   const armed = useArmed();
+  const [typed, setTyped] = useState(0);
   const bill = useBill(payer.billId);
   if (!bill) return null;
   const left = leftToPay(bill, payer.part);
@@ -43,6 +44,8 @@ function CashSheet({ payer, onMore, onDone }: CashSheetProps): ReactElement | nu
       <TenderPad
         method="cash"
         left={left}
+        typed={typed}
+        onType={setTyped}
         tip={NO_TIP}
         request={payer}
         onTaken={() => onDone(true)}
