@@ -26,7 +26,11 @@ export function EqualShares({ bill, edit }: { bill: Bill; edit: EditSplit }): Re
   const unpaid = parts.filter((part) => !part.frozen);
   const due = leftToPay(bill);
   const most = phone && !showsAll ? USUAL_WAYS : LIMITS.splitParts;
-  const width = phone ? "100%" : narrow ? "50%" : "33.33%";
+  const width = phone
+    ? "100%"
+    : narrow || parts.length === 2 || parts.length === 4
+      ? "50%"
+      : "33.33%";
 
   const share = (ways: number): void => {
     setShowsAll(false);
@@ -35,9 +39,9 @@ export function EqualShares({ bill, edit }: { bill: Bill; edit: EditSplit }): Re
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {unpaid.length < parts.length && (
-        <AppText variant="caption">Share the {money(due)} left between</AppText>
-      )}
+      <AppText variant="caption">
+        Share {unpaid.length < parts.length ? `the ${money(due)} left` : money(due)} between
+      </AppText>
       <Row wrap role="group" aria-label="Number of ways">
         {range(most - 1, 2).map((ways) => (
           <ActionButton
@@ -76,6 +80,7 @@ export function EqualShares({ bill, edit }: { bill: Bill; edit: EditSplit }): Re
               part={part}
               edit={edit}
               next={part === unpaid[0]}
+              large={!phone && parts.length <= USUAL_WAYS}
               style={styles.share}
             />
           </View>

@@ -10,6 +10,7 @@ export const useStyles = themedStyles((colors) => ({
   adder: {
     ...centred,
     width: 92,
+    paddingHorizontal: space.md,
     gap: space.xs,
     borderRadius: radius.card,
     borderWidth: 2,

@@ -14,7 +14,7 @@ export const useStyles = themedStyles((colors) => ({
     minHeight: 62,
   },
   guests: { flexGrow: 0, width: 360 },
-  guestRows: { gap: 6 },
+  guestRows: { gap: space.xs },
   guestRow: { minHeight: 60, paddingVertical: 6 },
   strip: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   chip: {

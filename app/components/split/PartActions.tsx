@@ -43,7 +43,13 @@ interface PartActionsProps extends PartProps {
   next?: boolean;
 }
 
-export function PartActions({ billId, part, edit, large, next }: PartActionsProps): ReactElement {
+export function PartActions({
+  billId,
+  part,
+  edit,
+  large,
+  next = true,
+}: PartActionsProps): ReactElement {
   const cardBlock = useCardBlock();
   const navigation = useAppNavigation();
   const [choosing, setChoosing] = useState(false);
@@ -110,7 +116,7 @@ export function PartActions({ billId, part, edit, large, next }: PartActionsProp
         {...button("Card")}
         size={size}
         tone="accent"
-        weight={large || next ? "filled" : "outline"}
+        weight={next ? "filled" : "outline"}
         disabled={nothingDue || cardBlock !== null}
         onPress={() => takeCard(target)}
       />

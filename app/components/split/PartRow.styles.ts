@@ -11,6 +11,7 @@ export const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  card: { ...outlined(colors), padding: space.lg, gap: space.md },
   words: { flex: 1, minWidth: 0, alignItems: "flex-start" },
   amount: { fontSize: 20, lineHeight: 26 },
 }));

@@ -3,11 +3,14 @@ import type { ReactElement, ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
+import { Row } from "@/components/common/Flex";
 import { PartActions, PartStatus, type PartProps } from "./PartActions";
 import { useStyles } from "./PartRow.styles";
 
 interface PartRowProps extends PartProps {
   next: boolean;
+  /** A card that can be read across a table, where there is room. */
+  large?: boolean;
   /** Takes the place of the pay buttons. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -18,11 +21,24 @@ export function PartRow({ children, style, ...props }: PartRowProps): ReactEleme
   const styles = useStyles();
   const { part } = props;
   const name = partName(part.part, part.mode);
+  const title = part.waived > 0 ? `${name} · no service` : name;
+  if (props.large) {
+    return (
+      <View role="group" aria-label={name} style={[styles.card, style]}>
+        <Row spread>
+          <AppText variant="heading">{title}</AppText>
+          <PartStatus part={part} />
+        </Row>
+        <Amount variant="hero" tone={part.settled ? "muted" : "text"} value={part.amount} />
+        <PartActions {...props} />
+      </View>
+    );
+  }
   return (
     <View role="group" aria-label={name} style={[styles.row, style]}>
       <View style={styles.words}>
         <AppText variant="small" tone="muted" numberOfLines={1}>
-          {part.waived > 0 ? `${name} · no service` : name}
+          {title}
         </AppText>
         <Amount variant="total" value={part.amount} style={styles.amount} />
         <PartStatus part={part} />
