@@ -8,16 +8,16 @@ export const serverNow = (): number => device.clock.now();
 export function useNow(everyMs: number): number {
   const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
+    let timer: ReturnType<typeof setTimeout> | undefined;
     const tick = (): void => {
       clearTimeout(timer);
-      setNow(serverNow());
-      schedule();
+      const latest = serverNow();
+      const stepOf = (moment: number): number => Math.floor(moment / everyMs);
+      setNow((shown) => (stepOf(shown) === stepOf(latest) ? shown : latest));
+      timer = setTimeout(tick, everyMs - (latest % everyMs));
     };
-    const schedule = (): void => {
-      timer = setTimeout(tick, everyMs - (serverNow() % everyMs));
-    };
-    schedule();
+    // A screen that was hidden keeps its state, so it may be showing an old time.
+    tick();
     const stopListening = device.clock.onJump(tick);
     return () => {
       clearTimeout(timer);

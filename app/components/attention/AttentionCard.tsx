@@ -1,8 +1,7 @@
-import { refundDue } from "@tillhouse/core/bills/refunds";
 import { currentBill } from "@tillhouse/core/commands/apply";
 import type { Attention } from "@tillhouse/core/sync/attention";
 import { formatDate, wallClock } from "@tillhouse/core/time/venueTime";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
@@ -14,7 +13,8 @@ import { useAttempt } from "@/hooks/useAttempt";
 import { useAppNavigation } from "@/navigation/routes";
 import { newOpening } from "@/sync/commands";
 import { useOnline } from "@/sync/connection";
-import { useCopy, useVenue } from "@/sync/copy";
+import { borrowBill, useCopy, useVenue } from "@/sync/copy";
+import { ignore } from "@/sync/engine/tasks";
 import { useStyles } from "./AttentionCard.styles";
 import { applyRemedy, dismiss } from "./decisions";
 import { describeAttention } from "./describeAttention";
@@ -37,14 +37,18 @@ export function AttentionCard({ attention }: { attention: Attention }): ReactEle
   const remedy = remedyFor(attention, {
     bills,
     records,
+    money,
     newTab: (name, tableId) => newOpening("tab", name, { tableId }),
   });
   const { date, time } = wallClock(command?.at ?? attention.createdAt, timezone);
   const when = [staffName, `${formatDate(date, "ddd D MMM")}, ${time}`].filter(Boolean).join(" · ");
 
-  // A refund and a card's answer are given on the bill itself.
-  const due = kind === "overpaid" && bill ? refundDue(bill) : 0;
-  const billFix = kind === "card_unknown" ? "Answer the card" : due > 0 && `Refund ${money(due)}`;
+  // An old bill has left the copy. Until it is fetched, the card offers to open it.
+  const wantedId = kind === "overpaid" && !bill && online ? billId : null;
+  useEffect(() => {
+    if (wantedId) borrowBill(wantedId).catch(ignore);
+  }, [wantedId]);
+
   const hasBill = billId !== null && (bill !== undefined || kind !== "refused");
 
   return (
@@ -80,8 +84,8 @@ export function AttentionCard({ attention }: { attention: Attention }): ReactEle
         )}
         {hasBill && (
           <ActionButton
-            label={billFix || "Open the bill"}
-            weight={billFix ? "filled" : "outline"}
+            label={kind === "card_unknown" ? "Answer the card" : "Open the bill"}
+            weight={kind === "card_unknown" ? "filled" : "outline"}
             onPress={() => navigation.navigate("Bill", { billId })}
           />
         )}

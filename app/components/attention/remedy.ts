@@ -1,13 +1,16 @@
+import { refundableOf } from "@tillhouse/core/bills/payments";
+import { refundDue } from "@tillhouse/core/bills/refunds";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { currentBill } from "@tillhouse/core/commands/apply";
 import type { Action, BillOpening } from "@tillhouse/core/commands/types";
+import type { Pence } from "@tillhouse/core/money/rounding";
 import type { Attention } from "@tillhouse/core/sync/attention";
 import type { ById } from "@/sync/copy";
 
 /** The command that puts a record right, and the decision that is logged for it. */
 export interface Remedy {
   label: string;
-  choice: "moved" | "retried" | "merged";
+  choice: "moved" | "retried" | "merged" | "refunded";
   action: Action;
 }
 
@@ -15,6 +18,7 @@ export interface RemedyContext {
   bills: ById<Bill>;
   /** Every attention record that the device holds, decided or not. */
   records: ById<Attention>;
+  money(amount: Pence): string;
   newTab(name: string, tableId: string | null): BillOpening;
 }
 
@@ -45,6 +49,18 @@ function moveRound(
   };
 }
 
+/** A terminal's refund is followed on the bill itself, so this offers only cash from the drawer. */
+function refundExcess({ id }: Attention, bill: Bill, { money }: RemedyContext): Remedy | null {
+  const amount = refundDue(bill);
+  const paid = bill.payments.findLast(
+    (payment) => payment.method === "cash" && refundableOf(bill, payment) >= amount,
+  );
+  if (amount === 0 || !paid) return null;
+  const refund = { refundId: id, paymentId: paid.id, amount, reason: "Paid twice" };
+  const action: Action = { type: "refund", billId: bill.id, ...refund };
+  return { label: `Refund ${money(amount)}`, choice: "refunded", action };
+}
+
 export function remedyFor(attention: Attention, context: RemedyContext): Remedy | null {
   const { kind, command, billId, otherBillId } = attention;
   const { bills } = context;
@@ -54,10 +70,11 @@ export function remedyFor(attention: Attention, context: RemedyContext): Remedy 
     const action: Action = { type: "mergeBill", billId: from.id, intoBillId: into.id };
     return { label: "Merge the tabs", choice: "merged", action };
   }
+  const bill = billId ? billIn(bills, billId) : undefined;
+  if (kind === "overpaid" && bill) return refundExcess(attention, bill, context);
   if (kind !== "refused" || !command) return null;
   const { action } = command;
   if (action.type === "addOrder") {
-    const bill = billIn(bills, action.billId);
     const hasHome = bill ? bill.status === "open" : action.opening !== undefined;
     if (!hasHome) return moveRound(attention, action, context);
   }

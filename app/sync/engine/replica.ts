@@ -25,6 +25,7 @@ export interface Position {
 type StoredRecord = [kind: SyncedKind, record: AnyRecord];
 
 const MOST_BORROWED = 5;
+const PRUNE_EVERY_MS = 2_000;
 
 /** The server's records as of one change number, kept in storage for a warm or offline start. */
 export class Replica {
@@ -32,6 +33,7 @@ export class Replica {
   position: Position | null = null;
   private unsaved = new Map<string, StoredRecord | undefined>();
   private replaced = false;
+  private prunedAt = 0;
   private borrowedIds: string[] = [];
   private readonly positionKey: string;
   private readonly recordPrefix: string;
@@ -90,14 +92,16 @@ export class Replica {
     this.records = toCopy({ ...this.records, bill: withRecords(this.records.bill, [bill]) });
   }
 
-  /** Drops what has left the working set, and says whether anything had. */
+  /** Now and then drops what has left the working set, and says whether anything had. */
   prune(now: number): boolean {
+    if (Math.abs(now - this.prunedAt) < PRUNE_EVERY_MS) return false;
+    this.prunedAt = now;
     const changed: Kinds = {};
     for (const kind of kindsIn(this.records)) {
       const held = Object.values<AnyRecord>(this.records[kind]);
       const stale = staleIds(kind, held, now).filter((id) => !this.borrowedIds.includes(id));
       if (stale.length === 0) continue;
-      const kept: Record<string, AnyRecord> = { ...this.records[kind] };
+      const kept: Record<string, AnyRecord> = withRecords<AnyRecord>(this.records[kind], []);
       for (const id of stale) {
         delete kept[id];
         this.unsaved.set(this.keyOf(kind, id), undefined);
