@@ -1,6 +1,7 @@
 import type { Api } from "./api";
 import { authRoutes, deviceRoutes } from "./auth";
 import { billRoutes } from "./bills";
+import { cardRoutes } from "./cards";
 import { catalogueRoutes } from "./catalogue";
 import { customerRoutes } from "./customers";
 import { equipmentRoutes } from "./equipment";
@@ -22,6 +23,7 @@ export const ROUTES: ((api: Api) => void)[] = [
   deviceRoutes,
   staffRoutes,
   catalogueRoutes,
+  cardRoutes,
   customerRoutes,
   equipmentRoutes,
   receiptRoutes,

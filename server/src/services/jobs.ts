@@ -1,7 +1,15 @@
+import { ASK_TERMINAL } from "./cards/askTerminal";
+import { TEND_HOLD } from "./cards/holds";
 import type { Job } from "./context";
 import { OPEN_DRAWER } from "./receipts/drawer";
 import { EMAIL_RECEIPT } from "./receipts/email";
 import { PRINT_RECEIPT } from "./receipts/print";
 
 /** Every kind of job that the server runs. */
-export const JOBS: Job<unknown>[] = [EMAIL_RECEIPT, PRINT_RECEIPT, OPEN_DRAWER];
+export const JOBS: Job<unknown>[] = [
+  EMAIL_RECEIPT,
+  PRINT_RECEIPT,
+  OPEN_DRAWER,
+  ASK_TERMINAL,
+  TEND_HOLD,
+];

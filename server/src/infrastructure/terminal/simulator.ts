@@ -1,5 +1,6 @@
 import Fastify from "fastify";
 import { z } from "zod";
+import type { Clock } from "../clock";
 import { TRIAL_HEADER } from "./nexoRequests";
 import {
   type Behaviour,
@@ -15,6 +16,7 @@ export interface SimulatorOptions {
   host?: string;
   /** What it does unless told otherwise by `next`. */
   behaviour?: Behaviour;
+  clock?: Clock;
 }
 
 export interface TerminalSimulator {
@@ -28,6 +30,8 @@ export interface TerminalSimulator {
   waiting(): number;
   /** The guest finishes at last: every stalled request is approved. */
   finish(): void;
+  /** Cuts every connection, as a failing network would. Stalled requests go on waiting. */
+  hangUp(): void;
   close(): Promise<void>;
 }
 
@@ -57,6 +61,7 @@ const headerFor = ({ MessageHeader }: NexoRequest): object => ({
 export async function startTerminalSimulator(
   options: SimulatorOptions = {},
 ): Promise<TerminalSimulator> {
+  const { clock = Date.now } = options;
   const transactions: SimulatedTransaction[] = [];
   const queued: Behaviour[] = [];
   const answered = new Map<string, object>();
@@ -68,7 +73,7 @@ export async function startTerminalSimulator(
     const aborted =
       behaviour === "stall" && (await new Promise((resume) => stalled.set(ServiceID, resume)));
     stalled.delete(ServiceID);
-    const body = aborted ? failure("Aborted") : transact(transactions, request, behaviour);
+    const body = aborted ? failure("Aborted") : transact(transactions, request, behaviour, clock());
     answered.set(ServiceID, {
       ...headerFor(request),
       RepeatedResponseMessageBody: bodyFor(request, body),
@@ -125,6 +130,7 @@ export async function startTerminalSimulator(
     next: (...behaviours) => void queued.push(...behaviours),
     waiting: () => stalled.size,
     finish,
+    hangUp: () => app.server.closeAllConnections(),
     close: () => app.close(),
   };
 }

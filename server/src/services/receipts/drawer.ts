@@ -1,4 +1,6 @@
+import type { Payment, Refund } from "@tillhouse/core/bills/types";
 import { clash } from "@tillhouse/core/refusal";
+import { added, type BillChange } from "@tillhouse/core/reports/ledger";
 import { whenCallFails } from "../../infrastructure/outbound/guard";
 import { drawerKick } from "../../infrastructure/printers/escPos";
 import { sendToPrinter } from "../../infrastructure/printers/sendToPrinter";
@@ -7,6 +9,7 @@ import type { Job } from "../context";
 import { PRINTERS } from "../equipment/kinds";
 import { printerOfDevice } from "../equipment/printers";
 import { reachOf } from "../equipment/reach";
+import type { ServerCommand } from "../sales/runCommand";
 
 /** After this nobody may be standing at the drawer. */
 const WANTED_FOR_MS = 5000;
@@ -37,4 +40,15 @@ export async function openDrawerForNoSale(tx: VenueTx, reason: string): Promise<
     throw clash("no_drawer", "This device has no cash drawer. An owner can add one in Settings.");
   }
   await tx.audit({ action: "drawer.opened", summary: "Opened the drawer with no sale", reason });
+}
+
+/** Opens the drawer for cash taken or handed back. A payment that only corrects another moves none. */
+export async function openDrawerForCash(
+  tx: VenueTx,
+  changes: readonly BillChange[],
+  { offline, resent, deviceId, at, action }: ServerCommand,
+): Promise<void> {
+  if (offline || resent || "newPaymentId" in action) return;
+  const moved = added<Payment | Refund>(changes, (bill) => [...bill.payments, ...bill.refunds]);
+  if (moved.some(([{ method }]) => method === "cash")) await kickDrawer(tx, deviceId, at);
 }

@@ -6,7 +6,7 @@ import { CallFailed } from "../../infrastructure/outbound/guard";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Context } from "../context";
 import { venueOf } from "../kinds";
-import { billNow } from "./billNow";
+import { needBill } from "../sales/findBills";
 
 /** A receipt as it stood when it was asked for, waiting in a job. */
 export interface Outgoing {
@@ -24,7 +24,7 @@ export interface ReceiptChoice {
 }
 
 export async function outgoingReceipt(tx: VenueTx, choice: ReceiptChoice): Promise<Outgoing> {
-  const bill = await billNow(tx, choice.billId);
+  const bill = await needBill(tx, choice.billId);
   const venue = await venueOf(tx);
   const base = venue.publicUrl || choice.serverUrl;
   return {

@@ -9,7 +9,7 @@ import { findInAnyVenue, type VenueReader } from "../../infrastructure/store/Ven
 import type { Context } from "../context";
 import { BILLS, PRODUCTS, STAMP_CARDS, venueOf } from "../kinds";
 import { CUSTOMERS } from "../loyalty/customers";
-import { billNow } from "./billNow";
+import { needBill } from "../sales/findBills";
 
 export const NOT_HERE_YET = sheetPage(
   "Your receipt is on its way",
@@ -41,7 +41,7 @@ export async function publicReceiptPage(
   const [found] = await findInAnyVenue(context.db, BILLS, `receipt:${code}`);
   if (!found) return null;
   const records = context.readVenue(found.venueId);
-  const bill = await billNow(records, found.id);
+  const bill = await needBill(records, found.id);
   // After a merge, the parts and the customer are those of somebody else's bill.
   const isOwn = bill.id === found.id;
   const part = isOwn ? bill.parts.find((each) => each.part === asked.part)?.part : undefined;

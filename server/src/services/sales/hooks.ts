@@ -1,7 +1,17 @@
+import { watchCards } from "../cards/watchCards";
+import { updateAccounts } from "../loyalty/updateAccounts";
+import { openDrawerForCash } from "../receipts/drawer";
 import { watchBills } from "./attention";
 import { auditBills } from "./auditBills";
 import { writeLedger } from "./ledger";
 import type { BillHook } from "./runCommand";
 
 /** All that follows on the server from a change to a bill, in order. */
-export const BILL_HOOKS: BillHook[] = [writeLedger, auditBills, watchBills];
+export const BILL_HOOKS: BillHook[] = [
+  writeLedger,
+  auditBills,
+  watchBills,
+  updateAccounts,
+  watchCards,
+  openDrawerForCash,
+];

@@ -1,0 +1,115 @@
+import { may } from "@tillhouse/core/access/roles";
+import { clash, forbidden } from "@tillhouse/core/refusal";
+import { z } from "zod";
+import type { VenueReader } from "../infrastructure/store/VenueReader";
+import { abortRequest } from "../services/cards/askTerminal";
+import { captureHold, placeHold, releaseHold } from "../services/cards/holds";
+import { recordOutcome } from "../services/cards/outcomes";
+import { awaitAnswer } from "../services/cards/overRest";
+import { CARD_REQUESTS } from "../services/cards/requests";
+import * as field from "../services/fields";
+import { part } from "../services/sales/commandSchema";
+import { needPart } from "../services/sales/findBills";
+import { viewPayment } from "../services/sales/views";
+import type { Api } from "./api";
+
+/** Inside a till's own time limit. After it the reply says pending, and the bill tells the rest. */
+const WAIT_MS = 50_000;
+
+const holding = z.object({
+  id: field.ownId.optional(),
+  tabId: field.id,
+  amount: field.pence.min(1),
+  providerRef: field.name.optional().describe("Records a hold taken on a standalone machine."),
+});
+
+const capturing = z.object({
+  paymentId: field.ownId.optional(),
+  amount: field.pence.optional().describe("Left out, what is left to pay, up to the hold."),
+  tip: field.pence.optional(),
+  splitPart: part.optional(),
+  customerId: field.id.optional(),
+  closesTab: z.boolean().optional(),
+});
+
+const reading = z.object({
+  status: z.enum(["succeeded", "failed"]),
+  amount: field.pence.optional(),
+  tip: field.pence.optional(),
+  providerRef: field.name.optional(),
+  approval: field.approval,
+});
+
+async function readHold(records: VenueReader, id: string): Promise<object> {
+  const [hold, bill] = await needPart(records, "holds", id);
+  const failure = (await records.get(CARD_REQUESTS, id))?.failure ?? null;
+  return { ...hold, tabId: bill.id, failure };
+}
+
+export function cardRoutes(api: Api): void {
+  const { context } = api;
+  const role = "staff";
+
+  api.route(
+    "POST /preauth",
+    { role, summary: "Hold an amount on a card for a tab", body: holding },
+    async ({ body, records, write }) => {
+      const id = await write((tx) => placeHold(tx, body.tabId, body));
+      await awaitAnswer(context, records.venueId, id, WAIT_MS);
+      return readHold(records, id);
+    },
+  );
+
+  api.route("GET /preauth/:id", { role, summary: "Read a card hold" }, ({ records, params }) =>
+    readHold(records, params.id),
+  );
+
+  api.route(
+    "POST /preauth/:id/capture",
+    { role, summary: "Pay from a card hold, which ends it", body: capturing },
+    async ({ params, body: { paymentId, ...capture }, records, write }) => {
+      const id = await write((tx) => captureHold(tx, params.id, { ...capture, id: paymentId }));
+      await awaitAnswer(context, records.venueId, id, WAIT_MS);
+      return viewPayment(...(await needPart(records, "payments", id)));
+    },
+  );
+
+  api.route(
+    "POST /preauth/:id/release",
+    { role, summary: "Let a card hold go" },
+    async ({ params, records, write }) => {
+      const requestId = await write((tx) => releaseHold(tx, params.id));
+      if (requestId) {
+        await awaitAnswer(context, records.venueId, requestId, WAIT_MS);
+        const { failure } = await records.need(CARD_REQUESTS, requestId);
+        if (failure) throw clash("not_released", `The hold was not released. ${failure}`);
+      }
+      return readHold(records, params.id);
+    },
+  );
+
+  api.route(
+    "POST /card-requests/:id/abort",
+    { role, summary: "Ask a linked terminal to stop a payment, refund or hold, by its id" },
+    async ({ params, records, reply }) => {
+      await abortRequest(context, records.venueId, params.id);
+      return reply.code(202).send({ asked: true });
+    },
+  );
+
+  api.write(
+    "POST /card-requests/:id/outcome",
+    {
+      role,
+      summary: "Record what a silent terminal shows, with a manager's say-so",
+      body: reading,
+    },
+    async (tx, { params, body: { approval: _approval, ...outcome }, session, approvedBy }) => {
+      await tx.need(CARD_REQUESTS, params.id);
+      const managerId = approvedBy ?? (may(session.access, "approve") && session.actingStaffId);
+      if (!managerId) throw forbidden("A manager has to approve that.", "approval_needed");
+      await recordOutcome(tx, params.id, outcome, managerId);
+      return { status: outcome.status };
+    },
+  );
+}

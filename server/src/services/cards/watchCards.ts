@@ -1,0 +1,93 @@
+import type { Bill, Payment, Refund } from "@tillhouse/core/bills/types";
+import { clash } from "@tillhouse/core/refusal";
+import { added, type BillChange } from "@tillhouse/core/reports/ledger";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { TERMINALS } from "../equipment/kinds";
+import { terminalOfDevice } from "../equipment/terminals";
+import type { ServerCommand } from "../sales/runCommand";
+import { CARD_REQUESTS, type CardRequest, HOLD_JOB, openRequest, TERMINAL_JOB } from "./requests";
+
+/** A command this old was held up on its way, and nobody is waiting at the terminal for it. */
+const STALE_MS = 2 * 60_000;
+/** Time to undo the payment that closed a tab, and settle from its hold after all. */
+export const RELEASE_AFTER_MS = 15 * 60_000;
+
+/** Whatever comes from a queue or a restore may have been through the terminal already. */
+const isRecord = (tx: VenueTx, { resent, offline, committed, at }: ServerCommand): boolean =>
+  resent === true || offline || committed || Date.parse(tx.now) - Date.parse(at) > STALE_MS;
+
+async function askForPayment(
+  tx: VenueTx,
+  [{ id, amount, tip, at, deviceId }, bill]: [Payment, Bill],
+  lookOnly: boolean,
+): Promise<void> {
+  const terminal = await terminalOfDevice(tx, deviceId);
+  if (!terminal && !lookOnly) {
+    throw clash("no_terminal", "This device has no linked terminal. Use the card machine.");
+  }
+  const terminalId = terminal?.id ?? null;
+  const state = lookOnly ? "sent" : "new";
+  await openRequest(tx, bill, { id, action: "payment", amount, tip, at, terminalId, state });
+}
+
+/** A follow-up goes to the terminal that took the card, from whichever device it is made. */
+export async function followUpOf(
+  tx: VenueTx,
+  firstId: string,
+): Promise<Pick<CardRequest, "terminalId" | "original">> {
+  const first = await tx.get(CARD_REQUESTS, firstId);
+  const terminal = first?.terminalId ? await tx.get(TERMINALS, first.terminalId) : undefined;
+  const original = first?.reference ?? null;
+  return { terminalId: terminal?.active && original ? terminal.id : null, original };
+}
+
+async function askForRefund(
+  tx: VenueTx,
+  [{ id, amount, at, paymentId }, bill]: [Refund, Bill],
+  lookOnly: boolean,
+): Promise<void> {
+  const followUp = await followUpOf(tx, paymentId);
+  // Asking about it needs no reference, and after a restore the payment's may not be back yet.
+  const asked = lookOnly ? (await tx.get(CARD_REQUESTS, paymentId))?.terminalId : undefined;
+  await openRequest(tx, bill, {
+    id,
+    action: "refund",
+    amount,
+    at,
+    state: lookOnly ? "sent" : "new",
+    original: followUp.original,
+    terminalId: asked ?? followUp.terminalId,
+  });
+}
+
+const isLinked = ({ method, route }: Payment | Refund): boolean =>
+  method === "card" && (route === "terminal" || route === "hold");
+
+/** Turns pending linked-card payments and refunds into requests, inside the write that stores them. */
+export async function watchCards(
+  tx: VenueTx,
+  changes: readonly BillChange[],
+  command: ServerCommand,
+): Promise<void> {
+  const lookOnly = isRecord(tx, command);
+  for (const entry of added(changes, (bill) => bill.payments)) {
+    if (entry[0].route === "terminal") await askForPayment(tx, entry, lookOnly);
+  }
+  for (const entry of added(changes, (bill) => bill.refunds)) {
+    if (isLinked(entry[0])) await askForRefund(tx, entry, lookOnly);
+  }
+
+  // A manager's till can answer for the terminal by command, which leaves its request to tidy up.
+  const { action, staffId } = command;
+  if (staffId !== null && (action.type === "resolvePayment" || action.type === "resolveRefund")) {
+    const key = action.type === "resolvePayment" ? action.paymentId : action.refundId;
+    if (await tx.get(CARD_REQUESTS, key)) await tx.schedule(TERMINAL_JOB, null, { key });
+  }
+
+  for (const { before, after } of changes) {
+    if (after.status !== "closed" || before?.status === "closed") continue;
+    for (const { id } of after.holds.filter(({ route }) => route === "terminal")) {
+      await tx.schedule(HOLD_JOB, null, { key: id, at: Date.parse(tx.now) + RELEASE_AFTER_MS });
+    }
+  }
+}

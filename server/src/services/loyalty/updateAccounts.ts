@@ -1,0 +1,74 @@
+import { billTitle } from "@tillhouse/core/commands/workbench";
+import { currentStampCard, withEarning } from "@tillhouse/core/loyalty/account";
+import {
+  type EarningChange,
+  earningDifferences,
+  involvesLoyalty,
+} from "@tillhouse/core/loyalty/earnings";
+import type { LoyaltyTerms } from "@tillhouse/core/loyalty/types";
+import { clash } from "@tillhouse/core/refusal";
+import type { BillChange } from "@tillhouse/core/reports/ledger";
+import type { Stored } from "@tillhouse/core/venue/types";
+import { privateKind } from "../../infrastructure/store/kind";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { STAMP_CARDS, venueOf } from "../kinds";
+import { fileAttention } from "../sales/attention";
+import type { ServerCommand } from "../sales/runCommand";
+import { CUSTOMERS } from "./customers";
+
+/** Under a bill's id: what it earned under, so that a refund takes back just that, whatever has changed. */
+const BILL_TERMS = privateKind<Stored & { terms: LoyaltyTerms }>("loyaltyTerms");
+
+async function currentTerms(tx: VenueTx): Promise<LoyaltyTerms> {
+  const card = currentStampCard(await tx.all(STAMP_CARDS));
+  return { pointsPerPound: (await venueOf(tx)).pointsPerPound, card };
+}
+
+async function withTerms(
+  tx: VenueTx,
+  change: BillChange,
+  now: LoyaltyTerms,
+): Promise<EarningChange> {
+  const { id, lines } = change.after;
+  const kept = await tx.get(BILL_TERMS, id);
+  if (!kept && lines.some(({ paidQty, rewardQty }) => paidQty + rewardQty > 0)) {
+    await tx.put(BILL_TERMS, { ...tx.stamp(id), terms: now });
+  }
+  return { ...change, terms: kept?.terms ?? now };
+}
+
+/** Gives each account the difference that a command made to what its bills have earned and spent. */
+export async function updateAccounts(
+  tx: VenueTx,
+  changes: readonly BillChange[],
+  command: ServerCommand,
+): Promise<void> {
+  const { trial } = await venueOf(tx);
+  // Once a venue is live, its trial's sales no longer touch anyone's account.
+  const relevant = changes.filter(
+    ({ before, after }) =>
+      after.trial === trial && (involvesLoyalty(before) || involvesLoyalty(after)),
+  );
+  const bill = relevant.at(-1)?.after;
+  if (!bill) return;
+  const terms = await currentTerms(tx);
+  const termed: EarningChange[] = [];
+  for (const change of relevant) termed.push(await withTerms(tx, change, terms));
+
+  for (const [customerId, change] of earningDifferences(termed)) {
+    const found = customerId ? await tx.get(CUSTOMERS, customerId) : undefined;
+    const customer = found?.erased ? undefined : found;
+    const balance = customer && withEarning(customer, change, terms.card?.stampsNeeded ?? null);
+    if (customer && balance) await tx.put(CUSTOMERS, { ...customer, ...balance });
+    if (change.rewardsUsed <= 0 || (balance && balance.rewards >= 0)) continue;
+    if (!command.committed) {
+      const why = customer
+        ? `${customer.name} has no reward to use.`
+        : "Only the stamp card's reward can be free, and only for a customer who has earned it.";
+      throw clash("no_reward", why);
+    }
+    // Staff have already handed it over, so the sale stands.
+    const message = `${billTitle(bill)} gave a stamp card reward that its customer had not earned.`;
+    await fileAttention(tx, { kind: "price_differs", code: "no_reward", billId: bill.id, message });
+  }
+}
