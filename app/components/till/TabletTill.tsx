@@ -30,7 +30,7 @@ export function TabletTill(): ReactElement {
         {isNarrow && <PromotionPill style={styles.promotionRow} />}
         <CategoryTabs width={menuWidth} lines={height > width ? 4 : 2} />
         <View style={styles.grid}>
-          <ProductGrid width={menuWidth} />
+          <ProductGrid width={menuWidth} short={height < 780} />
         </View>
         <OpenTabsStrip />
       </View>

@@ -17,7 +17,7 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
   },
   inset: { marginHorizontal: space.lg },
-  even: { flex: 1 },
+  even: { flex: 1, paddingHorizontal: space.xs },
   back: { paddingHorizontal: 0, width: 48 },
   order: { flex: 1.9, paddingHorizontal: space.xs },
   lineBar: { backgroundColor: colors.accentTint, marginTop: -space.sm, paddingVertical: 6, gap: 4 },

@@ -80,7 +80,7 @@ export function HandheldMenu({ onShowOrder }: HandheldMenuProps): ReactElement {
         <MenuSearch />
         <AllergenFilter compact />
       </View>
-      <ProductGrid width={width} />
+      <ProductGrid width={width} short />
       <View style={styles.dock}>
         <LineBar />
         <CategoryTabs width={width} lines={1} />

@@ -7,7 +7,6 @@ import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Row } from "@/components/common/Flex";
-import { present } from "@/components/common/layers";
 import { LastSale } from "@/components/pay/LastSale";
 import { SyncPill } from "@/components/sync/SyncPill";
 import { useMoney } from "@/context/currency";
@@ -18,18 +17,10 @@ import { KitchenOutage } from "../order/KitchenOutage";
 import { usePad } from "../pad/store";
 import { showCounter, showSale, showTable } from "../pad/switching";
 import { useSale } from "../pad/useSale";
-import { showChoice } from "../ringing/saleActions";
+import { pickTab } from "../ringing/saleActions";
 import { NamedTabs } from "../tables/NamedTabs";
 import { TableGrid } from "../tables/TableGrid";
-import { TabPicker, type TabChoice } from "../tables/TabPicker";
 import { useStyles } from "./Handheld.styles";
-
-async function askForName(): Promise<void> {
-  const choice = await present<TabChoice>((done) => (
-    <TabPicker title="Named tab" action="Open tab" namesOnly onDone={done} />
-  ));
-  if (choice) showChoice(choice);
-}
 
 /** Where a handheld starts, and returns after each round. */
 export function TablePicker(): ReactElement {
@@ -69,12 +60,16 @@ export function TablePicker(): ReactElement {
         <KitchenOutage style={styles.inset} />
         <LastSale compact style={styles.inset} />
         <Row style={styles.inset}>
-          <ActionButton label="Named tab" size="large" onPress={askForName} style={styles.even} />
+          <ActionButton
+            label="Named tab"
+            size="large"
+            onPress={() => pickTab("Named tab", true)}
+            style={styles.even}
+          />
           <ActionButton
             label="No table"
             detail={counter?.bill.lines.length ? money(counter.figures.balance) : undefined}
             size="large"
-            grow
             onPress={showCounter}
             style={styles.even}
           />

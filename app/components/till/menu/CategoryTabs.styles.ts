@@ -4,8 +4,9 @@ import { radius, space } from "@/theme/tokens";
 
 export const styles = StyleSheet.create({
   bar: { ...row, flexShrink: 0 },
-  chips: { flexDirection: "row", gap: space.sm, paddingHorizontal: space.lg },
-  wrapped: { flexWrap: "wrap", flex: 1 },
+  chips: { flexDirection: "row", gap: 6, paddingHorizontal: space.lg },
+  rows: { gap: 6 },
+  justified: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
   chip: { maxWidth: 220 },
   all: {
     marginLeft: space.sm,

@@ -1,6 +1,7 @@
-import { sumBy } from "@tillhouse/core/collections";
+import { range, sumBy } from "@tillhouse/core/collections";
+import type { MenuPage } from "@tillhouse/core/drafts/menuPages";
 import { useRef, useState, type ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, View, type ViewStyle } from "react-native";
 import { Chip } from "@/components/common/Chip";
 import { ChipRow } from "@/components/common/ChipRow";
 import { GlyphButton } from "@/components/common/GlyphButton";
@@ -9,7 +10,19 @@ import { styles } from "./CategoryTabs.styles";
 import { showPage, useMenuView } from "./menuView";
 import { useMenuPages, useOpenPage } from "./useMenuPages";
 
-const roughWidth = ({ name }: { name: string }): number => Math.min(228, 42 + name.length * 8);
+const roughWidth = ({ name }: MenuPage): number => Math.min(228, 28 + name.length * 7.6);
+
+/** Rows of about one width, so that no category is left on a row by itself. */
+function inRows(pages: MenuPage[], count: number): MenuPage[][] {
+  const rowWidth = sumBy(pages, roughWidth) / count;
+  const rows = range(count).map((): MenuPage[] => []);
+  let reached = 0;
+  for (const page of pages) {
+    rows[Math.floor((reached + roughWidth(page) / 2) / rowWidth)]?.push(page);
+    reached += roughWidth(page);
+  }
+  return rows;
+}
 
 /** Every category at once where `lines` rows hold them; otherwise a scrolling row and an index. */
 export function CategoryTabs({ width, lines }: { width: number; lines: number }): ReactElement {
@@ -19,23 +32,29 @@ export function CategoryTabs({ width, lines }: { width: number; lines: number })
   const [isIndexOpen, setIndexOpen] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<string, number>());
-  const fits = sumBy(pages, roughWidth) <= (width - 64) * lines;
+  const needed = sumBy(pages, roughWidth) / (width - 32);
 
-  const chips = (
-    <View role="group" aria-label="Categories" style={[styles.chips, fits && styles.wrapped]}>
-      {pages.map(({ id, name }) => (
-        <Chip
-          key={id}
-          label={name}
-          selected={!isSearching && id === page?.id}
-          onPress={() => showPage(id)}
-          onLayout={({ nativeEvent }) => offsets.current.set(id, nativeEvent.layout.x)}
-          style={styles.chip}
-        />
-      ))}
-    </View>
+  const chipFor = ({ id, name }: MenuPage, style: ViewStyle): ReactElement => (
+    <Chip
+      key={id}
+      label={name}
+      selected={!isSearching && id === page?.id}
+      onPress={() => showPage(id)}
+      onLayout={({ nativeEvent }) => offsets.current.set(id, nativeEvent.layout.x)}
+      style={style}
+    />
   );
-  if (fits) return <View style={styles.bar}>{chips}</View>;
+  if (needed <= lines) {
+    return (
+      <View role="group" aria-label="Categories" style={styles.rows}>
+        {inRows(pages, Math.ceil(needed)).map((row, index) => (
+          <View key={index} style={styles.chips}>
+            {row.map((each) => chipFor(each, needed < 0.7 ? styles.chip : styles.justified))}
+          </View>
+        ))}
+      </View>
+    );
+  }
 
   const jumpTo = (id: string): void => {
     showPage(id);
@@ -50,7 +69,9 @@ export function CategoryTabs({ width, lines }: { width: number; lines: number })
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        {chips}
+        <View role="group" aria-label="Categories" style={styles.chips}>
+          {pages.map((each) => chipFor(each, styles.chip))}
+        </View>
       </ScrollView>
       <GlyphButton
         icon="apps-outline"

@@ -13,7 +13,7 @@ import { useMenuPages, useOpenPage, useRunningPromotions } from "./useMenuPages"
 const TILE_WIDTH = 150;
 
 /** The open category, or what the search has found. */
-export function ProductGrid({ width }: { width: number }): ReactElement {
+export function ProductGrid({ width, short }: { width: number; short: boolean }): ReactElement {
   const pages = useMenuPages();
   const page = useOpenPage(pages);
   const search = useMenuView((view) => view.search.trim());
@@ -64,6 +64,7 @@ export function ProductGrid({ width }: { width: number }): ReactElement {
               product={product}
               hue={hues.get(product.categoryId)}
               running={running}
+              short={short}
             />
           ))}
           {range(columns - row.length).map((blank) => (

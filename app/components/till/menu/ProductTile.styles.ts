@@ -7,7 +7,6 @@ export const useStyles = themedStyles((colors) => ({
   tile: {
     ...outlined(colors),
     flexGrow: 1,
-    minHeight: 104,
     justifyContent: "space-between",
     gap: 2,
     paddingTop: 11,
@@ -16,6 +15,8 @@ export const useStyles = themedStyles((colors) => ({
     paddingRight: 10,
     overflow: "hidden",
   },
+  tall: { minHeight: 104 },
+  short: { minHeight: 84 },
   pressed: { backgroundColor: colors.accentTint, borderColor: colors.accentText },
   dimmed: { backgroundColor: "transparent", borderStyle: "dashed" },
   stripe: { position: "absolute", left: 0, top: 0, bottom: 0, width: 5 },
@@ -25,6 +26,7 @@ export const useStyles = themedStyles((colors) => ({
   price: { fontSize: 14 },
   was: { fontWeight: "400", textDecorationLine: "line-through" },
   pill: { paddingHorizontal: 7 },
+  soldOut: { backgroundColor: colors.card },
   count: {
     ...centred,
     position: "absolute",

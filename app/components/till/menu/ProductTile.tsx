@@ -47,12 +47,14 @@ interface ProductTileProps {
   product: Product;
   hue: string | undefined;
   running: readonly Promotion[];
+  short: boolean;
 }
 
 export const ProductTile = memo(function ProductTile({
   product,
   hue,
   running,
+  short,
 }: ProductTileProps): ReactElement {
   const styles = useStyles();
   const money = useMoney();
@@ -85,7 +87,7 @@ export const ProductTile = memo(function ProductTile({
         onPress={() => pickProduct(product)}
         {...secondaryPress("Product information", () => showInfo(id))}
         pressedStyle={styles.pressed}
-        style={[styles.tile, isDimmed && styles.dimmed]}
+        style={[styles.tile, short ? styles.short : styles.tall, isDimmed && styles.dimmed]}
       >
         <View style={[styles.stripe, { backgroundColor: hue }, isDimmed && styles.faded]} />
         <AppText
@@ -111,7 +113,7 @@ export const ProductTile = memo(function ProductTile({
               </AppText>
             )}
           </AppText>
-          {flag && <Pill {...flag} style={styles.pill} />}
+          {flag && <Pill {...flag} style={[styles.pill, remaining === 0 && styles.soldOut]} />}
         </View>
       </Touch>
       <Count productId={id} />

@@ -32,8 +32,7 @@ export const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  tight: { paddingHorizontal: space.xs },
   send: { flex: 1.5, paddingHorizontal: space.xs },
   // A thumb-sized target on a row of small type.
-  service: { ...row, gap: space.sm, minHeight: 44, marginVertical: -12 },
+  service: { ...row, minHeight: 44, marginVertical: -13, paddingHorizontal: space.sm },
 }));

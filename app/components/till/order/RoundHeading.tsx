@@ -1,6 +1,6 @@
 import type { Order } from "@tillhouse/core/bills/types";
 import { hasFood, roundStatus } from "@tillhouse/core/drafts/rounds";
-import { readyLines } from "@tillhouse/core/kitchen/board";
+import { readyLines, setStatus } from "@tillhouse/core/kitchen/board";
 import { wallClock } from "@tillhouse/core/time/venueTime";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -36,14 +36,7 @@ export function RoundHeading({ order }: { order: Order }): ReactElement {
       ? { label: "Told the kitchen", icon: "checkmark" }
       : { label: "Not received", tone: "bad", icon: "cloud-offline-outline" };
   }
-  const serve = (): unknown =>
-    ticket &&
-    act({
-      type: "setKitchenStatus",
-      ticketId: ticket.id,
-      lineIds: readyLines(ticket).map(({ id }) => id),
-      status: "served",
-    });
+  const serve = (): unknown => ticket && act(setStatus(ticket, readyLines(ticket), "served"));
 
   return (
     <View style={styles.caption}>

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { GlyphButton } from "@/components/common/GlyphButton";
+import { useLayout } from "@/hooks/useLayout";
 import { useSession } from "@/sync/session";
 import { useNow } from "@/sync/time";
 import type { Sale } from "../pad/useSale";
@@ -17,15 +18,20 @@ import { SaleOptions } from "./SaleOptions";
 export function SaleFacts({ sale }: { sale: Sale }): ReactElement {
   const now = useNow(60_000);
   const { user } = useSession();
+  const { phone } = useLayout();
   const { bill, stored, draft } = sale;
-  const facts =
-    bill.kind === "counter"
-      ? [`${user?.name.split(" ")[0] ?? "Nobody"} is on`]
-      : [
-          !!bill.guests && `${bill.guests} ${bill.guests === 1 ? "guest" : "guests"}`,
-          stored ? `open ${formatMinutes(minutesSince(stored.openedAt, now))}` : "new tab",
-        ];
-  const text = [...facts, draft?.takeaway && "take away"].filter(Boolean).join(" · ");
+  const isTab = bill.kind !== "counter";
+  const minutes = stored ? minutesSince(stored.openedAt, now) : 0;
+  const age = minutes > 0 ? `open ${formatMinutes(minutes)}` : stored ? "just opened" : "new tab";
+  const text = [
+    isTab && !!bill.guests && `${bill.guests} ${bill.guests === 1 ? "guest" : "guests"}`,
+    isTab && age,
+    // A tablet's rail always shows who is on.
+    (phone || !isTab) && user && `${user.name.split(" ")[0]} is on`,
+    draft?.takeaway && "take away",
+  ]
+    .filter(Boolean)
+    .join(" · ");
   return (
     <AppText variant="small" tone="muted" numberOfLines={2}>
       {text.charAt(0).toUpperCase() + text.slice(1)}

@@ -6,6 +6,7 @@ import { Row } from "@/components/common/Flex";
 import { ListRow, type ListRowProps } from "@/components/common/ListRow";
 import { Sheet } from "@/components/common/Sheet";
 import { Stepper } from "@/components/common/Stepper";
+import { TabActions } from "@/components/tabs/TabActions";
 import { useVenue } from "@/sync/copy";
 import { editDraft, ensureOpened } from "../pad/sending";
 import type { Sale } from "../pad/useSale";
@@ -71,6 +72,13 @@ function SaleRows({ sale, onClose }: SaleOptionsProps): ReactElement {
 export function SaleOptions({ sale, onClose }: SaleOptionsProps): ReactElement {
   const { billId, bill, stored } = sale;
   const rows = <SaleRows sale={sale} onClose={onClose} />;
+  if (stored?.kind === "tab") {
+    return (
+      <TabActions billId={billId} onClose={onClose}>
+        {rows}
+      </TabActions>
+    );
+  }
 
   const isNewTab = bill.kind === "tab" && !stored;
   const setGuests = (guests: number): void =>

@@ -2,7 +2,7 @@ import { discountName } from "@tillhouse/core/drafts/lineView";
 import type { ReactElement } from "react";
 import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
-import { Column } from "@/components/common/Flex";
+import { Column, Row } from "@/components/common/Flex";
 import { Touch } from "@/components/common/Touch";
 import { FigureRow } from "@/components/pay/FigureRow";
 import type { Sale } from "../pad/useSale";
@@ -23,13 +23,15 @@ export function Totals({ sale: { bill, figures } }: { sale: Sale }): ReactElemen
       {subtotal !== total && <FigureRow {...SMALL} label="Subtotal" value={subtotal} />}
       {discountTotal > 0 && <FigureRow {...SMALL} label={discounts} value={-discountTotal} />}
       {serviceCharge > 0 && (
-        <Touch onPress={removeService} style={styles.service}>
+        <Row gap="none">
           <AppText {...SMALL}>Optional service {bill.servicePercent}%</AppText>
-          <AppText variant="label" tone="accent" grow>
-            Remove
-          </AppText>
-          <Amount {...SMALL} value={serviceCharge} />
-        </Touch>
+          <Touch aria-label="Remove service" onPress={removeService} style={styles.service}>
+            <AppText variant="label" tone="accent">
+              Remove
+            </AppText>
+          </Touch>
+          <Amount {...SMALL} value={serviceCharge} align="right" grow />
+        </Row>
       )}
       {isPartPaid && <FigureRow {...SMALL} label="Total" value={total} />}
       {paid > 0 && <FigureRow {...SMALL} label="Paid" value={-paid} />}

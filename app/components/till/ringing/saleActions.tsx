@@ -29,6 +29,14 @@ export function showChoice(choice: TabChoice): void {
   else startTab(choice);
 }
 
+/** Goes to another tab, leaving this sale as it is. */
+export async function pickTab(title: string, namesOnly = false): Promise<void> {
+  const choice = await present<TabChoice>((done) => (
+    <TabPicker title={title} action="Open tab" namesOnly={namesOnly} onDone={done} />
+  ));
+  if (choice) showChoice(choice);
+}
+
 /** A counter sale that is already a bill takes its payments and discounts with it. */
 async function convertBill(billId: string, choice: TabChoice): Promise<void> {
   const books = readBooks();

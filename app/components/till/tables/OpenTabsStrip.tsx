@@ -3,11 +3,13 @@ import { handyTabs, openBills } from "@tillhouse/core/drafts/tables";
 import { useEffect, useRef, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
+import { GlyphButton } from "@/components/common/GlyphButton";
 import { useAppNavigation } from "@/navigation/routes";
 import { useCopy } from "@/sync/copy";
 import { usePad } from "../pad/store";
 import { showSale } from "../pad/switching";
 import { useActiveBillId } from "../pad/useSale";
+import { pickTab } from "../ringing/saleActions";
 import { TabButton } from "./TabButton";
 import { useStyles } from "./TabButton.styles";
 import { useDraftedBillIds, useUnopenedBillIds } from "./useTabs";
@@ -47,6 +49,7 @@ export function OpenTabsStrip(): ReactElement {
         selected={counterId === activeId}
         onPick={showSale}
       />
+      <GlyphButton icon="add" label="New tab" onPress={() => pickTab("New tab")} />
       <ScrollView
         ref={scroller}
         horizontal
