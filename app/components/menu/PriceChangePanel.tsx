@@ -1,7 +1,8 @@
+import { countOf } from "@tillhouse/core/countOf";
 import { repriced, type PriceChange } from "@tillhouse/core/menu/bulkPrice";
 import { formatGrossProfit, grossProfitOf } from "@tillhouse/core/menu/grossProfit";
 import type { Product } from "@tillhouse/core/menu/types";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { FlatList } from "react-native";
 import { api } from "@/api/client";
 import { written } from "@/api/resources";
@@ -17,7 +18,6 @@ import { Segments } from "@/components/common/Segments";
 import { showToast } from "@/components/common/toast";
 import { useMoney } from "@/context/currency";
 import { useAttempt } from "@/hooks/useAttempt";
-import { countOf } from "./menuWords";
 import { useStyles } from "./PriceChangePanel.styles";
 
 const KINDS = [
@@ -50,18 +50,28 @@ function Figure({ was, now }: { was: string; now: string }): ReactElement {
   );
 }
 
+export interface TypedChange {
+  kind: (typeof KINDS)[number]["value"];
+  size: number | null;
+}
+
 interface PriceChangePanelProps {
   products: Product[];
+  typed: TypedChange;
+  onType: (typed: TypedChange) => void;
   onSaved: () => void;
 }
 
 /** The change to make, and each chosen product's price and GP% before and after it. */
-export function PriceChangePanel({ products, onSaved }: PriceChangePanelProps): ReactElement {
+export function PriceChangePanel({
+  products,
+  typed: { kind, size },
+  onType,
+  onSaved,
+}: PriceChangePanelProps): ReactElement {
   const styles = useStyles();
   const money = useMoney();
   const { busy, problem, run } = useAttempt();
-  const [kind, setKind] = useState<(typeof KINDS)[number]["value"]>("percent");
-  const [size, setSize] = useState<number | null>(null);
   const change = !size ? null : kind === "percent" ? { percent: size } : { amount: size };
   const { after, why } = previewOf(products, change);
   const prices = countOf(products.length, "price");
@@ -71,7 +81,7 @@ export function PriceChangePanel({ products, onSaved }: PriceChangePanelProps): 
     const seen = products.map(({ id, price }) => ({ id, price }));
     await written(api.post("/products/bulk-price", { products: seen, ...change }));
     showToast(`Changed ${prices}`);
-    setSize(null);
+    onType({ kind, size: null });
     onSaved();
   };
 
@@ -81,10 +91,7 @@ export function PriceChangePanel({ products, onSaved }: PriceChangePanelProps): 
         label="Kind of change"
         options={KINDS}
         value={kind}
-        onChange={(next) => {
-          setKind(next);
-          setSize(null);
-        }}
+        onChange={(next) => onType({ kind: next, size: null })}
       />
       <SizeField
         signed
@@ -93,7 +100,7 @@ export function PriceChangePanel({ products, onSaved }: PriceChangePanelProps): 
         suffix={kind === "percent" ? "%" : undefined}
         error={why}
         value={size}
-        onChange={setSize}
+        onChange={(next) => onType({ kind, size: next })}
       />
       <Row gap="md">
         <AppText variant="caption" grow>

@@ -1,3 +1,4 @@
+import { countOf } from "@tillhouse/core/countOf";
 import { LIMITS } from "@tillhouse/core/limits";
 import type { ImportColumns, ImportReport } from "@tillhouse/core/menu/importReport";
 import { getDocumentAsync } from "expo-document-picker";
@@ -10,7 +11,6 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { Notice } from "@/components/common/Notice";
 import { showFailure } from "@/components/common/toast";
 import { ColumnsCard, NotesCard, SampleCard } from "@/components/menu/ImportCards";
-import { countOf } from "@/components/menu/menuWords";
 import { SectionPage } from "@/components/office/SectionPage";
 import type { ManageSection } from "@/components/office/sections";
 import { useAttempt } from "@/hooks/useAttempt";

@@ -1,9 +1,10 @@
+import { countOf } from "@tillhouse/core/countOf";
 import { groupBy } from "@tillhouse/core/collections";
 import type { ModifierGroup } from "@tillhouse/core/menu/types";
 import type { ReactElement } from "react";
 import { saveTo } from "@/api/resources";
 import { RecordForm } from "@/components/form/RecordForm";
-import { countOf, RETIRED } from "@/components/menu/menuWords";
+import { RETIRED } from "@/components/menu/retiredPill";
 import { BLANK_OPTION, OptionsInput, type TypedOption } from "@/components/menu/OptionsInput";
 import { useProducts } from "@/components/menu/useMenuRecords";
 import { RecordList } from "@/components/office/RecordList";

@@ -1,3 +1,4 @@
+import { countOf } from "@tillhouse/core/countOf";
 import { useState, type ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Card } from "@/components/common/Card";
@@ -5,8 +6,7 @@ import { Row } from "@/components/common/Flex";
 import { Sheet } from "@/components/common/Sheet";
 import { ChoiceList } from "@/components/form/ChoiceList";
 import { CategoryChips, EVERY_CATEGORY } from "@/components/menu/CategoryChips";
-import { countOf } from "@/components/menu/menuWords";
-import { PriceChangePanel } from "@/components/menu/PriceChangePanel";
+import { PriceChangePanel, type TypedChange } from "@/components/menu/PriceChangePanel";
 import { useProducts } from "@/components/menu/useMenuRecords";
 import { SectionPage } from "@/components/office/SectionPage";
 import type { ManageSection } from "@/components/office/sections";
@@ -19,6 +19,7 @@ function BulkPrices(): ReactElement {
   const { phone } = useLayout();
   const [filter, setFilter] = useState(EVERY_CATEGORY);
   const [ids, setIds] = useState<string[]>([]);
+  const [typed, setTyped] = useState<TypedChange>({ kind: "percent", size: null });
   const [sheetOpen, setSheetOpen] = useState(false);
 
   const priced = useProducts().filter(({ active, openPrice }) => active && !openPrice);
@@ -31,7 +32,9 @@ function BulkPrices(): ReactElement {
     setIds([]);
     setSheetOpen(false);
   };
-  const panel = <PriceChangePanel products={chosen} onSaved={finish} />;
+  const panel = (
+    <PriceChangePanel products={chosen} typed={typed} onType={setTyped} onSaved={finish} />
+  );
 
   return (
     <SectionPage

@@ -1,9 +1,10 @@
+import { countOf } from "@tillhouse/core/countOf";
 import { formatGrossProfit, grossProfitOf } from "@tillhouse/core/menu/grossProfit";
 import type { Product } from "@tillhouse/core/menu/types";
 import { useState, type ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { CategoryChips, EVERY_CATEGORY } from "@/components/menu/CategoryChips";
-import { countOf, RETIRED } from "@/components/menu/menuWords";
+import { RETIRED } from "@/components/menu/retiredPill";
 import { ReorderButtons } from "@/components/menu/MoveButtons";
 import { ProductForm } from "@/components/menu/ProductForm";
 import { useCategories, useProducts } from "@/components/menu/useMenuRecords";
