@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { linkedVenue } from "./support/cards";
-import { allSales, attentionOf, opening, round, tabWith } from "./support/selling";
+import { allSales, attentionOf, linesAt, opening, round, tabWith } from "./support/selling";
 import { useServer } from "./support/server";
 
 const server = useServer({ localDevices: "all" });
@@ -263,5 +263,34 @@ describe("a refund to a linked terminal", () => {
     expect(await attentionOf(venue)).toMatchObject([{ id, kind: "card_unknown" }]);
     await venue.post(`/card-requests/${id}/outcome`, { status: "succeeded" });
     expect([await refunded(), await attentionOf(venue)]).toEqual([650, []]);
+  });
+});
+
+describe("over REST", () => {
+  test("a linked card's reply is the terminal's answer, and a repeat charges nothing", async () => {
+    const { venue, simulator, charges } = await linkedVenue(server);
+    const tab = await tabWith(venue, 4200);
+    const body = { tabId: tab.id, method: "card", amount: 4200 };
+    simulator.next("decline", "drop");
+    expect((await venue.post("/payments", body)).status).toBe("failed");
+    const pay = async () =>
+      (await venue.send("POST", "/payments", body, { "idempotency-key": "k" })).body;
+    const paid = await pay();
+    expect(paid).toMatchObject({ status: "succeeded", providerRef: simulator.transactions[0].id });
+    expect(await pay()).toEqual(paid);
+    const refund = { amount: 200, reason: "Cold", approval: venue.approval };
+    expect((await venue.post(`/payments/${paid.id}/refund`, refund)).status).toBe("succeeded");
+    expect(charges()).toEqual(["Normal 4200", "Reversal 200"]);
+  });
+
+  test("an order's card goes to the terminal too, unless it has already been taken", async () => {
+    const { venue, charges } = await linkedVenue(server);
+    const sale = async (price, rest = {}) => {
+      const payments = [{ method: "card", amount: price }];
+      const lines = await linesAt(venue, price);
+      return (await venue.post("/orders", { channel: "till", lines, payments, ...rest })).status;
+    };
+    expect([await sale(500), await sale(600, { offline: true })]).toEqual(["paid", "paid"]);
+    expect(charges()).toEqual(["Normal 500"]);
   });
 });

@@ -1,5 +1,6 @@
 import { notFound } from "@tillhouse/core/refusal";
 import type { VenueReader } from "../infrastructure/store/VenueReader";
+import { awaitAnswer } from "../services/cards/overRest";
 import * as field from "../services/fields";
 import { billsWith, needPart } from "../services/sales/findBills";
 import { orderSchema, placeOrder, replayed, sell } from "../services/sales/sell";
@@ -37,12 +38,18 @@ export function orderRoutes(api: Api): void {
   api.route(
     "POST /orders",
     { role: "staff", summary: "Ring an order and send it to the kitchen", body: orderSchema },
-    (call) => {
-      const { id } = call.body;
-      return call.write(
+    async (call) => {
+      const { id, payments = [] } = call.body;
+      const order = await call.write(
         async (tx) => viewOrder(tx, await placeOrder(tx, call)),
         id ? (tx) => viewOrder(tx, id) : undefined,
       );
+      if (!payments.some(({ method }) => method === "card")) return order;
+      const { id: orderId } = order as { id: string };
+      const [, bill] = await needPart(call.records, "orders", orderId);
+      const pending = bill.payments.filter(({ status }) => status === "pending");
+      await Promise.all(pending.map((each) => awaitAnswer(api.context, bill.venueId, each.id)));
+      return viewOrder(call.records, orderId);
     },
   );
 

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { z } from "zod";
 import type { VenueReader } from "../infrastructure/store/VenueReader";
+import { onceAnswered } from "../services/cards/overRest";
 import * as field from "../services/fields";
 import { forEachLine, lineQty } from "../services/sales/commandSchema";
 import { needPart } from "../services/sales/findBills";
@@ -48,32 +49,36 @@ export function paymentRoutes(api: Api): void {
   api.route(
     "POST /payments",
     { role: "staff", summary: "Pay a tab, a part of one, or an order", body: paymentSchema },
-    (call) => {
+    async (call) => {
       const { id } = call.body;
-      return call.write(
+      const payment = await call.write(
         async (tx) => readPayment(tx, await takePayment(tx, call)),
         id ? (tx) => readPayment(tx, id) : undefined,
       );
+      return onceAnswered(api.context, call.records, payment, readPayment);
     },
   );
 
-  api.write(
+  api.route(
     "POST /payments/:id/refund",
     { role: "staff", summary: "Refund items or an amount", body: refunding },
-    async (tx, call) => {
-      const [{ id: paymentId }, { id: billId }] = await needPart(tx, "payments", call.params.id);
-      const { id: refundId = randomUUID(), amount, lines, restock, reason } = call.body;
-      await sell(tx, call, {
-        type: "refund",
-        billId,
-        refundId,
-        paymentId,
-        amount,
-        lines,
-        restock,
-        reason,
+    async (call) => {
+      const refund = await call.write(async (tx) => {
+        const [{ id: paymentId }, { id: billId }] = await needPart(tx, "payments", call.params.id);
+        const { id: refundId = randomUUID(), amount, lines, restock, reason } = call.body;
+        await sell(tx, call, {
+          type: "refund",
+          billId,
+          refundId,
+          paymentId,
+          amount,
+          lines,
+          restock,
+          reason,
+        });
+        return readRefund(tx, refundId);
       });
-      return readRefund(tx, refundId);
+      return onceAnswered(api.context, call.records, refund, readRefund);
     },
   );
 

@@ -1,4 +1,6 @@
+import type { Payment } from "@tillhouse/core/bills/types";
 import type { Tender } from "@tillhouse/core/commands/types";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Context } from "../context";
 import { terminalOfDevice } from "../equipment/terminals";
@@ -38,4 +40,17 @@ export function awaitAnswer(
     const stopListening = context.events.listen(venueId, look);
     look();
   });
+}
+
+/** A payment or refund as the API shows it: read again, if it was waiting for a terminal. */
+export async function onceAnswered(
+  context: Context,
+  records: VenueReader,
+  shown: object,
+  read: (records: VenueReader, id: string) => Promise<object>,
+): Promise<object> {
+  const { id, status } = shown as Pick<Payment, "id" | "status">;
+  if (status !== "pending") return shown;
+  await awaitAnswer(context, records.venueId, id);
+  return read(records, id);
 }

@@ -10,6 +10,7 @@ import { z } from "zod";
 import { randomToken } from "../../infrastructure/secrets";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Session } from "../access/sessions";
+import { routeCard } from "../cards/overRest";
 import { loadMenu, withRetired } from "../catalogue/loadMenu";
 import * as field from "../fields";
 import { BILLS, venueOf } from "../kinds";
@@ -106,7 +107,7 @@ const tenderSchema = z.object({
   providerRef: field.name.optional().describe("What a standalone card machine printed."),
 });
 
-/** A card is taken as one that staff have already put through a standalone machine. */
+/** A card starts as one put through a standalone machine, until `routeCard` finds a linked terminal. */
 function tenderFor({
   id = randomUUID(),
   method,
@@ -146,7 +147,7 @@ export async function takePayment(
   const ofOrder = orderId ? (await needPart(tx, "orders", orderId))[1] : undefined;
   if (ofTab && ofOrder && ofTab.id !== ofOrder.id)
     throw invalid("orderId", "That order is not on that tab.");
-  const tender = tenderFor(seller.body);
+  const tender = await routeCard(tx, tenderFor(seller.body), seller.body.offline);
   await sell(tx, seller, { type: "pay", billId: (ofTab ?? ofOrder)?.id ?? "", tender });
   return tender.id;
 }
@@ -212,6 +213,9 @@ export async function placeOrder(tx: VenueTx, seller: Seller<OrderInput>): Promi
     seller.body.lines.map(({ productId }) => productId),
   );
   const lines = ringLines(menu, { ...seller.body, takeaway }, await dateOf(tx, seller));
+  const tenders: Tender[] = [];
+  for (const payment of payments)
+    tenders.push(await routeCard(tx, tenderFor(payment), seller.body.offline));
   if (tab && customerId && !tab.customerId) {
     await sell(tx, seller, { type: "editBill", billId: tab.id, details: { customerId } });
   }
@@ -222,7 +226,7 @@ export async function placeOrder(tx: VenueTx, seller: Seller<OrderInput>): Promi
       ? undefined
       : await serverOpening(tx, { kind: "counter", name: "", tableId, customerId }),
     order: { id, channel, takeaway, lines },
-    tenders: payments.map(tenderFor),
+    tenders,
   });
   return id;
 }
