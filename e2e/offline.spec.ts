@@ -65,7 +65,7 @@ for (const outage of ["the network is off", "the server is down"]) {
     await sellForCash(till, "Cola");
     await expect(offlineBanner(till)).toContainText("2 sales are saved here");
     await expect(syncPill(till)).toHaveText("2 queued");
-    await expect(button(till, "Card")).toBeDisabled();
+    await expect(till.getByRole("button", { name: /^Card/ })).toBeDisabled();
     await expectAccessible(till);
 
     await server.start();

@@ -38,14 +38,21 @@ export async function applyRemedy({ id }: Attention, remedy: Remedy): Promise<vo
 const REASONS: Record<Attention["kind"], string[]> = {
   refused: ["Rung again", "Never served", "No longer needed"],
   overpaid: ["Refunded", "The guest has left"],
-  table_shared: ["Two parties", "Already sorted"],
+  table_shared: [],
   price_differs: ["The price was right", "Spoke to staff"],
   backdated: ["The sale was real", "Spoke to staff"],
   card_unknown: [],
 };
 
-/** Taking something off the list with no fix needs a manager and a reason. */
-export async function dismiss({ id, kind }: Attention, title: string): Promise<void> {
-  const approved = await askApproval({ title: "Dismiss", detail: title, reasons: REASONS[kind] });
+const CODE_REASONS: Record<string, string[]> = {
+  card_differs: ["Checked the terminal's report", "Put right with the guest"],
+  no_reward: ["Given anyway", "Spoke to staff"],
+};
+
+/** Letting money or a flag go with no fix needs a manager and a reason. */
+export async function dismiss({ id, kind, code }: Attention, title: string): Promise<void> {
+  if (kind === "table_shared") return decide(id, "dismissed", "Both tabs are kept.");
+  const reasons = CODE_REASONS[code ?? ""] ?? REASONS[kind];
+  const approved = await askApproval({ title: "Dismiss", detail: title, reasons });
   if (approved) await decide(id, "dismissed", approved.reason, approved.approval);
 }

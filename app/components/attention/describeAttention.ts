@@ -42,6 +42,11 @@ const REFUSED_TITLES: Partial<Record<Action["type"], string>> = {
   fireCourse: "A course was not fired",
 };
 
+const CODE_TITLES: Record<string, string> = {
+  card_differs: "A terminal disagrees with a bill",
+  no_reward: "A reward was not earned",
+};
+
 const lineText = ({ qty, name, modifiers }: RungLine): string =>
   [`${qty} × ${name}`, ...modifiers.map((modifier) => modifier.name)].join(", ");
 
@@ -58,7 +63,7 @@ function contentsOf(action: Action, bill: Bill | undefined, money: Money): strin
 type Money = (amount: Pence) => string;
 
 export function describeAttention(
-  { kind, command }: Attention,
+  { kind, code, command }: Attention,
   bill: Bill | undefined,
   money: Money,
 ): AttentionWords {
@@ -67,7 +72,8 @@ export function describeAttention(
     const contents = [due > 0 ? `${money(due)} is due back` : "Nothing is due back now"];
     return { title: TITLES[kind], contents };
   }
-  if (kind !== "refused" || !command) return { title: TITLES[kind], contents: [] };
+  if (kind !== "refused" || !command)
+    return { title: CODE_TITLES[code ?? ""] ?? TITLES[kind], contents: [] };
   const { action } = command;
   const isSale = action.type === "addOrder" && tendersOf(action).length > 0;
   const title = isSale ? "A sale was not recorded" : REFUSED_TITLES[action.type];

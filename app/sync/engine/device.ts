@@ -109,8 +109,9 @@ export class Device {
     const { token, ...session } = await this.link.call<SignedIn>({ method: "POST", path, body });
     await this.turn(async () => {
       await this.ports.secrets.writeToken(token).catch(ignore);
-      await this.enter(token, standingFrom(session));
-      await this.saveStanding();
+      const stored = standingFrom(session);
+      await this.storeStanding(stored);
+      await this.enter(token, stored);
     });
   }
 
@@ -232,10 +233,17 @@ export class Device {
     this.preferences.close();
   }
 
+  /** A lock shows at once. Anything else is stored first, so that a reload finds what was shown. */
   private async saveStanding(): Promise<void> {
-    if (!this.open) return;
+    const stored = this.open?.standing.stored;
+    if (!stored) return;
+    if (stored.userId === null) this.showStanding();
+    await this.storeStanding(stored);
     this.showStanding();
-    await this.ports.storage.write([[STANDING_KEY, this.open.standing.stored]]).catch(ignore);
+  }
+
+  private async storeStanding(stored: StoredStanding): Promise<void> {
+    await this.ports.storage.write([[STANDING_KEY, stored]]).catch(ignore);
     this.ports.host.tellWindows({ about: "session" });
   }
 
