@@ -35,9 +35,10 @@ run([tsx, "watch", "--clear-screen=false", "scripts/dev/api.ts"], ROOT, {
   API_PORT: String(apiPort),
   SETUP_CODE,
 });
+// Headless, Expo does not download its desktop debugger.
 run([EXPO_CLI, "start", "--localhost", "--port", String(metroPort)], APP_DIR, {
   ...EXPO_ENV,
-  BROWSER: "none",
+  EXPO_UNSTABLE_HEADLESS: "1",
 });
 
 for (const probe of [`${apiPort}/api/health`, `${metroPort}/status`]) {
