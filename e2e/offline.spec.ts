@@ -115,7 +115,7 @@ test("a slow server shows a spinner, and the till carries on", async ({ api, til
   const released = new Promise<void>((resolve) => (release = resolve));
   await till.context().route("**/api/commands", (route) => released.then(() => route.continue()));
   await sellForCash(till, "Pilsner");
-  const spinner = till.getByText("Waiting for the server");
+  const spinner = till.getByRole("progressbar", { name: "Waiting for the server" });
   await expect(spinner).toBeVisible();
   await screenshots(till, "slow-server");
   await sellForCash(till, "Cola");
@@ -166,7 +166,7 @@ test("clashes from an outage are listed with their fixes, on any device", async 
   await restoreNetwork(till);
 
   const manager = await openDevice();
-  await expect(syncPill(manager)).toHaveText("3 to check");
+  await expect(syncPill(manager)).toHaveText("Check 3");
   await syncPill(manager).click();
   const card = (title: string) => manager.getByRole("article", { name: title });
   await expect(card("A round was not added")).toContainText("2 × Pilsner");

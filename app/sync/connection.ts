@@ -1,19 +1,20 @@
-import { useStore } from "zustand";
+import { useLiveStore } from "../hooks/useLiveStore";
 import { device } from "./device";
 import type { Connection } from "./engine/link";
 
 export type { Connection };
 
-export const useConnection = (): Connection => useStore(device.link.state);
+export const useConnection = (): Connection =>
+  useLiveStore(device.link.state, (connection) => connection);
 
 export const readConnection = (): Connection => device.link.state.getState();
 
 /** Cheaper than `useConnection`, which repaints as each command is queued and answered. */
-export const useOnline = (): boolean => useStore(device.link.state, ({ online }) => online);
+export const useOnline = (): boolean => useLiveStore(device.link.state, ({ online }) => online);
 
 /** Whether an order is still in this device's queue, so that the kitchen has not got it. */
 export const useOrderWaiting = (orderId: string): boolean =>
-  useStore(device.shown, ({ waitingOrderIds }) => waitingOrderIds.has(orderId));
+  useLiveStore(device.shown, ({ waitingOrderIds }) => waitingOrderIds.has(orderId));
 
 export const isOrderWaiting = (orderId: string): boolean =>
   device.shown.getState().waitingOrderIds.has(orderId);

@@ -2,7 +2,7 @@ import { cachedPerObject } from "@tillhouse/core/collections";
 import type { Books } from "@tillhouse/core/commands/types";
 import type { Menu } from "@tillhouse/core/menu/ringLine";
 import type { Venue } from "@tillhouse/core/venue/types";
-import { useStore } from "zustand";
+import { useLiveStore } from "../hooks/useLiveStore";
 import { device } from "./device";
 import type { ById, Copy } from "./engine/copy";
 import { notSignedIn } from "./engine/refusals";
@@ -14,13 +14,13 @@ export type { ById, Copy };
  * of the copy or a plain value: build lists from it afterwards, or the component never settles.
  */
 export function useCopy<T>(selector: (copy: Copy) => T): T {
-  return useStore(device.shown, ({ copy }) => selector(copy));
+  return useLiveStore(device.shown, ({ copy }) => selector(copy));
 }
 
 export const readCopy = (): Copy => device.shown.getState().copy;
 
 /** False between a first sign-in and the arrival of the venue's records. */
-export const useCopyLoaded = (): boolean => useStore(device.shown, ({ loaded }) => loaded);
+export const useCopyLoaded = (): boolean => useLiveStore(device.shown, ({ loaded }) => loaded);
 
 /** Resolves once the copy holds what the server had when it was called, or the server is away. */
 export const refreshCopy = async (): Promise<void> => device.venue.sync.feed.pull();
@@ -37,7 +37,7 @@ function signedIn(venue: Venue | null): Venue {
   return venue;
 }
 
-export const useVenue = (): Venue => signedIn(useStore(device.session, ({ venue }) => venue));
+export const useVenue = (): Venue => signedIn(useLiveStore(device.session, ({ venue }) => venue));
 
 export const readVenue = (): Venue => signedIn(device.session.getState().venue);
 

@@ -1,4 +1,4 @@
-import { useStore } from "zustand";
+import { useLiveStore } from "../hooks/useLiveStore";
 import { device } from "./device";
 
 /**
@@ -13,11 +13,11 @@ export const writePreference = (key: string, value: unknown): void =>
   device.preferences.set(key, value);
 
 export function usePreference<T>(key: string, fallback: T): [T, (value: T) => void] {
-  const stored = useStore(device.preferences.state, (values) => values[key] as T | undefined);
+  const stored = useLiveStore(device.preferences.state, (values) => values[key] as T | undefined);
   return [stored === undefined ? fallback : stored, (value) => writePreference(key, value)];
 }
 
 /** Everything at once, for drafts that are listed by their keys. */
 export function usePreferences<T>(selector: (values: Readonly<Record<string, unknown>>) => T): T {
-  return useStore(device.preferences.state, selector);
+  return useLiveStore(device.preferences.state, selector);
 }

@@ -1,5 +1,5 @@
 import type { Venue } from "@tillhouse/core/venue/types";
-import { useStore } from "zustand";
+import { useLiveStore } from "../hooks/useLiveStore";
 import { device } from "./device";
 import type { Session } from "./engine/device";
 import type { Approval } from "./engine/dispatcher";
@@ -19,7 +19,7 @@ export interface NewVenue extends Credentials {
   venue: Pick<Venue, "name" | "currency" | "vatRate" | "timezone" | "trial"> & Partial<Venue>;
 }
 
-export const useSession = (): Session => useStore(device.session);
+export const useSession = (): Session => useLiveStore(device.session, (session) => session);
 
 export const readSession = (): Session => device.session.getState();
 

@@ -19,6 +19,6 @@ export async function cutNetwork(page: Page): Promise<void> {
 /** Resolves once the device is back and its queue has been sent. */
 export async function restoreNetwork(page: Page): Promise<void> {
   await page.context().setOffline(false);
-  await expect(syncPill(page)).toHaveAccessibleName(/^(Synced|\d+ to check)/);
+  await expect(syncPill(page)).toHaveAccessibleName(/^(Synced|Check \d+)/);
   await expect(offlineBanner(page)).toBeHidden();
 }

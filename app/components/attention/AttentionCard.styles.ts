@@ -8,5 +8,6 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.recessed,
   },
+  filling: { flexGrow: 1 },
   actions: { justifyContent: "flex-end" },
 }));

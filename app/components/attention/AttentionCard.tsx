@@ -10,6 +10,7 @@ import { Column, Row } from "@/components/common/Flex";
 import { Notice } from "@/components/common/Notice";
 import { useMoney } from "@/context/currency";
 import { useAttempt } from "@/hooks/useAttempt";
+import { useLayout } from "@/hooks/useLayout";
 import { useAppNavigation } from "@/navigation/routes";
 import { newOpening } from "@/sync/commands";
 import { useOnline } from "@/sync/connection";
@@ -22,6 +23,7 @@ import { remedyFor } from "./remedy";
 
 export function AttentionCard({ attention }: { attention: Attention }): ReactElement {
   const styles = useStyles();
+  const { phone } = useLayout();
   const money = useMoney();
   const navigation = useAppNavigation();
   const online = useOnline();
@@ -77,6 +79,7 @@ export function AttentionCard({ attention }: { attention: Attention }): ReactEle
       <Row wrap style={styles.actions}>
         {kind !== "card_unknown" && (
           <ActionButton
+            style={phone && styles.filling}
             label={kind === "table_shared" && remedy ? "Keep both" : "Dismiss"}
             disabled={!online || busy}
             onPress={() => run(() => dismiss(attention, title))}
@@ -84,6 +87,7 @@ export function AttentionCard({ attention }: { attention: Attention }): ReactEle
         )}
         {hasBill && (
           <ActionButton
+            style={phone && styles.filling}
             label={kind === "card_unknown" ? "Answer the card" : "Open the bill"}
             weight={kind === "card_unknown" ? "filled" : "outline"}
             onPress={() => navigation.navigate("Bill", { billId })}
@@ -91,6 +95,7 @@ export function AttentionCard({ attention }: { attention: Attention }): ReactEle
         )}
         {remedy && (
           <ActionButton
+            style={phone && styles.filling}
             label={remedy.label}
             weight="filled"
             busy={busy}

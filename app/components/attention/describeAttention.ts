@@ -1,4 +1,3 @@
-import { refundDue } from "@tillhouse/core/bills/refunds";
 import type { Bill, RungLine } from "@tillhouse/core/bills/types";
 import { tendersOf } from "@tillhouse/core/commands/approval";
 import type { Action } from "@tillhouse/core/commands/types";
@@ -67,11 +66,6 @@ export function describeAttention(
   bill: Bill | undefined,
   money: Money,
 ): AttentionWords {
-  if (kind === "overpaid" && bill) {
-    const due = refundDue(bill);
-    const contents = [due > 0 ? `${money(due)} is due back` : "Nothing is due back now"];
-    return { title: TITLES[kind], contents };
-  }
   if (kind !== "refused" || !command)
     return { title: CODE_TITLES[code ?? ""] ?? TITLES[kind], contents: [] };
   const { action } = command;

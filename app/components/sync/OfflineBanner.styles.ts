@@ -14,15 +14,12 @@ export const useStyles = themedStyles((colors) => ({
   },
   message: { flexShrink: 1, fontSize: 14, color: colors.onWarning },
   slow: {
-    ...row,
     ...outlined(colors, radius.round),
     position: "absolute",
     zIndex: 1,
     alignSelf: "center",
     pointerEvents: "none",
-    gap: space.sm,
-    marginTop: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    top: space.xs,
+    padding: space.xs,
   },
 }));

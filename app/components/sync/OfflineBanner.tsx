@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/common/AppText";
 import { Glyph } from "@/components/common/Glyph";
 import { useConnection } from "@/sync/connection";
@@ -13,7 +12,6 @@ import { useStyles } from "./OfflineBanner.styles";
 export function OfflineBanner(): ReactElement | null {
   const styles = useStyles();
   const colors = useColors();
-  const { top } = useSafeAreaInsets();
   const connection = useConnection();
   const { device, access, signedInAs } = useSession();
   if (!device) return null;
@@ -31,9 +29,8 @@ export function OfflineBanner(): ReactElement | null {
   }
   if (!connection.slow) return null;
   return (
-    <View role="status" style={[styles.slow, { top }]}>
-      <ActivityIndicator aria-hidden size="small" color={colors.accentText} />
-      <AppText variant="label">Waiting for the server</AppText>
+    <View style={styles.slow}>
+      <ActivityIndicator aria-label="Waiting for the server" color={colors.accentText} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ function pillFor({ online, slow, fault, waiting }: Connection, toCheck: number):
   // A command that is sent within the moment is not worth a flicker.
   const held = !online || slow || fault !== null || waiting > 5;
   if (held && waiting > 0) return { label: `${capped(waiting)} queued`, tone: "warning" };
-  if (toCheck > 0) return { label: `${capped(toCheck)} to check`, tone: "bad" };
+  if (toCheck > 0) return { label: `Check ${capped(toCheck)}`, tone: "bad" };
   return online ? { label: "Synced", tone: "good" } : { label: "Offline", tone: "warning" };
 }
 
