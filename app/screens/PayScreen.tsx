@@ -66,7 +66,7 @@ export function PayScreen({ route, navigation }: ScreenProps<"Pay">): ReactEleme
           onPress={() => printBill(billId, part === undefined ? undefined : [part])}
         />
       </PageHeader>
-      <PaymentDesk key={`${billId} ${part}`} bill={bill} part={part} onPaidUp={moveOn} />
+      <PaymentDesk key={`${billId} ${part}`} bill={bill} part={part} onPaid={moveOn} />
     </Page>
   );
 }

@@ -2,6 +2,7 @@ import { likelyTenders } from "@tillhouse/core/money/cash";
 import { formatMoneyShort } from "@tillhouse/core/money/format";
 import type { Pence } from "@tillhouse/core/money/rounding";
 import type { ReactElement } from "react";
+import type { ViewStyle } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Row } from "@/components/common/Flex";
 import { useCurrency } from "@/context/currency";
@@ -10,15 +11,16 @@ import { styles } from "./Buttons.styles";
 interface CashNotesProps {
   due: Pence;
   disabled?: boolean;
+  style?: ViewStyle;
   onTake: (tendered: Pence) => unknown;
 }
 
 /** The exact money and the next likely notes. One tap takes it. */
-export function CashNotes({ due, disabled, onTake }: CashNotesProps): ReactElement {
+export function CashNotes({ due, disabled, style, onTake }: CashNotesProps): ReactElement {
   const currency = useCurrency();
   const look = { tone: "accent", size: "large", disabled } as const;
   return (
-    <Row role="group" aria-label="Cash">
+    <Row role="group" aria-label="Cash" style={style}>
       <ActionButton {...look} label="Exact cash" style={styles.wider} onPress={() => onTake(due)} />
       {likelyTenders(due).map((note, place) => {
         const label = formatMoneyShort(note, currency);

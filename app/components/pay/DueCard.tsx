@@ -1,7 +1,6 @@
-import { partName } from "@tillhouse/core/bills/parts";
 import { changeFor, livePayments, takenBy } from "@tillhouse/core/bills/payments";
 import { refundDue } from "@tillhouse/core/bills/refunds";
-import { figuresOf, leftToPay } from "@tillhouse/core/bills/totals";
+import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill, Payment } from "@tillhouse/core/bills/types";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
@@ -15,19 +14,21 @@ import { useMoney } from "@/context/currency";
 import { useLayout } from "@/hooks/useLayout";
 import { useStyles } from "./DueCard.styles";
 import { FigureRow } from "./FigureRow";
-import { paymentName } from "./paymentWords";
+import { partLabel, paymentName } from "./paymentWords";
 import { PendingCards } from "./PendingCards";
 import { canUndo, undoPayment } from "./undoPayment";
 
 function PaidRow({ bill, payment }: { bill: Bill; payment: Payment }): ReactElement {
   const money = useMoney();
+  const styles = useStyles();
   const name = paymentName(payment);
+  const { phone } = useLayout();
   const change = changeFor(payment);
   return (
     <Row>
       <Row grow wrap>
         <AppText>{name}</AppText>
-        {payment.method === "card" && <Pill label="Approved" tone="good" />}
+        {!phone && payment.method === "card" && <Pill label="Approved" tone="good" />}
         {payment.tip > 0 && <Pill label={`${money(payment.tip)} tip`} />}
         {change > 0 && <Pill label={`${money(change)} change`} tone="good" />}
       </Row>
@@ -36,6 +37,7 @@ function PaidRow({ bill, payment }: { bill: Bill; payment: Payment }): ReactElem
           label="Undo"
           aria-label={`Undo ${money(payment.amount)} ${name.toLowerCase()}`}
           weight="plain"
+          style={styles.undo}
           onPress={() => undoPayment(bill.id, payment.id)}
         />
       )}
@@ -66,20 +68,14 @@ export function DueCard({ bill, part, children }: DueCardProps): ReactElement {
         <Amount
           variant={phone ? "figure" : "hero"}
           tone={owed > 0 ? "bad" : "text"}
-          value={owed || leftToPay(bill, part)}
+          value={owed || (own ?? figures).balance}
         />
       </View>
       {(!phone || paid.length > 0) && (
         <View role="group" aria-label="Payments so far" style={styles.sums}>
           <FigureRow
             tone="muted"
-            label={
-              own
-                ? own.mode === "items"
-                  ? `${partName(own.part, own.mode)}'s part`
-                  : partName(own.part, own.mode)
-                : "Total"
-            }
+            label={partLabel(bill, part) ?? "Total"}
             value={own?.amount ?? figures.total}
           />
           {paid.map((payment) => (

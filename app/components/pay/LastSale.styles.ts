@@ -7,6 +7,8 @@ export const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.md,
     paddingVertical: 10,
     borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.recessed,
   },
   summary: { flexGrow: 1, flexBasis: 140, minWidth: 0 },

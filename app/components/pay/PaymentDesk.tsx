@@ -1,10 +1,10 @@
-import { leftToPay } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
-import { NO_TIP, tipOn, type PaymentPlan, type TipChoice } from "@tillhouse/core/money/tendering";
+import { NO_TIP, tipOn, type TipChoice } from "@tillhouse/core/money/tendering";
 import { useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Card } from "@/components/common/Card";
+import { Row } from "@/components/common/Flex";
 import { Segments } from "@/components/common/Segments";
 import { SwitchField } from "@/components/common/SwitchField";
 import { useLayout } from "@/hooks/useLayout";
@@ -17,9 +17,10 @@ import { NothingToPay } from "./NothingToPay";
 import { styles } from "./PaymentDesk.styles";
 import { PhoneExtras, type Extra } from "./PhoneExtras";
 import { ServiceRow } from "./ServiceRow";
-import { TenderPad, type TenderMethod } from "./TenderPad";
+import { TakeButton, TenderPad } from "./TenderPad";
 import { TipPicker } from "./TipPicker";
 import { useCardBlock } from "./useHardware";
+import { useTender, type TenderMethod } from "./useTender";
 
 const METHODS = [
   { value: "card", label: "Card" },
@@ -29,39 +30,29 @@ const METHODS = [
 interface PaymentDeskProps {
   bill: Bill;
   part?: number;
-  /** A payment here has covered all that this payer owed. */
-  onPaidUp: () => void;
+  /** After each payment, whether or not it was the last. */
+  onPaid: () => void;
 }
 
 /** Everything for taking one bill or part, by any mix of card and cash. */
-export function PaymentDesk({ bill, part, onPaidUp }: PaymentDeskProps): ReactElement {
+export function PaymentDesk({ bill: live, part, onPaid }: PaymentDeskProps): ReactElement {
   const { phone } = useLayout();
   const cardBlock = useCardBlock();
   const [picked, setPicked] = useState<TenderMethod>();
   const [tip, setTip] = useState<TipChoice>(NO_TIP);
-  const [typed, setTyped] = useState(0);
-  // Each payment starts a new pad, which ignores the second half of a double tap.
-  const [round, setRound] = useState(0);
   const [keepOpen, setKeepOpen] = useState(false);
   const method = picked ?? (cardBlock ? "cash" : "card");
-  const left = leftToPay(bill, part);
-  const request = { billId: bill.id, part, keepOpen };
-
-  const startAfresh = (plan?: PaymentPlan): void => {
+  const onTaken = (): void => {
     setTip(NO_TIP);
-    setTyped(0);
-    setRound(round + 1);
-    if (!plan || plan.stillToPay === 0) onPaidUp();
+    onPaid();
   };
+  const tender = useTender({ bill: live, part, method, tip, keepOpen, onTaken });
+  const { bill, left, plan } = tender;
 
   const service = <ServiceRow bill={bill} part={part} />;
   const holds = activeHolds(bill).map((hold) => (
     <Card key={hold.id} title="Card held">
-      <HeldCard
-        {...{ bill, hold, part, keepOpen }}
-        tip={tipOn(left, tip)}
-        onSettled={startAfresh}
-      />
+      <HeldCard {...{ bill, hold, part, keepOpen }} tip={tipOn(left, tip)} onSettled={onTaken} />
     </Card>
   ));
   const extras: Extra[] = [
@@ -80,9 +71,10 @@ export function PaymentDesk({ bill, part, onPaidUp }: PaymentDeskProps): ReactEl
     extras.push({
       title: "Tab",
       content: (
-        <>
+        <Row gap="lg" wrap>
           <SwitchField
-            label="Keep the tab open once it is paid"
+            label="Keep the tab open"
+            style={styles.keepOpen}
             value={keepOpen}
             onChange={setKeepOpen}
           />
@@ -93,43 +85,35 @@ export function PaymentDesk({ bill, part, onPaidUp }: PaymentDeskProps): ReactEl
               onPress={() => showHolds(bill.id)}
             />
           )}
-        </>
+        </Row>
       ),
     });
   }
 
-  const pad = (
-    <>
-      {left > 0 && (
+  const pad =
+    left > 0 ? (
+      <>
         <Segments label="Payment method" options={METHODS} value={method} onChange={setPicked} />
-      )}
-      {left > 0 ? (
-        <TenderPad
-          key={round}
-          {...{ method, left, typed, tip, request }}
-          onType={setTyped}
-          onTaken={startAfresh}
-        />
-      ) : (
-        <NothingToPay bill={bill} />
-      )}
-    </>
-  );
+        <TenderPad tender={tender} />
+      </>
+    ) : (
+      <NothingToPay bill={bill} />
+    );
+  const takeButton = left > 0 && <TakeButton tender={tender} />;
 
   if (phone) {
     return (
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.phone}
-        contentContainerStyle={styles.phoneContent}
-      >
-        <DueCard bill={bill} part={part}>
-          {service}
-        </DueCard>
-        {holds}
-        <PhoneExtras {...{ bill, part, keepOpen, extras }} tip={tipOn(left, tip)} />
-        <Card style={styles.phonePad}>{pad}</Card>
-      </ScrollView>
+      <View style={styles.phone}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.phoneContent}>
+          <DueCard bill={bill} part={part}>
+            {service}
+          </DueCard>
+          {holds}
+          <PhoneExtras {...{ bill, part, keepOpen, extras }} tip={plan.tip} />
+          <Card style={styles.phonePad}>{pad}</Card>
+        </ScrollView>
+        {takeButton}
+      </View>
     );
   }
   return (
@@ -152,7 +136,10 @@ export function PaymentDesk({ bill, part, onPaidUp }: PaymentDeskProps): ReactEl
         ))}
       </ScrollView>
       <ScrollView style={styles.main} contentContainerStyle={styles.fill}>
-        <Card style={styles.fill}>{pad}</Card>
+        <Card style={styles.pad}>
+          {pad}
+          {takeButton}
+        </Card>
       </ScrollView>
     </View>
   );

@@ -1,12 +1,6 @@
 import type { Pence } from "@tillhouse/core/money/rounding";
-import {
-  planCard,
-  planCash,
-  tipOn,
-  type PaymentPlan,
-  type TipChoice,
-} from "@tillhouse/core/money/tendering";
-import { useState, type ReactElement } from "react";
+import type { PaymentPlan } from "@tillhouse/core/money/tendering";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Amount } from "@/components/common/Amount";
@@ -18,22 +12,8 @@ import { useMoney } from "@/context/currency";
 import { useLayout } from "@/hooks/useLayout";
 import type { InkTone } from "@/theme/tokens";
 import { CashNotes } from "./CashNotes";
-import { takeCard, takeCash, type PaymentRequest } from "./takeMoney";
 import { styles } from "./TenderPad.styles";
-import { useArmed } from "./useArmed";
-import { useCardBlock } from "./useHardware";
-
-export type TenderMethod = "card" | "cash";
-
-interface TenderPadProps {
-  method: TenderMethod;
-  left: Pence;
-  typed: Pence;
-  onType: (typed: Pence) => void;
-  tip: TipChoice;
-  request: Pick<PaymentRequest, "billId" | "part" | "keepOpen">;
-  onTaken: (plan: PaymentPlan) => void;
-}
+import type { Tendering, TenderMethod } from "./useTender";
 
 interface Reading {
   caption: string;
@@ -60,67 +40,47 @@ function Figure({ caption, value, tone, align }: Reading & { align?: "right" }):
   );
 }
 
-/** The keypad and its button. With nothing typed it takes all that is left; less makes a mixed payment. */
-export function TenderPad({
-  method,
-  left,
-  typed,
-  onType,
-  tip,
-  request,
-  onTaken,
-}: TenderPadProps): ReactElement {
-  const money = useMoney();
-  const cardBlock = useCardBlock();
-  const armed = useArmed();
-
-  const [busy, setBusy] = useState(false);
-  const isCash = method === "cash";
-  const plan = (isCash ? planCash : planCard)(left, typed, tip);
+export function TenderPad({ tender }: { tender: Tendering }): ReactElement {
+  const { method, plan, typed, blocked, guard } = tender;
   const outcome = outcomeOf(method, plan);
-  const blocked = !isCash && cardBlock;
-  const canTake = armed && plan.amount > 0 && !blocked;
-
-  const take = async (chosen: PaymentPlan): Promise<void> => {
-    const payment = { ...request, amount: chosen.amount, tip: chosen.tip };
-    setBusy(true);
-    const taken = await (isCash
-      ? takeCash({ ...payment, tendered: chosen.handed })
-      : takeCard(payment));
-    setBusy(false);
-    if (taken) onTaken(chosen);
-  };
-  const label = isCash
-    ? `Take ${money(plan.handed)}${plan.change > 0 ? `, give ${money(plan.change)} change` : " cash"}`
-    : `Charge ${money(plan.handed)} to a card`;
-
   return (
     <>
       <Row spread wrap aria-live="polite" style={styles.figures}>
         <Figure
-          caption={isCash ? "Tendered" : "On the card"}
+          caption={method === "cash" ? "Tendered" : "On the card"}
           value={plan.handed}
           tone={typed > 0 ? "text" : "muted"}
         />
         {outcome && <Figure {...outcome} align="right" />}
       </Row>
-      {isCash && (
+      {method === "cash" && (
         <CashNotes
-          due={left + tipOn(left, tip)}
-          disabled={!armed || left === 0}
-          onTake={(tendered) => take(planCash(left, tendered, tip))}
+          due={tender.exact}
+          disabled={tender.left === 0}
+          style={guard}
+          onTake={tender.take}
         />
       )}
       {blocked && <Notice tone="warning" message={blocked} />}
-      <Keypad value={typed} onChange={onType} onSubmit={() => canTake && void take(plan)} />
-      <ActionButton
-        label={label}
-        weight="filled"
-        size="large"
-        busy={busy}
-        disabled={!canTake}
-        onPress={() => take(plan)}
-      />
+      <Keypad value={typed} onChange={tender.type} onSubmit={() => void tender.take()} />
     </>
+  );
+}
+
+export function TakeButton({ tender, grow }: { tender: Tendering; grow?: boolean }): ReactElement {
+  const money = useMoney();
+  const { handed, change } = tender.plan;
+  const cashLabel = `Take ${money(handed)}${change > 0 ? `, give ${money(change)} change` : " cash"}`;
+  return (
+    <ActionButton
+      label={tender.method === "cash" ? cashLabel : `Charge ${money(handed)} to a card`}
+      weight="filled"
+      size="large"
+      grow={grow}
+      busy={tender.busy}
+      disabled={!tender.canTake}
+      style={tender.guard}
+      onPress={() => tender.take()}
+    />
   );
 }

@@ -1,65 +1,59 @@
-import { leftToPay } from "@tillhouse/core/bills/totals";
+import type { Bill } from "@tillhouse/core/bills/types";
 import { NO_TIP } from "@tillhouse/core/money/tendering";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { present } from "@/components/common/layers";
 import { Sheet } from "@/components/common/Sheet";
 import { useMoney } from "@/context/currency";
-
 import { attempt } from "./attempt";
 import { payerName } from "./paymentWords";
-import { TenderPad } from "./TenderPad";
-import { useArmed } from "./useArmed";
-import { useBill } from "./useBill";
-
-interface Payer {
-  billId: string;
-  part?: number;
-}
+import { TakeButton, TenderPad } from "./TenderPad";
+import { readBill, useBill } from "./useBill";
+import { useTender } from "./useTender";
 
 interface CashSheetProps {
-  payer: Payer;
+  opened: Bill;
+  part?: number;
   onMore?: () => void;
   onDone: (taken: boolean) => void;
 }
 
-function CashSheet({ payer, onMore, onDone }: CashSheetProps): ReactElement | null {
+function CashSheet({ opened, part, onMore, onDone }: CashSheetProps): ReactElement {
   const money = useMoney();
-  const armed = useArmed();
-  const [typed, setTyped] = useState(0);
-  const bill = useBill(payer.billId);
-  if (!bill) return null;
-  const left = leftToPay(bill, payer.part);
+  const bill = useBill(opened.id) ?? opened;
+  const tender = useTender({
+    bill,
+    part,
+    method: "cash",
+    tip: NO_TIP,
+    onTaken: () => onDone(true),
+  });
   const openPayment = (): void => {
     onDone(false);
     onMore?.();
   };
   return (
     <Sheet
-      title={`${money(left)} in cash`}
-      subtitle={payerName(bill, payer.part)}
+      title={`${money(tender.left)} in cash`}
+      subtitle={payerName(bill, part)}
       aside={onMore && <ActionButton label="Tip or loyalty" weight="plain" onPress={openPayment} />}
-      onClose={() => armed && onDone(false)}
+      footer={<TakeButton tender={tender} grow />}
+      onClose={() => tender.guard || onDone(false)}
     >
-      <TenderPad
-        method="cash"
-        left={left}
-        typed={typed}
-        onType={setTyped}
-        tip={NO_TIP}
-        request={payer}
-        onTaken={() => onDone(true)}
-      />
+      <TenderPad tender={tender} />
     </Sheet>
   );
 }
 
 /** Takes a part's cash in place, without leaving the split. `onMore` leads to the payment screen. */
-export const askCash = (payer: Payer, onMore?: () => void): Promise<boolean> =>
-  attempt(
-    `cash ${payer.billId} ${payer.part}`,
-    async () =>
-      (await present<boolean>((done) => (
-        <CashSheet payer={payer} onMore={onMore} onDone={done} />
-      ))) === true,
-  );
+export const askCash = (
+  { billId, part }: { billId: string; part?: number },
+  onMore?: () => void,
+): Promise<boolean> =>
+  attempt(`cash ${billId} ${part}`, async () => {
+    const opened = readBill(billId);
+    const taken = await present<boolean>((done) => (
+      <CashSheet {...{ opened, part, onMore }} onDone={done} />
+    ));
+    return taken === true;
+  });

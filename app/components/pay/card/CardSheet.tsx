@@ -7,7 +7,7 @@ import { Sheet } from "@/components/common/Sheet";
 import { useMoney } from "@/context/currency";
 import { CASH_WAIT_MS, dispatchAndWait } from "@/sync/commands";
 import { partPaidBy, payerName } from "../paymentWords";
-import { useArmed } from "../useArmed";
+import { useDoubleTapGuard } from "../useDoubleTapGuard";
 import { useBill } from "../useBill";
 import { CardFace } from "./CardFace";
 import { MachineAnswer, type Answer } from "./MachineAnswer";
@@ -52,7 +52,7 @@ export function CardSheet({
   const payment = bill?.payments.find(({ id }) => id === paymentId);
   const [asked] = useState(payment?.amount ?? 0);
   const [aborted, setAborted] = useState(false);
-  const armed = useArmed();
+  const guard = useDoubleTapGuard();
   const ending = endingOf(payment, asked, aborted);
   useEffect(() => {
     if (ending) onEnd(ending);
@@ -63,7 +63,7 @@ export function CardSheet({
   const total = payment.amount + payment.tip;
   const close = (): void => onEnd("unpaid");
   return (
-    <Sheet title="Card payment" subtitle={payerName(bill, part)} onClose={() => armed && close()}>
+    <Sheet title="Card payment" subtitle={payerName(bill, part)} onClose={() => guard || close()}>
       {payment.status === "pending" && payment.route === "standalone" && (
         <MachineAnswer
           prompt="Key this into the card machine"

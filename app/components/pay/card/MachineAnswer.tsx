@@ -5,7 +5,7 @@ import { Row } from "@/components/common/Flex";
 import { MoneyField } from "@/components/common/MoneyField";
 import { useMoney } from "@/context/currency";
 import { attempt } from "../attempt";
-import { useArmed } from "../useArmed";
+import { useDoubleTapGuard } from "../useDoubleTapGuard";
 import { CardFace } from "./CardFace";
 
 export interface Answer {
@@ -32,7 +32,7 @@ export function MachineAnswer({
 }: MachineAnswerProps): ReactElement {
   const money = useMoney();
   const name = useId();
-  const armed = useArmed();
+  const guard = useDoubleTapGuard();
   const [askingTotal, setAskingTotal] = useState(false);
   const [total, setTotal] = useState<Pence | null>(null);
   const [error, setError] = useState<string>();
@@ -77,14 +77,14 @@ export function MachineAnswer({
           onPress={() => setAskingTotal(true)}
         />
       )}
-      <Row>
+      <Row style={guard}>
         <ActionButton
           label="Declined"
           icon="close"
           tone="danger"
           size="large"
           grow
-          disabled={!armed}
+
           busy={sending === "failed"}
           onPress={() => send({ status: "failed" })}
         />
@@ -94,7 +94,7 @@ export function MachineAnswer({
           weight="filled"
           size="large"
           grow
-          disabled={!armed}
+
           busy={sending === "succeeded"}
           onPress={approve}
         />

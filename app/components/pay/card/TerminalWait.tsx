@@ -6,7 +6,7 @@ import { ActionButton } from "@/components/common/ActionButton";
 import { useOnline } from "@/sync/connection";
 import { refreshCopy, useCopy } from "@/sync/copy";
 import { attempt } from "../attempt";
-import { useArmed } from "../useArmed";
+import { useDoubleTapGuard } from "../useDoubleTapGuard";
 import { CardFace } from "./CardFace";
 import { MachineAnswer, type Answer } from "./MachineAnswer";
 
@@ -35,7 +35,7 @@ async function recordOutcome(requestId: string, answer: Answer): Promise<void> {
 /** A linked terminal at work. Its answer arrives with the bill, on every device. */
 export function TerminalWait({ request, prompt, onAbort }: TerminalWaitProps): ReactElement {
   const online = useOnline();
-  const armed = useArmed();
+  const guard = useDoubleTapGuard();
   const [aborting, setAborting] = useState(false);
   const unknown = useIsUnknown(request.id);
 
@@ -73,7 +73,8 @@ export function TerminalWait({ request, prompt, onAbort }: TerminalWaitProps): R
         label="Abort"
         tone="danger"
         size="large"
-        disabled={!armed || !online}
+        disabled={!online}
+        style={guard}
         onPress={abort}
       />
     </>

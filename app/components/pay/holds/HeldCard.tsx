@@ -11,7 +11,7 @@ import { useMoney } from "@/context/currency";
 import { refreshCopy } from "@/sync/copy";
 import { attempt } from "../attempt";
 import { takeHeldCard, type PaymentRequest } from "../takeMoney";
-import { useArmed } from "../useArmed";
+import { useDoubleTapGuard } from "../useDoubleTapGuard";
 import { useCardBlock } from "../useHardware";
 import { useStyles } from "./HeldCard.styles";
 
@@ -26,7 +26,8 @@ export function HeldCard({ bill, hold, onSettled, ...request }: HeldCardProps): 
   const styles = useStyles();
   const money = useMoney();
   const cardBlock = useCardBlock();
-  const disabled = !useArmed() || !!cardBlock;
+  const guard = useDoubleTapGuard();
+  const disabled = cardBlock !== null;
   const used = leftToPay(bill);
   const over = used - hold.amount;
   const amount = Math.min(leftToPay(bill, request.part), hold.amount);
@@ -82,7 +83,7 @@ export function HeldCard({ bill, hold, onSettled, ...request }: HeldCardProps): 
           Reference {hold.providerRef}
         </AppText>
       )}
-      <Row>
+      <Row style={guard}>
         <ActionButton label="Release" size="medium" disabled={disabled} onPress={release} />
         <ActionButton
           label={`Take ${money(amount + tip)} from the hold`}

@@ -5,14 +5,14 @@ import { AppText } from "@/components/common/AppText";
 import { Column } from "@/components/common/Flex";
 import { Notice } from "@/components/common/Notice";
 import { useOnline } from "@/sync/connection";
-import { useArmed } from "../useArmed";
+import { useDoubleTapGuard } from "../useDoubleTapGuard";
 import { accountSummary } from "./accountSummary";
 import { redeemReward, rewardableLine, type Redemption } from "./redeemReward";
 import { useCustomer, useStampCard } from "./useCustomer";
 
 export function RewardNotice(redemption: Redemption): ReactElement {
   const online = useOnline();
-  const armed = useArmed();
+  const guard = useDoubleTapGuard();
   const { customer, reward } = redemption;
   const count = customer.rewards > 1 ? ` (${customer.rewards} to claim)` : "";
   return (
@@ -20,7 +20,8 @@ export function RewardNotice(redemption: Redemption): ReactElement {
       <ActionButton
         label={rewardableLine(redemption) ? "Use it" : "Give it now"}
         icon="gift-outline"
-        disabled={!online || !armed}
+        disabled={!online}
+        style={guard}
         onPress={() => redeemReward(redemption)}
       />
     </Notice>

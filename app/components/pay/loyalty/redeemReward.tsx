@@ -2,12 +2,16 @@ import { unpaidUnits } from "@tillhouse/core/bills/parts";
 import { perUnit } from "@tillhouse/core/bills/runs";
 import type { Bill, BillLine } from "@tillhouse/core/bills/types";
 import type { NewOrder } from "@tillhouse/core/commands/types";
+import { promptFor } from "@tillhouse/core/drafts/prompts";
 import type { Customer } from "@tillhouse/core/loyalty/types";
-import { ringLine } from "@tillhouse/core/menu/ringLine";
+import { defaultChoices, type ModifierChoice } from "@tillhouse/core/menu/modifiers";
+import { groupsOf, ringLine } from "@tillhouse/core/menu/ringLine";
 import type { Product } from "@tillhouse/core/menu/types";
 import { toInstant } from "@tillhouse/core/time/venueTime";
+import { present } from "@/components/common/layers";
 import { showToast } from "@/components/common/toast";
 import { sendUnsent } from "@/components/till/pad/sending";
+import { ModifierPrompt, type PromptAnswer } from "@/components/till/prompts/ModifierPrompt";
 import { dispatchAndWait, newId, newOpening } from "@/sync/commands";
 import { readMenu } from "@/sync/copy";
 import { serverNow } from "@/sync/time";
@@ -36,9 +40,25 @@ export const rewardableLine = ({ bill, part, reward }: Redemption): BillLine | u
             (perUnit(line.shares)[line.rewardQty]?.parts[0] ?? 1) === part),
       );
 
-/** It is made as they last had it, or else as the menu has it. */
-function freeOrder({ customer, reward, bill, part }: Redemption): NewOrder {
-  const modifiers = bill.lines.findLast(({ productId }) => productId === reward.id)?.modifiers;
+/** It is made as they last had it, or else as the menu has it. Staff are asked only if they must be. */
+async function choicesFor({
+  reward,
+  bill,
+}: Redemption): Promise<readonly ModifierChoice[] | undefined> {
+  const groups = groupsOf(readMenu(), reward);
+  const lastHad = bill.lines.findLast(({ productId }) => productId === reward.id);
+  if (lastHad || promptFor(groups).kind === "none")
+    return lastHad?.modifiers ?? defaultChoices(groups);
+  const answer = await present<PromptAnswer>((done) => (
+    <ModifierPrompt product={{ ...reward, price: 0 }} groups={groups} offers={[]} onDone={done} />
+  ));
+  return answer?.modifiers;
+}
+
+function freeOrder(
+  { customer, reward, bill, part }: Redemption,
+  modifiers: readonly ModifierChoice[],
+): NewOrder {
   const request = {
     id: newId(),
     productId: reward.id,
@@ -66,7 +86,9 @@ export const redeemReward = (redemption: Redemption): Promise<boolean> =>
     if (line) {
       await dispatchAndWait({ type: "useReward", billId: bill.id, lineId: line.id, customerId });
     } else {
-      const order = freeOrder(redemption);
+      const modifiers = await choicesFor(redemption);
+      if (!modifiers) return false;
+      const order = freeOrder(redemption, modifiers);
       const opening = isOpen ? undefined : newOpening("counter", "", { customerId });
       await dispatchAndWait({
         type: "addOrder",
