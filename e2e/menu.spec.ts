@@ -1,0 +1,168 @@
+import type { Page } from "@playwright/test";
+import type { Product } from "@tillhouse/core/menu/types";
+import { deviceOptions } from "./support/browser";
+import { expectAccessible, screenshots } from "./support/looks";
+import { signIn } from "./support/signIn";
+import { expect, test } from "./support/test";
+import { button, ring, tile, totals } from "./support/till";
+
+const row = (page: Page, name: string) =>
+  page.getByRole("button", { name: new RegExp(`^${name}`) });
+const field = (page: Page, name: string) => page.getByLabel(name, { exact: true });
+
+async function choose(page: Page, label: string, name: RegExp) {
+  await row(page, label).last().click();
+  await page.getByRole("checkbox", { name }).click();
+  await button(page, "Done").click();
+}
+
+async function save(page: Page) {
+  await button(page, "Save").click();
+  await expect(button(page, "Save")).toBeHidden();
+}
+
+test("acceptance 7: bulk price update @acceptance", async ({ page, venue, api, openDevice }) => {
+  const drinks = await api.post("/categories", { name: "Drinks" });
+  const food = await api.post("/categories", { name: "Food" });
+  const prices = [300, 340, 410, 450, 495, 520, 560, 600, 750, 1050];
+  for (const [index, price] of prices.entries()) {
+    await api.post("/products", {
+      categoryId: drinks.id,
+      name: `Drink ${index + 1}`,
+      price,
+      costPrice: 150,
+    });
+  }
+  await api.post("/products", { categoryId: food.id, name: "Pie", price: 900 });
+  const till = await openDevice();
+  await signIn(page, venue.owner, "/manage/prices");
+
+  await button(page, "Drinks").click();
+  await button(page, "Select all 10").click();
+  await field(page, "Change by").fill("-101");
+  await expect(page.getByText("Prices can go down by 100% at most")).toBeVisible();
+  await expect(button(page, "Save 10 prices")).toBeDisabled();
+  await field(page, "Change by").fill("5");
+
+  const raised = [315, 357, 431, 473, 520, 546, 588, 630, 788, 1103];
+  const figures = (price: number) => {
+    const net = price - Math.round(price / 6);
+    return [`£${(price / 100).toFixed(2)}`, `${(((net - 150) / net) * 100).toFixed(1)}%`];
+  };
+  await expect(page.getByTestId("price-preview")).toHaveText(
+    prices.map((price, index) => {
+      const [was, now] = [figures(price), figures(raised[index]!)];
+      return `Drink ${index + 1}${now[0]}was ${was[0]}${now[1]}was ${was[1]}`;
+    }),
+  );
+  await expectAccessible(page);
+  await screenshots(page, "bulk-prices");
+
+  await button(page, "Save 10 prices").click();
+  await expect(tile(till, "Drink 10")).toContainText("£11.03");
+  const saved = (await api.list<Product>("/products")).sort((a, b) => a.sort - b.sort);
+  expect(saved.map(({ price }) => price)).toEqual([...raised, 900]);
+});
+
+test.describe("on a Monday evening", () => {
+  test.use({ startTime: "2026-07-06T17:00:00Z" });
+
+  test("an empty venue makes and sells a product through the screens alone", async ({
+    till: page,
+    api,
+    guard,
+  }) => {
+    guard.allow(/status of 422/);
+    await expect(page.getByText("Add your first category")).toBeVisible();
+    await screenshots(page, "empty-till");
+    await button(page, "Add a category").click();
+    await button(page, "New category").click();
+    await field(page, "Name").fill("Draught");
+    await save(page);
+
+    await button(page, "Modifiers").click();
+    await button(page, "New group").click();
+    await field(page, "Name").fill("Size");
+    await field(page, "Required").click();
+    await field(page, "Option").fill("Pint");
+    await button(page, "Add an option").click();
+    await field(page, "Price change").last().fill("-2,50");
+    await field(page, "Portion").last().fill("0.5");
+    await button(page, "Save").click();
+    await expect(field(page, "Option").last()).toHaveAttribute("aria-invalid", "true");
+    await field(page, "Option").last().fill("Half");
+    await screenshots(page, "modifier-form");
+    await save(page);
+
+    await button(page, "Products").click();
+    await button(page, "New product").click();
+    await field(page, "Name").fill("Golden Ale");
+    await field(page, "Price").fill("£5");
+    await field(page, "Cost").fill("1.25");
+    await expect(page.getByText("GP 70.0%")).toBeVisible();
+    await choose(page, "Modifier groups", /^Size/);
+    await button(page, "Gluten").click();
+    await expectAccessible(page);
+    await save(page);
+
+    await button(page, "Promotions").click();
+    await button(page, "New promotion").click();
+    await field(page, "Name").fill("Early doors");
+    await field(page, "Type").selectOption("Happy hour");
+    await choose(page, "Products", /^Golden Ale/);
+    await field(page, "Percentage off").fill("20");
+    await button(page, "Mon").click();
+    await field(page, "Starts at").fill("17:00");
+    await field(page, "Ends at").fill("19:00");
+    await screenshots(page, "promotion-form");
+    await save(page);
+    await expect(row(page, "Early doors")).toContainText("20% off Golden Ale, Mon 17:00–19:00");
+
+    await page.getByRole("tab", { name: "Till" }).click();
+    await ring(page, "Golden Ale");
+    await row(page, "Half").click();
+    await expect(totals(page)).toContainText("£2.00");
+    await button(page, "Exact cash").click();
+    await expect
+      .poll(() => api.get("/reports/sales"))
+      .toMatchObject({ grossSales: 200, discounts: 50 });
+  });
+});
+
+test.describe("on a phone", () => {
+  test.use(deviceOptions("phone"));
+
+  test("the sample pub loads, and is edited, reordered, retired and repriced", async ({
+    till: page,
+    api,
+  }) => {
+    await button(page, "Load a sample pub").click();
+    await expect(page.getByText("Add your first category")).toBeHidden();
+
+    await page.goto("/manage/products");
+    await button(page, "Draught").click();
+    await button(page, "Move Best Bitter up").click();
+    await expect(button(page, "Move Best Bitter up")).toBeDisabled();
+    await screenshots(page, "products");
+    await row(page, "Guest Ale").click();
+    await button(page, "Gluten").click();
+    await field(page, "Tasting notes").fill("Ruby mild.");
+    await screenshots(page, "product-form");
+    await save(page);
+    await row(page, "Hazy IPA").click();
+    await button(page, "Retire").click();
+    await expect(row(page, "Hazy IPA")).toBeHidden();
+
+    await page.goto("/manage/prices");
+    await page.getByRole("checkbox", { name: /^Guest Ale/ }).click();
+    await button(page, "Change 1 price").click();
+    await page.getByText("Fixed amount").click();
+    await field(page, "Change by").fill("-0.20");
+    await screenshots(page, "price-sheet");
+    await button(page, "Save 1 price").click();
+    await expect(page.getByText("Changed 1 price")).toBeVisible();
+    expect(await api.list("/products?search=guest")).toMatchObject([
+      { price: 500, allergens: ["gluten"], tastingNotes: "Ruby mild." },
+    ]);
+  });
+});
