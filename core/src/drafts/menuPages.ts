@@ -10,7 +10,7 @@ export interface MenuPage {
   products: Product[];
 }
 
-const inMenuOrder = (a: Category | Product, b: Category | Product): number =>
+export const inMenuOrder = (a: Category | Product, b: Category | Product): number =>
   a.sort - b.sort || Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1);
 
 /** A page for each category, after one of favourites if there are any. */

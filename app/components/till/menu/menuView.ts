@@ -1,5 +1,5 @@
 import type { Allergen } from "@tillhouse/core/menu/allergens";
-import { create } from "zustand";
+import { createLiveStore } from "@/hooks/createLiveStore";
 
 interface MenuView {
   pageId: string | null;
@@ -10,12 +10,12 @@ interface MenuView {
   infoId: string | null;
 }
 
-export const useMenuView = create<MenuView>(() => ({
+export const useMenuView = createLiveStore<MenuView>({
   pageId: null,
   search: "",
   avoided: [],
   infoId: null,
-}));
+});
 
 export const showPage = (pageId: string): void => useMenuView.setState({ pageId, search: "" });
 

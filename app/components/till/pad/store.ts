@@ -1,6 +1,6 @@
 import { tidyPad } from "@tillhouse/core/drafts/pad";
 import { EMPTY_PAD, type Mint, type OrderPad } from "@tillhouse/core/drafts/types";
-import { create } from "zustand";
+import { createLiveStore } from "@/hooks/createLiveStore";
 import { host } from "@/platform/host";
 import { newId, newOpening } from "@/sync/commands";
 import { readBooks } from "@/sync/copy";
@@ -21,7 +21,7 @@ export interface PadState {
   staffId: string;
 }
 
-export const usePad = create<PadState>(() => ({ pad: EMPTY_PAD, staffId: "" }));
+export const usePad = createLiveStore<PadState>({ pad: EMPTY_PAD, staffId: "" });
 
 let saved: OrderPad | undefined;
 
