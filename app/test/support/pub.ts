@@ -22,8 +22,8 @@ export async function signInOn(device: Device, { email, password }: Person) {
 }
 
 /** A venue with one product at each of these prices. */
-export async function openPub(url: string, prices: number[]) {
-  const venue = await signUpVenue(url);
+export async function openPub(url: string, prices: number[], settings = {}) {
+  const venue = await signUpVenue(url, settings);
   const { api } = venue;
   const { id: categoryId } = await api.post("/categories", { name: "Bar" });
   const productIds = new Map<number, string>();
