@@ -1,15 +1,12 @@
+import { inMenuOrder } from "@tillhouse/core/drafts/menuPages";
 import type { Category, Product } from "@tillhouse/core/menu/types";
 import type { SearchChoice } from "@/components/form/fields";
 import { useCopy } from "@/sync/copy";
 
-type Ordered = Category | Product;
-
-const byPlace = (a: Ordered, b: Ordered): number => a.sort - b.sort;
-
 /** In the till's order, with the retired ones last. */
 export function useCategories(): Category[] {
   const categories = useCopy((copy) => copy.category);
-  return Object.values(categories).sort((a, b) => +b.active - +a.active || byPlace(a, b));
+  return Object.values(categories).sort((a, b) => +b.active - +a.active || inMenuOrder(a, b));
 }
 
 /** In the till's order, category by category, retired ones too. */
@@ -17,7 +14,7 @@ export function useProducts(): Product[] {
   const categories = useCopy((copy) => copy.category);
   const products = useCopy((copy) => copy.product);
   const placeOf = ({ categoryId }: Product): number => categories[categoryId]?.sort ?? 0;
-  return Object.values(products).sort((a, b) => placeOf(a) - placeOf(b) || byPlace(a, b));
+  return Object.values(products).sort((a, b) => placeOf(a) - placeOf(b) || inMenuOrder(a, b));
 }
 
 /** What is on sale, and any retired product that is already chosen, so that it can be unticked. */
