@@ -1,5 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { figuresOf, leftToPay } from "../src/bills/totals";
+import { sumBy } from "../src/collections";
+import { Refusal } from "../src/refusal";
 import { shownBalance, withEarning } from "../src/loyalty/account";
 import { earningDifferences, earningsOf } from "../src/loyalty/earnings";
 import { line, testTill } from "./support/till";
@@ -74,6 +77,18 @@ describe("what a bill earns", () => {
     ]);
   });
 
+  test("a guest who has paid keeps their stamp when the next uses a reward on the same line", () => {
+    const { tab, earned } = tabWith([line("coffee", 300, 2), line("cake", 500)], {});
+    tab.act("splitByItem", { moves: [{ lineId: "coffee", qty: 1, parts: [2] }] });
+    tab.cash(300, { splitPart: 2, customerId: "bob" });
+    tab.act("useReward", { lineId: "coffee", customerId: "ann" });
+    tab.cash(500, { splitPart: 1, customerId: "ann" });
+    expect([earned("bob"), earned()]).toEqual([
+      [3, 1, 0],
+      [5, 0, 1],
+    ]);
+  });
+
   test("equal shares earn their share, and no stamp is given twice", () => {
     const { tab, earned } = tabWith([line("coffee", 400, 3)], {});
     tab.act("splitEqually", { ways: 2 });
@@ -133,6 +148,65 @@ describe("what a bill earns", () => {
     const changes = bills.map((after) => ({ before: before.get(after.id), after, terms }));
     expect(earningDifferences(changes)).toEqual(new Map());
   });
+});
+
+test("whatever happens to a bill, it never earns on more than the money kept or the units sold", () => {
+  const payer = (n) => ["ann", "bob", undefined][n % 3];
+  const STEPS = [
+    (tab, n, id) =>
+      tab.order([line(id, 300, 1 + (n % 3), { productId: n % 2 ? "coffee" : "cake" })]),
+    (tab, n) => tab.act("splitEqually", { ways: 2 + (n % 2) }),
+    (tab, n) =>
+      tab.act("splitByItem", {
+        moves: [{ lineId: "coffee", qty: 1, parts: n % 2 ? [2] : [1, 2] }],
+      }),
+    (tab) => tab.act("dropSplit"),
+    (tab, n) => tab.act("setDiscount", { size: { percent: n % 60 }, reason: "Test" }),
+    (tab) => tab.act("useReward", { lineId: "coffee", customerId: "ann" }),
+    (tab, n) =>
+      tab.cash(leftToPay(tab.bill(), 1 + (n % 2)), {
+        splitPart: 1 + (n % 2),
+        customerId: payer(n),
+      }),
+    (tab, n) => tab.cash(leftToPay(tab.bill()), { customerId: payer(n), closesTab: n % 2 === 0 }),
+    (tab, n) =>
+      tab.act("reversePayment", {
+        paymentId: tab.bill().payments.at(-(n % 2))?.id,
+        reason: "Test",
+      }),
+    (tab, n) => tab.refund(n % 2 ? { amount: n } : { lines: [{ lineId: "coffee", qty: 1 }] }),
+    (tab) => tab.act("writeOff", { reason: "Test" }),
+  ];
+  const steps = fc.array(fc.tuple(fc.constantFrom(...STEPS), fc.nat(900)), {
+    minLength: 12,
+    maxLength: 25,
+  });
+  fc.assert(
+    fc.property(steps, (chosen) => {
+      const { till, tab } = tabWith([line("coffee", 300, 3)], {});
+      for (const [step, n] of chosen) {
+        try {
+          step(tab, n, till.nextId("line"));
+        } catch (error) {
+          if (!(error instanceof Refusal)) throw error;
+        }
+        const bill = tab.bill();
+        const earnings = [...earningsOf(bill, { ...terms, pointsPerPound: 100 }).values()];
+        const kept =
+          figuresOf(bill).paid - sumBy(bill.refunds, (each) => each.amount - each.fromHeld);
+        const sold = sumBy(bill.lines, (each) =>
+          each.productId === "coffee" ? each.qty - each.rewardQty : 0,
+        );
+        expect(earnings.flatMap(Object.values).every((count) => count >= 0)).toBe(true);
+        expect(sumBy(earnings, ({ points }) => points)).toBeLessThanOrEqual(kept);
+        expect(sumBy(earnings, ({ stamps }) => stamps)).toBeLessThanOrEqual(sold);
+        if (bill.status === "closed" && bill.refunds.length + bill.writeOffs.length === 0) {
+          expect(sumBy(earnings, ({ points }) => points)).toBe(figuresOf(bill).goods);
+        }
+      }
+    }),
+    { seed: 19, numRuns: 100 },
+  );
 });
 
 describe("an account", () => {

@@ -22,10 +22,11 @@ export function TestButton({ label, path }: TestButtonProps): ReactElement {
   const message = problem ?? result?.message;
   return (
     <Column>
+      {/* Above the button, which may be the last thing in view. */}
+      {!!message && <Notice tone={result?.ok ? "good" : "bad"} message={message} />}
       <Row>
         <ActionButton label={label} icon="flask-outline" busy={busy} onPress={() => run(test)} />
       </Row>
-      {!!message && <Notice tone={result?.ok ? "good" : "bad"} message={message} />}
     </Column>
   );
 }

@@ -14,9 +14,9 @@ export const ADDRESS_INPUT = {
 export function useDeviceChoices(): SearchChoice[] {
   const { device } = useSession();
   const devices = usePagedList<DeviceProfile>("/devices", { all: true }).data ?? [];
-  return devices.map(({ id, name, receiptPrefix }) => ({
+  return devices.map(({ id, name }) => ({
     value: id,
-    label: `${name} (${id === device?.id ? "this device" : `receipts ${receiptPrefix}`})`,
+    label: id === device?.id ? `${name} (this device)` : name,
   }));
 }
 

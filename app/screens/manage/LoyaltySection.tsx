@@ -29,7 +29,6 @@ function Loyalty(): ReactElement {
     <>
       <RecordList<Customer>
         title="Loyalty"
-        subtitle="Customers, newest first"
         source="/customers"
         search="Name, phone or email"
         addLabel="New customer"

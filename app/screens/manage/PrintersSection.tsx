@@ -46,7 +46,13 @@ function PrinterForm({ printer }: { printer: Listed | null }): ReactElement {
           label: "Cash drawer attached",
           hint: "It opens when these devices take cash.",
         },
-        { kind: "chips", name: "deviceIds", label: "Used by", options: devices },
+        {
+          kind: "chips",
+          name: "deviceIds",
+          label: "Used by",
+          hint: "A device with no printer uses its own print dialog.",
+          options: devices,
+        },
       ]}
       onSave={saveTo("/printers", printer)}
       actions={<RetireButton path="/printers" record={printer} />}
@@ -61,7 +67,6 @@ function PrinterList(): ReactElement {
   return (
     <RecordList<Listed>
       title="Printers"
-      subtitle="A device with none uses its own print dialog"
       source="/printers?retired=true"
       addLabel="New printer"
       empty={{

@@ -48,7 +48,13 @@ function TerminalForm({ terminal }: { terminal: Listed | null }): ReactElement {
           input: NEW_PASSWORD_INPUT,
         },
         { kind: "switch", name: "asksForTip", label: "Ask for a tip on the terminal" },
-        { kind: "chips", name: "deviceIds", label: "Used by", options: devices },
+        {
+          kind: "chips",
+          name: "deviceIds",
+          label: "Used by",
+          hint: "A device with no terminal uses a standalone machine.",
+          options: devices,
+        },
       ]}
       onSave={saveTo("/terminals", terminal, toBody)}
       actions={<RetireButton path="/terminals" record={terminal} />}
@@ -64,8 +70,7 @@ function TerminalList(): ReactElement {
   const devices = useDeviceChoices();
   return (
     <RecordList<Listed>
-      title="Card terminals"
-      subtitle="A device with none uses a standalone machine"
+      title="Terminals"
       source="/terminals?retired=true"
       addLabel="New terminal"
       empty={{

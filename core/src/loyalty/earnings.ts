@@ -44,44 +44,61 @@ function holderOf(bill: Bill, payment: Payment | undefined): Holder {
   return payment?.customerId ?? holderOfPart(bill, part);
 }
 
-/** Guests who settled by item have their own items. The rest is shared by what each paid. */
+/**
+ * Guests who settled by item have their own items, and the rest is shared by what each paid. A bill
+ * can shrink after a guest has paid, so its money and stamps are handed out first come, first served.
+ */
 function spendByHolder(bill: Bill, terms: LoyaltyTerms): Map<Holder, Spend> {
   const figures = figuresOf(bill);
-  const lines = new Map(figures.lines.map((line) => [line.line.id, line]));
-  const guests = figures.parts.filter((part) => part.settled && part.mode === "items");
+  const turnOf = ({ payments: [first] }: PartFigures): number =>
+    first ? bill.payments.indexOf(first) : bill.payments.length;
+  const guests = figures.parts
+    .filter((part) => part.settled && part.mode === "items")
+    .sort((a, b) => turnOf(a) - turnOf(b));
   const spends = new Map<Holder, Spend>();
   const add = (holder: Holder, goods: Pence, stamps: number): void => {
     const spend = spends.get(holder) ?? { goods: 0, stamps: 0 };
     spends.set(holder, { goods: spend.goods + goods, stamps: spend.stamps + stamps });
   };
 
-  const taken = guests.flatMap((guest) => {
-    const holder = holderOfPart(bill, guest);
-    return guest.items.map(({ lineId, units, amount, sharedBy }) => {
+  // What was written off, or handed back on an open tab, is not in here.
+  let money = Math.max(0, figures.paid - sumBy(guests, (part) => part.service));
+  const left = new Map(
+    figures.lines.map((line) => [
+      line.line.id,
+      {
+        isPaid: line.line.paidQty >= line.line.qty,
+        goods: line.total,
+        stamps: stampsIn(line, [...line.units.keys()], terms),
+      },
+    ]),
+  );
+  for (const guest of guests) {
+    for (const { lineId, units, amount, sharedBy } of guest.items) {
+      const line = left.get(lineId) ?? { goods: 0, stamps: 0 };
       // A shared unit's stamp goes to its first guest, once they have all paid.
       const stamped =
+        amount > 0 &&
         (sharedBy[0] ?? guest.part) === guest.part &&
         sharedBy.every((sharer) => guests.some(({ part }) => part === sharer));
-      const stamps = stamped ? stampsIn(lines.get(lineId), units, terms) : 0;
-      add(holder, amount, stamps);
-      return { lineId, goods: amount, stamps };
-    });
-  });
+      const goods = Math.min(amount, money);
+      const stamps = stamped ? Math.min(units.length, line.stamps) : 0;
+      add(holderOfPart(bill, guest), goods, stamps);
+      money -= goods;
+      line.goods -= goods;
+      line.stamps -= stamps;
+    }
+  }
 
-  const takenByLine = groupBy(taken, ({ lineId }) => lineId);
-  const paidLines = figures.lines.filter(({ line }) => line.paidQty >= line.qty);
-  const restOf = (field: keyof Spend, whole: (line: LineFigures) => number): number =>
-    sumBy(paidLines, (line) =>
-      Math.max(0, whole(line) - sumBy(takenByLine.get(line.line.id) ?? [], (item) => item[field])),
-    );
-  // What was written off, or handed back on an open tab, has not been paid.
-  const money = Math.max(0, figures.paid - sumBy(guests, (part) => part.goods + part.service));
+  const rest = [...left.values()].filter(({ isPaid }) => isPaid);
   const goods = Math.min(
     money,
-    restOf("goods", (line) => line.total),
+    Math.max(
+      0,
+      sumBy(rest, (line) => line.goods),
+    ),
   );
-  const stamps = restOf("stamps", (line) => stampsIn(line, [...line.units.keys()], terms));
-
+  const stamps = sumBy(rest, (line) => line.stamps);
   const others = livePayments(bill).filter(
     (p) => !guests.some((part) => part.payments.includes(p)),
   );

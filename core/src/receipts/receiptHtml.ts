@@ -4,7 +4,7 @@ import { formatMoney } from "../money/format";
 import { Html, markup } from "./html";
 import { RECEIPT_CSS } from "./styles";
 import type { Receipt, ReceiptCard, ReceiptRow, ReceiptVat } from "./types";
-import { balanceRow, headingOf, VAT_HEADINGS } from "./wording";
+import { balanceRow, headingOf } from "./wording";
 
 /** A whole page in the receipt's style. It needs no script and fetches nothing. */
 export const sheetPage = (title: string, sheets: Html): string =>
@@ -22,12 +22,12 @@ const block = (rows: Html[]): Html | false =>
   rows.length > 0 && markup`<div class="block"><table role="presentation">${rows}</table></div>`;
 
 function vatHtml(rows: ReceiptVat[], currency: string): Html | false {
-  const [rateHeading, ...headings] = VAT_HEADINGS;
+  const headings = ["Net", "VAT", "Gross"];
   const figure = (amount: number): Html =>
     markup`<td class="figure">${formatMoney(amount, currency)}</td>`;
   return (
     rows.length > 0 &&
-    markup`<div class="block"><table class="note"><tr><th>${rateHeading}</th>
+    markup`<div class="block"><table class="note"><tr><th>VAT rate</th>
 ${headings.map((heading) => markup`<th class="figure">${heading}</th>`)}</tr>
 ${rows.map((row) => markup`<tr><td>${row.rate}%</td>${[row.net, row.vat, row.gross].map(figure)}</tr>`)}
 </table></div>`

@@ -1,7 +1,5 @@
 import type { Receipt, ReceiptRow } from "./types";
 
-export const VAT_HEADINGS = ["VAT rate", "Net", "VAT", "Gross"] as const;
-
 /** What is still owed either way, once it differs from the total. */
 export function balanceRow({ balance, total }: Receipt): ReceiptRow | null {
   if (balance === 0 || balance === total) return null;

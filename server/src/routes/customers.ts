@@ -28,7 +28,11 @@ const lookup = z.object({
 export function customerRoutes(api: Api): void {
   api.route(
     "GET /customers",
-    { role: "staff", summary: "List or search customers, newest first", query: field.searchQuery },
+    {
+      role: "manager",
+      summary: "List or search customers, newest first",
+      query: field.searchQuery,
+    },
     async ({ records, query }) => {
       const phone = readPhone(query.search ?? "", await venueOf(records));
       const onlyANumber = phone && !/\p{L}/u.test(query.search ?? "");

@@ -1,15 +1,24 @@
 import { createHash } from "node:crypto";
 import { RECEIPT_CSS } from "@tillhouse/core/receipts/styles";
+import type { FastifyReply } from "fastify";
 import { z } from "zod";
+import type { VenueTx } from "../infrastructure/store/VenueTx";
 import * as field from "../services/fields";
 import { openDrawerForNoSale } from "../services/receipts/drawer";
 import { queueEmail } from "../services/receipts/email";
 import { queuePrint } from "../services/receipts/print";
 import { NOT_HERE_YET, publicReceiptPage } from "../services/receipts/publicPage";
-import type { Api } from "./api";
+import type { Api, Call } from "./api";
 
 const part = z.int().min(1).max(1000).optional().describe("One guest's part of a split.");
-const QUEUED = { queued: true };
+
+async function queued(
+  { write, reply }: Pick<Call, "write" | "reply">,
+  work: (tx: VenueTx) => Promise<void>,
+): Promise<FastifyReply> {
+  await write(work);
+  return reply.code(202).send({ queued: true });
+}
 
 const PAGE_HEADERS = {
   "content-type": "text/html; charset=utf-8",
@@ -47,12 +56,10 @@ export function receiptRoutes(api: Api): void {
       summary: "Email a bill or receipt",
       body: z.object({ to: field.email, part }),
     },
-    async ({ params, body, write, reply }) => {
-      await write((tx) =>
+    ({ params, body, ...call }) =>
+      queued(call, (tx) =>
         queueEmail(tx, { billId: params.id, part: body.part, serverUrl }, body.to),
-      );
-      return reply.code(202).send(QUEUED);
-    },
+      ),
   );
 
   api.route(
@@ -62,12 +69,10 @@ export function receiptRoutes(api: Api): void {
       summary: "Print a bill or receipt on this device's network printer",
       body: z.object({ part, copy: z.boolean().default(false) }),
     },
-    async ({ params, body, write, reply }) => {
-      await write((tx) =>
+    ({ params, body, ...call }) =>
+      queued(call, (tx) =>
         queuePrint(tx, { billId: params.id, part: body.part, serverUrl }, body.copy),
-      );
-      return reply.code(202).send(QUEUED);
-    },
+      ),
   );
 
   api.route(
@@ -77,10 +82,7 @@ export function receiptRoutes(api: Api): void {
       summary: "Open this device's cash drawer with no sale, which is logged",
       body: z.object({ reason: field.reason }),
     },
-    async ({ body, write, reply }) => {
-      await write((tx) => openDrawerForNoSale(tx, body.reason));
-      return reply.code(202).send(QUEUED);
-    },
+    ({ body, ...call }) => queued(call, (tx) => openDrawerForNoSale(tx, body.reason)),
   );
 
   api.http.get<{ Params: { code: string } }>(

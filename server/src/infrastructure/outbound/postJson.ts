@@ -51,7 +51,9 @@ export async function postJson(call: JsonCall): Promise<JsonReply> {
       if (connected) resolve({ lost: true });
       else
         reject(
-          new CallFailed(`${url.host} could not be reached (${error.code ?? error.message}).`),
+          new CallFailed(
+            `${url.host} could not be reached (${error.code ?? error.message}). Check that it is on.`,
+          ),
         );
     });
     request.on("response", (response) => {

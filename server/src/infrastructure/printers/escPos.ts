@@ -2,7 +2,7 @@ import ReceiptPrinterEncoder from "@point-of-sale/receipt-printer-encoder";
 import { formatMoney } from "@tillhouse/core/money/format";
 import type { Pence } from "@tillhouse/core/money/rounding";
 import type { Receipt, ReceiptRow, ReceiptVat } from "@tillhouse/core/receipts/types";
-import { balanceRow, headingOf, VAT_HEADINGS } from "@tillhouse/core/receipts/wording";
+import { balanceRow, headingOf } from "@tillhouse/core/receipts/wording";
 
 /** A control character in a name would reach the printer as a command, such as the drawer kick. */
 const printable = (text: string): string =>
@@ -51,20 +51,14 @@ export function receiptBytes(receipt: Receipt, columns: number, link: string | n
     rows.forEach(row);
   }
 
-  function vatTable(rows: ReceiptVat[]): void {
-    if (rows.length === 0) return;
-    const width = Math.floor((columns - 5) / 3);
-    const figure = { width, align: "right" } as const;
-    paper
-      .rule()
-      .table(
-        [{ width: columns - 3 * width }, figure, figure, figure],
-        [
-          [...VAT_HEADINGS],
-          ...rows.map(({ rate, net, vat, gross }) => [`${rate}%`, ...[net, vat, gross].map(money)]),
-        ],
-      );
-  }
+  const vatBlock = (rows: ReceiptVat[]): void =>
+    block(
+      rows.map(({ rate, net, vat, gross }) => ({
+        label: `Gross at ${rate}% VAT`,
+        amount: gross,
+        notes: [`Net ${money(net)}, VAT ${money(vat)}`],
+      })),
+    );
 
   paper.align("center").bold(true);
   lines([...receipt.marks.map((mark) => `** ${mark.toUpperCase()} **`), receipt.venueName]);
@@ -80,13 +74,13 @@ export function receiptBytes(receipt: Receipt, columns: number, link: string | n
   row({ label: "Total", amount: receipt.total, notes: [] });
   paper.bold(false);
   block([...receipt.payments, ...[balanceRow(receipt)].filter((each) => each !== null)]);
-  vatTable(receipt.vat);
+  vatBlock(receipt.vat);
   for (const refund of receipt.refunds) {
     block([refund.row]);
-    vatTable(refund.vat);
+    vatBlock(refund.vat);
   }
   paper.newline().align("center");
   lines(receipt.footnotes);
-  if (link) paper.qrcode(encodeURI(link), { size: 5 });
+  if (link) paper.qrcode(new URL(link).href, { size: 5 });
   return paper.cut("partial").encode();
 }

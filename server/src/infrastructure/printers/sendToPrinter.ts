@@ -13,7 +13,11 @@ function write(host: string, port: number, bytes: Uint8Array): Promise<void> {
     );
     socket.on("timeout", () => socket.destroy(new Error("timed out")));
     socket.on("error", (error: NodeJS.ErrnoException) =>
-      reject(new CallFailed(`The printer could not be reached (${error.code ?? error.message}).`)),
+      reject(
+        new CallFailed(
+          `The printer could not be reached (${error.code ?? error.message}). Check that it is on.`,
+        ),
+      ),
     );
     socket.on("close", () => resolve());
   });
