@@ -1,15 +1,15 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { billTitle } from "@tillhouse/core/commands/workbench";
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { api } from "@/api/client";
-import { queryClient } from "@/api/queryClient";
+
 import { ActionButton } from "@/components/common/ActionButton";
 import { Amount } from "@/components/common/Amount";
 import { Card } from "@/components/common/Card";
 import { ListRow } from "@/components/common/ListRow";
 import { LoadingRows } from "@/components/common/LoadingRows";
+import { messageOf } from "@/components/common/messageOf";
 import { Notice } from "@/components/common/Notice";
 import { Pill } from "@/components/common/Pill";
 import { useAppNavigation } from "@/navigation/routes";
@@ -19,31 +19,36 @@ import { sayWhen } from "./paymentWords";
 
 const SHOWN = 20;
 
+interface Found {
+  items: Bill[];
+  next?: string;
+}
+
 /** Closed bills of any age, by receipt number or name. A row opens the bill, to reprint or refund it. */
 export function BillSearchResults({ search }: { search: string }): ReactElement | null {
   const navigation = useAppNavigation();
   const online = useOnline();
   const text = search.trim();
-  const { data, error, refetch } = useQuery(
-    {
-      queryKey: ["bill search", text],
-      queryFn: () =>
-        api.get<{ items: Bill[]; next?: string }>(
-          `/bills?limit=${SHOWN}&search=${encodeURIComponent(text)}`,
-        ),
-      enabled: text !== "" && online,
-      placeholderData: keepPreviousData,
-    },
-    queryClient,
-  );
+  const [data, setData] = useState<Found>();
+  const [failure, setFailure] = useState<{ text: string; message: string }>();
+  const error = failure?.text === text && failure.message;
+  useEffect(() => {
+    if (text === "" || !online || error) return;
+    let isLatest = true;
+    api.get<Found>(`/bills?limit=${SHOWN}&search=${encodeURIComponent(text)}`).then(
+      (found) => isLatest && setData(found),
+      (cause: unknown) => isLatest && setFailure({ text, message: messageOf(cause) }),
+    );
+    return () => void (isLatest = false);
+  }, [text, online, error]);
 
   if (text === "") return null;
   if (!online)
     return <Notice message="Older bills can be searched once the till is back online." />;
   if (error) {
     return (
-      <Notice tone="bad" message={error.message}>
-        <ActionButton label="Try again" onPress={refetch} />
+      <Notice tone="bad" message={error}>
+        <ActionButton label="Try again" onPress={() => setFailure(undefined)} />
       </Notice>
     );
   }

@@ -9,9 +9,11 @@ import { handBack } from "./corrections/refund";
 import { closeSettled } from "./takeMoney";
 
 /** In place of the keypad, when no more money can be taken. */
-export function NothingToPay({ bill }: { bill: Bill }): ReactElement {
+export function NothingToPay({ bill, part }: { bill: Bill; part?: number }): ReactElement {
   const money = useMoney();
-  const { balance, pending } = figuresOf(bill);
+  const figures = figuresOf(bill);
+const { balance } = figures;
+const { pending } = figures.parts.find((each) => each.part === part) ?? figures;
   if (pending > 0) {
     return (
       <EmptyState
@@ -35,7 +37,7 @@ export function NothingToPay({ bill }: { bill: Bill }): ReactElement {
   }
   return (
     <EmptyState icon="checkmark-circle-outline" title="Nothing to pay">
-      {balance === 0 && (
+      {balance === 0 && figures.pending === 0 && (
         <ActionButton
           label={bill.kind === "tab" ? "Close tab" : "Finish"}
           weight="filled"

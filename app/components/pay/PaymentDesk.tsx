@@ -97,7 +97,7 @@ export function PaymentDesk({ bill: live, part, onPaid }: PaymentDeskProps): Rea
         <TenderPad tender={tender} />
       </>
     ) : (
-      <NothingToPay bill={bill} />
+      <NothingToPay bill={bill} part={part} />
     );
   const takeButton = left > 0 && <TakeButton tender={tender} />;
 

@@ -7,7 +7,9 @@ import { answerCard } from "./answerCard";
 import { useIsUnknown } from "./card/TerminalWait";
 import { partPaidBy } from "./paymentWords";
 
-function PendingCard({ billId, payment }: { billId: string; payment: Payment }): ReactElement {
+interface PendingCardsProps { bill: Bill; part?: number; onUnpaid?: () => unknown }
+
+function PendingCard({ bill, payment, onUnpaid }: PendingCardsProps & { payment: Payment }): ReactElement {
   const amount = useMoney()(payment.amount + payment.tip);
   const needsAnswer = useIsUnknown(payment.id) || payment.route === "standalone";
   return (
@@ -18,16 +20,16 @@ function PendingCard({ billId, payment }: { billId: string; payment: Payment }):
       <ActionButton
         label={needsAnswer ? "Answer" : "Show"}
         aria-label={`${needsAnswer ? "Answer" : "Show"} the ${amount} card payment`}
-        onPress={() => answerCard(billId, payment.id)}
+        onPress={async () => (await answerCard(bill.id, payment.id)) || onUnpaid?.()}
       />
     </Notice>
   );
 }
 
 /** Cards still waiting on a bill or one part, from whichever device began them. */
-export function PendingCards({ bill, part }: { bill: Bill; part?: number }): ReactElement[] {
+export function PendingCards({ bill, part, onUnpaid }: PendingCardsProps): ReactElement[] {
   return bill.payments
     .filter(({ status }) => status === "pending")
     .filter(({ id }) => part === undefined || partPaidBy(bill, id) === part)
-    .map((payment) => <PendingCard key={payment.id} billId={bill.id} payment={payment} />);
+    .map((payment) => <PendingCard key={payment.id} {...{ bill, payment, onUnpaid }} />);
 }

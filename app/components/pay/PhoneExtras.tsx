@@ -5,6 +5,7 @@ import { ActionButton } from "@/components/common/ActionButton";
 import { Row } from "@/components/common/Flex";
 import { Sheet } from "@/components/common/Sheet";
 import { useMoney } from "@/context/currency";
+import { styles } from "./Buttons.styles";
 import { usePayerId } from "./loyalty/payer";
 import { useCustomer } from "./loyalty/useCustomer";
 
@@ -39,10 +40,9 @@ export function PhoneExtras({ bill, part, tip, keepOpen, extras }: PhoneExtrasPr
       {extras.map(({ title }) => (
         <ActionButton
           key={title}
-          label={states[title] || title}
+          label={states[title] || (title === "Tab" ? "Tab options" : title)}
           tone={states[title] ? "accent" : "neutral"}
-          grow
-          onPress={() => setOpenTitle(title)}
+          style={styles.even} onPress={() => setOpenTitle(title)}
         />
       ))}
       {open && (

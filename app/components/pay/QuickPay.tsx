@@ -46,7 +46,7 @@ export function QuickPay({ bill, children }: QuickPayProps): ReactElement {
       onPress={() => openSplit(billId, navigation)}
     />
   );
-  const pending = !charging && <PendingCards bill={bill} />;
+  const pending = !charging && <PendingCards bill={bill} onUnpaid={() => takeBackUnpaid(billId)} />;
 
   if (bill.kind !== "counter") {
     return (

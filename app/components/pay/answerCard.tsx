@@ -1,3 +1,5 @@
+import type { Payment } from "@tillhouse/core/bills/types";
+import { requirePayment } from "@tillhouse/core/commands/handlers/payments";
 import { present } from "@/components/common/layers";
 import { attempt } from "./attempt";
 import { CardSheet, type CardEnding } from "./card/CardSheet";
@@ -7,11 +9,10 @@ import { readBill } from "./useBill";
 /** Shows a card payment until it is answered, or staff leave it waiting. */
 export async function followCard(
   billId: string,
-  paymentId: string,
-  { canRetry = false } = {},
+  { id: paymentId, amount: asked }: Pick<Payment, "id" | "amount">, { canRetry = false } = {},
 ): Promise<CardEnding> {
   const ending = await present<CardEnding>((done) => (
-    <CardSheet billId={billId} paymentId={paymentId} canRetry={canRetry} onEnd={done} />
+    <CardSheet {...{ billId, paymentId, asked, canRetry }} onEnd={done} />
   ));
   const payment = readBill(billId).payments.find(({ id }) => id === paymentId);
   if (payment?.status !== "succeeded") return ending ?? "unpaid";
@@ -21,4 +22,7 @@ export async function followCard(
 
 /** Picks up a card left waiting by a reload, a lock or another device. */
 export const answerCard = (billId: string, paymentId: string): Promise<boolean> =>
-  attempt(`answer ${paymentId}`, async () => (await followCard(billId, paymentId)) === "paid");
+  attempt(`answer ${paymentId}`, async () => {
+const payment = requirePayment(readBill(billId), paymentId);
+return (await followCard(billId, payment)) === "paid";
+});

@@ -75,7 +75,7 @@ async function chargeCard(request: PaymentRequest): Promise<boolean> {
   const route = readHardware().terminal ? "terminal" : "standalone";
   const tender: Tender = { ...tenderFor(bill, request), method: "card", route, pending: true };
   await sendTender(bill, tender, dispatchAndWait);
-  const ending = await followCard(bill.id, tender.id, { canRetry: true });
+  const ending = await followCard(bill.id, tender, { canRetry: true });
   return ending === "retry" ? chargeCard(request) : ending === "paid";
 }
 
@@ -91,7 +91,7 @@ export const takeHeldCard = (holdId: string, request: PaymentRequest): Promise<b
     if (round) await dispatchAndWait(round);
     await api.post(`/preauth/${holdId}/capture`, { paymentId, ...tender });
     await refreshCopy();
-    return (await followCard(request.billId, paymentId)) === "paid";
+    return (await followCard(request.billId, { id: paymentId, ...tender })) === "paid";
   });
 
 /** Ends a sale with nothing to pay: a free reward, a comp, or a tab paid up and kept open. */

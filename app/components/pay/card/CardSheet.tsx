@@ -1,5 +1,6 @@
 import { leftToPay } from "@tillhouse/core/bills/totals";
 import type { Payment } from "@tillhouse/core/bills/types";
+import type { Pence } from "@tillhouse/core/money/rounding";
 import { useEffect, useState, type ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Row } from "@/components/common/Flex";
@@ -18,7 +19,9 @@ export type CardEnding = "paid" | "unpaid" | "retry";
 interface CardSheetProps {
   billId: string;
   paymentId: string;
-  canRetry: boolean;
+  /** A quick terminal may have approved less before this is first drawn. */
+asked: Pence;
+canRetry: boolean;
   onEnd: (ending: CardEnding) => void;
 }
 
@@ -43,14 +46,13 @@ function endingOf(
 
 export function CardSheet({
   billId,
-  paymentId,
-  canRetry,
+  paymentId, asked, canRetry,
   onEnd,
 }: CardSheetProps): ReactElement | null {
   const money = useMoney();
   const bill = useBill(billId);
   const payment = bill?.payments.find(({ id }) => id === paymentId);
-  const [asked] = useState(payment?.amount ?? 0);
+  
   const [aborted, setAborted] = useState(false);
   const guard = useDoubleTapGuard();
   const ending = endingOf(payment, asked, aborted);

@@ -7,10 +7,10 @@ import { present } from "@/components/common/layers";
 import { Notice } from "@/components/common/Notice";
 import { Sheet } from "@/components/common/Sheet";
 import { TextField } from "@/components/common/TextField";
+import { loadScanner } from "@/platform/scanner";
 import { useStyles } from "./scanCode.styles";
 
-// The camera and its decoder are fetched only when someone scans.
-const QrScanner = deferred(async () => (await import("@/platform/QrScanner")).QrScanner);
+const QrScanner = deferred(loadScanner);
 
 function ScanSheet({ onDone }: { onDone: (code: string | null) => void }): ReactElement {
   const styles = useStyles();

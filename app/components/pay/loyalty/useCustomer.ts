@@ -1,40 +1,34 @@
-import { useQuery } from "@tanstack/react-query";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { currentStampCard, shownBalance } from "@tillhouse/core/loyalty/account";
 import type { Customer } from "@tillhouse/core/loyalty/types";
 import type { Product } from "@tillhouse/core/menu/types";
 import type { StampCard } from "@tillhouse/core/venue/types";
+import { useEffect } from "react";
+import { createStore } from "zustand";
 import { readCustomer } from "@/api/customers";
-import { queryClient } from "@/api/queryClient";
+import { useLiveStore } from "@/hooks/useLiveStore";
 import { useConnection } from "@/sync/connection";
 import { useCopy } from "@/sync/copy";
 
-const accountKey = (id: string | null): unknown[] => ["loyalty account", id];
+/** Accounts are not in the device's copy. These are the ones it has seen, as last read. */
+const accounts = createStore<Record<string, Customer>>(() => ({}));
 
-export const rememberCustomer = (customer: Customer): unknown =>
-  queryClient.setQueryData(accountKey(customer.id), customer);
+export const rememberCustomer = (customer: Customer): void =>
+  accounts.setState({ [customer.id]: { ...customer, ...shownBalance(customer) } });
 
+/** A failed read leaves the last one showing: the server checks a reward when it is used. */
 export const refreshCustomer = (id: string): Promise<void> =>
-  queryClient.invalidateQueries({ queryKey: accountKey(id) });
+  readCustomer(id).then(rememberCustomer, () => undefined);
 
 /** Their account, read again once each change to the bill has reached the server. */
 export function useCustomer(id: string | null, bill: Bill): Customer | undefined {
   const { online, waiting } = useConnection();
-  const { data } = useQuery(
-    {
-      queryKey: [...accountKey(id), bill.id, bill.commandIds.length],
-      queryFn: async () => {
-        const customer = await readCustomer(id ?? "");
-        rememberCustomer(customer);
-        return customer;
-      },
-      enabled: id !== null && online && waiting === 0,
-      placeholderData: () => queryClient.getQueryData<Customer>(accountKey(id)),
-      refetchOnWindowFocus: false,
-    },
-    queryClient,
-  );
-  return data && { ...data, ...shownBalance(data) };
+  const isCaughtUp = online && waiting === 0;
+  const changes = bill.commandIds.length;
+  useEffect(() => {
+    if (id !== null && isCaughtUp) void refreshCustomer(id);
+  }, [id, isCaughtUp, changes]);
+  return useLiveStore(accounts, (known) => known[id ?? ""]);
 }
 
 export function useStampCard(): { card: StampCard | null; reward: Product | undefined } {

@@ -23,6 +23,15 @@ import { styles } from "./ReceiptSheet.styles";
 /** Above this, a business needs its name and address on the receipt to reclaim the VAT. */
 const SIMPLIFIED_INVOICE_LIMIT = 25_000;
 
+function scanningAdvice(address: string, online: boolean): string {
+  if (/^https?:\/\/(localhost|127\.|\[::1\])/.test(address)) {
+    return "This code opens only on this computer until the venue's web address is set, under Manage.";
+  }
+  return online
+    ? "The guest scans this with their phone's camera."
+    : "The guest can scan this now. It opens once the till is back online.";
+}
+
 interface ReceiptSheetProps {
   billId: string;
   part?: number;
@@ -70,9 +79,7 @@ export function ReceiptSheet({
           <Column style={styles.code}>
             <QrCode value={address} size={200} label="QR code for this receipt" />
             <AppText tone="muted" align="center">
-              {online
-                ? "The guest scans this with their phone's camera."
-                : "The guest can scan this now. It opens once the till is back online."}
+              {scanningAdvice(address, online)}
             </AppText>
           </Column>
           {receipt.total > SIMPLIFIED_INVOICE_LIMIT && (

@@ -1,1 +1,0 @@
-export { CameraScanner as QrScanner } from "./CameraScanner";
