@@ -50,3 +50,10 @@ export async function send(page: Page): Promise<void> {
   await sendButton.click();
   await sendButton.waitFor({ state: "detached" });
 }
+
+/** Locks the till and unlocks it with a PIN. */
+export async function handOver(page: Page, pin: string): Promise<void> {
+  await page.getByRole("button", { name: /^Lock/ }).click();
+  await page.getByText("Enter your PIN").waitFor();
+  await page.keyboard.type(pin);
+}
