@@ -12,6 +12,10 @@ if (!Object.hasOwn(ROOTS, chosen)) {
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("woff2", "wasm");
+// A module runs when it is first used, so the till starts without setting up every other screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.resolveRequest = (context, name, platform) =>
   name === "./StaffApp"
     ? { type: "sourceFile", filePath: path.join(__dirname, ROOTS[chosen]) }

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import type { ComponentType, ReactElement } from "react";
 import { NavBar } from "@/components/layout/NavBar";
 import { useLayout } from "@/hooks/useLayout";
 import { ROUTE_NAMES } from "./destinations";
@@ -14,8 +14,6 @@ const Tabs = createBottomTabNavigator<Routes>();
 
 // The app's own ground shows through, in either scheme.
 const CLEAR = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: "transparent" } };
-
-const Blank = (): null => null;
 
 export function StaffNavigator(): ReactElement {
   const { phone } = useLayout();
@@ -33,7 +31,7 @@ export function StaffNavigator(): ReactElement {
         screenOptions={{ headerShown: false, tabBarPosition: phone ? "bottom" : "left" }}
       >
         {ROUTE_NAMES.map((name) => (
-          <Tabs.Screen key={name} name={name} component={SCREENS[`${name}Screen`] ?? Blank} />
+          <Tabs.Screen key={name} name={name} getComponent={SCREENS[name] as () => ComponentType} />
         ))}
       </Tabs.Navigator>
     </NavigationContainer>

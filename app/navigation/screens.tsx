@@ -1,20 +1,32 @@
 import type { ComponentType } from "react";
 import { deferred } from "@/components/common/deferred";
 import { LoadingRows } from "@/components/common/LoadingRows";
-import type { RouteName } from "./routes";
+import { AttentionScreen } from "@/screens/AttentionScreen";
+import { BillScreen } from "@/screens/BillScreen";
+import { KitchenScreen } from "@/screens/KitchenScreen";
+import { PayScreen } from "@/screens/PayScreen";
+import { SplitScreen } from "@/screens/SplitScreen";
+import { TabsScreen } from "@/screens/TabsScreen";
+import { TillScreen } from "@/screens/TillScreen";
+import type { RouteName, ScreenProps } from "./routes";
 
-type Screens = Partial<Record<`${RouteName}Screen`, ComponentType<object>>>;
+const loadOffice = (): Promise<typeof import("./backOffice")> => import("./backOffice");
 
-const service = require.context(
-  "../screens",
-  false,
-  /\/(Till|Pay|Split|Bill|Tabs|Kitchen|Attention)Screen\.tsx$/,
-);
+const ManageScreen = deferred(async () => (await loadOffice()).ManageScreen, <LoadingRows />);
+const BookingsScreen = deferred(async () => (await loadOffice()).BookingsScreen, <LoadingRows />);
 
-const office = (name: keyof Screens): ComponentType<object> =>
-  deferred(async () => (await import("./backOffice")).officeScreen(name), <LoadingRows />);
-
-export const SCREENS: Screens = Object.assign(
-  { BookingsScreen: office("BookingsScreen"), ManageScreen: office("ManageScreen") },
-  ...service.keys().map((file) => service<Screens>(file)),
-);
+/**
+ * Whatever a sale needs is in the first load, so that it works offline on any connection. Each
+ * screen is behind a function, and so none of its modules runs until it is first shown.
+ */
+export const SCREENS: { [Name in RouteName]: () => ComponentType<ScreenProps<Name>> } = {
+  Till: () => TillScreen,
+  Pay: () => PayScreen,
+  Split: () => SplitScreen,
+  Bill: () => BillScreen,
+  Tabs: () => TabsScreen,
+  Kitchen: () => KitchenScreen,
+  Attention: () => AttentionScreen,
+  Bookings: () => BookingsScreen,
+  Manage: () => ManageScreen,
+};

@@ -1,14 +1,19 @@
 import { create } from "zustand";
 import { askToConfirm } from "@/components/common/askToConfirm";
 import { warnBeforeLeaving } from "@/platform/leaveWarning";
+import { device } from "@/sync/device";
 
 /**
  * What has been typed into each form and not saved. It outlives the form, so that a dash to the
- * till, the browser's Back or the lock screen loses nothing. It is kept in memory only.
+ * till, the browser's Back or the lock screen loses nothing. It is kept in memory, until sign-out.
  */
 export const useUnsaved = create<Record<string, object>>(() => ({}));
 
 useUnsaved.subscribe((forms) => warnBeforeLeaving(Object.keys(forms).length > 0));
+
+device.session.subscribe((now, before) => {
+  if (now.device?.id !== before.device?.id) useUnsaved.setState({}, true);
+});
 
 export function setUnsaved(formKey: string, edits: object): void {
   const { [formKey]: _, ...others } = useUnsaved.getState();
