@@ -1,13 +1,12 @@
 import type { Page } from "@playwright/test";
-import { deviceOptions } from "./support/browser";
+import { deviceOptions, SIZES } from "./support/browser";
 import { expectAccessible, screenshots } from "./support/looks";
 import { SETUP_CODE } from "./support/serverProcess";
 import { signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
+import { button, lineButton, pickTable, ring, send, sentLine, totals } from "./support/till";
 
 const tab = (page: Page, name: string) => page.getByRole("tab", { name });
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 
 async function handOver(page: Page, pin: string) {
   await button(page, /^Lock/).click();
@@ -139,6 +138,68 @@ test("every screen has an address, and Back retraces the way", async ({ till }) 
 
   await till.goto("/no/such/page");
   await expect(tab(till, "Till")).toHaveAttribute("aria-selected", "true");
+});
+
+test.describe("in service", () => {
+  test.use({ sampleMenu: true });
+
+  test("a till set to lock after each sale keeps the change in view, and Back skips the sale", async ({
+    till,
+  }) => {
+    await tab(till, "Manage").click();
+    await button(till, "This device").click();
+    await till.getByRole("switch", { name: "Lock after each sale" }).click();
+    await screenshots(till, "switch");
+    await tab(till, "Till").click();
+    await ring(till, "Cola");
+    await button(till, /^Pay/).click();
+    await expect(till).toHaveURL(/\/pay\//);
+    await expect(tab(till, "Till")).toHaveAttribute("aria-selected", "true");
+    await till.getByRole("radio", { name: "Cash" }).click();
+    await till.keyboard.type("500");
+    await button(till, /^Take/).click();
+    await expect(till.getByText("Enter your PIN")).toBeVisible();
+    await expect(till.getByRole("status").filter({ hasText: "£1.80 change" })).toBeVisible();
+    await screenshots(till, "lock-change");
+
+    await till.keyboard.type("1234");
+    await expect(totals(till)).toContainText("£0.00");
+    await expect(till).toHaveURL("/");
+    await till.goBack();
+    await expect(till).toHaveURL("/manage/this-device");
+
+    await till.setViewportSize(SIZES.phone);
+    await expect(tab(till, "More")).toBeVisible();
+    await tab(till, "Till").click();
+    await expect(till.getByRole("heading", { name: "Pick a table" })).toBeVisible();
+  });
+
+  test("an approval takes its reason and a manager's PIN in either order", async ({
+    page,
+    venue,
+  }) => {
+    await venue.addStaff("Sam Reed", "staff", "1111");
+    await signIn(page, venue.owner);
+    await ring(page, "Cola", "Chips");
+    await pickTable(page, "4");
+    await send(page);
+    await sentLine(page, "1 Cola").click();
+    await lineButton(page, "Void").click();
+    const sheet = page.getByRole("dialog");
+    await expect(sheet).toBeVisible();
+    await page.keyboard.type("1111");
+    await expect(sheet.getByText("That is not a manager's PIN.")).toBeVisible();
+    await expectAccessible(page);
+    await screenshots(page, "approval");
+
+    await page.keyboard.type(venue.owner.pin);
+    await button(sheet, "Other…").click();
+    await sheet.getByLabel("Other reason").fill("Spilt");
+    await page.keyboard.press("Enter");
+    await expect(totals(page)).toContainText("£4.50");
+    await page.goto("/manage/audit");
+    await expect(page.getByText("approved by Olive Owner · “Spilt”")).toBeVisible();
+  });
 });
 
 test.describe("on a phone", () => {

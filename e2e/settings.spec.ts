@@ -1,10 +1,7 @@
-import type { Page } from "@playwright/test";
 import { expectAccessible, inEveryLook, screenshots } from "./support/looks";
 import { signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
+import { button } from "./support/till";
 
 test("a form explains a bad value beside its field, and never loses what was typed", async ({
   page,
