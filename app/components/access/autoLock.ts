@@ -35,6 +35,10 @@ export function useAutoLock(unlocked: boolean): ActivityHandlers {
   const restartClock = useRef<() => void>(undefined);
 
   useEffect(() => {
+    if (unlocked) useLockNote.setState({ note: undefined });
+  }, [unlocked]);
+
+  useEffect(() => {
     if (!unlocked || !afterSale) return;
     saleListeners.add(lockDevice);
     return () => void saleListeners.delete(lockDevice);

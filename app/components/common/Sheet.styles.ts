@@ -23,7 +23,7 @@ export const useStyles = themedStyles((colors) => ({
   body: {
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingTop: space.xs,
+    paddingTop: space.sm,
     paddingBottom: space.lg,
   },
   fixedBody: { flexGrow: 1, flexShrink: 1 },
