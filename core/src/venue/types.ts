@@ -23,6 +23,8 @@ export interface Venue extends Stored {
   openingHours: OpeningPeriod[];
   dayCutOff: TimeOfDay;
   trial: boolean;
+  /** When its trial ended. */
+  liveAt?: Instant;
   address: string;
   vatNumber: string;
   /** The optional service charge that a table's tab starts with; 0 is off. */

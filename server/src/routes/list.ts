@@ -13,8 +13,10 @@ import { paymentRoutes } from "./payments";
 import { reportRoutes } from "./reports";
 import { staffRoutes } from "./staff";
 import { statusRoutes } from "./status";
+import { stockRoutes } from "./stock";
 import { syncRoutes } from "./sync";
 import { tabRoutes } from "./tabs";
+import { trialRoutes } from "./trial";
 
 /** Every group of routes that the server answers. */
 export const ROUTES: ((api: Api) => void)[] = [
@@ -28,6 +30,8 @@ export const ROUTES: ((api: Api) => void)[] = [
   equipmentRoutes,
   receiptRoutes,
   menuRoutes,
+  stockRoutes,
+  trialRoutes,
   syncRoutes,
   tabRoutes,
   orderRoutes,

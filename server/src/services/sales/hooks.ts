@@ -1,6 +1,7 @@
 import { watchCards } from "../cards/watchCards";
 import { updateAccounts } from "../loyalty/updateAccounts";
 import { openDrawerForCash } from "../receipts/drawer";
+import { deductStock } from "../stock/stockItems";
 import { watchBills } from "./attention";
 import { auditBills } from "./auditBills";
 import { writeLedger } from "./ledger";
@@ -12,6 +13,7 @@ export const BILL_HOOKS: BillHook[] = [
   auditBills,
   watchBills,
   updateAccounts,
+  deductStock,
   watchCards,
   openDrawerForCash,
 ];

@@ -1,9 +1,11 @@
 import { foundation } from "./foundation";
 import { sales } from "./sales";
 import type { Migration } from "./steps";
+import { stock } from "./stock";
 
 /** In the order they run. A name, once released, never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
   foundation,
   sales,
+  stock,
 };
