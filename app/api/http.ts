@@ -46,6 +46,7 @@ export interface Call {
   upload?: { bytes: Uint8Array<ArrayBuffer>; contentType: string };
   /** The reply is a file's text, not JSON. */
   asText?: boolean;
+  /** For the answer to begin. Once it has, a large one has time to arrive. */
   timeoutMs?: number;
 }
 
@@ -68,7 +69,7 @@ export async function callApi<T>(endpoint: Endpoint, call: Call): Promise<T> {
   else if (json) headers["content-type"] = "application/json";
 
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), call.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+  let timer = setTimeout(() => abort.abort(), call.timeoutMs ?? DEFAULT_TIMEOUT_MS);
   let refusal: ApiError;
   try {
     // Called bare: a browser's fetch refuses any other `this`.
@@ -79,6 +80,8 @@ export async function callApi<T>(endpoint: Endpoint, call: Call): Promise<T> {
       body: call.upload?.bytes ?? json,
       signal: abort.signal,
     });
+    clearTimeout(timer);
+    timer = setTimeout(() => abort.abort(), DEFAULT_TIMEOUT_MS);
     const text = await response.text();
     if (response.ok) return (call.asText ? text : text ? JSON.parse(text) : undefined) as T;
     const problem = JSON.parse(text) as Problem;

@@ -19,6 +19,7 @@ export interface Connection {
 
 /** Keeps `lastContact` from repainting its readers on every event. */
 const CONTACT_STEP_MS = 10_000;
+const MOST_PATIENCE = 4;
 
 /** The way to the server, and what each call shows about the connection. */
 export class Link {
@@ -34,6 +35,8 @@ export class Link {
   token: string | null = null;
   private lastContact: number | null = null;
   private slowCalls = 0;
+  /** By method, so that a quick poll does not cut short a long batch. */
+  private readonly lastTookMs = new Map<Call["method"], number>();
 
   constructor(
     private readonly ports: Ports,
@@ -72,9 +75,20 @@ export class Link {
     }
   }
 
-  /** A call that service depends on, and so is given up sooner. */
-  callPromptly<T>(method: Call["method"], path: string, body?: unknown): Promise<T> {
-    return this.call({ method, path, body, timeoutMs: this.ports.timings.requestMs });
+  /**
+   * A call that service depends on, and so is given up sooner. After a slow one the next is given
+   * longer, or a server that always needs a little more would never be heard at all.
+   */
+  async callPromptly<T>(method: Call["method"], path: string, body?: unknown): Promise<T> {
+    const { time, timings } = this.ports;
+    const wanted = Math.max(timings.requestMs, 2 * (this.lastTookMs.get(method) ?? 0));
+    const timeoutMs = Math.min(wanted, MOST_PATIENCE * timings.requestMs);
+    const started = time.steady();
+    try {
+      return await this.call({ method, path, body, timeoutMs });
+    } finally {
+      this.lastTookMs.set(method, time.steady() - started);
+    }
   }
 
   heard(): void {

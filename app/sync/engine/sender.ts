@@ -12,10 +12,13 @@ import { billIdOf, type Entry } from "./outbox";
 import type { Timings } from "./ports";
 import { Alarm } from "./tasks";
 
-export interface Answer {
+interface Outgoing {
   entry: Entry;
   /** The entry's command as it was sent; it may have been committed since. */
   sent: SentCommand;
+}
+
+export interface Answer extends Outgoing {
   result: CommandResult;
 }
 
@@ -28,7 +31,8 @@ export interface SenderSource {
 }
 
 /** A character of JSON is three bytes at most, so a batch this long always fits in a request. */
-const BATCH_CHARACTERS = LIMITS.requestBytes / 3;
+const BATCH_CHARACTERS = LIMITS.requestBytes / 3 - 100;
+const SMALLEST_BATCH = 10;
 
 /** Sends the queue in order, one batch at a time, until each command has its answer. */
 export class Sender {
@@ -74,7 +78,10 @@ export class Sender {
     this.sending = true;
     this.retry.cancel();
     try {
-      while (!this.stopped && (await this.sendBatch())) this.failures = 0;
+      for (let batch = this.nextBatch(); batch.length > 0; batch = this.nextBatch()) {
+        await this.sendBatch(batch);
+        this.failures = 0;
+      }
       this.link.show({ fault: null });
     } catch (error) {
       if (this.stopped) return;
@@ -86,16 +93,14 @@ export class Sender {
     }
   }
 
-  private async sendBatch(): Promise<boolean> {
+  private async sendBatch(batch: Outgoing[]): Promise<void> {
     const epoch = this.source.epoch();
-    const batch = this.nextBatch();
-    if (epoch === null || batch.length === 0) return false;
     const commands = batch.map(({ sent }) => sent);
     const reply = await this.link.callPromptly<BatchReply>("POST", "/commands", {
       epoch,
       commands,
     });
-    if (this.stopped) return false;
+    if (this.stopped) return;
     const results = new Map(reply.results.map((result) => [result.id, result]));
     const answers = batch.flatMap((item) => {
       const result = results.get(item.sent.id);
@@ -108,11 +113,13 @@ export class Sender {
     }
     await this.source.answered(reply, answers);
     if (answers.length < batch.length) throw new Error("Part of the batch was not answered.");
-    return true;
   }
 
-  private nextBatch(): Omit<Answer, "result">[] {
-    const batch: Omit<Answer, "result">[] = [];
+  private nextBatch(): Outgoing[] {
+    if (this.stopped || this.source.epoch() === null) return [];
+    // A weak connection may carry a small batch where it cannot carry a large one.
+    const most = Math.max(SMALLEST_BATCH, MAX_BATCH / 2 ** this.failures);
+    const batch: Outgoing[] = [];
     const now = this.clock.now();
     const heldBills = new Set<string | null>();
     let characters = 0;
@@ -125,7 +132,7 @@ export class Sender {
       const waited = command.committed && now - Date.parse(command.at) > this.timings.slowMs;
       const committed = command.committed && !(command.resent && now < this.graceUntil);
       batch.push({ entry, sent: { ...command, committed, offline: command.offline || waited } });
-      if (batch.length === MAX_BATCH) break;
+      if (batch.length >= most) break;
     }
     return batch;
   }

@@ -83,6 +83,16 @@ describe("the connection", () => {
     expect(await pub.takings()).toBe(500);
   });
 
+  test("is made, in the end, with a server that is always too slow", async () => {
+    const { pub, device, tablet, wire } = await streamingTill({ requestMs: 400 });
+    await goOffline(tablet, device);
+    await device.venue.dispatcher.dispatch(cashSale(pub.lines(device, 500)));
+    wire.mishapFor = () => ({ delayReply: 450 });
+    wire.set("up");
+    await drained(device);
+    expect(await pub.takings()).toBe(500);
+  });
+
   test("is not needed for a warm start", async () => {
     const { pub, device, tablet, wire } = await streamingTill();
     device.preferences.set("draft", { qty: 2 });
