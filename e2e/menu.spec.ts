@@ -94,6 +94,13 @@ test.describe("on a Monday evening", () => {
     await screenshots(page, "modifier-form");
     await save(page);
 
+    await button(page, "Stock").click();
+    await button(page, "New item").click();
+    await field(page, "Name").fill("Golden cask");
+    await field(page, "Unit").fill("pints");
+    await field(page, "In stock now").fill("72");
+    await save(page);
+
     await button(page, "Products").click();
     await button(page, "New product").click();
     await field(page, "Name").fill("Golden Ale");
@@ -102,6 +109,10 @@ test.describe("on a Monday evening", () => {
     await expect(page.getByText("GP 70.0%")).toBeVisible();
     await choose(page, "Modifier groups", /^Size/);
     await button(page, "Gluten").click();
+    await button(page, "Link a stock item").click();
+    await page.getByRole("button", { name: /^Stock item/ }).click();
+    await page.getByRole("radio", { name: /^Golden cask/ }).click();
+    await field(page, "Used by each sale").fill("1");
     await expectAccessible(page);
     await save(page);
 
@@ -126,6 +137,7 @@ test.describe("on a Monday evening", () => {
     await expect
       .poll(() => api.get("/reports/sales"))
       .toMatchObject({ grossSales: 200, discounts: 50 });
+    expect(await api.list("/stock-items")).toMatchObject([{ qty: 71.5 }]);
   });
 });
 

@@ -2,6 +2,8 @@
 export const LIMITS = {
   requestBytes: 1024 * 1024,
   csvBytes: 5 * 1024 * 1024,
+  /** Every till copies the whole menu, and sales wait while it is stored. */
+  csvRows: 20_000,
   orderLines: 500,
   lineQty: 999,
   nameLength: 200,

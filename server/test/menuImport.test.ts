@@ -213,6 +213,7 @@ test.each([
     422,
     "Row 3 has a quotation mark",
   ],
+  ["too many rows", `Name,Price\n${"Tea,2\n".repeat(LIMITS.csvRows + 1)}`, 422, "up to 20000"],
   ["a file over the limit", "x".repeat(LIMITS.csvBytes + 1), 413, "5 MB"],
 ])("%s is refused whole", async (_name, file, status, why) => {
   const venue = await server.signUp();

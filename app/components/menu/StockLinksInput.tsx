@@ -1,3 +1,4 @@
+import type { StockItem } from "@tillhouse/core/stock/types";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { usePagedList } from "@/api/resources";
@@ -14,24 +15,17 @@ export interface TypedStockLink {
   qty: number | null;
 }
 
-interface LinkedItem {
-  id: string;
-  name: string;
-  unit: string;
-  active: boolean;
-}
-
 export function StockLinksInput({
   value: links,
   onChange,
   errors,
 }: CustomInput<TypedStockLink[]>): ReactElement {
   const styles = useStyles();
-  const stock = usePagedList<LinkedItem>(links.length > 0 ? "/stock-items?retired=true" : null, {
+  const stock = usePagedList<StockItem>(links.length > 0 ? "/stock-items?retired=true" : null, {
     all: true,
   });
 
-  const rowFor = (items: LinkedItem[], link: TypedStockLink, index: number): ReactElement => {
+  const rowFor = (items: StockItem[], link: TypedStockLink, index: number): ReactElement => {
     const change = (fields: Partial<TypedStockLink>): void =>
       onChange(links.map((each) => (each === link ? { ...link, ...fields } : each)));
     const linked = items.find(({ id }) => id === link.stockItemId);

@@ -1,3 +1,4 @@
+import { LIMITS } from "@tillhouse/core/limits";
 import { parseMoney } from "@tillhouse/core/money/parse";
 import { invalid } from "@tillhouse/core/refusal";
 import iconv from "iconv-lite";
@@ -109,6 +110,12 @@ export function readSheet(bytes: Buffer): Sheet {
       ? [{ row: at + 1, cells: cells.map(tidy) }]
       : [],
   );
+  if (rows.length > LIMITS.csvRows) {
+    throw invalid(
+      "file",
+      `The file has ${rows.length} rows. A menu file may have up to ${LIMITS.csvRows}.`,
+    );
+  }
   if (!rows.some(({ row }) => row > headingRow))
     throw invalid("file", "The file has headings, but no products under them.");
   return { separator, headingRow, headings: isHeaded ? first : first.map(() => ""), rows };
