@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useLayout } from "@/hooks/useLayout";
 import { ActionButton } from "./ActionButton";
-import { AppText } from "./AppText";
 import { GlyphButton } from "./GlyphButton";
 import { styles } from "./PageHeader.styles";
+import { Titles } from "./Titles";
 
 export interface PageHeaderProps {
   title: string;
@@ -25,16 +25,7 @@ export function PageHeader({ title, subtitle, onBack, children }: PageHeaderProp
           ) : (
             <ActionButton icon="chevron-back" label="Back" size="medium" onPress={onBack} />
           ))}
-        <View style={styles.titles}>
-          <AppText variant="title" role="heading" aria-level={1} numberOfLines={2}>
-            {title}
-          </AppText>
-          {!!subtitle && (
-            <AppText variant="small" tone="muted">
-              {subtitle}
-            </AppText>
-          )}
-        </View>
+        <Titles title={title} subtitle={subtitle} variant="title" style={styles.titles} />
       </View>
       {!!children && <View style={styles.actions}>{children}</View>}
     </View>

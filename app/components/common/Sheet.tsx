@@ -3,11 +3,11 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "@/hooks/useLayout";
 import { space } from "@/theme/tokens";
-import { AppText } from "./AppText";
 import { GlyphButton } from "./GlyphButton";
 import { LayerOutlet } from "./LayerOutlet";
 import { LayerContext, OffstageContext, raiseLayer } from "./layers";
 import { useStyles } from "./Sheet.styles";
+import { Titles } from "./Titles";
 
 export interface SheetProps {
   title: string;
@@ -64,16 +64,7 @@ function OpenSheet({
         <KeyboardAvoidingView behavior="padding" style={phone ? styles.phoneStage : styles.stage}>
           <View tabIndex={-1} style={[styles.panel, shape, tall && styles.tall]}>
             <View style={styles.header}>
-              <View style={styles.titles}>
-                <AppText variant="heading" role="heading" aria-level={2} numberOfLines={2}>
-                  {title}
-                </AppText>
-                {!!subtitle && (
-                  <AppText variant="small" tone="muted">
-                    {subtitle}
-                  </AppText>
-                )}
-              </View>
+              <Titles title={title} subtitle={subtitle} variant="heading" style={styles.titles} />
               {aside}
               <GlyphButton icon="close" label="Close" weight="plain" onPress={onClose} />
             </View>

@@ -22,6 +22,7 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: 10,
     backgroundColor: colors.accentTint,
   },
+  titles: { flex: 1, minWidth: 0 },
   scroller: { flexGrow: 0, flexShrink: 1 },
   body: { gap: space.lg, padding: space.lg },
   footer: {

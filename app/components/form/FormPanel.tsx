@@ -1,11 +1,11 @@
 import { use, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { AppText } from "@/components/common/AppText";
 import { Column, Row } from "@/components/common/Flex";
 import { Glyph, type GlyphName } from "@/components/common/Glyph";
 import { GlyphButton } from "@/components/common/GlyphButton";
 import { Notice } from "@/components/common/Notice";
 import { Sheet } from "@/components/common/Sheet";
+import { Titles } from "@/components/common/Titles";
 import { useLayout } from "@/hooks/useLayout";
 import { useStyles } from "./FormPanel.styles";
 import { FormPlaceContext } from "./formPlace";
@@ -64,21 +64,12 @@ export function FormPanel({
             <Glyph name={icon} tone="accent" />
           </View>
         )}
-        <Column grow gap="none">
-          <AppText
-            variant={close ? "heading" : "strong"}
-            role="heading"
-            aria-level={2}
-            numberOfLines={2}
-          >
-            {title}
-          </AppText>
-          {!!subtitle && (
-            <AppText variant="small" tone="muted">
-              {subtitle}
-            </AppText>
-          )}
-        </Column>
+        <Titles
+          title={title}
+          subtitle={subtitle}
+          variant={close ? "heading" : "strong"}
+          style={styles.titles}
+        />
         {close && <GlyphButton icon="close" label="Close" weight="plain" onPress={leave} />}
       </View>
       {close ? (

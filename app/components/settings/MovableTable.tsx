@@ -1,3 +1,4 @@
+import { countOf } from "@tillhouse/core/countOf";
 import type { Size } from "@tillhouse/core/tabs/floorPlan";
 import { snapSpot, type Spot } from "@tillhouse/core/venue/floorGrid";
 import type { Table } from "@tillhouse/core/venue/types";
@@ -28,6 +29,7 @@ export function MovableTable({
   onMove,
 }: MovableTableProps): ReactElement {
   const styles = useStyles();
+  const seats = countOf(table.seats, "seat");
   const touch = useRef({ pageX: 0, pageY: 0, dragged: false });
   const [offset, setOffset] = useState<Spot | null>(null);
   const travel = ({ nativeEvent }: GestureResponderEvent): Spot => ({
@@ -63,7 +65,7 @@ export function MovableTable({
       }}
     >
       <Touch
-        aria-label={`Table ${table.label}, ${table.seats} seats`}
+        aria-label={`Table ${table.label}, ${seats}`}
         selected={selected}
         onPress={() => {
           // A browser sends a click after every touch, a drag too.
@@ -82,7 +84,7 @@ export function MovableTable({
         </AppText>
         {size.height >= 60 && (
           <AppText variant="small" tone="muted" numberOfLines={1}>
-            {table.seats} seats
+            {seats}
           </AppText>
         )}
       </Touch>

@@ -1,4 +1,5 @@
 import { sumBy } from "@tillhouse/core/collections";
+import { countOf } from "@tillhouse/core/countOf";
 import { invalid } from "@tillhouse/core/refusal";
 import { freeSpot, type Spot } from "@tillhouse/core/venue/floorGrid";
 import type { Table } from "@tillhouse/core/venue/types";
@@ -89,11 +90,12 @@ function TableLayout(): ReactElement {
     );
   };
 
+  const seats = sumBy(tables, (table) => table.seats);
   const openId = opened?.record?.id;
   return (
     <SectionPage
       title="Tables"
-      subtitle={`${tables.length} ${tables.length === 1 ? "table" : "tables"} · ${sumBy(tables, ({ seats }) => seats)} seats`}
+      subtitle={`${countOf(tables.length, "table")} · ${countOf(seats, "seat")}`}
       layout="fill"
       actions={
         <ActionButton
