@@ -27,6 +27,7 @@ export function BillView({ bill }: { bill: Bill }): ReactElement {
   const navigation = useAppNavigation();
   const online = useOnline();
   const [picks, setPicks] = useState<Picks>({});
+  const [restock, setRestock] = useState(false);
   const isOpen = bill.status === "open";
   const { balance } = figuresOf(bill);
   const overpaid = refundDue(bill);
@@ -92,7 +93,11 @@ export function BillView({ bill }: { bill: Bill }): ReactElement {
       )}
     </>
   );
-  const bar = <RefundBar bill={bill} picks={picks} onRefunded={() => setPicks({})} />;
+  const clear = (): void => {
+    setPicks({});
+    setRestock(false);
+  };
+  const bar = <RefundBar {...{ bill, picks, restock }} onRestock={setRestock} onRefunded={clear} />;
   const scrolling = {
     keyboardShouldPersistTaps: "handled",
     contentContainerStyle: styles.stack,

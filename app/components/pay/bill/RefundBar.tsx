@@ -1,7 +1,7 @@
 import { priceRefundedLines, unrefundedUnits } from "@tillhouse/core/bills/refunds";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { sumBy } from "@tillhouse/core/collections";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Card } from "@/components/common/Card";
 import { SwitchField } from "@/components/common/SwitchField";
@@ -14,14 +14,22 @@ import { styles } from "./BillView.styles";
 interface RefundBarProps {
   bill: Bill;
   picks: Picks;
+  restock: boolean;
+  onRestock: (restock: boolean) => void;
   onRefunded: () => void;
 }
 
 /** Appears once an item is picked, and stays in view however long the bill. */
-export function RefundBar({ bill, picks, onRefunded }: RefundBarProps): ReactElement | null {
+export function RefundBar({
+  bill,
+  picks,
+  restock,
+  onRestock,
+  onRefunded,
+}: RefundBarProps): ReactElement | null {
   const money = useMoney();
   const online = useOnline();
-  const [restock, setRestock] = useState(false);
+
   // Another device may have refunded some of them meanwhile.
   const lines = bill.lines.flatMap((line) => {
     const qty = picks[line.id]
@@ -33,13 +41,11 @@ export function RefundBar({ bill, picks, onRefunded }: RefundBarProps): ReactEle
 
   const amount = sumBy(priceRefundedLines(bill, lines), (line) => line.amount);
   const send = async (): Promise<void> => {
-    if (!(await refund(bill, { lines, restock }))) return;
-    setRestock(false);
-    onRefunded();
+    if (await refund(bill, { lines, restock })) onRefunded();
   };
   return (
     <Card style={styles.bar}>
-      <SwitchField label="Put back in stock" value={restock} onChange={setRestock} />
+      <SwitchField label="Put back in stock" value={restock} onChange={onRestock} />
       <ActionButton
         label={`Refund ${money(amount)}`}
         weight="filled"
