@@ -1,9 +1,10 @@
+import { countOf } from "@tillhouse/core/countOf";
 import type { Connection } from "@/sync/connection";
 
 function savedHere({ waiting, waitingSales }: Connection): string | null {
   if (waiting === 0) return null;
   const [count, thing] = waitingSales > 0 ? [waitingSales, "sale"] : [waiting, "change"];
-  return count === 1 ? `1 ${thing} is saved here` : `${count} ${thing}s are saved here`;
+  return `${countOf(count, thing)} ${count === 1 ? "is" : "are"} saved here`;
 }
 
 /** What the banner says, or `null` while all is well. */

@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { setTimeout as pause } from "node:timers/promises";
-import type { Fetch } from "../../api/http";
+import type { Fetch, FetchOptions } from "../../api/http";
 
 /** What happens to one request. Times are in milliseconds. */
 export interface Mishap {
@@ -27,27 +27,40 @@ export class Wire {
   tamper: (event: string) => string[] = (event) => [event];
   readonly asked: string[] = [];
   private state: WireState = "up";
-  private line = new AbortController();
+  /** Held here, as Node may collect a signal made by `AbortSignal.any` before it has fired. */
+  private readonly calls = new Set<AbortController>();
 
   /** `serverUrl` is asked for each request, as a load balancer would be. */
   constructor(private readonly serverUrl: () => string) {}
 
   set(state: WireState): void {
     this.state = state;
-    if (state !== "off") return;
-    this.line.abort();
-    this.line = new AbortController();
+    if (state === "off") for (const call of this.calls) call.abort();
   }
 
   readonly fetch: Fetch = async (address, options) => {
+    const call = new AbortController();
+    this.calls.add(call);
+    call.signal.addEventListener("abort", () => this.calls.delete(call));
+    options.signal.addEventListener("abort", () => call.abort());
+    let reply: Reply | undefined;
+    try {
+      reply = await this.carry(address, { ...options, signal: call.signal });
+      return reply;
+    } finally {
+      if (!reply?.body) this.calls.delete(call);
+    }
+  };
+
+  private async carry(address: string, options: FetchOptions): Promise<Reply> {
     const { pathname, search } = new URL(address);
     const url = this.serverUrl() + pathname + search;
     const mishap = this.mishapFor(pathname);
-    const signal = AbortSignal.any([options.signal, this.line.signal]);
+    const { signal } = options;
     this.asked.push(pathname);
     await this.pass(signal, mishap.loseRequest);
 
-    if (pathname === "/api/events") return this.stream(await fetch(url, { ...options, signal }));
+    if (pathname === "/api/events") return this.stream(await fetch(url, options));
     // A request that has left arrives even if its sender has given up on it.
     const deliver = async (delay = 0): Promise<Reply> => {
       if (delay > 0) await pause(delay);
@@ -60,7 +73,7 @@ export class Wire {
     if (mishap.delayReply) await pause(mishap.delayReply, null, { signal });
     await this.pass(signal, mishap.loseReply);
     return reply;
-  };
+  }
 
   private async pass(signal: AbortSignal, lose = false): Promise<void> {
     if (this.state === "silent") await this.untilCut(signal);
