@@ -112,7 +112,8 @@ export function GuestList(board: BoardProps): ReactElement {
   const { billId, parts, picks, picked, hands, edit } = board;
   const byGuest = groupBy(board.items, (item) => item.part);
   const rows = parts.flatMap((part) => {
-    const items = byGuest.get(part.part) ?? [];
+    // A paid guest's items are on their receipt; here they would only be more to scroll past.
+    const items = part.settled ? [] : (byGuest.get(part.part) ?? []);
     return items.length > 0 || (phone && part.amount > 0) ? [part, ...items] : [];
   });
   const next = parts.find((part) => !part.frozen && part.balance > 0);

@@ -44,7 +44,7 @@ export function TabRow({ bill, now, narrow, onOpen }: TabRowProps): ReactElement
     bill.guests && `${bill.guests} ${bill.guests === 1 ? "guest" : "guests"}`,
     bill.closedAt && bill.number,
     opener,
-    narrow && when,
+    narrow && when.replaceAll(" ", "\u00a0"),
   ];
   const pill = flag && <Pill {...flag} />;
   const amount = (
