@@ -217,6 +217,6 @@ test.describe("on a phone", () => {
     await button(till, "Back").click();
     await handOver(till, "1234");
     await expect(till.getByRole("heading", { name: "More" })).toBeVisible();
-    await expect(till.getByText("Trial", { exact: true })).toBeVisible();
+    await expect(till.getByText("Trial", { exact: true }).first()).toBeVisible();
   });
 });
