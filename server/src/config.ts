@@ -21,7 +21,7 @@ export interface Config {
   localDevices: "first-venue" | "all" | "none";
   /** Where the web builds are. Unset, only the API is served. */
   webDir?: string;
-  /** scrypt's `p`. Each hash records its own. */
+  /** scrypt's N is two to this power. Each hash records its own. */
   passwordRounds: number;
 }
 
@@ -73,6 +73,6 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     trustProxy: trustedProxies(data.TRUST_PROXY),
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ""),
     localDevices: data.LOCAL_DEVICES,
-    passwordRounds: 5,
+    passwordRounds: 15,
   };
 }

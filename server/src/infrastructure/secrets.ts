@@ -8,27 +8,30 @@ export const digest = (text: string): string =>
 export const sameSecret = (a: string, b: string): boolean =>
   timingSafeEqual(Buffer.from(digest(a)), Buffer.from(digest(b)));
 
-/** With p = 5 this is one of OWASP's scrypt settings, chosen for needing only 16 MB. */
-const SCRYPT = { N: 2 ** 14, r: 8 };
-
-const stretch = (password: string, salt: string, rounds: number): Promise<string> =>
-  new Promise((resolve, reject) =>
-    scrypt(password.normalize("NFKC"), salt, 32, { ...SCRYPT, p: rounds }, (error, key) =>
+/**
+ * At a cost of 15 this is one of OWASP's scrypt settings. It needs just over 32 MB, which the
+ * allocator hands back at once; at 16 MB, each worker thread would keep its share for good.
+ */
+function stretch(password: string, salt: string, cost: number): Promise<string> {
+  const settings = { N: 2 ** cost, r: 8, p: 3, maxmem: 64 * 1024 * 1024 };
+  return new Promise((resolve, reject) =>
+    scrypt(password.normalize("NFKC"), salt, 32, settings, (error, key) =>
       error ? reject(error) : resolve(key.toString("base64url")),
     ),
   );
+}
 
-export async function hashPassword(password: string, rounds: number): Promise<string> {
+export async function hashPassword(password: string, cost: number): Promise<string> {
   const salt = randomToken(16);
-  return ["scrypt", rounds, salt, await stretch(password, salt, rounds)].join("$");
+  return ["scrypt", cost, salt, await stretch(password, salt, cost)].join("$");
 }
 
 /** With no hash it takes as long as with one, so that timing does not reveal who has an account. */
 export async function passwordMatches(
   password: string,
   hash: string | null | undefined,
-  usualRounds: number,
+  usualCost: number,
 ): Promise<boolean> {
-  const [, rounds = usualRounds, salt = "", key = ""] = hash?.split("$") ?? [];
-  return sameSecret(await stretch(password, salt, Number(rounds)), key);
+  const [, cost = usualCost, salt = "", key = ""] = hash?.split("$") ?? [];
+  return sameSecret(await stretch(password, salt, Number(cost)), key);
 }

@@ -1,7 +1,7 @@
 import { clash, invalid } from "@tillhouse/core/refusal";
 import type { Stored } from "@tillhouse/core/venue/types";
 import type { z } from "zod";
-import type { Identified, Kind } from "../infrastructure/store/kind";
+import { type Identified, inWords, type Kind } from "../infrastructure/store/kind";
 import type { VenueReader } from "../infrastructure/store/VenueReader";
 import type { VenueTx } from "../infrastructure/store/VenueTx";
 
@@ -89,7 +89,7 @@ export async function updateRecord<T extends Stored, Schema extends z.ZodObject>
   const record = (await resource.check?.(tx, draft, before)) ?? draft;
   const changes = (Object.keys(record) as (keyof T & string)[])
     .filter((field) => JSON.stringify(record[field]) !== JSON.stringify(before[field]))
-    .map((field) => describeChange(field, before[field], record[field]));
+    .map((field) => describeChange(inWords(field), before[field], record[field]));
   if (changes.length === 0) return before;
   if (audit) {
     const summary = `Changed ${kind.noun} ${resource.titleOf(record)}: ${changes.join(", ")}`;

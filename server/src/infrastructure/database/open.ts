@@ -19,6 +19,8 @@ function sqliteDialect(path: string): SqliteDialect {
   file.pragma("journal_mode = WAL");
   file.pragma("synchronous = FULL");
   file.pragma("temp_store = MEMORY");
+  // In kilobytes. The operating system caches the file as well, at no cost to this process.
+  file.pragma("cache_size = -4000");
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     memoMethod: (text) => file.prepare(text),

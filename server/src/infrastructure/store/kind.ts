@@ -1,3 +1,4 @@
+import { fold } from "@tillhouse/core/search";
 import type { SyncedKind, SyncedRecords } from "@tillhouse/core/sync/records";
 import { shelvingOf } from "@tillhouse/core/sync/workingSet";
 
@@ -25,6 +26,10 @@ export interface Kind<T extends Identified> {
   shelvingOf?(record: T): { shelf: string; at?: string };
 }
 
+/** "modifierGroup" as "modifier group". */
+export const inWords = (name: string): string =>
+  name.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+
 type Options<T extends Identified> = Partial<Omit<Kind<T>, "name" | "shelvingOf">>;
 
 /** A kind that never leaves the server by sync: the back office's records, and secrets. */
@@ -33,7 +38,7 @@ export const privateKind = <T extends Identified>(
   options: Options<T> = {},
 ): Kind<T> => ({
   name,
-  noun: name.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`),
+  noun: inWords(name),
   ...options,
 });
 
@@ -50,5 +55,4 @@ export const syncedKind = <K extends SyncedKind>(
 export const storable = (text: string): string => text.replaceAll("\0", "");
 
 /** Case and accents are folded here, because the two databases' LIKEs differ about them. */
-export const searchable = (text: string): string =>
-  storable(text).normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
+export const searchable = (text: string): string => fold(storable(text));

@@ -13,6 +13,22 @@ import { pinSaltOf } from "./sessions";
 const taken = (name: string, why: string): Refusal =>
   new Refusal("clash", `${name}_taken`, why, { [name]: why });
 
+async function needAnotherOwner(tx: VenueTx, others: readonly Staff[]): Promise<void> {
+  const accounts = await tx.db
+    .selectFrom("credentials")
+    .select("staffId")
+    .where("venueId", "=", tx.venueId)
+    .where("passwordHash", "is not", null)
+    .execute();
+  if (
+    others.some(
+      ({ id, role }) => role === "owner" && accounts.some(({ staffId }) => staffId === id),
+    )
+  )
+    return;
+  throw clash("last_owner", "A venue needs an owner who can sign in. Add another owner first.");
+}
+
 const staff = defineResource({
   kind: STAFF,
   schema: z.object({
@@ -29,11 +45,9 @@ const staff = defineResource({
     if (member.active && others.some(({ pinHash }) => pinHash === member.pinHash)) {
       throw taken("pin", "Someone else here has that PIN. Choose another.");
     }
-    const canSignInAsOwner = ({ role, active, email }: Staff): boolean =>
-      role === "owner" && active && !!email;
-    if (before && canSignInAsOwner(before) && ![member, ...others].some(canSignInAsOwner)) {
-      throw clash("last_owner", "A venue needs an owner who can sign in. Add another owner first.");
-    }
+    const stillOwns = member.role === "owner" && member.active && member.email;
+    if (before?.role === "owner" && before.active && before.email && !stillOwns)
+      await needAnotherOwner(tx, others);
   },
   titleOf: ({ name }) => name,
 });

@@ -1,5 +1,6 @@
 import { LIMITS } from "@tillhouse/core/limits";
 import { clash } from "@tillhouse/core/refusal";
+import { freeSpot } from "@tillhouse/core/venue/floorGrid";
 import { z } from "zod";
 import { randomToken } from "../../infrastructure/secrets";
 import * as field from "../fields";
@@ -76,8 +77,6 @@ export const venues = defineResource({
   titleOf: ({ name }) => name,
 });
 
-const PLAN = { columns: 6, rows: 5 };
-
 export const tables = defineResource({
   kind: TABLES,
   schema: z.object({
@@ -87,18 +86,13 @@ export const tables = defineResource({
     y: z.number().min(0).max(10_000).optional(),
     active: z.boolean().optional(),
   }),
-  /** A table with no place takes the next on a grid, so that none hides another. */
-  async defaults(tx) {
-    const place = (await tx.nextNumber("table")) - 1;
-    const centre = (index: number, count: number): number =>
-      Math.round((((index % count) + 0.5) * 100) / count);
-    return {
-      x: centre(place, PLAN.columns),
-      y: centre(Math.floor(place / PLAN.columns), PLAN.rows),
-      qrCode: randomToken(12),
-      active: true,
-    };
-  },
+  defaults: async (tx, { x, y }) => ({
+    ...(x === undefined || y === undefined
+      ? freeSpot((await tx.all(TABLES)).filter(({ active }) => active))
+      : {}),
+    qrCode: randomToken(12),
+    active: true,
+  }),
   async check(tx, table, before) {
     if (
       before?.active &&
