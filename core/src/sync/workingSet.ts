@@ -1,4 +1,6 @@
 import type { Bill } from "../bills/types";
+import { awaitsDepositDecision } from "../bookings/status";
+import type { Booking } from "../bookings/types";
 import { groupBy } from "../collections";
 import type { Ticket } from "../kitchen/types";
 import { type Instant, toInstant } from "../time/venueTime";
@@ -17,6 +19,8 @@ export const SHELVES = {
   waitingDrinks: { kind: "ticket", hours: 12, most: 100 },
   finishedTickets: { kind: "ticket", hours: 12, most: 60 },
   decided: { kind: "attention", hours: 1, most: 20 },
+  nearBookings: { kind: "booking", hours: 30, most: 2000 },
+  laterBookings: { kind: "booking", hours: 0, most: 0 },
 } as const satisfies Record<string, { kind: SyncedKind; hours: number; most: number }>;
 
 export type Shelf = keyof typeof SHELVES;
@@ -49,10 +53,16 @@ function shelveTicket(ticket: Ticket): Shelving {
 const shelveAttention = ({ decision }: Attention): Shelving | null =>
   decision && { shelf: "decided", at: decision.at };
 
+const shelveBooking = (booking: Booking): Shelving | null =>
+  awaitsDepositDecision(booking)
+    ? null
+    : { shelf: booking.imminent ? "nearBookings" : "laterBookings", at: booking.start };
+
 const SHELVERS: { [K in SyncedKind]?: (record: SyncedRecords[K]) => Shelving | null } = {
   bill: shelveBill,
   ticket: shelveTicket,
   attention: shelveAttention,
+  booking: shelveBooking,
 };
 
 /** `null` for a live record. */

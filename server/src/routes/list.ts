@@ -1,6 +1,7 @@
 import type { Api } from "./api";
 import { authRoutes, deviceRoutes } from "./auth";
 import { billRoutes } from "./bills";
+import { bookingRoutes } from "./bookings";
 import { cardRoutes } from "./cards";
 import { catalogueRoutes } from "./catalogue";
 import { customerRoutes } from "./customers";
@@ -37,6 +38,7 @@ export const ROUTES: ((api: Api) => void)[] = [
   orderRoutes,
   paymentRoutes,
   billRoutes,
+  bookingRoutes,
   oversightRoutes,
   reportRoutes,
 ];

@@ -1,3 +1,4 @@
+import { BOOKING_JOBS } from "./bookings/jobs";
 import { ASK_TERMINAL } from "./cards/askTerminal";
 import { TEND_HOLD } from "./cards/holds";
 import type { Job } from "./context";
@@ -12,4 +13,5 @@ export const JOBS: Job<unknown>[] = [
   OPEN_DRAWER,
   ASK_TERMINAL,
   TEND_HOLD,
+  ...BOOKING_JOBS,
 ];

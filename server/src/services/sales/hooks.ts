@@ -1,3 +1,4 @@
+import { followBills } from "../bookings/followBills";
 import { watchCards } from "../cards/watchCards";
 import { updateAccounts } from "../loyalty/updateAccounts";
 import { openDrawerForCash } from "../receipts/drawer";
@@ -16,4 +17,5 @@ export const BILL_HOOKS: BillHook[] = [
   deductStock,
   watchCards,
   openDrawerForCash,
+  followBills,
 ];

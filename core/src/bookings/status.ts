@@ -1,0 +1,26 @@
+import type { Booking, BookingStatus } from "./types";
+
+type HasStatus = Pick<Booking, "status">;
+
+const among =
+  (...statuses: BookingStatus[]) =>
+  ({ status }: HasStatus): boolean =>
+    statuses.includes(status);
+
+export const isExpected = among("pending", "confirmed");
+/** A party that has left frees its table, however long it was booked for. */
+export const takesTables = among("pending", "confirmed", "seated");
+export const isCalledOff = among("cancelled", "no_show");
+
+/** A manager has yet to say whether a cancelled booking's deposit is kept or refunded. */
+export const awaitsDepositDecision = ({ status, depositState }: Booking): boolean =>
+  status === "cancelled" && depositState === "paid";
+
+export const STATUS_NAMES: Record<BookingStatus, string> = {
+  pending: "Pending",
+  confirmed: "Confirmed",
+  seated: "Seated",
+  completed: "Completed",
+  no_show: "No-show",
+  cancelled: "Cancelled",
+};

@@ -1,0 +1,50 @@
+import { sumBy } from "../collections";
+import { type Instant, toInstant, wallClock } from "../time/venueTime";
+import type { Table } from "../venue/types";
+import { takesTables } from "./status";
+import type { Booking, Sitting } from "./types";
+
+export type Span = Pick<Sitting, "start" | "durationMin">;
+
+export const MINUTE_MS = 60_000;
+
+export const endOf = ({ start, durationMin }: Span): Instant =>
+  toInstant(Date.parse(start) + durationMin * MINUTE_MS);
+
+/** One may start at the minute that the other ends. */
+export function overlaps(a: Span, b: Span): boolean {
+  const gap = (Date.parse(b.start) - Date.parse(a.start)) / MINUTE_MS;
+  return gap < a.durationMin && -gap < b.durationMin;
+}
+
+/** "19:00–21:00" */
+export const hoursOf = (span: Span, timezone: string): string =>
+  `${wallClock(span.start, timezone).time}–${wallClock(endOf(span), timezone).time}`;
+
+/** The first other booking that has one of these tables for any of this time. */
+export function clashOf(
+  wanted: Sitting & { id?: string },
+  bookings: readonly Booking[],
+): { other: Booking; tableId: string } | undefined {
+  for (const other of bookings) {
+    if (other.id === wanted.id || !takesTables(other) || !overlaps(wanted, other)) continue;
+    const tableId = wanted.tableIds.find((id) => other.tableIds.includes(id));
+    if (tableId) return { other, tableId };
+  }
+  return undefined;
+}
+
+export function freeTables(
+  tables: readonly Table[],
+  taken: readonly Sitting[],
+  span: Span,
+): Table[] {
+  const busy = new Set(taken.flatMap((other) => (overlaps(span, other) ? other.tableIds : [])));
+  return tables.filter(({ id, active }) => active && !busy.has(id));
+}
+
+/** The smallest that seats them, which leaves the large tables for large parties. */
+export const bestTable = (free: readonly Table[], partySize: number): Table | undefined =>
+  free.filter(({ seats }) => seats >= partySize).sort((a, b) => a.seats - b.seats)[0];
+
+export const seatsAt = (tables: Iterable<Table>): number => sumBy(tables, ({ seats }) => seats);

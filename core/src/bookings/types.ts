@@ -1,0 +1,82 @@
+import type { CardHold, RungLine } from "../bills/types";
+import type { Pence } from "../money/rounding";
+import type { Instant } from "../time/venueTime";
+import type { Stored } from "../venue/types";
+
+export const BOOKING_TYPES = ["table", "function", "event"] as const;
+export type BookingType = (typeof BOOKING_TYPES)[number];
+
+export const BOOKING_CHANNELS = ["phone", "web", "walk_in"] as const;
+export type BookingChannel = (typeof BOOKING_CHANNELS)[number];
+
+export const BOOKING_STATUSES = [
+  "pending",
+  "confirmed",
+  "seated",
+  "completed",
+  "no_show",
+  "cancelled",
+] as const;
+export type BookingStatus = (typeof BOOKING_STATUSES)[number];
+
+export const BOOKING_LIMITS = { minutes: 24 * 60, tables: 200, partySize: 999 } as const;
+export const USUAL_MINUTES = 120;
+
+/** Tables for a stretch of time. */
+export interface Sitting {
+  start: Instant;
+  durationMin: number;
+  tableIds: string[];
+}
+
+/** What a booking's bill says. It is copied here because closed bills leave a device. */
+export interface BookingMoney {
+  /** What has been taken, whatever became of it. */
+  depositPaid: Pence;
+  depositState: "none" | "paid" | "on_tab" | "kept" | "refunded";
+  depositPaymentId: string | null;
+  preAuthId: string | null;
+  holdAmount: Pence;
+  holdStatus: CardHold["status"] | null;
+}
+
+export interface Booking extends Stored, Sitting, BookingMoney {
+  name: string;
+  phone: string;
+  note: string;
+  customerId: string | null;
+  partySize: number;
+  type: BookingType;
+  channel: BookingChannel;
+  status: BookingStatus;
+  /** The deposit that was agreed. */
+  depositAmount: Pence;
+  /** Priced when it was taken. It joins the bill when the party is seated, as `preOrderId`. */
+  preOrder: RungLine[];
+  preOrderId: string | null;
+  /** None until there is money to hold or the party is seated. */
+  billId: string | null;
+  noShowPaymentId: string | null;
+  /** A web booking that is still unpaid then gives its table up. */
+  payBy: Instant | null;
+  /** The unguessable part of the guest's own page's address. */
+  code: string;
+  /** Near enough for every device to keep a copy. */
+  imminent: boolean;
+}
+
+export const GUARANTEES = ["none", "deposit", "hold"] as const;
+
+/** How the public booking page takes bookings. */
+export interface BookingTerms {
+  enabled: boolean;
+  durationMin: number;
+  guarantee: (typeof GUARANTEES)[number];
+  perHead: Pence;
+}
+
+declare module "../sync/records" {
+  interface SyncedRecords {
+    booking: Booking;
+  }
+}

@@ -1,0 +1,100 @@
+import { NO_MONEY } from "@tillhouse/core/bookings/money";
+import { STATUS_NAMES } from "@tillhouse/core/bookings/status";
+import { type Booking, USUAL_MINUTES } from "@tillhouse/core/bookings/types";
+import { clash } from "@tillhouse/core/refusal";
+import { formatDate, wallClock } from "@tillhouse/core/time/venueTime";
+import { randomToken } from "../../infrastructure/secrets";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { venueOf } from "../kinds";
+import { CUSTOMERS, findCustomer } from "../loyalty/customers";
+import { checkReferences, givenFields, idTaken } from "../resources";
+import { checkTables, pickTable, retimePreOrder, ringPreOrder } from "./checks";
+import { BOOKINGS, NEARING_JOB } from "./kinds";
+import type { BookingChange, NewBooking } from "./schema";
+import { enterStatus } from "./statuses";
+
+/** Devices keep a booking from this long before it, so tonight's are there if the network goes. */
+const IMMINENT_MS = 30 * 3_600_000;
+
+async function store(tx: VenueTx, draft: Booking, before?: Booking): Promise<Booking> {
+  const nearsAt = Date.parse(draft.start) - IMMINENT_MS;
+  const imminent = nearsAt <= Date.parse(tx.now);
+  const booking = { ...draft, imminent, tableIds: [...new Set(draft.tableIds)] };
+  await checkTables(tx, booking, before);
+  await checkReferences(tx, CUSTOMERS, "customerId", [booking.customerId]);
+  if (!imminent) await tx.schedule(NEARING_JOB, null, { key: booking.id, at: nearsAt });
+  return tx.put(BOOKINGS, booking);
+}
+
+/** The audit log cannot be erased, so it does not name the guest. */
+export async function auditBooking(
+  tx: VenueTx,
+  { id, partySize, start }: Booking,
+  action: string,
+  what: string,
+  approvedBy: string | null = null,
+): Promise<void> {
+  const { date, time } = wallClock(start, (await venueOf(tx)).timezone);
+  const summary = `Booking for ${partySize} on ${formatDate(date)} at ${time}: ${what}`;
+  await tx.audit({ action: `booking.${action}`, subjectId: id, summary, approvedBy });
+}
+
+const customerWith = async (tx: VenueTx, phone: string): Promise<string | null> =>
+  (phone && (await findCustomer(tx, phone))?.id) || null;
+
+export async function addBooking(
+  tx: VenueTx,
+  { id, preOrder = [], ...input }: NewBooking & Partial<Pick<Booking, "payBy">>,
+): Promise<Booking> {
+  if (id && (await tx.get(BOOKINGS, id))) throw idTaken();
+  const { start, partySize, durationMin = USUAL_MINUTES, phone = "" } = input;
+  const booking = await store(tx, {
+    ...tx.stamp(id),
+    ...NO_MONEY,
+    name: input.name,
+    phone,
+    note: input.note ?? "",
+    customerId: input.customerId ?? (await customerWith(tx, phone)),
+    partySize,
+    start,
+    durationMin,
+    tableIds: input.tableIds ?? [await pickTable(tx, { start, durationMin }, partySize)],
+    type: input.type ?? "table",
+    channel: input.channel ?? "phone",
+    status: input.status ?? "confirmed",
+    depositAmount: input.depositAmount ?? 0,
+    preOrder: await ringPreOrder(tx, preOrder, start),
+    preOrderId: null,
+    billId: null,
+    noShowPaymentId: null,
+    payBy: input.payBy ?? null,
+    code: randomToken(18),
+    imminent: false,
+  });
+  await auditBooking(tx, booking, "created", "taken");
+  return enterStatus(tx, booking);
+}
+
+export async function changeBooking(
+  tx: VenueTx,
+  id: string,
+  { preOrder, joinTab, ...change }: BookingChange,
+): Promise<Booking> {
+  const before = await tx.need(BOOKINGS, id);
+  const draft: Booking = { ...before, ...givenFields(change as Partial<Booking>) };
+  if (preOrder && before.preOrderId) {
+    throw clash("pre_order_on_tab", "The pre-order is on the tab now. Change it there.");
+  }
+  if (preOrder) draft.preOrder = await ringPreOrder(tx, preOrder, draft.start);
+  else if (draft.start !== before.start)
+    draft.preOrder = await retimePreOrder(tx, before.preOrder, draft.start);
+  if (draft.phone !== before.phone && change.customerId === undefined)
+    draft.customerId = await customerWith(tx, draft.phone);
+
+  const isNewStatus = draft.status !== before.status;
+  // Once staff have set its status, a web booking no longer waits on the guest's payment.
+  const booking = await store(tx, isNewStatus ? { ...draft, payBy: null } : draft, before);
+  const what = isNewStatus ? STATUS_NAMES[booking.status].toLowerCase() : "changed";
+  await auditBooking(tx, booking, isNewStatus ? booking.status : "changed", what);
+  return isNewStatus ? enterStatus(tx, booking, joinTab) : booking;
+}
