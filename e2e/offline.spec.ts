@@ -164,6 +164,7 @@ test("clashes from an outage are listed with their fixes, on any device", async 
     await api.post(`/tabs/${tabId}/close`);
   }
   await restoreNetwork(till);
+  await expect(till.getByText("Darts team is already closed. See Needs attention.")).toBeVisible();
 
   const manager = await openDevice();
   await expect(syncPill(manager)).toHaveText("Check 3");

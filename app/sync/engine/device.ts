@@ -81,6 +81,7 @@ export class Device {
     this.stopListening = this.ports.host.listen((event) => void this.hear(event).catch(ignore));
     await this.turn(async () => {
       await this.clock.load().catch(ignore);
+      if (this.ports.host.isHidden()) this.clock.hide();
       await this.followStored();
     });
   }

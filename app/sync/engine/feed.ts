@@ -14,7 +14,7 @@ export interface FeedReader {
   advance(changes: Changes): void;
   /** The whole working set. */
   replace(changes: Changes): Promise<void>;
-  /** The server has just answered a poll or opened a stream. */
+  /** The server is there: at each poll, or tick of an open stream, and when a stream opens. */
   reached(how: "poll" | "stream"): void;
 }
 
@@ -81,7 +81,8 @@ export class Feed {
     if (this.stopped) return;
     this.poll.set(this.ports.timings.pollMs);
     this.clock.save();
-    if (!this.pulling && !(this.streaming && this.link.online)) void this.pull();
+    if (this.streaming && this.link.online) this.reader.reached("poll");
+    else if (!this.pulling) void this.pull();
   }
 
   private async pullWhileAsked(): Promise<void> {

@@ -1,3 +1,4 @@
+import { setTimeout as pause } from "node:timers/promises";
 import { describe, expect, test } from "vitest";
 import type { Device } from "../../sync/engine/device";
 import { cashSale, copyOf } from "../support/actions";
@@ -91,6 +92,17 @@ describe("the connection", () => {
     wire.set("up");
     await drained(device);
     expect(await pub.takings()).toBe(500);
+  });
+
+  test("carries the queue again when it is the stream that shows the server is back", async () => {
+    const { pub, device, wire, addCategory } = await streamingTill({ pollMs: 1500 });
+    wire.mishapFor = () => ({ loseRequest: true });
+    await device.venue.dispatcher.dispatch(cashSale(pub.lines(device, 500)));
+    await until(() => !isOnline(device));
+    await pause(100);
+    wire.mishapFor = () => ({});
+    await addCategory("Wine");
+    await drained(device);
   });
 
   test("is not needed for a warm start", async () => {
