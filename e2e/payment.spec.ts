@@ -5,7 +5,7 @@ import { approve, expectBill, expectTakings, keyIn, openTab, region } from "./su
 import { signIn } from "./support/signIn";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
-import { button, ring } from "./support/till";
+import { button, ring, unsentLine } from "./support/till";
 
 test.use({ sampleMenu: true });
 
@@ -138,6 +138,83 @@ test("a part payment is undone, and a paid tab can stay open", async ({ api, pag
   await button(page, "Exact cash").click();
   await expect(region(page, "Last sale")).toContainText("£48.00");
   await expectBill(api, billId, { status: "open", payments: [{ amount: 1000 }, { amount: 4800 }] });
+});
+
+test("a guest's share is paid on its own, without its service, and leads back to the split", async ({
+  api,
+  page,
+  venue,
+}) => {
+  const billId = await openTab(api, { name: "Table 4", servicePercent: 12.5 }, DINNER);
+  await api.put(`/tabs/${billId}/split`, { mode: "equal", ways: 2 });
+  await signIn(page, venue.owner, `/pay/${billId}?part=2`);
+  await expect(region(page, "Left to pay")).toContainText("£27.00");
+  await button(page, "Remove service").click();
+  await button(page, "Other").click();
+  await page.getByLabel("Tip amount").fill("2");
+  await page.getByRole("radio", { name: "Cash" }).click();
+  await screenshots(page, "pay-part");
+  await button(page, "£30 cash").click();
+
+  await button(page, "Cash, Share 1").click();
+  await expect(page.getByRole("dialog")).toContainText("£27.00 in cash");
+  await expectAccessible(page);
+  await screenshots(page, "pay-part-cash");
+  await button(page, "Exact cash").click();
+  await expectBill(api, billId, {
+    status: "closed",
+    payments: [{ amount: 2400, tip: 200, tendered: 3000 }, { amount: 2700 }],
+  });
+});
+
+test("cash is refused for a tab that another device has just been paid for", async ({
+  api,
+  page,
+  venue,
+}) => {
+  const billId = await openTab(api, { name: "Quiz table" }, { Pilsner: 2 });
+  await signIn(page, venue.owner, `/pay/${billId}`);
+  await page.getByRole("radio", { name: "Cash" }).click();
+  // The other payment lands while this one is on its way.
+  await page.route(
+    "**/api/commands",
+    async (route) => {
+      await api.post("/payments", { tabId: billId, method: "cash", amount: 1180 });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await button(page, "Exact cash").click();
+  await expect(page.getByText("Nothing is left to pay")).toBeVisible();
+  await button(page, "Close tab").click();
+  await expectBill(api, billId, { status: "closed", payments: [{ amount: 1180 }] });
+});
+
+test.describe("handheld", () => {
+  test.use(deviceOptions("phone"));
+
+  test("a counter sale declined on the payment screen is still there to change", async ({
+    api,
+    till,
+  }) => {
+    await button(till, "No table").click();
+    await ring(till, "Pilsner");
+    await till.getByRole("button", { name: /^Order/ }).click();
+    await button(till, "Pay…").click();
+    await button(till, "Charge £5.90 to a card").click();
+    await button(till, "Declined").click();
+    await button(till, "Back").click();
+    await expect.poll(() => api.list("/bills")).toMatchObject([{ status: "closed", lines: [] }]);
+
+    await till.reload();
+    await ring(till, "Cola");
+    await till.getByRole("button", { name: /^Order/ }).click();
+    await expect(unsentLine(till, "1 Pilsner")).toBeVisible();
+    await button(till, "£10 cash").click();
+    await button(till, "Tip: keep the change").click();
+    await expect(region(till, "Last sale")).toContainText("£9.10 + £0.90 tip");
+    await expectTakings(api, { cash: 1000, card: 0 });
+  });
 });
 
 test("after thirty seconds, undo needs a manager", async ({ api, server, till }) => {

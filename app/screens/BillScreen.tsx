@@ -6,9 +6,9 @@ import { LoadingRows } from "@/components/common/LoadingRows";
 import { messageOf } from "@/components/common/messageOf";
 import { Page } from "@/components/common/Page";
 import { PageHeader } from "@/components/common/PageHeader";
-import { Pill } from "@/components/common/Pill";
-import { billStatus } from "@/components/pay/bill/billStatus";
+
 import { BillView } from "@/components/pay/bill/BillView";
+import { HeaderAction } from "@/components/pay/HeaderAction";
 import { sayWhen } from "@/components/pay/paymentWords";
 import { showReceipt } from "@/components/pay/receipt/showReceipt";
 import { useBill } from "@/components/pay/useBill";
@@ -53,15 +53,15 @@ export function BillScreen({ route, navigation }: ScreenProps<"Bill">): ReactEle
         subtitle={facts.filter(Boolean).join(" · ")}
         onBack={navigation.goBack}
       >
-        <Pill large {...billStatus(bill)} />
         {isOpen && (
-          <ActionButton
+          <HeaderAction
+            icon="grid-outline"
             label="Open on the till"
             onPress={() => navigation.navigate("Till", { billId: bill.id })}
           />
         )}
-        <ActionButton
-          label={isOpen ? "Bill" : "Receipt"}
+        <HeaderAction
+          label={isOpen ? "Show or print the bill" : "Receipt"}
           icon="receipt-outline"
           onPress={() => showReceipt(bill.id)}
         />

@@ -2,9 +2,10 @@ import { figuresOf, leftToPay } from "@tillhouse/core/bills/totals";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { EmptyState } from "@/components/common/EmptyState";
-import { GlyphButton } from "@/components/common/GlyphButton";
+
 import { Page } from "@/components/common/Page";
 import { PageHeader } from "@/components/common/PageHeader";
+import { HeaderAction } from "@/components/pay/HeaderAction";
 import { PaymentDesk } from "@/components/pay/PaymentDesk";
 import { payerName } from "@/components/pay/paymentWords";
 import { printBill } from "@/components/pay/receipt/printBill";
@@ -13,12 +14,12 @@ import { readBill } from "@/components/pay/useBill";
 import { useReturnWhenPaid } from "@/components/pay/useReturnWhenPaid";
 import { leaveSale } from "@/components/till/pad/switching";
 import { useSale } from "@/components/till/pad/useSale";
-import { useLayout } from "@/hooks/useLayout";
+
 import type { ScreenProps } from "@/navigation/routes";
 
 export function PayScreen({ route, navigation }: ScreenProps<"Pay">): ReactElement {
   const { billId } = route.params;
-  const { phone } = useLayout();
+
   const bill = useSale(billId)?.bill;
   useReturnWhenPaid(billId);
   const toTill = (): void => navigation.navigate("Till", {});
@@ -45,24 +46,22 @@ export function PayScreen({ route, navigation }: ScreenProps<"Pay">): ReactEleme
       navigation.navigate("Split", { billId });
     }
   };
-  const Action = phone ? GlyphButton : ActionButton;
-  const size = phone ? "regular" : "medium";
 
   return (
     <Page>
       <PageHeader title="Payment" subtitle={payerName(bill, part)} onBack={navigation.goBack}>
         {part === undefined && (
-          <Action
+          <HeaderAction
             label="Split"
             icon="cut-outline"
-            size={size}
+
             onPress={() => openSplit(billId, navigation)}
           />
         )}
-        <Action
+        <HeaderAction
           label="Print bill"
           icon="print-outline"
-          size={size}
+
           onPress={() => printBill(billId, part === undefined ? undefined : [part])}
         />
       </PageHeader>

@@ -5,6 +5,6 @@ export const styles = StyleSheet.create({
   // Widths do not follow the labels, so a button stays under the same finger all night.
 
   even: { flex: 1, paddingHorizontal: space.xs },
-  wider: { flex: 1.5, paddingHorizontal: space.xs },
+  wider: { flex: 1.5, minWidth: 104, paddingHorizontal: space.xs },
   untouchable: { pointerEvents: "none" },
 });

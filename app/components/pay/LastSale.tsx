@@ -30,13 +30,14 @@ function Summary({ bill, payment }: { bill: Bill; payment: Payment }): ReactElem
   const currency = useCurrency();
   const change = changeFor(payment);
   const facts = [
-    `${bill.name || "Last"}: ${money(payment.amount)}`,
+    `Last: ${money(payment.amount)}`,
     payment.tip > 0 && `+ ${money(payment.tip)} tip`,
     change > 0 && `from ${formatMoneyShort(payment.tendered ?? 0, currency)}`,
+    bill.name && `· ${bill.name}`,
   ];
   return (
     <View role="status" style={styles.summary}>
-      <AppText variant="small" tone="muted" numberOfLines={1} ellipsizeMode="head">
+      <AppText variant="small" tone="muted" numberOfLines={1}>
         {facts.filter(Boolean).join(" ")}
       </AppText>
       <AppText variant={change > 0 ? "total" : "heading"} tone="good" tabular>

@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   side: { flexGrow: 7, flexBasis: 0, minWidth: 300 },
   sideContent: { gap: space.lg },
   slim: { paddingVertical: space.md },
-  keepOpen: { flexGrow: 1, minWidth: 200 },
+  keepOpen: { flexGrow: 8, minWidth: 190 },
   main: { flexGrow: 11, flexBasis: 0 },
   fill: { flexGrow: 1 },
   // On a tall screen the keys stop growing, so the button stays near the figures.

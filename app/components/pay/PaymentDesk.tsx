@@ -71,7 +71,7 @@ export function PaymentDesk({ bill: live, part, onPaid }: PaymentDeskProps): Rea
     extras.push({
       title: "Tab",
       content: (
-        <Row gap="lg" wrap>
+        <Row gap="md" wrap>
           <SwitchField
             label="Keep the tab open"
             style={styles.keepOpen}
@@ -82,6 +82,7 @@ export function PaymentDesk({ bill: live, part, onPaid }: PaymentDeskProps): Rea
             <ActionButton
               label="Hold a card"
               icon="card-outline"
+              grow
               onPress={() => showHolds(bill.id)}
             />
           )}

@@ -3,6 +3,7 @@ import { themedStyles } from "@/theme/themedStyles";
 import { space } from "@/theme/tokens";
 
 export const useStyles = themedStyles((colors) => ({
+  heading: { ...row, gap: space.sm, padding: space.lg, paddingBottom: space.xs },
   howMany: {
     ...row,
     paddingLeft: 50,

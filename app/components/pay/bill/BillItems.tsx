@@ -12,6 +12,7 @@ import { ListRow } from "@/components/common/ListRow";
 import { Pill } from "@/components/common/Pill";
 import { Stepper } from "@/components/common/Stepper";
 import { FigureRow } from "../FigureRow";
+import { billStatus } from "./billStatus";
 import { useStyles } from "./BillItems.styles";
 
 /** Units chosen for a refund, by line id. */
@@ -85,7 +86,13 @@ export function BillItems(props: BillItemsProps): ReactElement {
   const styles = useStyles();
   const figures = figuresOf(props.bill);
   return (
-    <Card flush title={props.onPick ? "Items · tap one to refund it" : "Items"}>
+    <Card flush>
+      <View style={styles.heading}>
+        <AppText variant="caption" role="heading" aria-level={2} grow>
+          {props.onPick ? "Items · tap to refund" : "Items"}
+        </AppText>
+        <Pill {...billStatus(props.bill)} />
+      </View>
       {figures.lines.map(
         (item) => item.line.qty > 0 && <ItemRow key={item.line.id} {...props} item={item} />,
       )}

@@ -8,6 +8,7 @@ export const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
+  list: { marginBottom: -space.md },
   struck: { textDecorationLine: "line-through" },
   actions: { marginTop: space.xs },
 }));

@@ -145,11 +145,12 @@ function RefundEntry({ bill, refund }: { bill: Bill; refund: Refund }): ReactEle
 
 /** Every movement of money on a bill, mistakes included: nothing is ever taken off the record. */
 export function MoneyHistory({ bill }: { bill: Bill }): ReactElement | null {
+  const styles = useStyles();
   const { payments, refunds, writeOffs } = bill;
   if (payments.length + writeOffs.length === 0) return null;
   return (
     <Card title="Payments">
-      <View role="list">
+      <View role="list" style={styles.list}>
         {payments.map((payment) => (
           <PaymentEntry key={payment.id} bill={bill} payment={payment} />
         ))}

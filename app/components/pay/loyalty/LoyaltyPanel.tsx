@@ -1,13 +1,14 @@
 import type { Bill } from "@tillhouse/core/bills/types";
 import { range } from "@tillhouse/core/collections";
 import type { Customer } from "@tillhouse/core/loyalty/types";
+import { balanceInWords } from "@tillhouse/core/loyalty/wording";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { Column, Row } from "@/components/common/Flex";
 import { Glyph } from "@/components/common/Glyph";
 import { attempt } from "../attempt";
-import { accountSummary } from "./accountSummary";
+
 import { CustomerFinder } from "./CustomerFinder";
 import { setPayer, usePayerId } from "./payer";
 import { RewardNotice } from "./RewardOffer";
@@ -53,7 +54,7 @@ export function LoyaltyPanel({ bill, part }: { bill: Bill; part?: number }): Rea
             )}
           </Row>
           <AppText variant="small" tone="muted">
-            {accountSummary(customer, card)}
+            {balanceInWords(customer, card?.stampsNeeded ?? null)}
           </AppText>
         </Row>
       )}

@@ -1,4 +1,5 @@
 import type { Bill } from "@tillhouse/core/bills/types";
+import { balanceInWords } from "@tillhouse/core/loyalty/wording";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
@@ -6,7 +7,7 @@ import { Column } from "@/components/common/Flex";
 import { Notice } from "@/components/common/Notice";
 import { useOnline } from "@/sync/connection";
 import { useDoubleTapGuard } from "../useDoubleTapGuard";
-import { accountSummary } from "./accountSummary";
+
 import { redeemReward, rewardableLine, type Redemption } from "./redeemReward";
 import { useCustomer, useStampCard } from "./useCustomer";
 
@@ -42,7 +43,7 @@ export function RewardOffer({
   return (
     <Column>
       <AppText variant="small" tone="muted" numberOfLines={1}>
-        {customer.name} · {accountSummary(customer, card)}
+        {customer.name} · {balanceInWords(customer, card?.stampsNeeded ?? null)}
       </AppText>
       {reward && customer.rewards > 0 && (
         <RewardNotice key={customer.rewards} customer={customer} reward={reward} bill={bill} />

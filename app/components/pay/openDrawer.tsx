@@ -1,0 +1,26 @@
+import { api } from "@/api/client";
+import { ActionButton } from "@/components/common/ActionButton";
+import { present } from "@/components/common/layers";
+import { Sheet } from "@/components/common/Sheet";
+import { attempt } from "./attempt";
+
+const REASONS = [
+  "Giving change",
+  "Counting the cash",
+  "Adding or removing cash",
+  "It shut too soon",
+];
+
+/** Opens the cash drawer with no sale. The server logs who did it, and why. */
+export const openDrawer = (): Promise<boolean> =>
+  attempt("open drawer", async () => {
+    const reason = await present<string>((done) => (
+      <Sheet title="Open the drawer" subtitle="Say why. It is logged." onClose={() => done(null)}>
+        {REASONS.map((each) => (
+          <ActionButton key={each} label={each} size="medium" onPress={() => done(each)} />
+        ))}
+      </Sheet>
+    ));
+    if (reason === null) return false;
+    await api.post("/drawer/open", { reason });
+  });
