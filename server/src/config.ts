@@ -19,6 +19,8 @@ export interface Config {
   publicUrl?: string;
   /** Which venues may reach printers, terminals and mail servers on this server's own network. */
   localDevices: "first-venue" | "all" | "none";
+  /** For tests and rehearsals: takes every call meant for Xero or QuickBooks. */
+  accountingStandIn?: string;
   /** Where the web builds are. Unset, only the API is served. */
   webDir?: string;
   /** scrypt's N is two to this power. Each hash records its own. */
@@ -26,6 +28,10 @@ export interface Config {
 }
 
 const PORT_RANGE = "must be a whole number from 0 to 65535";
+
+const webAddress = z
+  .url({ protocol: /^https?$/, error: "must be an http or https address" })
+  .optional();
 
 const environment = z.object({
   PORT: z.coerce
@@ -42,7 +48,8 @@ const environment = z.object({
     .optional(),
   SETUP_CODE: z.string().max(200, "must be 200 characters at most").optional(),
   TRUST_PROXY: z.string().optional(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: "must be an http or https address" }).optional(),
+  PUBLIC_URL: webAddress,
+  ACCOUNTING_STAND_IN: webAddress,
   LOCAL_DEVICES: z
     .enum(["first-venue", "all", "none"], "must be first-venue, all or none")
     .default("first-venue"),
@@ -72,6 +79,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     setupCode: data.SETUP_CODE,
     trustProxy: trustedProxies(data.TRUST_PROXY),
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ""),
+    accountingStandIn: data.ACCOUNTING_STAND_IN,
     localDevices: data.LOCAL_DEVICES,
     passwordRounds: 15,
   };

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { SHELVES } from "@tillhouse/core/sync/workingSet";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { startServer } from "../src/server";
@@ -84,6 +85,8 @@ describe("GET /sync", () => {
     ).finally(() => (writing = false));
     const seen: string[] = [];
     for (let last = false; !last;) {
+      // In-process calls never leave the microtask queue, and commits wait for the event loop.
+      await setImmediate();
       last = !writing;
       const changes = await venue.get(`/sync?since=${cursor}`);
       seen.push(...(changes.records.bill ?? []).map(({ name }) => name));

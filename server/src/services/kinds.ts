@@ -1,16 +1,13 @@
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { formatDecimal } from "@tillhouse/core/money/format";
-import type { Instant } from "@tillhouse/core/time/venueTime";
 import type { Venue } from "@tillhouse/core/venue/types";
-import { type Kind, syncedKind } from "../infrastructure/store/kind";
+import { syncedKind } from "../infrastructure/store/kind";
 import type { VenueReader } from "../infrastructure/store/VenueReader";
-
-export type StoredVenue = Venue & { /** When its trial ended. */ liveAt?: Instant };
 
 const named = { cached: true, searchOf: ({ name }: { name: string }) => [name] };
 
-export const VENUES: Kind<StoredVenue> = syncedKind("venue", { cached: true });
+export const VENUES = syncedKind("venue", { cached: true });
 export const STAFF = syncedKind("staff", { ...named, noun: "member of staff" });
 export const TABLES = syncedKind("table", {
   cached: true,
@@ -45,5 +42,5 @@ export const BILLS = syncedKind("bill", {
   keysOf: billKeys,
 });
 
-export const venueOf = (records: VenueReader): Promise<StoredVenue> =>
+export const venueOf = (records: VenueReader): Promise<Venue> =>
   records.need(VENUES, records.venueId);

@@ -3,10 +3,10 @@ import { ALLERGENS } from "@tillhouse/core/menu/allergens";
 import { COURSES } from "@tillhouse/core/menu/types";
 import { invalid } from "@tillhouse/core/refusal";
 import { z } from "zod";
-import { privateKind } from "../../infrastructure/store/kind";
 import * as field from "../fields";
 import { CATEGORIES, MODIFIER_GROUPS, PRODUCTS, venueOf } from "../kinds";
 import { checkReferences, defineResource } from "../resources";
+import { STOCK_ITEMS } from "../stock/stockItems";
 
 const MOST_LINKS = 50;
 const MOST_OPTIONS = 200;
@@ -79,7 +79,7 @@ export const products = defineResource({
     await checkReferences(tx, MODIFIER_GROUPS, "modifierGroupIds", product.modifierGroupIds);
     await checkReferences(tx, PRODUCTS, "upsellProductIds", product.upsellProductIds);
     const stockItemIds = product.stockItemLinks.map(({ stockItemId }) => stockItemId);
-    await checkReferences(tx, privateKind("stockItem"), "stockItemLinks", stockItemIds);
+    await checkReferences(tx, STOCK_ITEMS, "stockItemLinks", stockItemIds);
   },
   titleOf,
 });
