@@ -2,7 +2,6 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 import type { Locator, Page } from "@playwright/test";
 import { ROOT } from "../scripts/paths";
-import { Api } from "./support/api";
 import { NETWORK_ERRORS } from "./support/guard";
 import { expectAccessible, screenshots } from "./support/looks";
 import { SETUP_CODE } from "./support/serverProcess";
@@ -81,12 +80,14 @@ test("from set-up to a first sale on a real menu, which survives the server bein
   await button(page, "£5 cash").click();
   await expect(page.getByText("£1.75").first()).toBeVisible();
 
-  const { token } = await new Api(server.url).post<{ token: string }>("/auth/login", account);
-  const sales = () => new Api(server.url, token).get("/reports/sales");
-  const takings = { billCount: 1, grossSales: 325, byMethod: { cash: 325 } };
-  await expect.poll(sales).toMatchObject(takings);
+  await page.getByRole("tab", { name: "Manage" }).click();
+  await button(page, "Reports").click();
+  const grossSales = page.getByRole("group", { name: "Gross sales" });
+  await expect(grossSales).toContainText("£3.25");
   guard.allow(NETWORK_ERRORS);
   await server.kill();
   await server.start();
-  expect(await sales()).toMatchObject(takings);
+  await page.reload();
+  await expect(grossSales).toContainText("£3.25");
+  await expect(page.getByRole("row", { name: /^Cash/ })).toContainText("£3.25");
 });

@@ -1,6 +1,6 @@
+import { livePayments, takenBy } from "../bills/payments";
 import { figuresOf } from "../bills/totals";
 import type { Bill, BillKind, Payment, PaymentMethod, Refund, VatRow } from "../bills/types";
-import { sumBy } from "../collections";
 import type { Pence } from "../money/rounding";
 import type { Instant } from "../time/venueTime";
 
@@ -41,6 +41,8 @@ export interface SaleEntry extends Entry {
   discounts: Pence;
   service: Pence;
   writtenOff: Pence;
+  /** How much of it deposits paid for. */
+  deposits: Pence;
   vat: VatRow[];
   items: SoldItem[];
 }
@@ -59,21 +61,38 @@ export interface RefundEntry
     Pick<Refund, "paymentId" | "method" | "amount" | "fromHeld" | "vat" | "service" | "deviceId"> {
   kind: "refund";
   refundId: string;
+  /** It goes back to a deposit's payer. */
+  deposit: boolean;
 }
 
-export interface LossEntry extends Entry {
-  kind: "void" | "writeOff";
+export interface VoidEntry extends Entry {
+  kind: "void";
   amount: Pence;
 }
 
+export const CASH_UP_STEPS = ["float", "paidIn", "paidOut", "count", "cardTotal"] as const;
+
+/** Something done at a drawer, or the card machine's own total. It is no part of any bill. */
+export interface CashUpEntry extends Omit<Entry, "billId"> {
+  kind: "cashUp";
+  step: (typeof CASH_UP_STEPS)[number] | "noSale";
+  drawerId: string;
+  amount: Pence;
+  reason: string;
+}
+
 /** What happened to money, for the reports. Entries are only ever added, and none is negative. */
-export type LedgerEntry = SaleEntry | PaymentEntry | RefundEntry | LossEntry;
+export type LedgerEntry = SaleEntry | PaymentEntry | RefundEntry | VoidEntry | CashUpEntry;
+
+export const signOf = ({ kind }: LedgerEntry): 1 | -1 =>
+  kind === "reopened" || kind === "reversal" ? -1 : 1;
 
 const isSale = (bill: Bill | undefined): bill is Bill =>
   bill?.status === "closed" && bill.lines.some(({ qty }) => qty > 0);
 
 function saleEntry(kind: SaleEntry["kind"], bill: Bill): SaleEntry {
-  const { lines, goods, discountTotal, serviceCharge, writtenOff, vat } = figuresOf(bill);
+  const { lines, goods, discountTotal, serviceCharge, total, writtenOff, vat } = figuresOf(bill);
+  const deposits = livePayments(bill).filter(({ deposit }) => deposit);
   const rungBy = new Map(bill.orders.map(({ id, createdBy }) => [id, createdBy]));
   return {
     kind,
@@ -87,6 +106,7 @@ function saleEntry(kind: SaleEntry["kind"], bill: Bill): SaleEntry {
     discounts: discountTotal,
     service: serviceCharge,
     writtenOff,
+    deposits: Math.min(takenBy(bill, deposits).paid, total - writtenOff),
     vat,
     items: lines
       .filter(({ line }) => line.qty > 0)
@@ -145,13 +165,11 @@ export function ledgerEntries(changes: readonly BillChange[]): LedgerEntry[] {
   for (const [refund, bill] of added(changes, ({ refunds }) => succeeded(refunds))) {
     const { id: refundId, paymentId, method, amount, fromHeld, vat, service, deviceId } = refund;
     const figures = { refundId, paymentId, method, amount, fromHeld, vat, service, deviceId };
-    entries.push({ kind: "refund", ...entryFor(bill, refund), ...figures });
+    const deposit = bill.payments.some((payment) => payment.id === paymentId && payment.deposit);
+    entries.push({ kind: "refund", ...entryFor(bill, refund), ...figures, deposit });
   }
   for (const [item, bill] of added(changes, ({ voids }) => voids)) {
     entries.push({ kind: "void", ...entryFor(bill, item), amount: item.amount });
-  }
-  for (const [item, bill] of added(changes, ({ writeOffs }) => writeOffs)) {
-    entries.push({ kind: "writeOff", ...entryFor(bill, item), amount: item.amount });
   }
   for (const { before, after } of changes) {
     const [was, is] = [before?.status === "closed", after.status === "closed"];
@@ -160,5 +178,3 @@ export function ledgerEntries(changes: readonly BillChange[]): LedgerEntry[] {
   }
   return entries;
 }
-
-export const vatOf = ({ vat }: { vat: readonly VatRow[] }): Pence => sumBy(vat, (row) => row.vat);

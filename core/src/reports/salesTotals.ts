@@ -1,64 +1,76 @@
-import type { PaymentMethod } from "../bills/types";
+import type { PaymentMethod, VatRow } from "../bills/types";
+import { sumBy } from "../collections";
 import type { Pence } from "../money/rounding";
-import { type LedgerEntry, vatOf } from "./ledger";
+import { ALL, rowOf, rowsOf, type Tally } from "./tally";
 
 /** Gross, net and VAT are before refunds. `byMethod` is takings: tips in, change and refunds out. */
 export interface SalesTotals {
   grossSales: Pence;
   net: Pence;
   vat: Pence;
+  byRate: VatRow[];
   discounts: Pence;
   serviceCharge: Pence;
   tips: Pence;
+  /** The gross of `refundsByRate`, and `serviceRefunded`. */
   refunds: Pence;
   refundVat: Pence;
+  refundsByRate: VatRow[];
+  serviceRefunded: Pence;
   voids: Pence;
   writeOffs: Pence;
+  deposits: { taken: Pence; used: Pence; returned: Pence };
+  /** In money that is on no closed bill: deposits, payments on open tabs and overpayments. */
+  heldChange: Pence;
   billCount: number;
   byMethod: Record<PaymentMethod, Pence>;
 }
 
-export const noSales = (): SalesTotals => ({
-  grossSales: 0,
-  net: 0,
-  vat: 0,
-  discounts: 0,
-  serviceCharge: 0,
-  tips: 0,
-  refunds: 0,
-  refundVat: 0,
-  voids: 0,
-  writeOffs: 0,
-  billCount: 0,
-  byMethod: { cash: 0, card: 0, online: 0 },
-});
+const ratesOf = (tally: Tally, breakdown: "sold" | "refunded"): VatRow[] =>
+  rowsOf(tally, breakdown)
+    .map(([rate, sum]) => ({ rate: Number(rate), gross: sum("gross"), vat: sum("vat") }))
+    .sort((a, b) => b.rate - a.rate);
 
-export function addToTotals(totals: SalesTotals, entry: LedgerEntry): void {
-  const sign = entry.kind === "reopened" || entry.kind === "reversal" ? -1 : 1;
-  switch (entry.kind) {
-    case "sale":
-    case "reopened":
-      totals.billCount += sign;
-      totals.grossSales += sign * entry.gross;
-      totals.vat += sign * vatOf(entry);
-      totals.net = totals.grossSales - totals.vat;
-      totals.discounts += sign * entry.discounts;
-      totals.serviceCharge += sign * entry.service;
-      break;
-    case "payment":
-    case "reversal":
-      totals.byMethod[entry.method] += sign * (entry.amount + entry.tip);
-      totals.tips += sign * entry.tip;
-      break;
-    case "refund":
-      totals.byMethod[entry.method] -= entry.amount;
-      totals.refunds += entry.amount - entry.fromHeld;
-      totals.refundVat += vatOf(entry);
-      break;
-    case "void":
-      totals.voids += entry.amount;
-      break;
-    case "writeOff":
-      totals.writeOffs += entry.amount;
-  }
+export function totalsOf(tally: Tally): SalesTotals {
+  const total = rowOf(tally, "total", ALL);
+  const takings = (method: PaymentMethod): Pence => rowOf(tally, "method", method)("takings");
+  const [byRate, refundsByRate] = [ratesOf(tally, "sold"), ratesOf(tally, "refunded")];
+  const grossSales = sumBy(byRate, (row) => row.gross);
+  const vat = sumBy(byRate, (row) => row.vat);
+  return {
+    grossSales,
+    net: grossSales - vat,
+    vat,
+    byRate,
+    discounts: total("discounts"),
+    serviceCharge: total("serviceCharge"),
+    tips: total("tips"),
+    refunds: sumBy(refundsByRate, (row) => row.gross) + total("serviceRefunded"),
+    refundVat: sumBy(refundsByRate, (row) => row.vat),
+    refundsByRate,
+    serviceRefunded: total("serviceRefunded"),
+    voids: total("voids"),
+    writeOffs: total("writeOffs"),
+    deposits: {
+      taken: total("depositsTaken"),
+      used: total("depositsUsed"),
+      returned: total("depositsReturned"),
+    },
+    heldChange: total("heldChange"),
+    billCount: total("billCount"),
+    byMethod: { cash: takings("cash"), card: takings("card"), online: takings("online") },
+  };
 }
+
+export const takingsOf = ({ byMethod }: SalesTotals): Pence =>
+  sumBy(Object.values(byMethod), (amount) => amount);
+
+/** No sale, and no money moved. */
+export const isBlank = (totals: SalesTotals): boolean =>
+  ![
+    totals.billCount,
+    totals.grossSales,
+    totals.voids,
+    totals.refunds,
+    ...Object.values(totals.byMethod),
+  ].some(Boolean);

@@ -1,12 +1,16 @@
 import { invalid } from "@tillhouse/core/refusal";
+import type { Period } from "@tillhouse/core/reports/salesReport";
+import { SALES_TABLES, type SalesTableName } from "@tillhouse/core/reports/tables";
 import { businessDate } from "@tillhouse/core/time/venueTime";
 import { z } from "zod";
 import * as field from "../services/fields";
 import { venueOf } from "../services/kinds";
+import { exportCsv } from "../services/reports/exportCsv";
 import { salesReport } from "../services/reports/salesReport";
-import type { Api } from "./api";
+import { listTips } from "../services/reports/tips";
+import type { Api, Call } from "./api";
 
-const period = z.object({
+export const periodQuery = z.object({
   from: field.calendarDate.optional(),
   to: field.calendarDate.optional(),
   trial: z
@@ -15,19 +19,49 @@ const period = z.object({
     .describe("Trial sales instead of live ones. A venue in trial gets these."),
 });
 
+const exportName = z.enum([...(Object.keys(SALES_TABLES) as SalesTableName[]), "tips", "zreports"]);
+
 export function reportRoutes(api: Api): void {
+  /** Left out, it is today. */
+  async function periodOf({
+    records,
+    query,
+  }: Call<string, unknown, Partial<Period>>): Promise<Period> {
+    const venue = await venueOf(records);
+    const { to = businessDate(api.context.clock(), venue), from = to, trial = venue.trial } = query;
+    if (from > to) throw invalid("to", "The last day cannot be before the first.");
+    return { from, to, trial };
+  }
+
   api.route(
     "GET /reports/sales",
-    { role: "manager", summary: "Add up the sales of some business days", query: period },
-    async ({ records, query }) => {
-      const venue = await venueOf(records);
-      const {
-        to = businessDate(api.context.clock(), venue),
-        from = to,
-        trial = venue.trial,
-      } = query;
-      if (from > to) throw invalid("to", "The last day cannot be before the first.");
-      return salesReport(records, { from, to, trial });
+    { role: "manager", summary: "Add up the sales of some business days", query: periodQuery },
+    async (call) => salesReport(call.records, await periodOf(call)),
+  );
+
+  api.route(
+    "GET /reports/tips",
+    {
+      role: "manager",
+      summary: "List each tip of some business days",
+      query: periodQuery.extend(field.pageQuery.shape),
+    },
+    async (call) => listTips(call.records, await periodOf(call), call.query),
+  );
+
+  api.route(
+    "GET /reports/export",
+    {
+      role: "manager",
+      summary: "Download a report as CSV",
+      query: periodQuery.extend({ report: exportName }),
+    },
+    async (call) => {
+      const csv = await exportCsv(call.records, call.query.report, await periodOf(call));
+      call.reply
+        .type("text/csv; charset=utf-8")
+        .header("content-disposition", `attachment; filename="${call.query.report}.csv"`);
+      return csv;
     },
   );
 }

@@ -5,9 +5,11 @@ import type { Job } from "./context";
 import { OPEN_DRAWER } from "./receipts/drawer";
 import { EMAIL_RECEIPT } from "./receipts/email";
 import { PRINT_RECEIPT } from "./receipts/print";
+import { ROLL_UP } from "./reports/rollUp";
 
 /** Every kind of job that the server runs. */
 export const JOBS: Job<unknown>[] = [
+  ROLL_UP,
   EMAIL_RECEIPT,
   PRINT_RECEIPT,
   OPEN_DRAWER,

@@ -1,25 +1,32 @@
-import { type BillChange, ledgerEntries } from "@tillhouse/core/reports/ledger";
+import { type BillChange, type LedgerEntry, ledgerEntries } from "@tillhouse/core/reports/ledger";
 import { businessDate } from "@tillhouse/core/time/venueTime";
 import { prepared } from "../../infrastructure/database/prepared";
 import type { Tables } from "../../infrastructure/database/tables";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { venueOf } from "../kinds";
+import { rollUpWhenDue } from "../reports/rollUp";
 
 const insertEntry = prepared(
   (db, { venueId, position, businessDate, trial, kind, data }: Tables["ledger"]) =>
     db.insertInto("ledger").values({ venueId, position, businessDate, trial, kind, data }),
 );
 
-export async function writeLedger(tx: VenueTx, changes: readonly BillChange[]): Promise<void> {
+export async function appendToLedger(tx: VenueTx, entries: readonly LedgerEntry[]): Promise<void> {
+  if (entries.length === 0) return;
   const venue = await venueOf(tx);
-  for (const entry of ledgerEntries(changes)) {
+  for (const entry of entries) {
     await insertEntry(tx.db, {
       venueId: tx.venueId,
       position: tx.nextPosition(),
       businessDate: businessDate(entry.at, venue),
       trial: entry.trial ? 1 : 0,
-      kind: entry.kind,
+      // Rows of this kind have an index of their own, for the tip records.
+      kind: "tip" in entry && entry.tip > 0 ? "tipped" : entry.kind,
       data: JSON.stringify(entry),
     });
   }
+  await rollUpWhenDue(tx, entries.length);
 }
+
+export const writeLedger = (tx: VenueTx, changes: readonly BillChange[]): Promise<void> =>
+  appendToLedger(tx, ledgerEntries(changes));

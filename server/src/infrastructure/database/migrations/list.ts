@@ -1,3 +1,4 @@
+import { books } from "./books";
 import { foundation } from "./foundation";
 import { sales } from "./sales";
 import type { Migration } from "./steps";
@@ -7,5 +8,6 @@ import { stock } from "./stock";
 export const MIGRATIONS: Record<string, Migration> = {
   foundation,
   sales,
+  books,
   stock,
 };

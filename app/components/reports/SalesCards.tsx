@@ -1,0 +1,70 @@
+import type { Period, SalesReport, TipRecord } from "@tillhouse/core/reports/salesReport";
+import { SALES_TABLES, tipsTable, type SalesTableName } from "@tillhouse/core/reports/tables";
+import type { ReactElement, ReactNode } from "react";
+import { useResource, withQuery } from "@/api/resources";
+import { AppText } from "@/components/common/AppText";
+import { Column, Row } from "@/components/common/Flex";
+import { Loaded } from "@/components/office/Loaded";
+import { useLayout } from "@/hooks/useLayout";
+import { useVenue } from "@/sync/copy";
+import { styles } from "./cards.styles";
+import { ExportButton } from "./ExportButton";
+import { FigureTable } from "./FigureTable";
+import { Headlines } from "./Headlines";
+import { HourChart } from "./HourChart";
+import { ReportCard } from "./ReportCard";
+import { LIVE_MS } from "./usePeriod";
+
+function TipRecords({ period }: { period: Period }): ReactElement {
+  const { timezone } = useVenue();
+  const { phone } = useLayout();
+  const tips = useResource<{ items: TipRecord[]; next?: string }>(
+    withQuery("/reports/tips", { ...period }),
+    { refreshMs: LIVE_MS },
+  );
+  const title = "Tip records";
+  return (
+    <ReportCard title={title} action={<ExportButton report="tips" title={title} period={period} />}>
+      <Loaded from={tips}>
+        {({ items, next }) => (
+          <>
+            <FigureTable table={tipsTable(items, timezone)} without={phone ? ["Time"] : []} />
+            {next && <AppText tone="muted">The CSV file has the rest.</AppText>}
+          </>
+        )}
+      </Loaded>
+    </ReportCard>
+  );
+}
+
+export function SalesCards({ sales }: { sales: SalesReport }): ReactElement {
+  const { phone } = useLayout();
+  const period = { from: sales.from, to: sales.to, trial: sales.trial };
+  const card = (name: SalesTableName, content?: ReactNode, without?: string[]): ReactElement => {
+    const table = SALES_TABLES[name](sales);
+    return (
+      <ReportCard
+        title={table.title}
+        action={<ExportButton report={name} title={table.title} period={period} />}
+      >
+        {content ?? <FigureTable table={table} without={without} />}
+      </ReportCard>
+    );
+  };
+  return (
+    <Column gap="lg">
+      <Headlines sales={sales} />
+      {sales.byHour.length > 0 && card("hours", <HourChart hours={sales.byHour} />)}
+      {card("products", null, phone ? ["Discounts", "Net", "Cost"] : [])}
+      <Row wrap top gap="lg">
+        <Column gap="lg" style={styles.half}>
+          {card("methods")}
+          {card("staff")}
+          {card("vat")}
+        </Column>
+        <Column style={styles.half}>{card("summary")}</Column>
+      </Row>
+      {sales.tips !== 0 && <TipRecords period={period} />}
+    </Column>
+  );
+}

@@ -1,0 +1,153 @@
+import { PAYMENT_METHODS, type PaymentMethod } from "../bills/types";
+import { formatGrossProfit } from "../menu/grossProfit";
+import { formatMoney } from "../money/format";
+import type { Pence } from "../money/rounding";
+import { wallClock } from "../time/venueTime";
+import type { SalesFigures, TipRecord } from "./salesReport";
+import type { SalesTotals } from "./salesTotals";
+
+/** `moment` is a date or a time of day, which a spreadsheet may read as one. */
+export type ColumnKind = "text" | "moment" | "count" | "money" | "percent";
+export type Cell = string | number | null;
+
+/** A report as the screen, the printout and the CSV file all show it. */
+export interface ReportTable {
+  title: string;
+  columns: [title: string, kind: ColumnKind][];
+  rows: Cell[][];
+}
+
+export function formatCell(cell: Cell, kind: ColumnKind, currency: string): string {
+  if (cell === null) return "–";
+  if (typeof cell === "string") return cell;
+  if (kind === "percent") return formatGrossProfit(cell);
+  return kind === "money" ? formatMoney(cell, currency) : cell.toLocaleString("en-GB");
+}
+
+export const METHOD_TITLES: Record<PaymentMethod, string> = {
+  cash: "Cash",
+  card: "Card",
+  online: "Online",
+};
+
+export const hourTitle = (hour: number): string => `${String(hour).padStart(2, "0")}:00`;
+
+export const amountsTable = (title: string, rows: [string, Pence | null][]): ReportTable => ({
+  title,
+  columns: [
+    ["Item", "text"],
+    ["Amount", "money"],
+  ],
+  rows,
+});
+
+/** The tables that a Z-report has too. */
+export const TOTALS_TABLES = {
+  summary: (totals: SalesTotals): ReportTable =>
+    amountsTable("Summary", [
+      ["Gross sales", totals.grossSales],
+      ["VAT", totals.vat],
+      ["Net sales", totals.net],
+      ["Discounts", totals.discounts],
+      ["Voids", totals.voids],
+      ["Refunds", totals.refunds],
+      ["VAT on refunds", totals.refundVat],
+      ["Write-offs", totals.writeOffs],
+      ["Service charge", totals.serviceCharge],
+      ["Tips", totals.tips],
+      ["Deposits taken", totals.deposits.taken],
+      ["Deposits used", totals.deposits.used],
+      ["Deposits returned", totals.deposits.returned],
+      ["Change in money held", totals.heldChange],
+    ]),
+  methods: ({ byMethod }: SalesTotals): ReportTable => ({
+    title: "Takings by method",
+    columns: [
+      ["Method", "text"],
+      ["Takings", "money"],
+    ],
+    rows: PAYMENT_METHODS.map((method) => [METHOD_TITLES[method], byMethod[method]]),
+  }),
+  vat: ({ byRate, refundsByRate }: SalesTotals): ReportTable => ({
+    title: "VAT by rate",
+    columns: [
+      ["Rate", "text"],
+      ["Gross", "money"],
+      ["Net", "money"],
+      ["VAT", "money"],
+    ],
+    rows: [
+      ...byRate.map(({ rate, gross, vat }) => [`Sales at ${rate}%`, gross, gross - vat, vat]),
+      ...refundsByRate.map(({ rate, gross, vat }) => [
+        `Refunds at ${rate}%`,
+        -gross,
+        vat - gross,
+        -vat,
+      ]),
+    ],
+  }),
+};
+
+export const SALES_TABLES = {
+  ...TOTALS_TABLES,
+  hours: ({ byHour }: SalesFigures): ReportTable => ({
+    title: "Sales by hour",
+    columns: [
+      ["Hour", "moment"],
+      ["Bills", "count"],
+      ["Gross", "money"],
+    ],
+    rows: byHour.map(({ hour, billCount, gross }) => [hourTitle(hour), billCount, gross]),
+  }),
+  products: ({ byProduct }: SalesFigures): ReportTable => ({
+    title: "Sales by product",
+    columns: [
+      ["Product", "text"],
+      ["Sold", "count"],
+      ["Gross", "money"],
+      ["Discounts", "money"],
+      ["Net", "money"],
+      ["Cost", "money"],
+      ["GP%", "percent"],
+    ],
+    rows: byProduct.map((sold) => [
+      sold.name,
+      sold.qty,
+      sold.gross,
+      sold.discounts,
+      sold.net,
+      sold.cost,
+      sold.grossProfitPercent,
+    ]),
+  }),
+  staff: ({ byStaff }: SalesFigures): ReportTable => ({
+    title: "Sales and tips by staff",
+    columns: [
+      ["Staff", "text"],
+      ["Gross", "money"],
+      ["Tips", "money"],
+    ],
+    rows: byStaff.map(({ name, gross, tips }) => [name, gross, tips]),
+  }),
+};
+
+export type SalesTableName = keyof typeof SALES_TABLES;
+export type ExportName = SalesTableName | "tips" | "zreports";
+
+export const tipsTable = (tips: readonly TipRecord[], timezone: string): ReportTable => ({
+  title: "Tip records",
+  columns: [
+    ["Business day", "moment"],
+    ["Time", "moment"],
+    ["Amount", "money"],
+    ["Method", "text"],
+    ["Staff", "text"],
+  ],
+  rows: tips.map(({ businessDate, at, amount, method, staffName }) => [
+    businessDate,
+    wallClock(at, timezone).time,
+    amount,
+    METHOD_TITLES[method],
+    staffName,
+  ]),
+});

@@ -1,0 +1,29 @@
+import type { Flag } from "../tables";
+import { type Migration, runAll } from "./steps";
+
+declare module "../tables" {
+  interface Tables {
+    /** Sums of the ledger, which can always be made again from it. */
+    tallies: {
+      venueId: string;
+      trial: Flag;
+      /** A business date, or a month as YYYY-MM. */
+      span: string;
+      /** It holds the span's entries up to this ledger position. */
+      through: number;
+      /** A `Tally`, as JSON. */
+      data: string;
+    };
+  }
+}
+
+export const books: Migration = (db) =>
+  runAll(db, [
+    `create table tallies (
+      "venueId" text not null, trial integer not null, span text not null,
+      through bigint not null, data text not null, primary key ("venueId", trial, span))`,
+    `create index tallies_by_position on tallies ("venueId", through)`,
+    // Reports read tallies, so only tips are still looked up by date.
+    `drop index ledger_by_date`,
+    `create index ledger_tips on ledger ("venueId", "businessDate", position) where kind = 'tipped'`,
+  ]);

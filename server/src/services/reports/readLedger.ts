@@ -1,0 +1,37 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import type { LedgerEntry } from "@tillhouse/core/reports/ledger";
+import type { Tables } from "../../infrastructure/database/tables";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
+
+export type LedgerRow = Pick<Tables["ledger"], "position" | "businessDate" | "trial" | "data">;
+
+/** About two milliseconds' work. SQLite answers on the thread that also takes sales. */
+export const SLICE = 200;
+
+export const entryIn = ({ data }: Pick<LedgerRow, "data">): LedgerEntry =>
+  JSON.parse(data) as LedgerEntry;
+
+/** The rows after a position, oldest first, up to the last one written before the call. */
+export async function* ledgerAfter(
+  { db, venueId }: VenueReader,
+  position: number,
+): AsyncGenerator<LedgerRow> {
+  const ledger = db.selectFrom("ledger").where("venueId", "=", venueId);
+  const last = await ledger
+    .select("position")
+    .orderBy("position", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  for (let after = position; last && after < last.position;) {
+    if (after > position) await letOthersRun();
+    const rows = await ledger
+      .select(["position", "businessDate", "trial", "data"])
+      .where("position", ">", after)
+      .where("position", "<=", last.position)
+      .orderBy("position")
+      .limit(SLICE)
+      .execute();
+    yield* rows;
+    after = rows.at(-1)?.position ?? last.position;
+  }
+}

@@ -1,0 +1,55 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import { invalid } from "@tillhouse/core/refusal";
+import { type PaymentEntry, signOf } from "@tillhouse/core/reports/ledger";
+import type { Period, TipRecord } from "@tillhouse/core/reports/salesReport";
+import { sql } from "kysely";
+import { PAGE_SIZE, type Page, type VenueReader } from "../../infrastructure/store/VenueReader";
+import { entryIn } from "./readLedger";
+import { staffNamer } from "./salesReport";
+
+const CURSOR = /^(\d{4}-\d\d-\d\d)_(\d{1,16})$/;
+
+/** A page of the period's tips, oldest day first. */
+export async function listTips(
+  records: VenueReader,
+  { from, to, trial }: Period,
+  { cursor = `${from}_0`, limit = PAGE_SIZE.usual }: { cursor?: string; limit?: number },
+): Promise<Page<TipRecord>> {
+  const [, day, position] = CURSOR.exec(cursor) ?? [];
+  if (!day) throw invalid("cursor", "That is not a cursor from this list.");
+  const rows = await records.db
+    .selectFrom("ledger")
+    .select(["businessDate", "position", "data"])
+    .where("venueId", "=", records.venueId)
+    // A partial index is used only when its condition is written out.
+    .where("kind", "=", sql.lit("tipped"))
+    .where(sql<boolean>`("businessDate", position) > (${day}, ${Number(position)})`)
+    .where("businessDate", "<=", to)
+    .where("trial", "=", trial ? 1 : 0)
+    .orderBy("businessDate")
+    .orderBy("position")
+    .limit(limit + 1)
+    .execute();
+  const nameOf = await staffNamer(records);
+  const items = rows.slice(0, limit).map(({ businessDate, data }): TipRecord => {
+    const entry = entryIn({ data }) as PaymentEntry;
+    const { at, method, staffId, paymentId } = entry;
+    const amount = signOf(entry) * entry.tip;
+    return { businessDate, at, amount, method, staffId, staffName: nameOf(staffId), paymentId };
+  });
+  const last = rows.length > limit && rows[limit - 1];
+  return last ? { items, next: `${last.businessDate}_${last.position}` } : { items };
+}
+
+export async function* pagesOfTips(
+  records: VenueReader,
+  period: Period,
+): AsyncGenerator<TipRecord[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await listTips(records, period, { cursor });
+    yield page.items;
+    cursor = page.next;
+    await letOthersRun();
+  } while (cursor);
+}
