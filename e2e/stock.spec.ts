@@ -1,0 +1,58 @@
+import { expectAccessible, screenshots } from "./support/looks";
+import { expect, test } from "./support/test";
+import { button, ring } from "./support/till";
+
+test.use({ venueSettings: { trial: true } });
+
+test("acceptance 8: stock deduction @acceptance", async ({ api, till }) => {
+  await till.goto("/manage/stock");
+  await button(till, "New item").click();
+  await till.getByLabel("Name", { exact: true }).fill("House gin");
+  await till.getByLabel("Unit", { exact: true }).fill("bottles");
+  await till.getByLabel("In stock now").fill("1");
+  await button(till, "Save").click();
+  const row = till.getByRole("button", { name: /^House gin/ });
+  await expect(row).toContainText("1 bottles");
+
+  const [{ id: stockItemId }] = await api.list("/stock-items");
+  const { id: categoryId } = await api.post("/categories", { name: "Spirits" });
+  await api.post("/products", {
+    categoryId,
+    name: "Gin",
+    price: 400,
+    stockItemLinks: [{ stockItemId, qty: 0.2 }],
+  });
+  await till.getByRole("tab", { name: "Till" }).click();
+  await ring(till, ...Array(6).fill("Gin"));
+  await button(till, "Exact cash").click();
+  await expect(till.getByText("Synced")).toBeVisible();
+
+  await till.goto("/manage/stock");
+  await button(till, "Low stock").click();
+  await expect(row).toContainText(/Negative.*−0.2 bottles/);
+  await row.click();
+  await expect(till.getByText("−1.2")).toBeVisible();
+  await expectAccessible(till);
+  await screenshots(till, "stock");
+  await till.getByLabel("Amount delivered").fill("6");
+  await button(till, "Record").click();
+  await button(till, "All").click();
+  await expect(row).toContainText("5.8 bottles");
+});
+
+test("an owner ends the trial once its tabs are closed", async ({ api, till, guard }) => {
+  guard.allow(/status of 409/);
+  const tab = await api.post("/tabs", { name: "Darts team" });
+  await till.goto("/manage/trial");
+  for (const choice of [0, 1]) await till.getByRole("radio", { name: "Keep" }).nth(choice).click();
+  const goLive = async () => {
+    await button(till, "Go live…").click();
+    await button(till, "Go live").click();
+  };
+  await goLive();
+  await expect(till.getByText(/deposits first: Darts team/)).toBeVisible();
+  await screenshots(till, "trial");
+  await api.post(`/tabs/${tab.id}/close`);
+  await goLive();
+  await expect(till.getByText("This venue is live")).toBeVisible();
+});
