@@ -12,6 +12,7 @@ import { orderRoutes } from "./orders";
 import { oversightRoutes } from "./oversight";
 import { paymentRoutes } from "./payments";
 import { reportRoutes } from "./reports";
+import { rotaRoutes } from "./rota";
 import { staffRoutes } from "./staff";
 import { statusRoutes } from "./status";
 import { stockRoutes } from "./stock";
@@ -32,6 +33,7 @@ export const ROUTES: ((api: Api) => void)[] = [
   receiptRoutes,
   menuRoutes,
   stockRoutes,
+  rotaRoutes,
   trialRoutes,
   syncRoutes,
   tabRoutes,

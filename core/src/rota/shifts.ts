@@ -1,0 +1,47 @@
+import {
+  addDays,
+  instantAt,
+  wallClock,
+  weekdayOf,
+  type CalendarDate,
+  type TimeOfDay,
+} from "../time/venueTime";
+import type { Leave, Shift } from "./types";
+
+type Span = Pick<Shift, "start" | "end">;
+
+export const LONGEST_SHIFT_MINUTES = 24 * 60;
+
+export const mondayOf = (date: CalendarDate): CalendarDate =>
+  addDays(date, -((weekdayOf(date) + 6) % 7));
+
+/** An end at or before the start is on the next day. */
+export const spanOn = (
+  date: CalendarDate,
+  start: TimeOfDay,
+  end: TimeOfDay,
+  zone: string,
+): Span => ({
+  start: instantAt(date, start, zone),
+  end: instantAt(end <= start ? addDays(date, 1) : date, end, zone),
+});
+
+/** Time that really passes, so a night when the clocks change is an hour longer or shorter. */
+export const minutesOf = ({ start, end }: Span): number =>
+  Math.round((Date.parse(end) - Date.parse(start)) / 60_000);
+
+export const paidMinutes = (shift: Shift): number => minutesOf(shift) - shift.breakMin;
+
+/** An overnight shift belongs to the day on which it starts. */
+export const dayOf = (shift: Span, zone: string): CalendarDate => wallClock(shift.start, zone).date;
+
+export const covers = ({ from, to }: Leave, date: CalendarDate): boolean =>
+  from <= date && date <= to;
+
+export const fallsOnLeave = (shift: Shift, leave: readonly Leave[], zone: string): boolean =>
+  leave.some(
+    (each) =>
+      each.status === "approved" &&
+      each.staffId === shift.staffId &&
+      covers(each, dayOf(shift, zone)),
+  );

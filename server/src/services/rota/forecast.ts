@@ -1,0 +1,58 @@
+import { range } from "@tillhouse/core/collections";
+import {
+  daysToAverage,
+  forecastDay,
+  forecastWeek,
+  type PastDay,
+} from "@tillhouse/core/rota/forecast";
+import { dayOf } from "@tillhouse/core/rota/shifts";
+import type { DayForecast, WeekForecast } from "@tillhouse/core/rota/types";
+import { addDays, businessDate, type CalendarDate } from "@tillhouse/core/time/venueTime";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
+import { coversOn } from "../bookings/covers";
+import { STAFF, venueOf } from "../kinds";
+import { salesReport } from "../reports/salesReport";
+import { listShifts } from "./shifts";
+
+async function firstSaleDate(
+  { db, venueId }: VenueReader,
+  trial: boolean,
+): Promise<CalendarDate | null> {
+  const first = await db
+    .selectFrom("ledger")
+    .select("businessDate")
+    .where("venueId", "=", venueId)
+    .where("trial", "=", trial ? 1 : 0)
+    .orderBy("businessDate")
+    .limit(1)
+    .executeTakeFirst();
+  return first?.businessDate ?? null;
+}
+
+/** Wages against forecast sales, for the seven days from `from`. */
+export async function wageForecast(
+  records: VenueReader,
+  from: CalendarDate,
+  now: number,
+): Promise<WeekForecast> {
+  const venue = await venueOf(records);
+  const { trial, timezone } = venue;
+  const rates = new Map((await records.all(STAFF)).map(({ id, hourlyRate }) => [id, hourlyRate]));
+  const { items } = await listShifts(records, { from, to: addDays(from, 6), limit: Infinity });
+  const firstSale = await firstSaleDate(records, trial);
+
+  const days: DayForecast[] = [];
+  for (const date of range(7).map((day) => addDays(from, day))) {
+    const past: PastDay[] = [];
+    for (const day of daysToAverage(date, businessDate(now, venue), firstSale)) {
+      const { grossSales } = await salesReport(records, { from: day, to: day, trial });
+      past.push({ sales: grossSales, covers: await coversOn(records, day) });
+    }
+    const shifts = items.filter((shift) => dayOf(shift, timezone) === date);
+    const bookedCovers = await coversOn(records, date);
+    days.push(
+      forecastDay({ date, shifts, past, bookedCovers }, (staffId) => rates.get(staffId) ?? 0),
+    );
+  }
+  return forecastWeek(days);
+}

@@ -1,0 +1,44 @@
+import { invalid } from "@tillhouse/core/refusal";
+import { LEAVE_STATUSES, type Leave } from "@tillhouse/core/rota/types";
+import type { CalendarDate } from "@tillhouse/core/time/venueTime";
+import { z } from "zod";
+import { privateKind } from "../../infrastructure/store/kind";
+import type { ListQuery, Page, VenueReader } from "../../infrastructure/store/VenueReader";
+import * as field from "../fields";
+import { STAFF } from "../kinds";
+import { checkReferences, defineResource } from "../resources";
+
+export const LEAVE = privateKind<Leave>("leave", { noun: "leave request", dateOf: ({ to }) => to });
+
+export const leave = defineResource({
+  kind: LEAVE,
+  schema: z.object({
+    staffId: field.id.optional().describe("Left out, it is whoever asks."),
+    from: field.calendarDate,
+    to: field.calendarDate,
+    note: field.note.optional(),
+    status: z.enum(LEAVE_STATUSES).optional(),
+  }),
+  defaults: (tx) => ({ staffId: tx.actor.staffId ?? "", note: "", status: "requested" as const }),
+  async check(tx, request) {
+    await checkReferences(tx, STAFF, "staffId", [request.staffId]);
+    if (request.to < request.from) throw invalid("to", "The last day cannot be before the first.");
+  },
+  titleOf: ({ from, to, status }) => `${from} to ${to} (${status})`,
+});
+
+interface LeaveQuery extends Pick<ListQuery<Leave>, "cursor" | "limit"> {
+  from?: CalendarDate;
+  to?: CalendarDate;
+  staffId?: string;
+}
+
+/** Leave that touches these dates. */
+export const leaveBetween = (
+  records: VenueReader,
+  { to, staffId, ...query }: LeaveQuery,
+): Promise<Page<Leave>> =>
+  records.list(LEAVE, {
+    ...query,
+    where: (each) => (!to || each.from <= to) && (!staffId || each.staffId === staffId),
+  });

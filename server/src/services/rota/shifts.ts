@@ -1,0 +1,86 @@
+import { clash, invalid } from "@tillhouse/core/refusal";
+import { fallsOnLeave, LONGEST_SHIFT_MINUTES, minutesOf } from "@tillhouse/core/rota/shifts";
+import type { FlaggedShift, Shift } from "@tillhouse/core/rota/types";
+import {
+  addDays,
+  formatDate,
+  instantAt,
+  toInstant,
+  wallClock,
+  type CalendarDate,
+} from "@tillhouse/core/time/venueTime";
+import { z } from "zod";
+import { privateKind } from "../../infrastructure/store/kind";
+import type { ListQuery, Page, VenueReader } from "../../infrastructure/store/VenueReader";
+import * as field from "../fields";
+import { STAFF, venueOf } from "../kinds";
+import { checkReferences, defineResource } from "../resources";
+import { leaveBetween } from "./leave";
+
+export const SHIFTS = privateKind<Shift>("shift", { dateOf: ({ start }) => start });
+
+export const shifts = defineResource({
+  kind: SHIFTS,
+  schema: z.object({
+    staffId: field.id,
+    start: field.instant,
+    end: field.instant,
+    breakMin: z.int().min(0).max(LONGEST_SHIFT_MINUTES).optional(),
+    active: z.boolean().optional(),
+  }),
+  defaults: () => ({ breakMin: 0, active: true }),
+  async check(tx, shift) {
+    await checkReferences(tx, STAFF, "staffId", [shift.staffId]);
+    const minutes = minutesOf(shift);
+    if (minutes <= 0 || minutes > LONGEST_SHIFT_MINUTES) {
+      throw invalid("end", "A shift must end after it starts, and within 24 hours.");
+    }
+    if (shift.breakMin >= minutes)
+      throw invalid("breakMin", "The break must be shorter than the shift.");
+    const { items } = await tx.list(SHIFTS, {
+      from: toInstant(Date.parse(shift.start) - LONGEST_SHIFT_MINUTES * 60_000),
+      before: shift.end,
+      where: (other) =>
+        other.active &&
+        other.id !== shift.id &&
+        other.staffId === shift.staffId &&
+        other.end > shift.start,
+    });
+    const [other] = shift.active ? items : [];
+    if (!other) return;
+    const { date, time } = wallClock(other.start, (await venueOf(tx)).timezone);
+    throw clash(
+      "shift_clash",
+      `They already have a shift from ${time} on ${formatDate(date, "ddd D MMM")}.`,
+    );
+  },
+  titleOf: ({ start }) => `starting ${start}`,
+});
+
+interface ShiftQuery extends Pick<ListQuery<Shift>, "cursor" | "limit"> {
+  from?: CalendarDate;
+  to?: CalendarDate;
+  staffId?: string;
+}
+
+/** Shifts that start on these dates, both included. */
+export async function listShifts(
+  records: VenueReader,
+  { from, to, staffId, ...page }: ShiftQuery,
+): Promise<Page<FlaggedShift>> {
+  const { timezone } = await venueOf(records);
+  const { items, next } = await records.list(SHIFTS, {
+    ...page,
+    from: from && instantAt(from, "00:00", timezone),
+    before: to && instantAt(addDays(to, 1), "00:00", timezone),
+    where: (shift) => shift.active && (staffId === undefined || shift.staffId === staffId),
+  });
+  const leave = await leaveBetween(records, { from, to, staffId, limit: Infinity });
+  return {
+    next,
+    items: items.map((shift) => ({
+      ...shift,
+      onLeave: fallsOnLeave(shift, leave.items, timezone),
+    })),
+  };
+}
