@@ -122,5 +122,7 @@ describe("the catalogue", () => {
   it("documents its routes", async () => {
     const { paths } = await server.client().get("/openapi.json");
     expect(paths["/api/products"].post["x-role"]).toBe("manager");
+    const tab = paths["/api/tabs/{id}"].get.responses[200].content["application/json"].schema;
+    expect(tab.properties.balance).toEqual({ type: "integer" });
   });
 });

@@ -206,6 +206,8 @@ it("never gives a 500, or an error without words, for bad input", async () => {
     for (const name of Object.keys(route.query.properties)) {
       for (const bad of BAD_VALUES) await check(route, ids, { query: { ...query, [name]: bad } });
     }
+    if (route.method !== "GET" && !SIGNS_OUT.test(route.name))
+      await check(route, ids, { body: { id: { toString: 1 } } });
     if (!route.body) continue;
     const {
       approval,

@@ -26,6 +26,8 @@ interface Spec<Body, Query> {
   summary: string;
   body?: z.ZodType<Body>;
   query?: z.ZodType<Query>;
+  /** Only for the OpenAPI document. */
+  reply?: z.ZodType;
   /** For a body that is not JSON: its media types. Register a parser for them on `api.http`. */
   consumes?: string[];
   bodyLimit?: number;
@@ -127,9 +129,10 @@ export class Api {
         },
         handler: async (request, reply) => {
           const { session } = request;
+          // A body that no schema has checked is not looked at, unless it is a file.
+          if (!spec.body && !Buffer.isBuffer(request.body)) request.body = undefined;
           const call = publicCall<Path, Body, Query>(request, reply);
-          const approval =
-            spec.body && (request.body as { approval?: Approval } | undefined)?.approval;
+          const approval = (request.body as { approval?: Approval } | undefined)?.approval;
           return handler({
             ...call,
             session,
@@ -184,7 +187,7 @@ export class Api {
 
   private add(
     endpoint: Endpoint,
-    { summary, body, query, consumes, bodyLimit }: Spec<unknown, unknown>,
+    { summary, body, query, reply, consumes, bodyLimit }: Spec<unknown, unknown>,
     documented: object,
     options: Omit<RouteOptions, "method" | "url">,
   ): void {
@@ -199,6 +202,7 @@ export class Api {
         ...documented,
         summary,
         tags: path.split("/").slice(1, 2),
+        reply,
         ...(consumes && { consumes }),
         ...(body && { body }),
         ...(query && { querystring: query }),

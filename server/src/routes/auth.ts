@@ -24,18 +24,21 @@ const unlocking = z.object({
     .describe("Instead of `pin`: sealed for this device's id."),
 });
 
+/** Only failed tries are counted, so the body that anyone may have checked is kept small. */
+const UNTHROTTLED = { perMinute: false, bodyLimit: 64 * 1024 } as const;
+
 export function authRoutes(api: Api): void {
   const { context } = api;
 
   api.public(
     "POST /auth/signup",
-    { summary: "Create a venue and its owner", body: signUpSchema, perMinute: false },
+    { summary: "Create a venue and its owner", body: signUpSchema, ...UNTHROTTLED },
     ({ body, request }) => signUp(context, body, request.ip),
   );
 
   api.public(
     "POST /auth/login",
-    { summary: "Sign a device in", body: logInSchema, perMinute: false },
+    { summary: "Sign a device in", body: logInSchema, ...UNTHROTTLED },
     ({ body, request }) => logIn(context, body, request.ip),
   );
 

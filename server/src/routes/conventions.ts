@@ -1,14 +1,13 @@
 import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
-import swagger from "@fastify/swagger";
 import { LIMITS } from "@tillhouse/core/limits";
 import { notFound } from "@tillhouse/core/refusal";
 import Fastify, { type FastifyInstance } from "fastify";
-import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import type { z } from "zod";
 import type { Config } from "../config";
 import { parseInput } from "../services/validation";
+import { describeRoutes } from "./openApi";
 import { sendProblem } from "./problems";
 
 /** React Native Web writes its styles at run time, and the QR decoder is WebAssembly. */
@@ -75,19 +74,6 @@ export async function createHttp(config: Config): Promise<FastifyInstance> {
     encodings: ["gzip"],
     globalDecompression: false,
   });
-  await http.register(swagger, {
-    openapi: {
-      openapi: "3.1.0",
-      info: {
-        title: "Tillhouse API",
-        version: "1",
-        description:
-          "Money is whole pence, rates are per cent and instants are ISO 8601. `x-role` is the lowest " +
-          "role that may call a route. An error is `{ code, message, fields? }`.",
-      },
-      components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await describeRoutes(http);
   return http;
 }

@@ -3,14 +3,17 @@ import type { VenueReader } from "../infrastructure/store/VenueReader";
 import { awaitAnswer } from "../services/cards/overRest";
 import * as field from "../services/fields";
 import { billsWith, needPart } from "../services/sales/findBills";
+import { type OrderReply, orderReply } from "../services/sales/replies";
 import { orderSchema, placeOrder, replayed, sell } from "../services/sales/sell";
 import { viewOrders } from "../services/sales/views";
 import type { Api } from "./api";
 import { billsFor, byBillQuery } from "./bills";
 
-async function viewOrder(records: VenueReader, id: string): Promise<unknown> {
+async function viewOrder(records: VenueReader, id: string): Promise<OrderReply> {
   const [order, bill] = await needPart(records, "orders", id);
-  return (await viewOrders(records, bill, [order]))[0];
+  const [reply] = await viewOrders(records, bill, [order]);
+  if (!reply) throw notFound("order");
+  return reply;
 }
 
 const voiding = replayed.extend({
@@ -22,22 +25,34 @@ const voiding = replayed.extend({
 export function orderRoutes(api: Api): void {
   api.route(
     "GET /orders",
-    { role: "staff", summary: "List the orders, by bill, newest bill first", query: byBillQuery },
+    {
+      role: "staff",
+      summary: "List the orders, by bill, newest bill first",
+      reply: field.pageOf(orderReply),
+      query: byBillQuery,
+    },
     async ({ records, query }) => {
       const page = await billsFor(records, query, "orders");
-      const items: object[] = [];
+      const items: OrderReply[] = [];
       for (const bill of page.items) items.push(...(await viewOrders(records, bill)));
       return { ...page, items };
     },
   );
 
-  api.route("GET /orders/:id", { role: "staff", summary: "Read an order" }, ({ records, params }) =>
-    viewOrder(records, params.id),
+  api.route(
+    "GET /orders/:id",
+    { role: "staff", summary: "Read an order", reply: orderReply },
+    ({ records, params }) => viewOrder(records, params.id),
   );
 
   api.route(
     "POST /orders",
-    { role: "staff", summary: "Ring an order and send it to the kitchen", body: orderSchema },
+    {
+      role: "staff",
+      summary: "Ring an order and send it to the kitchen",
+      reply: orderReply,
+      body: orderSchema,
+    },
     async (call) => {
       const { id, payments = [] } = call.body;
       const order = await call.write(
@@ -45,17 +60,16 @@ export function orderRoutes(api: Api): void {
         id ? (tx) => viewOrder(tx, id) : undefined,
       );
       if (!payments.some(({ method }) => method === "card")) return order;
-      const { id: orderId } = order as { id: string };
-      const [, bill] = await needPart(call.records, "orders", orderId);
+      const [, bill] = await needPart(call.records, "orders", order.id);
       const pending = bill.payments.filter(({ status }) => status === "pending");
       await Promise.all(pending.map((each) => awaitAnswer(api.context, bill.venueId, each.id)));
-      return viewOrder(call.records, orderId);
+      return viewOrder(call.records, order.id);
     },
   );
 
   api.write(
     "POST /orders/:id/lines/:lineId/void",
-    { role: "staff", summary: "Void a sent line, or some of it", body: voiding },
+    { role: "staff", summary: "Void a sent line, or some of it", reply: orderReply, body: voiding },
     async (tx, call) => {
       const { id, lineId } = call.params;
       for (const bill of await billsWith(tx, "orders", id)) {

@@ -5,15 +5,21 @@ import { onceAnswered } from "../services/cards/overRest";
 import * as field from "../services/fields";
 import { forEachLine, lineQty } from "../services/sales/commandSchema";
 import { needPart } from "../services/sales/findBills";
+import {
+  type PaymentReply,
+  paymentReply,
+  type RefundReply,
+  refundReply,
+} from "../services/sales/replies";
 import { paymentSchema, replayed, sell, takePayment } from "../services/sales/sell";
 import { viewPayment, viewRefund } from "../services/sales/views";
 import type { Api } from "./api";
 import { billsFor, byBillQuery } from "./bills";
 
-const readPayment = async (records: VenueReader, id: string): Promise<object> =>
+const readPayment = async (records: VenueReader, id: string): Promise<PaymentReply> =>
   viewPayment(...(await needPart(records, "payments", id)));
 
-const readRefund = async (records: VenueReader, id: string): Promise<object> =>
+const readRefund = async (records: VenueReader, id: string): Promise<RefundReply> =>
   viewRefund(...(await needPart(records, "refunds", id)));
 
 const correction = replayed.extend({ reason: field.reason, approval: field.approval });
@@ -28,7 +34,12 @@ const refunding = correction.extend({
 export function paymentRoutes(api: Api): void {
   api.route(
     "GET /payments",
-    { role: "staff", summary: "List the payments, by bill, newest bill first", query: byBillQuery },
+    {
+      role: "staff",
+      summary: "List the payments, by bill, newest bill first",
+      reply: field.pageOf(paymentReply),
+      query: byBillQuery,
+    },
     async ({ records, query }) => {
       const page = await billsFor(records, query, "payments");
       return {
@@ -42,13 +53,18 @@ export function paymentRoutes(api: Api): void {
 
   api.route(
     "GET /payments/:id",
-    { role: "staff", summary: "Read a payment" },
+    { role: "staff", summary: "Read a payment", reply: paymentReply },
     ({ records, params }) => readPayment(records, params.id),
   );
 
   api.route(
     "POST /payments",
-    { role: "staff", summary: "Pay a tab, a part of one, or an order", body: paymentSchema },
+    {
+      role: "staff",
+      summary: "Pay a tab, a part of one, or an order",
+      reply: paymentReply,
+      body: paymentSchema,
+    },
     async (call) => {
       const { id } = call.body;
       const payment = await call.write(
@@ -61,7 +77,7 @@ export function paymentRoutes(api: Api): void {
 
   api.route(
     "POST /payments/:id/refund",
-    { role: "staff", summary: "Refund items or an amount", body: refunding },
+    { role: "staff", summary: "Refund items or an amount", reply: refundReply, body: refunding },
     async (call) => {
       const refund = await call.write(async (tx) => {
         const [{ id: paymentId }, { id: billId }] = await needPart(tx, "payments", call.params.id);
@@ -84,7 +100,12 @@ export function paymentRoutes(api: Api): void {
 
   api.write(
     "POST /payments/:id/reverse",
-    { role: "staff", summary: "Undo a cash or standalone-card payment", body: correction },
+    {
+      role: "staff",
+      summary: "Undo a cash or standalone-card payment",
+      reply: paymentReply,
+      body: correction,
+    },
     async (tx, call) => {
       const [{ id: paymentId }, { id: billId }] = await needPart(tx, "payments", call.params.id);
       await sell(tx, call, { type: "reversePayment", billId, paymentId, reason: call.body.reason });

@@ -15,8 +15,9 @@ function describe(error: FastifyError, request: FastifyRequest): [status: number
   if (error instanceof Refusal)
     return problem(STATUS_OF[error.kind], error.code, error.message, error.fields);
   if (error.statusCode === 413) {
-    const megabytes = request.routeOptions.bodyLimit / 1024 / 1024;
-    return problem(413, "too_large", `That is too large. The limit is ${megabytes} MB.`);
+    const kilobytes = request.routeOptions.bodyLimit / 1024;
+    const limit = kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
+    return problem(413, "too_large", `That is too large. The limit is ${limit}.`);
   }
   if (error.statusCode === 429)
     return problem(429, "too_many", "Too many requests. Wait a minute and try again.");

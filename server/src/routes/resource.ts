@@ -27,11 +27,14 @@ export function resourceRoutes<T extends Stored, Schema extends z.ZodObject>(
   { read, write, create = write, view = (record) => record }: ResourceOptions<T>,
 ): void {
   const { kind, schema } = resource;
+  const reply = schema
+    .partial()
+    .extend({ id: z.string(), venueId: z.string(), createdAt: z.string() });
   const one = `${path}/:id` as "/:id";
 
   api.route(
     `GET ${path}`,
-    { role: read, summary: `List each ${kind.noun}`, query: listQuery },
+    { role: read, summary: `List each ${kind.noun}`, reply: field.pageOf(reply), query: listQuery },
     async ({ records, query, session }) => {
       const page = await records.list(kind, { ...query, where: query.retired ? undefined : inUse });
       return { ...page, items: page.items.map((record) => view(record, session.access)) };
@@ -40,7 +43,7 @@ export function resourceRoutes<T extends Stored, Schema extends z.ZodObject>(
 
   api.route(
     `GET ${one}`,
-    { role: read, summary: `Read one ${kind.noun}` },
+    { role: read, summary: `Read one ${kind.noun}`, reply },
     async ({ records, params, session }) =>
       view(await records.need(kind, params.id), session.access),
   );
@@ -50,7 +53,7 @@ export function resourceRoutes<T extends Stored, Schema extends z.ZodObject>(
   >;
   api.route(
     `POST ${path}`,
-    { role: create, summary: `Add one ${kind.noun}`, body: creation },
+    { role: create, summary: `Add one ${kind.noun}`, reply, body: creation },
     async (call) => {
       const { id } = call.body;
       const record = await call.write(
@@ -64,14 +67,14 @@ export function resourceRoutes<T extends Stored, Schema extends z.ZodObject>(
   const patch = schema.partial() as z.ZodType as z.ZodType<Partial<z.output<Schema>>>;
   api.write(
     `PATCH ${one}`,
-    { role: write, summary: `Change one ${kind.noun}`, body: patch },
+    { role: write, summary: `Change one ${kind.noun}`, reply, body: patch },
     async (tx, { params, body, session }) =>
       view(await updateRecord(tx, resource, params.id, body), session.access),
   );
 
   api.write(
     `DELETE ${one}`,
-    { role: write, summary: `Retire one ${kind.noun}` },
+    { role: write, summary: `Retire one ${kind.noun}`, reply },
     async (tx, { params, session }) =>
       view(
         await updateRecord(tx, resource, params.id, { active: false } as object),

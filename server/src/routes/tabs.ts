@@ -4,6 +4,7 @@ import { z } from "zod";
 import * as field from "../services/fields";
 import { forEachLine, lineQty, parts } from "../services/sales/commandSchema";
 import { listTabs, needBill } from "../services/sales/findBills";
+import { tabReply, wholeTabReply } from "../services/sales/replies";
 import { openTab, replayed, sell, tabSchema } from "../services/sales/sell";
 import { viewTab, viewWholeTab } from "../services/sales/views";
 import type { Api, Endpoint } from "./api";
@@ -32,7 +33,12 @@ export function tabRoutes(api: Api): void {
   const query = field.searchQuery.extend({ status: z.enum(["open", "closed"]).optional() });
   api.route(
     "GET /tabs",
-    { role: "staff", summary: "List the tabs, open ones first", query },
+    {
+      role: "staff",
+      summary: "List the tabs, open ones first",
+      reply: field.pageOf(tabReply),
+      query,
+    },
     async ({ records, query }) => {
       const page = await listTabs(records, query);
       return { ...page, items: page.items.map(viewTab) };
@@ -41,13 +47,18 @@ export function tabRoutes(api: Api): void {
 
   api.route(
     "GET /tabs/:id",
-    { role: "staff", summary: "Read a tab" },
+    { role: "staff", summary: "Read a tab", reply: wholeTabReply },
     async ({ records, params }) => viewWholeTab(records, await needBill(records, params.id, "tab")),
   );
 
   api.route(
     "POST /tabs",
-    { role: "staff", summary: "Open a tab, or join the one on its table", body: tabSchema },
+    {
+      role: "staff",
+      summary: "Open a tab, or join the one on its table",
+      reply: wholeTabReply,
+      body: tabSchema,
+    },
     (call) => {
       const { id } = call.body;
       return call.write(
@@ -64,12 +75,16 @@ export function tabRoutes(api: Api): void {
     body: z.ZodType<Body>,
     actionsFor: (billId: string, body: Body) => BillAction | BillAction[],
   ): void {
-    api.write(endpoint as "PUT /tabs/:id", { role: "staff", summary, body }, async (tx, call) => {
-      let bill = await needBill(tx, call.params.id, "tab");
-      for (const action of [actionsFor(bill.id, call.body)].flat())
-        bill = await sell(tx, call, action);
-      return viewWholeTab(tx, bill);
-    });
+    api.write(
+      endpoint as "PUT /tabs/:id",
+      { role: "staff", summary, body, reply: wholeTabReply },
+      async (tx, call) => {
+        let bill = await needBill(tx, call.params.id, "tab");
+        for (const action of [actionsFor(bill.id, call.body)].flat())
+          bill = await sell(tx, call, action);
+        return viewWholeTab(tx, bill);
+      },
+    );
   }
 
   onTab(

@@ -3,7 +3,7 @@ import { dirname } from "node:path";
 import Sqlite from "better-sqlite3";
 import { Kysely, PostgresDialect, SqliteDialect } from "kysely";
 import { LRUCache } from "lru-cache";
-import pg from "pg";
+import type { Pool } from "pg";
 import { type Config, IN_MEMORY } from "../../config";
 import { logFailure } from "../log";
 import type { Db, Engine } from "./tables";
@@ -36,7 +36,8 @@ function sqliteDialect(path: string): SqliteDialect {
   });
 }
 
-function postgresDialect(connectionString: string): PostgresDialect {
+async function openPool(connectionString: string): Promise<Pool> {
+  const { default: pg } = await import("pg");
   // pg hands back big integers and sums as strings. Ours are pence and counters, far below 2^53.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -45,12 +46,12 @@ function postgresDialect(connectionString: string): PostgresDialect {
   pool.on("error", (error) => logFailure("An idle database connection", error));
   // A connection that drops while in use fails its query too, which is where it is reported.
   pool.on("connect", (client) => client.on("error", () => undefined));
-  return new PostgresDialect({ pool });
+  return pool;
 }
 
-export const openDatabase = (config: DatabaseConfig): Db =>
+export const openDatabase = ({ database, databaseUrl }: DatabaseConfig): Db =>
   new Kysely({
-    dialect: config.databaseUrl
-      ? postgresDialect(config.databaseUrl)
-      : sqliteDialect(config.database),
+    dialect: databaseUrl
+      ? new PostgresDialect({ pool: () => openPool(databaseUrl) })
+      : sqliteDialect(database),
   });

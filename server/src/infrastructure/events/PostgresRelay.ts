@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
-import pg from "pg";
+import type { Client } from "pg";
 import type { Db } from "../database/tables";
 import { logFailure } from "../log";
 
@@ -19,7 +19,7 @@ const RECONNECT_MS = 1000;
  */
 export class PostgresRelay {
   private readonly serverId = randomUUID();
-  private client?: pg.Client;
+  private client?: Client;
   private retry?: NodeJS.Timeout;
   private closed = false;
 
@@ -35,6 +35,7 @@ export class PostgresRelay {
   }
 
   async connect(): Promise<void> {
+    const { default: pg } = await import("pg");
     const client = new pg.Client({ connectionString: this.connectionString, keepAlive: true });
     this.client = client;
     client.on("notification", ({ payload = "{}" }) => {

@@ -1,6 +1,5 @@
 import { isIP } from "node:net";
 import type { MailSettings } from "@tillhouse/core/hardware/types";
-import { createTransport } from "nodemailer";
 import { CallFailed, type Reach, vettedAddress } from "../outbound/guard";
 
 export type MailAccount = Omit<MailSettings, "hasPassword"> & { password: string };
@@ -34,7 +33,8 @@ function explain(error: Error & { code?: string; responseCode?: number }): CallF
 }
 
 export async function sendMail(account: MailAccount, reach: Reach, letter: Letter): Promise<void> {
-  const transport = createTransport({
+  const { default: nodemailer } = await import("nodemailer");
+  const transport = nodemailer.createTransport({
     host: await vettedAddress(account.host, reach),
     port: account.port,
     tls: isIP(account.host) ? {} : { servername: account.host },

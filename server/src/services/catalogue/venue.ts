@@ -4,6 +4,7 @@ import { freeSpot } from "@tillhouse/core/venue/floorGrid";
 import { z } from "zod";
 import { randomToken } from "../../infrastructure/secrets";
 import * as field from "../fields";
+import { refuseWhileBillsAreOpen } from "../goLive";
 import { BILLS, TABLES, VENUES } from "../kinds";
 import { defineResource } from "../resources";
 
@@ -72,7 +73,9 @@ export const venues = defineResource({
       if (items.length > 0)
         throw clash("has_sales", "The currency cannot change once a live venue has sales.");
     }
-    return before.trial && !venue.trial ? { ...venue, liveAt: tx.now } : venue;
+    if (venue.trial === before.trial) return venue;
+    await refuseWhileBillsAreOpen(tx);
+    return { ...venue, liveAt: tx.now };
   },
   titleOf: ({ name }) => name,
 });

@@ -8,11 +8,11 @@ import { formatMoney } from "@tillhouse/core/money/format";
 import { unitPriceOf } from "@tillhouse/core/pricing/promotions";
 import { invalid, Refusal } from "@tillhouse/core/refusal";
 import { type Instant, wallClock } from "@tillhouse/core/time/venueTime";
-import { privateKind } from "../../infrastructure/store/kind";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Session } from "../access/sessions";
 import { loadMenu, withRetired } from "../catalogue/loadMenu";
 import { BILLS, TABLES, TICKETS, venueOf } from "../kinds";
+import { CUSTOMERS } from "../loyalty/customers";
 import { checkReferences, idTaken } from "../resources";
 import { fileAttention } from "./attention";
 import { needBill } from "./findBills";
@@ -104,7 +104,7 @@ async function checkLinks(tx: VenueTx, action: Action): Promise<void> {
     "details" in action ? action.details : "opening" in action ? action.opening : undefined;
   await checkReferences(tx, TABLES, "tableId", [details?.tableId]);
   const customerIds = [details, ...tendersOf(action)].map((each) => each?.customerId);
-  await checkReferences(tx, privateKind("customer"), "customerId", customerIds);
+  await checkReferences(tx, CUSTOMERS, "customerId", customerIds);
 }
 
 const MOVES_MONEY = new Set<Action["type"]>(["addOrder", "pay", "reversePayment"]);

@@ -6,23 +6,31 @@ import { groupBy, sumBy } from "@tillhouse/core/collections";
 import type { Ticket } from "@tillhouse/core/kitchen/types";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import { TICKETS } from "../kinds";
+import type {
+  LineReply,
+  OrderReply,
+  PaymentReply,
+  RefundReply,
+  TabReply,
+  WholeTabReply,
+} from "./replies";
 
 /* A bill as the REST API shows it: as tabs, orders, payments and refunds. */
 
-function pick<T>(record: T, ...names: (keyof T)[]): Partial<T> {
-  const picked: Partial<T> = {};
+function pick<T, K extends keyof T>(record: T, ...names: K[]): Pick<T, K> {
+  const picked = {} as Pick<T, K>;
   for (const name of names) picked[name] = record[name];
   return picked;
 }
 
-const placeOf = (bill: Bill): object => ({
+const placeOf = (bill: Bill): Pick<PaymentReply, "venueId" | "billId" | "tabId" | "orderId"> => ({
   venueId: bill.venueId,
   billId: bill.id,
   tabId: bill.kind === "tab" ? bill.id : null,
   orderId: bill.kind === "tab" ? null : (bill.orders[0]?.id ?? null),
 });
 
-export function viewPayment(payment: Payment, bill: Bill): object {
+export function viewPayment(payment: Payment, bill: Bill): PaymentReply {
   const { at: createdAt, closesTab: _closesTab, ...fields } = payment;
   const reversed = isReversed(bill, payment);
   const stands = payment.status === "succeeded" && !reversed;
@@ -39,7 +47,7 @@ export function viewPayment(payment: Payment, bill: Bill): object {
   };
 }
 
-export const viewRefund = ({ at: createdAt, ...refund }: Refund, bill: Bill): object => ({
+export const viewRefund = ({ at: createdAt, ...refund }: Refund, bill: Bill): RefundReply => ({
   ...refund,
   ...placeOf(bill),
   createdAt,
@@ -48,7 +56,7 @@ export const viewRefund = ({ at: createdAt, ...refund }: Refund, bill: Bill): ob
 function viewLine(
   { line, rows, subtotal, total }: LineFigures,
   ticket: Ticket | undefined,
-): object {
+): LineReply {
   return {
     ...pick(line, "id", "orderId", "productId", "name", "qty", "unitPrice", "modifiers"),
     ...pick(line, "note", "vatRate", "course"),
@@ -60,7 +68,7 @@ function viewLine(
   };
 }
 
-function statusOf(order: Order, lines: readonly LineFigures[], bill: Bill): string {
+function statusOf(order: Order, lines: readonly LineFigures[], bill: Bill): OrderReply["status"] {
   if (lines.every(({ line }) => line.qty === 0)) return "void";
   if (bill.status === "closed" || lines.every(({ line }) => line.paidQty >= line.qty))
     return "paid";
@@ -71,7 +79,7 @@ export async function viewOrders(
   records: VenueReader,
   bill: Bill,
   orders: readonly Order[] = bill.orders,
-): Promise<object[]> {
+): Promise<OrderReply[]> {
   const figures = figuresOf(bill);
   const byOrder = groupBy(figures.lines, ({ line }) => line.orderId);
   const tickets = await records.many(
@@ -111,7 +119,7 @@ export async function viewOrders(
   });
 }
 
-export function viewTab(bill: Bill): object {
+export function viewTab(bill: Bill): TabReply {
   const { lines: _lines, goods: _goods, parts, ...figures } = figuresOf(bill);
   return {
     ...pick(bill, "id", "venueId", "name", "number", "status", "tableId", "guests", "customerId"),
@@ -129,7 +137,7 @@ export function viewTab(bill: Bill): object {
 }
 
 /** A tab with its orders and payments. */
-export const viewWholeTab = async (records: VenueReader, bill: Bill): Promise<object> => ({
+export const viewWholeTab = async (records: VenueReader, bill: Bill): Promise<WholeTabReply> => ({
   ...viewTab(bill),
   orders: await viewOrders(records, bill),
   payments: bill.payments.map((payment) => viewPayment(payment, bill)),
