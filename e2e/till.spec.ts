@@ -16,6 +16,8 @@ import {
   unsentLine,
 } from "./support/till";
 
+type Finger = Record<"id" | "x" | "y", number>;
+
 const MONDAY_NOON = "2027-01-04T12:00:00Z";
 
 test.use({ sampleMenu: true, startTime: MONDAY_NOON });
@@ -221,4 +223,31 @@ test("a counter sale can be discounted and taken away, and the next starts clean
   await ring(till, "Chips");
   await expect(totals(till)).toHaveText("Total£4.50");
   await expect(till.getByRole("radio", { name: "Eat in" })).toBeChecked();
+});
+
+test("two thumbs can overlap, and a drag or a long press rings nothing", async ({ till }) => {
+  const session = await till.context().newCDPSession(till);
+  const touch = (type: "touchStart" | "touchMove" | "touchEnd", ...touchPoints: Finger[]) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const fingerOn = async (product: string, id: number): Promise<Finger> => {
+    const box = await tile(till, product).boundingBox();
+    return { id, x: (box?.x ?? 0) + 40, y: (box?.y ?? 0) + 40 };
+  };
+  const [left, right] = [await fingerOn("Cola", 1), await fingerOn("Chips", 2)];
+  // Sent together, so that a slow machine cannot turn them into long presses.
+  await Promise.all([
+    touch("touchStart", left),
+    touch("touchStart", left, right),
+    touch("touchEnd"),
+  ]);
+  await expect(totals(till)).toHaveText("Total£7.70");
+
+  const dragged = { ...left, y: left.y - 60 };
+  await Promise.all([touch("touchStart", left), touch("touchMove", dragged), touch("touchEnd")]);
+  await touch("touchStart", right);
+  await till.getByRole("dialog", { name: "Chips" }).waitFor();
+  await touch("touchEnd");
+  await button(till, "Close").click();
+  await tile(till, "Cola").press("Enter");
+  await expect(totals(till)).toHaveText("Total£10.90");
 });

@@ -9,6 +9,7 @@ import {
   send,
   sentLine,
   tableTile,
+  tile,
   totals,
   unsentLine,
 } from "./support/till";
@@ -21,7 +22,8 @@ test("a waiter takes a table's order, a round again and a sale with no table", a
 }) => {
   const order = phone.getByRole("button", { name: /^Order/ });
   await tableTile(phone, "4").click();
-  await ring(phone, "Pilsner", "Pilsner");
+  await tile(phone, "Pilsner").tap();
+  await tile(phone, "Pilsner").tap();
   await lineButton(phone, "Half").click();
   await category(phone, "Mains").click();
   await ring(phone, "Ribeye Steak");

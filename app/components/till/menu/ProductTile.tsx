@@ -7,17 +7,16 @@ import { groupsOf } from "@tillhouse/core/menu/ringLine";
 import type { Product, Promotion } from "@tillhouse/core/menu/types";
 import { offersOn } from "@tillhouse/core/pricing/schedule";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Pill, type PillProps } from "@/components/common/Pill";
-import { Touch } from "@/components/common/Touch";
 import { useMoney } from "@/context/currency";
 import { useCopy } from "@/sync/copy";
 import { usePad } from "../pad/store";
 import { ringProduct } from "../ringing/ring";
 import { setSearch, showInfo, useMenuView } from "./menuView";
 import { useStyles } from "./ProductTile.styles";
-import { secondaryPress } from "./secondaryPress";
+import { TileTouch } from "./TileTouch";
 
 const useUnsentCount = (productId: string): number =>
   usePad(({ pad, staffId }) => {
@@ -30,7 +29,7 @@ function Count({ productId }: { productId: string }): ReactElement | null {
   const count = useUnsentCount(productId);
   if (count === 0) return null;
   return (
-    <View aria-hidden testID={`count ${productId}`} style={styles.count}>
+    <View aria-hidden style={styles.count}>
       <AppText variant="label" tone="onAccent" tabular>
         {count}
       </AppText>
@@ -39,7 +38,10 @@ function Count({ productId }: { productId: string }): ReactElement | null {
 }
 
 export function pickProduct(product: Product): void {
-  if (useMenuView.getState().search !== "") setSearch("");
+  if (useMenuView.getState().search !== "") {
+    setSearch("");
+    Keyboard.dismiss();
+  }
   void ringProduct(product);
 }
 
@@ -82,10 +84,10 @@ export const ProductTile = memo(function ProductTile({
   const spoken = [name, price, isReduced && `usually ${money(usually)}`, flag?.label];
   return (
     <View style={styles.cell}>
-      <Touch
+      <TileTouch
         aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => pickProduct(product)}
-        {...secondaryPress("Product information", () => showInfo(id))}
+        onLongPress={() => showInfo(id)}
         pressedStyle={styles.pressed}
         style={[styles.tile, short ? styles.short : styles.tall, isDimmed && styles.dimmed]}
       >
@@ -115,7 +117,7 @@ export const ProductTile = memo(function ProductTile({
           </AppText>
           {flag && <Pill {...flag} style={[styles.pill, remaining === 0 && styles.soldOut]} />}
         </View>
-      </Touch>
+      </TileTouch>
       <Count productId={id} />
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { LastSale } from "@/components/pay/LastSale";
 import { QuickPay } from "@/components/pay/QuickPay";
-import { useActiveBillId, useSale } from "../pad/useSale";
+import { useActiveBillId, useSale, useTrailing } from "../pad/useSale";
 import { KitchenOutage } from "./KitchenOutage";
 import { useStyles } from "./Order.styles";
 import { OrderLines } from "./OrderLines";
@@ -22,12 +22,13 @@ interface OrderPaneProps {
 export function OrderPane({ compact, children }: OrderPaneProps): ReactElement | null {
   const styles = useStyles();
   const sale = useSale(useActiveBillId());
-  if (!sale) return null;
-  const { bill, unsentQty } = sale;
+  const trailing = useTrailing(sale);
+  if (!sale || !trailing) return null;
+  const { bill, unsentQty } = trailing;
   const isCounter = bill.kind === "counter";
   return (
     <View role="region" aria-label="Order" style={styles.pane}>
-      <SaleHeader sale={sale} compact={compact} />
+      <SaleHeader sale={trailing} compact={compact} />
       <OrderLines sale={sale} />
       <KitchenOutage style={styles.aboveFoot} />
       {isCounter && <LastSale compact={compact} style={styles.aboveFoot} />}

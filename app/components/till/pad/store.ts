@@ -30,11 +30,17 @@ function save(pad: OrderPad): void {
   writePreference(KEY, pad);
 }
 
+function saveEdits(): void {
+  const { pad } = usePad.getState();
+  if (pad !== saved && pad !== EMPTY_PAD) save(pad);
+}
+
 export function editPad(edit: (pad: OrderPad, staffId: string) => OrderPad): void {
   const { pad: before, staffId } = usePad.getState();
   const pad = tidyPad(edit(before, staffId), staffId, readBooks(), mint);
   usePad.setState({ pad });
-  save(pad);
+  // Opening a write takes long enough to be felt, so the tap is painted first.
+  setTimeout(saveEdits);
 }
 
 /** Runs before any screen repaints, so none ever shows a round both sent and unsent. */

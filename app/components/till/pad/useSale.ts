@@ -2,6 +2,7 @@ import type { Bill } from "@tillhouse/core/bills/types";
 import { currentBill } from "@tillhouse/core/commands/apply";
 import { activeBillId, draftFor } from "@tillhouse/core/drafts/pad";
 import { saleOf, type Sale } from "@tillhouse/core/drafts/sale";
+import { useDeferredValue } from "react";
 import { readCopy, readVenue, useCopy, useVenue, type Copy } from "@/sync/copy";
 import { usePad, type PadState } from "./store";
 
@@ -23,6 +24,12 @@ export function useSale(billId: string): Sale | undefined {
   const stored = useCopy((copy) => billIn(copy, billId));
   const draft = usePad(({ pad }) => draftFor(pad, stored?.id ?? billId));
   return saleOf(venue, stored, draft);
+}
+
+/** For what can follow a frame behind a tap's line and total. Another sale shows at once. */
+export function useTrailing(sale: Sale | undefined): Sale | undefined {
+  const trailing = useDeferredValue(sale);
+  return trailing?.billId === sale?.billId && trailing?.stored === sale?.stored ? trailing : sale;
 }
 
 export function readSale(billId: string = readActiveBillId()): Sale | undefined {

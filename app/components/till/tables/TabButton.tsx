@@ -5,7 +5,7 @@ import { AppText } from "@/components/common/AppText";
 import { Pill } from "@/components/common/Pill";
 import { Touch } from "@/components/common/Touch";
 import { useMoney } from "@/context/currency";
-import { useSale } from "../pad/useSale";
+import { useSale, useTrailing, type Sale } from "../pad/useSale";
 import { useStyles } from "./TabButton.styles";
 import { useTabFlag } from "./useTabs";
 
@@ -17,18 +17,15 @@ interface TabButtonProps {
   onPick: (billId: string) => void;
 }
 
-/** A tab's name and what is left to pay, with a flag when something there is waiting on staff. */
-export const TabButton = memo(function TabButton({
-  billId,
+function TabFace({
+  sale,
   label,
   selected,
   onPick,
-}: TabButtonProps): ReactElement | null {
+}: Omit<TabButtonProps, "billId"> & { sale: Sale }): ReactElement {
   const styles = useStyles();
   const money = useMoney();
-  const sale = useSale(billId);
   const flag = useTabFlag(sale);
-  if (!sale) return null;
   const name = label ?? (sale.stored ? billTitle(sale.stored) : saleTitle(sale.bill));
   const amount = sale.bill.lines.length > 0 && money(sale.figures.balance);
   const isPressing =
@@ -37,7 +34,7 @@ export const TabButton = memo(function TabButton({
     <Touch
       aria-label={[name, amount, isPressing && flag.label].filter(Boolean).join(", ")}
       selected={selected}
-      onPress={() => onPick(billId)}
+      onPress={() => onPick(sale.billId)}
       style={[styles.button, selected && styles.selected]}
     >
       <AppText
@@ -56,4 +53,15 @@ export const TabButton = memo(function TabButton({
       {isPressing && <Pill {...flag} />}
     </Touch>
   );
+}
+
+/** A tab's name and what is left to pay, with a flag when something there is waiting on staff. */
+export const TabButton = memo(function TabButton({
+  billId,
+  label,
+  selected,
+  onPick,
+}: TabButtonProps): ReactElement | null {
+  const sale = useTrailing(useSale(billId));
+  return sale ? <TabFace sale={sale} label={label} selected={selected} onPick={onPick} /> : null;
 });
