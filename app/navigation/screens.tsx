@@ -1,4 +1,6 @@
 import type { ComponentType } from "react";
+import { lockDevice } from "@/components/access/autoLock";
+import { ActionButton } from "@/components/common/ActionButton";
 import { deferred } from "@/components/common/deferred";
 import { LoadingRows } from "@/components/common/LoadingRows";
 import { AttentionScreen } from "@/screens/AttentionScreen";
@@ -12,7 +14,12 @@ import type { RouteName, ScreenProps } from "./routes";
 
 const loadOffice = (): Promise<typeof import("./backOffice")> => import("./backOffice");
 
-const ManageScreen = deferred(async () => (await loadOffice()).ManageScreen, <LoadingRows />);
+const ManageScreen = deferred(
+  async () => (await loadOffice()).ManageScreen,
+  <LoadingRows />,
+  // A phone locks from here, and must be able to in an outage.
+  <ActionButton label="Lock" icon="lock-closed-outline" onPress={() => lockDevice()} />,
+);
 const BookingsScreen = deferred(async () => (await loadOffice()).BookingsScreen, <LoadingRows />);
 
 /**

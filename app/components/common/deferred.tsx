@@ -9,6 +9,8 @@ import { EmptyState } from "./EmptyState";
 export function deferred<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
   placeholder: ReactNode = null,
+  /** What can still be done when the code cannot be fetched. */
+  meanwhile: ReactNode = null,
 ): ComponentType<Props> {
   const cache: { Loaded?: ComponentType<Props> } = {};
   const fetchCode = async (): Promise<typeof cache> =>
@@ -27,6 +29,7 @@ export function deferred<Props extends object>(
     return (
       <EmptyState icon="cloud-offline-outline" title="This needs a connection">
         <ActionButton label="Try again" onPress={() => setFailed(false)} />
+        {meanwhile}
       </EmptyState>
     );
   };
