@@ -1,0 +1,164 @@
+import type { RungLine } from "@tillhouse/core/bills/types";
+import { isWholeDate } from "@tillhouse/core/bookings/diary";
+import {
+  BOOKING_CHANNELS,
+  BOOKING_TYPES,
+  type Booking,
+  USUAL_MINUTES,
+} from "@tillhouse/core/bookings/types";
+import { requestFor } from "@tillhouse/core/drafts/lines";
+import { tablesInOrder } from "@tillhouse/core/drafts/tables";
+import { LIMITS } from "@tillhouse/core/limits";
+import { invalid } from "@tillhouse/core/refusal";
+import { type Instant, instantAt, wallClock, type WallClock } from "@tillhouse/core/time/venueTime";
+import type { ReactElement } from "react";
+import { saveTo } from "@/api/resources";
+import type { Field } from "@/components/form/fields";
+import { RecordForm } from "@/components/form/RecordForm";
+import { useCopy, useVenue } from "@/sync/copy";
+import { CHANNEL_NAMES, TYPE_NAMES } from "./bookingWords";
+import type { Opening } from "./dayView";
+import { PreOrderInput } from "./PreOrderInput";
+import { TablesInput } from "./TablesInput";
+
+type Details = Pick<
+  Booking,
+  "name" | "phone" | "note" | "partySize" | "durationMin" | "tableIds" | "type" | "channel"
+>;
+type Values = Details & WallClock & { depositAmount: number | null; preOrder: RungLine[] };
+
+const BLANK = {
+  name: "",
+  phone: "",
+  note: "",
+  partySize: 2,
+  durationMin: USUAL_MINUTES,
+  type: "table",
+  channel: "phone",
+} as const;
+
+interface BookingFormProps {
+  from: Booking | Opening;
+  onSaved: (booking: Booking) => void;
+  onClose: () => void;
+}
+
+export function BookingForm({ from, onSaved, onClose }: BookingFormProps): ReactElement {
+  const { timezone } = useVenue();
+  const hasTables = useCopy((copy) => tablesInOrder(copy.table).length > 0);
+  const booking = "id" in from ? from : null;
+  const { name, phone, note, partySize, durationMin, type, channel } = booking ?? BLANK;
+  const initial: Values = {
+    name,
+    phone,
+    note,
+    partySize,
+    durationMin,
+    type,
+    channel,
+    ...wallClock(from.start, timezone),
+    tableIds: from.tableIds,
+    depositAmount: booking?.depositAmount || null,
+    preOrder: booking?.preOrder ?? [],
+  };
+
+  const startOf = ({ date, time }: WallClock): Instant | null =>
+    isWholeDate(date) && time ? instantAt(date, time, timezone) : null;
+  const picksTable = (values: Values): boolean =>
+    !booking && hasTables && values.type === "table" && values.tableIds.length === 0;
+  const toBody = (values: Values): object => {
+    const { date: _date, time: _time, ...details } = values;
+    return {
+      ...details,
+      start: startOf(values),
+      tableIds: picksTable(values) ? undefined : values.tableIds,
+      depositAmount: values.depositAmount ?? 0,
+      preOrder: values.preOrder.map(requestFor),
+    };
+  };
+
+  const fields = (values: Values): Field<Values>[] => {
+    const start = startOf(values) ?? from.start;
+    const span = { start, durationMin: values.durationMin || USUAL_MINUTES };
+    return [
+      { kind: "text", name: "name", label: "Name", required: true, half: true },
+      {
+        kind: "text",
+        name: "phone",
+        label: "Phone",
+        half: true,
+        input: { inputMode: "tel", maxLength: 40 },
+      },
+      { kind: "date", name: "date", label: "Date", required: true, half: true },
+      { kind: "time", name: "time", label: "Time", required: true, half: true },
+      { kind: "number", name: "partySize", label: "Party size", required: true, half: true },
+      {
+        kind: "number",
+        name: "durationMin",
+        label: "Length",
+        suffix: "min",
+        required: true,
+        half: true,
+      },
+      hasTables && {
+        kind: "custom",
+        name: "tableIds",
+        label: "Tables",
+        hint: picksTable(values)
+          ? "Choose none to get the smallest free table that seats them."
+          : undefined,
+        render: (input) => (
+          <TablesInput
+            {...input}
+            span={span}
+            partySize={values.partySize}
+            bookingId={booking?.id}
+          />
+        ),
+      },
+      {
+        kind: "picker",
+        name: "type",
+        label: "Type",
+        half: true,
+        options: BOOKING_TYPES.map((value) => ({ value, label: TYPE_NAMES[value] })),
+      },
+      {
+        kind: "picker",
+        name: "channel",
+        label: "Booked by",
+        half: true,
+        options: BOOKING_CHANNELS.map((value) => ({ value, label: CHANNEL_NAMES[value] })),
+      },
+      {
+        kind: "money",
+        name: "depositAmount",
+        label: "Deposit",
+        hint: "You take it once the booking is saved.",
+      },
+      { kind: "text", name: "note", label: "Note", input: { maxLength: LIMITS.noteLength } },
+      !booking?.preOrderId && {
+        kind: "custom",
+        name: "preOrder",
+        label: "Pre-order",
+        render: (input) => <PreOrderInput {...input} start={start} />,
+      },
+    ];
+  };
+
+  const save = saveTo("/bookings", booking, toBody);
+  return (
+    <RecordForm<Values>
+      title={booking ? "Edit booking" : "New booking"}
+      saveLabel="Save booking"
+      savedMessage={null}
+      initial={initial}
+      fields={fields}
+      onSave={async (values, context) => {
+        if (!startOf(values)) throw invalid("date", "Check the year.");
+        onSaved((await save(values, context)) as Booking);
+      }}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { takesTables } from "@tillhouse/core/bookings/status";
+import { overlaps } from "@tillhouse/core/bookings/tables";
+import { type Booking, USUAL_MINUTES } from "@tillhouse/core/bookings/types";
+import { countOf } from "@tillhouse/core/countOf";
+import { tablesInOrder, tabsByTable } from "@tillhouse/core/drafts/tables";
+import { addDays, instantAt, type TimeOfDay, wallClock } from "@tillhouse/core/time/venueTime";
+import type { Table } from "@tillhouse/core/venue/types";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { Column, Row } from "@/components/common/Flex";
+import { TimeField } from "@/components/common/TimeField";
+import { FloorPlan } from "@/components/tabs/FloorPlan";
+import { TableTile, type TableTileProps } from "@/components/till/tables/TableTile";
+import { useCopy, useVenue } from "@/sync/copy";
+import { useNow } from "@/sync/time";
+import type { DayViewProps } from "./dayView";
+import { styles } from "./TableMap.styles";
+import { useToday } from "./useBookings";
+
+/** Which tables could take a party at a given time, for a booking's usual length. */
+export function TableMap({ date, bookings, onOpen, onNew }: DayViewProps): ReactElement {
+  const { timezone, dayCutOff } = useVenue();
+  const now = useNow(60_000);
+  const isToday = date === useToday();
+  const tables = tablesInOrder(useCopy((copy) => copy.table));
+  const tabs = tabsByTable(useCopy((copy) => copy.bill));
+  const [chosen, setChosen] = useState<TimeOfDay>();
+  const usual = isToday ? wallClock(now, timezone).time : "19:00";
+  const time = chosen || usual;
+  const start = instantAt(time < dayCutOff ? addDays(date, 1) : date, time, timezone);
+  const span = { start, durationMin: USUAL_MINUTES };
+  const isNow = isToday && time === usual;
+
+  const bookingAt = ({ id }: Table): Booking | undefined =>
+    bookings.find(
+      (each) => each.tableIds.includes(id) && takesTables(each) && overlaps(span, each),
+    );
+  const stateOf = (table: Table): Pick<TableTileProps, "look" | "detail" | "flag"> => {
+    const booking = bookingAt(table);
+    if (isNow && tabs.has(table.id)) return { look: "open", detail: "In use" };
+    if (!booking) return { look: "free", detail: countOf(table.seats, "seat") };
+    return { look: "booked", detail: wallClock(booking.start, timezone).time, flag: booking.name };
+  };
+  const free = tables.filter((table) => stateOf(table).look === "free");
+
+  return (
+    <Column grow gap="md">
+      <Row gap="md" style={styles.summary}>
+        <View style={styles.time}>
+          <TimeField label="Free at" value={chosen ?? usual} onChange={setChosen} />
+        </View>
+        <AppText tone="muted" grow style={styles.count}>
+          {free.length} of {tables.length} free for two hours
+        </AppText>
+      </Row>
+      <FloorPlan
+        tables={tables}
+        renderTable={(table, { width, height }) => {
+          const booking = bookingAt(table);
+          return (
+            <TableTile
+              label={table.label}
+              {...stateOf(table)}
+              style={[styles.table, width === height && styles.round]}
+              onPress={() => (booking ? onOpen(booking) : onNew({ start, tableIds: [table.id] }))}
+            />
+          );
+        }}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,78 @@
+import { refundDue } from "@tillhouse/core/bills/refunds";
+import type { Bill } from "@tillhouse/core/bills/types";
+import type { Booking, BookingStatus } from "@tillhouse/core/bookings/types";
+import type { Problem } from "@tillhouse/core/refusal";
+import { api } from "@/api/client";
+import { written } from "@/api/resources";
+import { askApproval } from "@/components/access/askApproval";
+import { askToConfirm } from "@/components/common/askToConfirm";
+import { attempt } from "@/components/pay/attempt";
+import { refund } from "@/components/pay/corrections/refund";
+import { sayMoney } from "@/components/pay/paymentWords";
+import { readCopy } from "@/sync/copy";
+
+const change = ({ id }: Booking, body: object): Promise<Booking> =>
+  written(api.patch<Booking>(`/bookings/${id}`, body));
+
+/** What a status will do to the guest's money, if anything. */
+function warningFor(booking: Booking, status: BookingStatus): string {
+  const { depositState, depositPaid, holdStatus, holdAmount, billId, preAuthId } = booking;
+  const deposit = depositState === "paid" && `The ${sayMoney(depositPaid)} deposit`;
+  const hold = holdStatus === "held" && `The ${sayMoney(holdAmount)} card hold`;
+  const byHand = readCopy().bill[billId ?? ""]?.holds.some(
+    ({ id, route }) => id === preAuthId && route === "standalone",
+  );
+  const outcomes: Partial<Record<BookingStatus, (string | false | undefined)[]>> = {
+    no_show: [
+      deposit && `${deposit} is kept.`,
+      hold && `${hold} is charged.`,
+      hold && byHand && "Complete it on the card machine first.",
+    ],
+    cancelled: [
+      deposit && `${deposit} waits for a manager to refund or keep it.`,
+      hold && `${hold} is released.`,
+      hold && byHand && "Cancel it on the card machine too.",
+    ],
+  };
+  return (outcomes[status] ?? []).filter(Boolean).join(" ");
+}
+
+export const setStatus = (booking: Booking, status: BookingStatus): Promise<boolean> =>
+  attempt(`booking ${booking.id}`, async () => {
+    const message = warningFor(booking, status);
+    const action = status === "no_show" ? "Mark as a no-show" : "Cancel the booking";
+    if (message && !(await askToConfirm({ title: `${action}?`, message, action, cancel: "Back" })))
+      return false;
+    await change(booking, { status });
+  });
+
+/** Opens the party's tab, and passes on its id. */
+export const seat = (booking: Booking, onSeated: (billId: string) => void): Promise<boolean> =>
+  attempt(`booking ${booking.id}`, async () => {
+    const seated = await change(booking, { status: "seated" }).catch(async (error: Problem) => {
+      if (error.code !== "table_taken") throw error;
+      const joinTab = await askToConfirm({
+        title: "Join the tab on their table?",
+        message: `${error.message} If that is another party’s, give this booking another table.`,
+        action: "Join that tab",
+        tone: "accent",
+      });
+      return joinTab ? change(booking, { status: "seated", joinTab }) : null;
+    });
+    if (seated?.billId) onSeated(seated.billId);
+  });
+
+export const refundDeposit = (bill: Bill): Promise<boolean> =>
+  refund(bill, { amount: refundDue(bill) }, ["Booking cancelled", "Taken in error"]);
+
+export const keepDeposit = ({ id, depositPaid }: Booking): Promise<boolean> =>
+  attempt(`booking ${id}`, async () => {
+    const granted = await askApproval({
+      title: `Keep the ${sayMoney(depositPaid)} deposit`,
+      detail: "It becomes one of today’s sales.",
+      reasons: [],
+    });
+    if (!granted) return false;
+    const decision = { outcome: "keep", approval: granted.approval };
+    await written(api.post(`/bookings/${id}/deposit/decision`, decision));
+  });

@@ -1,0 +1,31 @@
+import { byStart } from "@tillhouse/core/bookings/diary";
+import type { Booking } from "@tillhouse/core/bookings/types";
+import { businessDate, type CalendarDate } from "@tillhouse/core/time/venueTime";
+import { useEffect, useEffectEvent } from "react";
+import { type Fetched, usePagedList } from "@/api/resources";
+import { useCopy, useVenue } from "@/sync/copy";
+import { useNow } from "@/sync/time";
+
+export const useToday = (): CalendarDate => businessDate(useNow(60_000), useVenue());
+
+/** A list from the server, asked for again whenever any booking changes. */
+export function useListedBookings(path: string | null, all = false): Fetched<Booking[]> {
+  const kept = useCopy((copy) => copy.booking);
+  const listed = usePagedList<Booking>(path, { all });
+  const refresh = useEffectEvent((_changed: unknown) => listed.data && listed.retry());
+  useEffect(() => void refresh(kept), [kept]);
+  return listed;
+}
+
+/** Today's come from the device's copy, so they are there offline too. */
+export function useDayBookings(date: CalendarDate | null): Fetched<Booking[]> {
+  const venue = useVenue();
+  const isToday = date === useToday();
+  const kept = useCopy((copy) => copy.booking);
+  const listed = useListedBookings(isToday || !date ? null : `/bookings?date=${date}`, true);
+  if (!isToday) return listed;
+  return {
+    ...listed,
+    data: byStart(kept).filter(({ start }) => businessDate(start, venue) === date),
+  };
+}

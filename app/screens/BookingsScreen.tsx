@@ -1,0 +1,167 @@
+import { byStart } from "@tillhouse/core/bookings/diary";
+import { awaitsDepositDecision, isCalledOff } from "@tillhouse/core/bookings/status";
+import type { Booking } from "@tillhouse/core/bookings/types";
+import { sumBy } from "@tillhouse/core/collections";
+import { countOf } from "@tillhouse/core/countOf";
+import { tablesInOrder } from "@tillhouse/core/drafts/tables";
+import {
+  businessDate,
+  type CalendarDate,
+  formatDate,
+  instantAt,
+  toInstant,
+} from "@tillhouse/core/time/venueTime";
+import { useState, type ReactElement } from "react";
+import { withQuery } from "@/api/resources";
+import { BookingForm } from "@/components/bookings/BookingForm";
+import { BookingList } from "@/components/bookings/BookingList";
+import { BookingSheet } from "@/components/bookings/BookingSheet";
+import { DayPicker } from "@/components/bookings/DayPicker";
+import type { Opening } from "@/components/bookings/dayView";
+import { askMoney } from "@/components/bookings/MoneySheet";
+import { TableMap } from "@/components/bookings/TableMap";
+import { Timeline } from "@/components/bookings/Timeline";
+import { useDayBookings, useListedBookings, useToday } from "@/components/bookings/useBookings";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Column, Row } from "@/components/common/Flex";
+import { Notice } from "@/components/common/Notice";
+import { Page } from "@/components/common/Page";
+import { PageHeader } from "@/components/common/PageHeader";
+import { SearchBox } from "@/components/common/SearchBox";
+import { Segments } from "@/components/common/Segments";
+import { showToast } from "@/components/common/toast";
+import { Loaded } from "@/components/office/Loaded";
+import { showChoice } from "@/components/till/ringing/saleActions";
+import { useDebounced } from "@/hooks/useDebounced";
+import { useLayout } from "@/hooks/useLayout";
+import type { ScreenProps } from "@/navigation/routes";
+import { useCopy, useVenue } from "@/sync/copy";
+import { serverNow } from "@/sync/time";
+import { styles } from "./BookingsScreen.styles";
+
+const VIEWS = [
+  { value: "timeline", label: "Timeline" },
+  { value: "list", label: "List" },
+  { value: "map", label: "Table map" },
+] as const;
+type ViewName = (typeof VIEWS)[number]["value"];
+
+const QUARTER_MS = 15 * 60_000;
+
+function summaryOf(date: CalendarDate, bookings: readonly Booking[] | undefined): string {
+  const day = formatDate(date, "ddd D MMM");
+  const standing = bookings?.filter((booking) => !isCalledOff(booking));
+  if (!standing) return day;
+  const guests = sumBy(standing, ({ partySize }) => partySize);
+  return `${day} · ${countOf(standing.length, "booking")} · ${countOf(guests, "guest")}`;
+}
+
+export function BookingsScreen({ navigation }: ScreenProps<"Bookings">): ReactElement {
+  const { phone } = useLayout();
+  const venue = useVenue();
+  const today = useToday();
+  const kept = useCopy((copy) => copy.booking);
+  const hasTables = useCopy((copy) => tablesInOrder(copy.table).length > 0);
+  const [picked, setPicked] = useState<CalendarDate | null>(null);
+  const [chosenView, setView] = useState<ViewName>("timeline");
+  const [typed, setTyped] = useState("");
+  const [openId, setOpenId] = useState("");
+  const [editing, setEditing] = useState<Booking | Opening | null>(null);
+
+  const date = picked ?? today;
+  const search = useDebounced(typed.trim());
+  const day = useDayBookings(date);
+  const found = useListedBookings(search ? withQuery("/bookings", { search, from: today }) : null);
+  const listed = search ? found : day;
+  const opened = kept[openId] ?? listed.data?.find(({ id }) => id === openId);
+  const views = VIEWS.filter(({ value }) => !phone || value !== "timeline");
+  const view = search || !hasTables || (phone && chosenView === "timeline") ? "list" : chosenView;
+  const unsettled = byStart(kept).find(awaitsDepositDecision);
+
+  const open = ({ id }: Booking): void => setOpenId(id);
+  const goTo = (next: CalendarDate): void => setPicked(next === today ? null : next);
+  const startNew = (): void => {
+    const soon = toInstant(Math.ceil(serverNow() / QUARTER_MS) * QUARTER_MS);
+    setEditing({ start: picked ? instantAt(date, "19:00", venue.timezone) : soon, tableIds: [] });
+  };
+  const showSaved = (booking: Booking): void => {
+    goTo(businessDate(booking.start, venue));
+    showToast(`Saved ${booking.name}’s booking`);
+    if (openId === "" && booking.depositAmount > 0) void askMoney(booking, "deposit");
+  };
+  const leaveFor = (route: "Till" | "Bill", billId: string): void => {
+    setOpenId("");
+    if (route === "Bill") return navigation.navigate("Bill", { billId });
+    showChoice({ billId });
+    navigation.navigate("Till");
+  };
+
+  const searchBox = (
+    <SearchBox
+      placeholder="Name or phone"
+      value={typed}
+      onChange={setTyped}
+      style={!phone && styles.search}
+    />
+  );
+  const Controls = phone ? Column : Row;
+  return (
+    <Page>
+      <PageHeader title="Bookings" subtitle={summaryOf(date, day.data)}>
+        {!phone && searchBox}
+        <ActionButton
+          label={phone ? "New" : "New booking"}
+          aria-label="New booking"
+          icon="add"
+          weight="filled"
+          size="medium"
+          onPress={startNew}
+        />
+      </PageHeader>
+      {phone && searchBox}
+      {!search && (
+        <Controls spread>
+          <DayPicker date={date} today={today} onChange={goTo} />
+          {hasTables && (
+            <Segments
+              label="View"
+              options={views}
+              value={view}
+              onChange={setView}
+              style={!phone && styles.views}
+            />
+          )}
+        </Controls>
+      )}
+      {unsettled && (
+        <Notice
+          tone="warning"
+          message={`${unsettled.name} cancelled, and their deposit is not settled.`}
+        >
+          <ActionButton label="Settle" onPress={() => open(unsettled)} />
+        </Notice>
+      )}
+      <Loaded from={listed}>
+        {(bookings) => {
+          if (view === "list")
+            return <BookingList bookings={bookings} dated={!!search} onOpen={open} />;
+          const DayView = view === "map" ? TableMap : Timeline;
+          return <DayView date={date} bookings={bookings} onOpen={open} onNew={setEditing} />;
+        }}
+      </Loaded>
+      {editing ? (
+        <BookingForm from={editing} onSaved={showSaved} onClose={() => setEditing(null)} />
+      ) : (
+        opened && (
+          <BookingSheet
+            booking={opened}
+            onEdit={() => setEditing(opened)}
+            onTab={(billId) => leaveFor("Till", billId)}
+            onBill={(billId) => leaveFor("Bill", billId)}
+            onClose={() => setOpenId("")}
+          />
+        )
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,133 @@
+import type { Page } from "@playwright/test";
+import { NETWORK_ERRORS } from "./support/guard";
+import { expectAccessible, screenshots } from "./support/looks";
+import { cutNetwork } from "./support/outage";
+import { expect, test } from "./support/test";
+import { button, sentLine, totals } from "./support/till";
+
+// A Friday, at ten past six in London.
+test.use({ sampleMenu: true, startTime: "2026-07-10T17:10:00Z" });
+
+const at = (time: string): string => `2026-07-10T${time}:00+01:00`;
+const sheet = (page: Page, name: string) => page.getByRole("dialog", { name, exact: true });
+const bar = (page: Page, table: string, name: string) =>
+  page.getByRole("group", { name: table, exact: true }).getByRole("button", { name });
+
+async function fillBooking(page: Page, name: string, time: string, table: string) {
+  await button(page, "New booking").click();
+  const form = sheet(page, "New booking");
+  await form.getByLabel("Name").fill(name);
+  await form.getByLabel("Time").fill(time);
+  await form.getByRole("button", { name: `Table ${table},` }).click();
+  return form;
+}
+
+test("acceptance 9: Booking clash @acceptance", async ({ api, guard, till }) => {
+  guard.allow(/status of 409/);
+  await till.getByRole("tab", { name: "Bookings" }).click();
+  await button(await fillBooking(till, "Priya Shah", "19:00", "4"), "Save booking").click();
+  await expect(bar(till, "Table 4", "Priya Shah, 2 guests, 19:00–21:00")).toBeVisible();
+
+  const form = await fillBooking(till, "Tom Reed", "20:00", "4");
+  await form.getByLabel("Deposit").fill("20");
+  await button(form, "Save booking").click();
+  await expect(form.getByRole("alert")).toHaveText(
+    /That clashes with Priya Shah’s booking: Table 4 is taken 19:00–21:00\./,
+  );
+  await screenshots(till, "booking-form");
+  expect(await api.list("/bookings")).toHaveLength(1);
+  expect((await api.get("/reports/sales?from=2026-07-10&to=2026-07-10")).byMethod).toEqual({
+    cash: 0,
+    card: 0,
+    online: 0,
+  });
+
+  await form.getByLabel("Time").fill("21:00");
+  await button(form, "Save booking").click();
+  await button(sheet(till, "Take a deposit"), "Cash £20.00").click();
+  await bar(till, "Table 4", "Tom Reed").click();
+  await button(till, "Cancel booking").click();
+  await button(till, "Cancel the booking").click();
+  await button(till, "Refund the deposit").click();
+  await button(till, "Booking cancelled").click();
+  await till.keyboard.type("1234");
+  await expect(sheet(till, "Tom Reed").getByText("£20.00 deposit refunded")).toBeVisible();
+});
+
+test("a booking with a deposit and a pre-order is seated onto its tab", async ({ api, till }) => {
+  await till.getByRole("tab", { name: "Bookings" }).click();
+  const form = await fillBooking(till, "Grace Okafor", "18:30", "5");
+  await form.getByLabel("Deposit").fill("10");
+  await button(form, "Add to the pre-order").click();
+  await sheet(till, "Add to the pre-order").getByPlaceholder("Search").fill("fish");
+  await till.getByRole("radio", { name: /Fish & Chips/ }).click();
+  await button(form, "Fish & Chips: more").click();
+  await screenshots(till, "booking-pre-order");
+  await button(form, "Save booking").click();
+  await button(till, "Card £10.00").click();
+  await till.getByRole("button", { name: /^Approved/ }).click();
+
+  await bar(till, "Table 5", "Grace Okafor").click();
+  await expect(sheet(till, "Grace Okafor").getByText("£10.00 deposit paid")).toBeVisible();
+  await expectAccessible(till);
+  await screenshots(till, "booking");
+  await button(till, "Seat").click();
+  await expect(sentLine(till, "2 Fish & Chips")).toBeVisible();
+  await expect(totals(till)).toContainText("£23.00");
+  await screenshots(till, "booking-seated");
+  const firedAt = async () => (await api.get("/sync")).records.ticket[0].lines[0].firedAt;
+  expect(await firedAt()).toBeNull();
+  await button(till, "Fire mains").click();
+  await expect.poll(firedAt).not.toBeNull();
+});
+
+test("the day shows as a timeline, a list and a map, offline too", async ({ api, guard, till }) => {
+  const tables = await api.list("/tables");
+  const book = (name, partySize, time, durationMin, labels, rest = {}) => {
+    const tableIds = tables.filter(({ label }) => labels.includes(label)).map(({ id }) => id);
+    return api.post("/bookings", {
+      name,
+      partySize,
+      start: at(time),
+      durationMin,
+      tableIds,
+      ...rest,
+    });
+  };
+  await book("Omar Haddad", 2, "12:30", 90, ["1"], { status: "completed" });
+  await book("Elena Petrova", 4, "17:15", 105, ["2"], { status: "seated" });
+  await book("Jack Wilson", 2, "19:40", 80, ["3"], { depositAmount: 2000, status: "pending" });
+  await book("Harbour Rowing Club annual dinner", 14, "19:00", 210, ["11", "12"], {
+    type: "function",
+  });
+  await book("Mei Tanaka", 4, "19:30", 120, ["5"], { note: "High chair", phone: "07700 900123" });
+  await book("Lucas Silva", 2, "13:00", 120, ["7"], { status: "no_show" });
+  await book("Hannah Berg", 2, "19:00", 120, ["7"], { start: "2026-07-24T18:00:00Z" });
+
+  await till.getByRole("tab", { name: "Bookings" }).click();
+  await expect(till.getByText("Fri 10 Jul · 5 bookings · 26 guests")).toBeVisible();
+  const [short, long] = await Promise.all([
+    bar(till, "Table 3", "Jack").boundingBox(),
+    bar(till, "Table 5", "Mei").boundingBox(),
+  ]);
+  const minute = long.width / 120;
+  expect(short.width / minute).toBeCloseTo(80, 0);
+  expect((short.x - long.x) / minute).toBeCloseTo(10, 0);
+  await expectAccessible(till);
+  await screenshots(till, "bookings");
+
+  await till.getByPlaceholder("Name or phone").fill("berg");
+  await expect(till.getByRole("button", { name: /Hannah Berg.*Fri 24 Jul/ })).toBeVisible();
+  await till.getByPlaceholder("Name or phone").clear();
+
+  guard.allow(NETWORK_ERRORS);
+  await cutNetwork(till);
+  await till.getByRole("radio", { name: "List" }).click();
+  await expect(till.getByRole("button", { name: /Lucas Silva.*No-show/ })).toBeVisible();
+  await screenshots(till, "bookings-list");
+  await till.getByRole("radio", { name: "Table map" }).click();
+  await expect(till.getByText("7 of 12 free for two hours")).toBeVisible();
+  await screenshots(till, "bookings-map");
+  await till.getByLabel("Free at").fill("21:30");
+  await expect(till.getByText("10 of 12 free for two hours")).toBeVisible();
+});
