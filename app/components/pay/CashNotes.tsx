@@ -12,7 +12,8 @@ interface CashNotesProps {
   due: Pence;
   disabled?: boolean;
   style?: ViewStyle;
-  onTake: (tendered: Pence) => unknown;
+  /** With no note, it is the exact money at that moment. */
+  onTake: (note?: Pence) => unknown;
 }
 
 /** The exact money and the next likely notes. One tap takes it. */
@@ -21,7 +22,7 @@ export function CashNotes({ due, disabled, style, onTake }: CashNotesProps): Rea
   const look = { tone: "accent", size: "large", disabled } as const;
   return (
     <Row role="group" aria-label="Cash" style={style}>
-      <ActionButton {...look} label="Exact cash" style={styles.wider} onPress={() => onTake(due)} />
+      <ActionButton {...look} label="Exact cash" style={styles.wider} onPress={() => onTake()} />
       {likelyTenders(due).map((note, place) => {
         const label = formatMoneyShort(note, currency);
         return (

@@ -58,7 +58,7 @@ export function TenderPad({ tender }: { tender: Tendering }): ReactElement {
           due={tender.exact}
           disabled={tender.left === 0}
           style={guard}
-          onTake={tender.take}
+          onTake={(note) => tender.take(note ?? tender.exact)}
         />
       )}
       {blocked && <Notice tone="warning" message={blocked} />}
