@@ -7,11 +7,21 @@ import { answerCard } from "./answerCard";
 import { useIsUnknown } from "./card/TerminalWait";
 import { partPaidBy } from "./paymentWords";
 
-interface PendingCardsProps { bill: Bill; part?: number; onUnpaid?: () => unknown }
+interface PendingCardsProps {
+  bill: Bill;
+  part?: number;
+  onUnpaid?: () => unknown;
+}
 
-function PendingCard({ bill, payment, onUnpaid }: PendingCardsProps & { payment: Payment }): ReactElement {
+function PendingCard({
+  bill,
+  payment,
+  onUnpaid,
+}: PendingCardsProps & { payment: Payment }): ReactElement {
   const amount = useMoney()(payment.amount + payment.tip);
   const needsAnswer = useIsUnknown(payment.id) || payment.route === "standalone";
+  if (payment.method === "online")
+    return <Notice tone="warning" message={`${amount} is being paid online`} />;
   return (
     <Notice
       tone="warning"
