@@ -132,3 +132,8 @@ describe("one part", () => {
     expect([cardHolder(tab.bill(), 2), cardHolder(tab.bill())]).toEqual([null, null]);
   });
 });
+
+test("a web order's receipt never shows the card of the number that was typed", () => {
+  const bill = (kind) => testTill().open({ kind, customerId: "ada" }).bill();
+  expect([cardHolder(bill("tab")), cardHolder(bill("web"))]).toEqual(["ada", null]);
+});

@@ -86,6 +86,16 @@ describe("exactly once", () => {
     expect((await attentionOf(venue)).map(({ id }) => id)).toEqual([commands[1]!.id]);
   });
 
+  it("keeps the cash and lines of a sale that it cannot read", async () => {
+    const venue = await server.signUp();
+    const product = { ...(await venue.addProduct(890)), name: "x".repeat(201) };
+    await venue.act(cashSale(venue, product), { ...QUEUED, ...sealedBy(venue) });
+    const [item] = await attentionOf(venue);
+    expect(item.message).toMatch(/£8\.90.*action\.order\.lines\.0\.name/);
+    expect(item.unreadable).toContain(product.id);
+    expect(item.unreadable).not.toContain("sealedPin");
+  });
+
   it("applies nothing from a device that has not seen a restore", async () => {
     const venue = await server.signUp();
     const commands = [venue.command(cashSale(venue, await venue.addProduct(500)))];

@@ -64,9 +64,9 @@ it("refuses a database from a newer version before it backs up or changes anythi
   expect(backUp).not.toHaveBeenCalled();
 });
 
-it.runIf(!onPostgres)(
-  "refuses a sale clearly when the disk is full, and takes it once there is room",
-  async () => {
+// SQLite can be given a size limit, which it reports exactly as it does a full disk.
+if (!onPostgres)
+  it("refuses a sale clearly when the disk is full, and takes it once there is room", async () => {
     const own = await ownServer();
     const { db } = own.app.context;
     const venue = await own.signUp();
@@ -90,8 +90,7 @@ it.runIf(!onPostgres)(
     expect((await sql`pragma integrity_check`.execute(db)).rows).toEqual([
       { integrity_check: "ok" },
     ]);
-  },
-);
+  });
 
 describe("jobs", () => {
   async function setUp(type: Omit<JobType<null, string>, "kind">) {

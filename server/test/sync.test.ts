@@ -126,30 +126,31 @@ describe("GET /events", () => {
   });
 });
 
-it.runIf(onPostgres)("two servers share events, the menu and sign-outs", async () => {
-  const second = await startServer(server.config, { clock: () => server.now });
-  onTestFinished(() => second.close());
-  const venue = await server.signUp();
-  const till = await venue.hire("staff");
-  const product = await venue.addProduct(500);
-  const ringOnSecond = async () => {
-    const payload = { channel: "till", lines: [{ productId: product.id, qty: 1 }] };
-    const reply = await second.http.inject({
-      method: "POST",
-      url: "/api/orders",
-      payload,
-      headers: { authorization: `Bearer ${till.token}` },
-    });
-    return reply.json().total ?? reply.statusCode;
-  };
-  expect(await ringOnSecond()).toBe(500);
-  const events = await follow(second.url, till.token);
-  await events.next();
-  await venue.patch(`/products/${product.id}`, { price: 600 });
-  expect((await events.next())!.records.product).toMatchObject([{ price: 600 }]);
-  expect(await ringOnSecond()).toBe(600);
-  await events.next();
-  await venue.delete(`/staff/${till.signedIn.staff.id}`);
-  expect(await events.next()).toBeUndefined();
-  expect(await ringOnSecond()).toBe(401);
-});
+if (onPostgres)
+  it("two servers share events, the menu and sign-outs", async () => {
+    const second = await startServer(server.config, { clock: () => server.now });
+    onTestFinished(() => second.close());
+    const venue = await server.signUp();
+    const till = await venue.hire("staff");
+    const product = await venue.addProduct(500);
+    const ringOnSecond = async () => {
+      const payload = { channel: "till", lines: [{ productId: product.id, qty: 1 }] };
+      const reply = await second.http.inject({
+        method: "POST",
+        url: "/api/orders",
+        payload,
+        headers: { authorization: `Bearer ${till.token}` },
+      });
+      return reply.json().total ?? reply.statusCode;
+    };
+    expect(await ringOnSecond()).toBe(500);
+    const events = await follow(second.url, till.token);
+    await events.next();
+    await venue.patch(`/products/${product.id}`, { price: 600 });
+    expect((await events.next())!.records.product).toMatchObject([{ price: 600 }]);
+    expect(await ringOnSecond()).toBe(600);
+    await events.next();
+    await venue.delete(`/staff/${till.signedIn.staff.id}`);
+    expect(await events.next()).toBeUndefined();
+    expect(await ringOnSecond()).toBe(401);
+  });

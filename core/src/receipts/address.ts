@@ -20,6 +20,8 @@ export function receiptOwner(bill: Bill, part?: number): string | null {
  * also name the customer before the page shows their card.
  */
 export function cardHolder(bill: Bill, part?: number, claimed?: string): string | null {
+  // A web customer only typed the phone number, which may be someone else's.
+  if (bill.kind === "web") return null;
   const owner = receiptOwner(bill, part);
   return bill.parts.length === 0 || claimed === owner ? owner : null;
 }

@@ -18,6 +18,8 @@ export interface Attention extends Stored {
   otherBillId: string | null;
   /** The refused command, whole, so that nothing it recorded is lost. */
   command: Command | null;
+  /** In place of `command`, the text of one that the server could not read. */
+  unreadable?: string;
   decision: {
     choice: (typeof ATTENTION_DECISIONS)[number];
     note: string;

@@ -11,7 +11,7 @@ import { openTabsAt } from "./findBills";
 
 type Choice = NonNullable<Attention["decision"]>["choice"];
 type Filing = Pick<Attention, "kind" | "message"> &
-  Partial<Pick<Attention, "id" | "code" | "billId" | "otherBillId" | "command">>;
+  Partial<Pick<Attention, "id" | "code" | "billId" | "otherBillId" | "command" | "unreadable">>;
 
 /** Puts something on the list. One whose id is already there, even decided, is left as it is. */
 export async function fileAttention(tx: VenueTx, filing: Filing): Promise<Attention> {

@@ -5,7 +5,6 @@ import type { Action, Command } from "@tillhouse/core/commands/types";
 import { clash, forbidden, notFound, Refusal } from "@tillhouse/core/refusal";
 import type { Attention } from "@tillhouse/core/sync/attention";
 import type { BatchReply, CommandResult, SentCommand } from "@tillhouse/core/sync/protocol";
-import { z } from "zod";
 import { isOutage } from "../../infrastructure/database/errors";
 import { prepared } from "../../infrastructure/database/prepared";
 import type { Tables } from "../../infrastructure/database/tables";
@@ -16,26 +15,19 @@ import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { checkApproval } from "../access/pins";
 import { actorOf, type Session } from "../access/sessions";
 import type { Context } from "../context";
-import * as field from "../fields";
 import { STAFF, venueOf } from "../kinds";
 import { parseInput, STATUS_OF } from "../validation";
 import { fileAttention } from "./attention";
 import { checkAndRun } from "./checkSale";
 import { commandSchema } from "./commandSchema";
 import type { ServerCommand } from "./runCommand";
+import { fileUnreadable, turnAway, type Unreadable } from "./unreadable";
 
 /** A command after the checks that happen outside the write. */
 interface Arrival {
   command: ServerCommand;
   /** Why its approval failed. That matters only if the command turns out to be new. */
   refusal?: Refusal;
-}
-
-/** One that does not fit the schema, and what could be made out of it. */
-interface Unreadable {
-  id: string;
-  isSale: boolean;
-  refusal: Refusal;
 }
 
 const selectOutcomes = prepared((db, { venueId, id }: { venueId: string; id: string }) =>
@@ -71,11 +63,6 @@ const refused = (id: string, { kind, code, message, fields }: Refusal): CommandR
   problem: { code, message, fields },
 });
 
-const envelope = z
-  .object({ id: field.id, venueId: field.id, committed: z.boolean() })
-  .partial()
-  .catch({});
-
 async function admit(
   context: Context,
   session: Session,
@@ -85,19 +72,13 @@ async function admit(
   try {
     sent = parseInput(commandSchema, raw);
   } catch (error) {
-    const { id = "", venueId, committed } = envelope.parse(raw);
-    return {
-      id,
-      isSale: id !== "" && venueId === session.venueId && committed === true,
-      refusal: asRefusal(error),
-    };
+    return turnAway(raw, session.venueId, asRefusal(error));
   }
   const { approval, ...command } = {
     ...sent,
     resent: sent.resent && sent.at <= context.identity.epochBegan,
   };
-  if (command.venueId !== session.venueId)
-    return { id: command.id, isSale: false, refusal: notFound("venue") };
+  if (command.venueId !== session.venueId) return turnAway(raw, session.venueId, notFound("venue"));
   if (!approval) return { command };
   const earlier = await selectOutcomes(context.db, command);
   if (earlier.some(({ outcome }) => outcome !== "declined")) return { command };
@@ -167,9 +148,9 @@ function fileRefusal(
   tx: VenueTx,
   id: string,
   { code, message }: Pick<Refusal, "code" | "message">,
-  command: Command | null,
+  command: Command,
 ): Promise<Attention> {
-  const billId = command && "billId" in command.action ? command.action.billId : null;
+  const billId = "billId" in command.action ? command.action.billId : null;
   return fileAttention(tx, { id, kind: "refused", code, message, billId, command });
 }
 
@@ -241,7 +222,7 @@ export async function receiveCommands(
     for (const arrival of arrivals) {
       if ("command" in arrival) results.push(await applyOnce(tx, session, arrival));
       else {
-        if (arrival.isSale) await fileRefusal(tx, arrival.id, arrival.refusal, null);
+        await fileUnreadable(tx, arrival);
         results.push(refused(arrival.id, arrival.refusal));
       }
     }
