@@ -16,7 +16,7 @@ const FULL_PANE = 392;
 export function TabletTill(): ReactElement {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const paneWidth = width >= 1200 ? FULL_PANE : width >= 1000 ? 352 : 328;
+  const paneWidth = width >= 1200 ? FULL_PANE : width >= 1000 ? 368 : 328;
   const menuWidth = width - RAIL_WIDTH - paneWidth;
   const isNarrow = menuWidth < 560;
   return (

@@ -1,4 +1,5 @@
 import type { BillFigures } from "../bills/figures";
+import { livePayments } from "../bills/payments";
 import { figuresOf } from "../bills/totals";
 import type { Bill, Channel, RungLine } from "../bills/types";
 import { applyCommand } from "../commands/apply";
@@ -90,6 +91,12 @@ export function saleOf(
   known.set(key, { venue, sale });
   return sale;
 }
+
+/** Its lines became a bill, to be split or discounted, but nothing has been paid or made. */
+export const canTakeBack = (bill: Bill): boolean =>
+  bill.orders.length > 0 &&
+  bill.orders.every(({ sentAt }) => sentAt === null) &&
+  livePayments(bill).length === 0;
 
 export const saleTitle = ({ kind, name }: Pick<Bill, "kind" | "name">): string =>
   name || (kind === "counter" ? "Counter sale" : "Tab");

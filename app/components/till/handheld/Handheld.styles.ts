@@ -17,6 +17,7 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
   },
   inset: { marginHorizontal: space.lg },
+  outage: { marginHorizontal: space.lg, marginTop: space.xs },
   even: { flex: 1, paddingHorizontal: space.xs },
   back: { paddingHorizontal: 0, width: 48 },
   order: { flex: 1.9, paddingHorizontal: space.xs },

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { BackHandler, Platform } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Row } from "@/components/common/Flex";
+import { useMenuView } from "../menu/menuView";
 import { OrderPane } from "../order/OrderPane";
 import { usePad } from "../pad/store";
 import { leaveSale } from "../pad/switching";
@@ -9,13 +10,18 @@ import { useActiveBillId } from "../pad/useSale";
 import { HandheldMenu } from "./HandheldMenu";
 import { TablePicker } from "./TablePicker";
 
+const showOrderFor = (orderShownFor: string | null): void =>
+  useMenuView.setState({ orderShownFor });
+
 /** The till on a phone: a table, then its menu, with its order one tap away. */
 export function Handheld(): ReactElement {
   const billId = useActiveBillId();
   const hasPicked = usePad(({ pad, staffId }) => staffId in pad.on);
-  const [orderShownFor, showOrderFor] = useState<string | null>(null);
-  if (!hasPicked && orderShownFor !== null) showOrderFor(null);
-  const showsOrder = orderShownFor === billId;
+  const showsOrder = useMenuView((view) => view.orderShownFor === billId);
+
+  useEffect(() => {
+    if (!hasPicked) showOrderFor(null);
+  }, [hasPicked]);
 
   const stepBack = useEffectEvent((): boolean => {
     if (showsOrder) showOrderFor(null);

@@ -12,6 +12,7 @@ import { CategoryTabs } from "../menu/CategoryTabs";
 import { MenuSearch } from "../menu/MenuSearch";
 import { ProductGrid } from "../menu/ProductGrid";
 import { PromotionPill } from "../menu/PromotionPill";
+import { KitchenOutage } from "../order/KitchenOutage";
 import { SaleFacts } from "../order/SaleHeader";
 import { SendButton } from "../order/SendButton";
 import { leaveSale } from "../pad/switching";
@@ -46,6 +47,7 @@ function OrderBar({ onShowOrder }: HandheldMenuProps): ReactElement | null {
   if (!sale) return null;
   const { bill, figures, unsentQty } = sale;
   const isSending = bill.kind !== "counter" && unsentQty > 0;
+  const isPaying = !isSending && bill.lines.length > 0;
   const total = money(figures.balance);
   return (
     <Row style={styles.inset}>
@@ -57,9 +59,9 @@ function OrderBar({ onShowOrder }: HandheldMenuProps): ReactElement | null {
         style={styles.back}
       />
       <ActionButton
-        label={isSending ? `Order ${total}` : `Order and pay · ${total}`}
+        label={isPaying ? `Order and pay · ${total}` : `Order ${total}`}
         aria-label={`Order, ${qtyOf(bill.lines)} in all, ${total}`}
-        weight={isSending || bill.lines.length === 0 ? "outline" : "filled"}
+        weight={isPaying ? "filled" : "outline"}
         size="large"
         onPress={onShowOrder}
         style={styles.order}
@@ -72,7 +74,7 @@ function OrderBar({ onShowOrder }: HandheldMenuProps): ReactElement | null {
 /** One column, with the categories, the last line and the total all under the thumb. */
 export function HandheldMenu({ onShowOrder }: HandheldMenuProps): ReactElement {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   return (
     <View role="region" aria-label="Menu" style={styles.screen}>
       <Heading />
@@ -80,10 +82,11 @@ export function HandheldMenu({ onShowOrder }: HandheldMenuProps): ReactElement {
         <MenuSearch />
         <AllergenFilter compact />
       </View>
+      <KitchenOutage style={styles.outage} />
       <ProductGrid width={width} short />
       <View style={styles.dock}>
         <LineBar />
-        <CategoryTabs width={width} lines={1} />
+        <CategoryTabs width={width} lines={height >= 740 ? 2 : 1} />
         <OrderBar onShowOrder={onShowOrder} />
       </View>
     </View>

@@ -45,7 +45,7 @@ export function LineBar(): ReactElement | null {
         contentContainerStyle={styles.lineButtons}
       >
         <GlyphButton icon="remove" label="One fewer" onPress={oneFewer} />
-        <LineOptions line={line} />
+        <LineOptions line={line} wrap={false} />
         <ActionButton label="Note" grow onPress={askNote} />
         <ActionButton label="Guest" grow onPress={askGuest} />
       </ScrollView>

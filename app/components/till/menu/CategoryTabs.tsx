@@ -1,6 +1,6 @@
 import { range, sumBy } from "@tillhouse/core/collections";
 import type { MenuPage } from "@tillhouse/core/drafts/menuPages";
-import { useRef, useState, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { ScrollView, View, type ViewStyle } from "react-native";
 import { Chip } from "@/components/common/Chip";
 import { ChipRow } from "@/components/common/ChipRow";
@@ -10,7 +10,11 @@ import { styles } from "./CategoryTabs.styles";
 import { showPage, useMenuView } from "./menuView";
 import { useMenuPages, useOpenPage } from "./useMenuPages";
 
-const roughWidth = ({ name }: MenuPage): number => Math.min(228, 28 + name.length * 7.6);
+const showIndex = (showsIndex: boolean): void => useMenuView.setState({ showsIndex });
+
+/** Capitals and symbols are wider than small letters. A name that is misjudged is cut short. */
+const roughWidth = ({ name }: MenuPage): number =>
+  Math.min(228, 24 + name.length * 7.2 + name.replace(/[a-z ]/g, "").length * 3);
 
 /** Rows of about one width, so that no category is left on a row by itself. */
 function inRows(pages: MenuPage[], count: number): MenuPage[][] {
@@ -29,18 +33,23 @@ export function CategoryTabs({ width, lines }: { width: number; lines: number })
   const pages = useMenuPages();
   const page = useOpenPage(pages);
   const isSearching = useMenuView((view) => view.search.trim() !== "");
-  const [isIndexOpen, setIndexOpen] = useState(false);
+  const showsIndex = useMenuView((view) => view.showsIndex);
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<string, number>());
   const needed = sumBy(pages, roughWidth) / (width - 32);
 
+  const scrollTo = (id: string): void =>
+    scroller.current?.scrollTo({ x: (offsets.current.get(id) ?? 0) - 48, animated: false });
   const chipFor = ({ id, name }: MenuPage, style: ViewStyle): ReactElement => (
     <Chip
       key={id}
       label={name}
       selected={!isSearching && id === page?.id}
       onPress={() => showPage(id)}
-      onLayout={({ nativeEvent }) => offsets.current.set(id, nativeEvent.layout.x)}
+      onLayout={({ nativeEvent }) => {
+        offsets.current.set(id, nativeEvent.layout.x);
+        if (id === page?.id) scrollTo(id);
+      }}
       style={style}
     />
   );
@@ -58,8 +67,7 @@ export function CategoryTabs({ width, lines }: { width: number; lines: number })
 
   const jumpTo = (id: string): void => {
     showPage(id);
-    setIndexOpen(false);
-    scroller.current?.scrollTo({ x: (offsets.current.get(id) ?? 0) - 48, animated: false });
+    scrollTo(id);
   };
   return (
     <View style={styles.bar}>
@@ -76,11 +84,11 @@ export function CategoryTabs({ width, lines }: { width: number; lines: number })
       <GlyphButton
         icon="apps-outline"
         label="All categories"
-        onPress={() => setIndexOpen(true)}
+        onPress={() => showIndex(true)}
         style={styles.all}
       />
-      {isIndexOpen && (
-        <Sheet title="All categories" wide onClose={() => setIndexOpen(false)}>
+      {showsIndex && (
+        <Sheet title="All categories" wide onClose={() => showIndex(false)}>
           <ChipRow
             wrap
             label="Categories"

@@ -8,6 +8,10 @@ interface MenuView {
   avoided: readonly Allergen[];
   /** The product whose information is open. */
   infoId: string | null;
+  /** The sheet of every category is open. */
+  showsIndex: boolean;
+  /** The bill whose order a handheld shows in place of the menu. */
+  orderShownFor: string | null;
 }
 
 export const useMenuView = createLiveStore<MenuView>({
@@ -15,9 +19,12 @@ export const useMenuView = createLiveStore<MenuView>({
   search: "",
   avoided: [],
   infoId: null,
+  showsIndex: false,
+  orderShownFor: null,
 });
 
-export const showPage = (pageId: string): void => useMenuView.setState({ pageId, search: "" });
+export const showPage = (pageId: string): void =>
+  useMenuView.setState({ pageId, search: "", showsIndex: false });
 
 export const setSearch = (search: string): void => useMenuView.setState({ search });
 

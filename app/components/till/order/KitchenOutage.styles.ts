@@ -3,9 +3,11 @@ import { radius, space } from "@/theme/tokens";
 
 export const useStyles = themedStyles((colors) => ({
   panel: {
-    gap: space.sm,
-    padding: space.md,
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.control,
     backgroundColor: colors.warningTint,
   },
+  order: { flex: 1, maxHeight: 108 },
 }));

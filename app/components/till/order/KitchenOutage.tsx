@@ -2,11 +2,10 @@ import { noteText } from "@tillhouse/core/drafts/allergenFilter";
 import { hasFood } from "@tillhouse/core/drafts/rounds";
 import type { Ticket, TicketLine } from "@tillhouse/core/kitchen/types";
 import type { ReactElement } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { ScrollView, View, type StyleProp, type ViewStyle } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { Row } from "@/components/common/Flex";
-import { Glyph } from "@/components/common/Glyph";
 import { isOrderWaiting, useOnline } from "@/sync/connection";
 import { useCopy } from "@/sync/copy";
 import { act } from "../ringing/saleActions";
@@ -37,22 +36,21 @@ function UntoldOrder({ style }: OutageProps): ReactElement | null {
       aria-label="The kitchen is not receiving orders"
       style={[styles.panel, style]}
     >
-      <Row>
-        <Glyph name="cloud-offline-outline" size={18} tone="warning" />
-        <AppText variant="label" tone="warning" role="status" grow>
-          The kitchen is not receiving orders. Go and tell them:
-        </AppText>
-      </Row>
-      <AppText numberOfLines={6}>
-        <AppText variant="strong">{first.billName || `Sale ${first.billNumber}`}: </AppText>
-        {food.map(spoken).join(", ")}
+      <AppText variant="label" tone="warning" role="status">
+        The kitchen is not receiving orders{others.length > 0 && ` · ${others.length + 1} to tell`}
       </AppText>
-      <ActionButton
-        label="Told the kitchen"
-        icon="checkmark"
-        detail={others.length > 0 ? `${others.length} more` : undefined}
-        onPress={() => act({ type: "markToldKitchen", billId: first.billId, orderId: first.id })}
-      />
+      <Row>
+        <ScrollView tabIndex={0} style={styles.order}>
+          <AppText variant="small">
+            <AppText variant="label">{first.billName || `Sale ${first.billNumber}`}: </AppText>
+            {food.map(spoken).join(", ")}
+          </AppText>
+        </ScrollView>
+        <ActionButton
+          label="Told the kitchen"
+          onPress={() => act({ type: "markToldKitchen", billId: first.billId, orderId: first.id })}
+        />
+      </Row>
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Row } from "@/components/common/Flex";
 import { GlyphButton } from "@/components/common/GlyphButton";
-import { useCopy } from "@/sync/copy";
 import { askGuest, askNote, oneFewer, oneMore, removeLine } from "../ringing/editLines";
 import { useKeptInView } from "./keepInView";
 import { LineOptions } from "./LineOptions";
@@ -26,17 +25,9 @@ const LineButtons = memo(function LineButtons(): ReactElement {
 export function LineEditor({ line }: { line: RungLine }): ReactElement {
   const styles = useStyles();
   const ref = useKeptInView(line);
-  const hasOptions = useCopy((copy) => {
-    const product = copy.product[line.productId ?? ""];
-    return !!product && product.modifierGroupIds.length + product.upsellProductIds.length > 0;
-  });
   return (
     <View ref={ref} role="group" aria-label={`Change ${line.name}`} style={styles.editor}>
-      {hasOptions && (
-        <Row wrap gap={6}>
-          <LineOptions line={line} />
-        </Row>
-      )}
+      <LineOptions line={line} wrap />
       <LineButtons />
     </View>
   );

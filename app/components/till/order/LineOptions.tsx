@@ -5,24 +5,43 @@ import { isChosen, promptFor, toggleChoice, upsellsOf } from "@tillhouse/core/dr
 import { groupsOf } from "@tillhouse/core/menu/ringLine";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
+import { Row } from "@/components/common/Flex";
 import { useCopy } from "@/sync/copy";
 import { useMenuView } from "../menu/menuView";
-import { OptionButton } from "../prompts/OptionButton";
+import { flagged, OptionButton } from "../prompts/OptionButton";
 import { askOptions, changeLine } from "../ringing/editLines";
 import { ringProduct } from "../ringing/ring";
 import { useSelection } from "../ringing/selection";
 
 const MOST_BUTTONS = 10;
 
+function ScopeSwitch({ qty }: { qty: number }): ReactElement {
+  const justOne = useSelection((selection) => selection.justOne);
+  return (
+    <ActionButton
+      label={justOne ? `1 of ${qty}` : `All ${qty}`}
+      aria-label={justOne ? `Changing 1 of ${qty}` : `Changing all ${qty}`}
+      icon="swap-horizontal-outline"
+      weight="plain"
+      onPress={() => useSelection.setState({ justOne: !justOne })}
+    />
+  );
+}
+
 /**
  * The selected line's other choices (half, double, a mixer) and any upsells that no prompt has
- * offered, so that declining them costs no tap. They are buttons, for the caller to lay out.
+ * offered, so that declining them costs no tap. Each group is a row of buttons.
  */
-export function LineOptions({ line }: { line: RungLine }): ReactElement | null {
+export function LineOptions({
+  line,
+  wrap,
+}: {
+  line: RungLine;
+  wrap: boolean;
+}): ReactElement | null {
   const products = useCopy((copy) => copy.product);
   const allGroups = useCopy((copy) => copy.modifierGroup);
   const avoided = useMenuView((view) => view.avoided);
-  const justOne = useSelection((selection) => selection.justOne);
   const product = products[line.productId ?? ""];
   if (!product) return null;
 
@@ -34,49 +53,46 @@ export function LineOptions({ line }: { line: RungLine }): ReactElement | null {
     sumBy(groups, ({ options }) => options.length) <= MOST_BUTTONS;
   const upsells = prompt === "full" ? [] : upsellsOf({ product: (id) => products[id] }, product);
 
+  const choices = areInline
+    ? groups.map((group) =>
+        group.options.map((option) => (
+          <OptionButton
+            key={option.name}
+            option={option}
+            avoided={avoided}
+            grow
+            selected={isChosen(group, line.modifiers, option.name)}
+            onPress={() =>
+              changeLine({ modifiers: toggleChoice(group, line.modifiers, option.name) })
+            }
+          />
+        )),
+      )
+    : [<ActionButton key="all" label="Options" icon="options-outline" grow onPress={askOptions} />];
+
   return (
     <>
-      {areInline ? (
-        groups.flatMap((group) =>
-          group.options.map((option) => (
-            <OptionButton
-              key={`${group.id} ${option.name}`}
-              option={option}
-              avoided={avoided}
-              grow
-              selected={isChosen(group, line.modifiers, option.name)}
-              onPress={() =>
-                changeLine({ modifiers: toggleChoice(group, line.modifiers, option.name) })
-              }
-            />
-          )),
-        )
-      ) : (
-        <ActionButton label="Options" icon="options-outline" grow onPress={askOptions} />
+      {choices.map((buttons, index) => (
+        <Row key={index} wrap={wrap} gap={6}>
+          {buttons}
+          {index === 0 && line.qty > 1 && <ScopeSwitch qty={line.qty} />}
+        </Row>
+      ))}
+      {upsells.length > 0 && (
+        <Row wrap={wrap} gap={6}>
+          {upsells.map((upsell) => {
+            const unsuitable = whyUnsuitable(upsell.allergens, [], avoided);
+            return (
+              <ActionButton
+                key={upsell.id}
+                {...flagged(`Add ${upsell.name}`, unsuitable)}
+                grow
+                onPress={() => ringProduct(upsell)}
+              />
+            );
+          })}
+        </Row>
       )}
-      {groups.length > 0 && line.qty > 1 && (
-        <ActionButton
-          label={justOne ? `Just 1 of ${line.qty}` : `All ${line.qty}`}
-          aria-label={justOne ? `Changing just 1 of ${line.qty}` : `Changing all ${line.qty}`}
-          icon="swap-horizontal-outline"
-          weight="plain"
-          onPress={() => useSelection.setState({ justOne: !justOne })}
-        />
-      )}
-      {upsells.map((upsell) => {
-        const unsuitable = whyUnsuitable(upsell.allergens, [], avoided);
-        return (
-          <ActionButton
-            key={upsell.id}
-            label={unsuitable ? `${upsell.name} (${unsuitable.toLowerCase()})` : upsell.name}
-            aria-label={`Add ${upsell.name}${unsuitable ? `: ${unsuitable}` : ""}`}
-            icon="add"
-            tone={unsuitable ? "danger" : "accent"}
-            grow
-            onPress={() => ringProduct(upsell)}
-          />
-        );
-      })}
     </>
   );
 }

@@ -14,8 +14,8 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
   },
   titles: { flex: 1, minWidth: 0 },
-  lines: { flex: 1 },
-  linesContent: { flexGrow: 1, paddingBottom: space.sm },
+  lines: { flex: 1, marginBottom: space.sm },
+  linesContent: { flexGrow: 1 },
   caption: {
     ...row,
     gap: space.sm,
@@ -24,7 +24,7 @@ export const useStyles = themedStyles((colors) => ({
     paddingTop: space.sm,
   },
   inset: { marginHorizontal: space.lg, marginTop: space.sm },
-  aboveFoot: { marginHorizontal: space.lg, marginBottom: space.md },
+  aboveFoot: { marginHorizontal: space.lg, marginBottom: space.sm },
   foot: {
     gap: space.sm,
     padding: space.lg,

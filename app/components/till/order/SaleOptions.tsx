@@ -1,4 +1,4 @@
-import { saleTitle } from "@tillhouse/core/drafts/sale";
+import { canTakeBack, saleTitle } from "@tillhouse/core/drafts/sale";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/common/AppText";
@@ -8,7 +8,7 @@ import { Sheet } from "@/components/common/Sheet";
 import { Stepper } from "@/components/common/Stepper";
 import { TabActions } from "@/components/tabs/TabActions";
 import { useVenue } from "@/sync/copy";
-import { editDraft, ensureOpened } from "../pad/sending";
+import { editDraft, ensureOpened, takeBack } from "../pad/sending";
 import type { Sale } from "../pad/useSale";
 import { askDiscount, comp } from "../ringing/corrections";
 import { clearUnsent, setTakeaway } from "../ringing/editLines";
@@ -40,6 +40,13 @@ function SaleRows({ sale, onClose }: SaleOptionsProps): ReactElement {
         title: `Add ${servicePercent}% optional service`,
         icon: "add-circle-outline",
         run: () => setService(servicePercent),
+      },
+    isCounter &&
+      !!stored &&
+      canTakeBack(stored) && {
+        title: "Change the order, dropping any split or discount",
+        icon: "create-outline",
+        run: orToast(() => takeBack(billId)),
       },
     (unsentQty > 0 || (isCounter && !!stored && !hasLines)) && {
       title: isCounter ? "Clear the sale" : "Clear what is not sent",

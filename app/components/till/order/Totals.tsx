@@ -19,7 +19,7 @@ export function Totals({ sale: { bill, figures } }: { sale: Sale }): ReactElemen
   const isPartPaid = balance !== total;
   const discounts = bill.discount ? `Discounts (${discountName(bill.discount)})` : "Discounts";
   return (
-    <Column gap="xs" role="group" aria-label="Totals">
+    <Column gap="xs" role="group" aria-label="Totals" aria-live="polite">
       {subtotal !== total && <FigureRow {...SMALL} label="Subtotal" value={subtotal} />}
       {discountTotal > 0 && <FigureRow {...SMALL} label={discounts} value={-discountTotal} />}
       {serviceCharge > 0 && (

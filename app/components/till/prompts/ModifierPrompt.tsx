@@ -22,7 +22,7 @@ import { Sheet } from "@/components/common/Sheet";
 import { useMoney } from "@/context/currency";
 import { AllergenPills } from "./AllergenPills";
 import { ChoiceGrid } from "./ChoiceGrid";
-import { OptionButton } from "./OptionButton";
+import { flagged, OptionButton } from "./OptionButton";
 
 /** The little that the prompt needs of a product, which a guest's menu has too. */
 export type Promptable = Pick<Product, "id" | "name" | "price" | "allergens">;
@@ -143,8 +143,7 @@ export function ModifierPrompt<P extends Promptable>(props: ModifierPromptProps<
             return (
               <ActionButton
                 key={id}
-                label={unsuitable ? `${name} (${unsuitable.toLowerCase()})` : name}
-                tone={unsuitable ? "danger" : undefined}
+                {...flagged(name, unsuitable)}
                 detail={money(priceOf(upsell))}
                 grow
                 size="medium"

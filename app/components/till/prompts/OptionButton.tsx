@@ -11,7 +11,13 @@ interface OptionButtonProps extends Omit<ActionButtonProps, "label"> {
   priced?: boolean;
 }
 
-/** A modifier option, which names any avoided allergen that it would add. */
+/** A button's label and tone, naming any reason that the guest cannot have it. */
+export const flagged = (
+  name: string,
+  unsuitable: string | null,
+): Pick<ActionButtonProps, "label" | "tone"> =>
+  unsuitable ? { label: `${name} (${unsuitable.toLowerCase()})`, tone: "danger" } : { label: name };
+
 export function OptionButton({
   option,
   avoided,
@@ -22,12 +28,5 @@ export function OptionButton({
   const { name, priceDelta } = option;
   const adds = whyUnsuitable([], [option], avoided);
   const price = priced && priceDelta !== 0 && `${priceDelta > 0 ? "+" : ""}${money(priceDelta)}`;
-  return (
-    <ActionButton
-      {...button}
-      label={adds ? `${name} (${adds.toLowerCase()})` : name}
-      tone={adds ? "danger" : undefined}
-      detail={price || undefined}
-    />
-  );
+  return <ActionButton {...button} {...flagged(name, adds)} detail={price || undefined} />;
 }
