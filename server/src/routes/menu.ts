@@ -9,7 +9,6 @@ import { z } from "zod";
 import { changePrices, reorder } from "../services/catalogue/bulkEdits";
 import * as field from "../services/fields";
 import { CATEGORIES, PRODUCTS } from "../services/kinds";
-import { importMenu, previewImport, readMenuFile } from "../services/menuImport/importMenu";
 import { loadSamplePub } from "../services/samplePub/loadSamplePub";
 import type { Api } from "./api";
 
@@ -65,9 +64,12 @@ export function menuRoutes(api: Api): void {
         ...columns,
       }),
     },
-    ({ request, query: { preview, ...chosen }, records, write }) => {
+    async ({ request, query: { preview, ...chosen }, records, write }) => {
       const bytes = request.body ?? Buffer.alloc(0);
       if (!Buffer.isBuffer(bytes)) throw invalid("file", "Send the file's bytes as text/csv.");
+      // Its encoding tables take 9 MB, so they are loaded only when needed.
+      const { importMenu, previewImport, readMenuFile } =
+        await import("../services/menuImport/importMenu");
       const file = readMenuFile(bytes, chosen);
       return preview ? previewImport(records, file) : write((tx) => importMenu(tx, file));
     },
