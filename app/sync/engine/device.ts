@@ -70,6 +70,10 @@ export class Device {
     this.shown.subscribe(({ copy }, { copy: before }) => {
       if (copy.staff !== before.staff || copy.venue !== before.venue) this.showStanding();
     });
+    // From here on, a restart has only the stored copy to show.
+    this.link.state.subscribe(({ online }, before) => {
+      if (before.online && !online) this.open?.sync.save().catch(ignore);
+    });
   }
 
   get venue(): OpenVenue {

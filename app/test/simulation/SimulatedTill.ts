@@ -12,7 +12,7 @@ import type { Fate, Happening } from "./audit";
 import type { Dice } from "./dice";
 import { nextMove } from "./moves";
 
-const TIMINGS = { slowMs: 200, requestMs: 1_500, answerMs: 400, silenceMs: 1_000 };
+const TIMINGS = { slowMs: 200, requestMs: 1_500, answerMs: 400, silenceMs: 1_000, saveMs: 300 };
 const CASH_WAIT_MS = 150;
 /** Staff are slower than this loop, so it lets a backlog clear before adding to it. */
 const MOST_WAITING = 40;

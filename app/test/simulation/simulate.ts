@@ -1,6 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { range, sumBy } from "@tillhouse/core/collections";
+import type { Attention } from "@tillhouse/core/sync/attention";
 import type { Changes } from "@tillhouse/core/sync/protocol";
 import { signUpVenue, type TestVenue } from "../../../e2e/support/api";
 import type { ServerProcess } from "../../../e2e/support/serverProcess";
@@ -96,15 +97,32 @@ export async function simulate({ seed, servers, commands, kills }: Plan): Promis
     }
   };
 
+  // A manager works through "needs attention", noting what each refusal held.
+  const filed = new Map<string, Attention>();
+  const readList = async (): Promise<Attention[]> => {
+    const items = await venue.api.list<Attention>("/attention");
+    for (const item of items) filed.set(item.id, item);
+    return items;
+  };
+  const manage = async (): Promise<void> => {
+    while (running()) {
+      await pause(1_000);
+      // Whatever a killed server cuts short is on the list next time.
+      const items = await readList().catch(() => []);
+      const dismissal = { choice: "dismissed" };
+      await Promise.allSettled(
+        items.map(({ id }) => venue.api.post(`/attention/${id}/decide`, dismissal)),
+      );
+    }
+  };
+
   try {
     for (const till of tills) await till.signIn();
-    await Promise.all([sabotage(), ...tills.map(serve)]);
+    await Promise.all([sabotage(), manage(), ...tills.map(serve)]);
     const unsettled = await settle(venue, tills);
-    const { attention = [] } = (await venue.api.get<Changes>("/sync")).records;
-    const refused = attention.flatMap(({ kind, command }) =>
-      kind === "refused" && command ? [command.action] : [],
-    );
-    const audit = auditBooks(happenings, await venue.api.list<Bill>("/bills?limit=500"), refused);
+    await readList();
+    const refused = [...filed.values()].flatMap(({ command }) => (command ? [command.action] : []));
+    const audit = auditBooks(happenings, await venue.api.list<Bill>("/bills?limit=1000"), refused);
     return {
       ...audit,
       faults: [...unsettled, ...audit.faults],

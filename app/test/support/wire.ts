@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { StringDecoder } from "node:string_decoder";
 import { setTimeout as pause } from "node:timers/promises";
 import type { Fetch, FetchOptions } from "../../api/http";
 
@@ -89,18 +90,17 @@ export class Wire {
   private stream(response: Response): Reply {
     let dead = false;
     let unfinished = "";
-    const events = new TransformStream<string, string>({
-      transform: (text, output) => {
+    const decoder = new StringDecoder();
+    const events = new TransformStream<Uint8Array, Uint8Array<ArrayBuffer>>({
+      transform: (bytes, output) => {
         dead ||= this.state === "silent";
-        const parts = (unfinished + text).split("\n\n");
+        const parts = (unfinished + decoder.write(bytes)).split("\n\n");
         unfinished = parts.pop() ?? "";
-        if (!dead) for (const event of parts.flatMap(this.tamper)) output.enqueue(`${event}\n\n`);
+        if (dead) return;
+        for (const event of parts.flatMap(this.tamper)) output.enqueue(Buffer.from(`${event}\n\n`));
       },
     });
-    const body = response.body
-      ?.pipeThrough(new TextDecoderStream())
-      .pipeThrough(events)
-      .pipeThrough(new TextEncoderStream());
+    const body = response.body?.pipeThrough(events);
     return { ok: response.ok, status: response.status, text: async () => "", body: body ?? null };
   }
 }
