@@ -1,0 +1,46 @@
+import { randomUUID } from "node:crypto";
+import type { RungLine } from "@tillhouse/core/bills/types";
+import { soundsLikeAllergy } from "@tillhouse/core/drafts/allergenFilter";
+import { BASKET_LIMITS, type BasketLine } from "@tillhouse/core/guest/basket";
+import { ringLine } from "@tillhouse/core/menu/ringLine";
+import { invalid } from "@tillhouse/core/refusal";
+import { z } from "zod";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { loadMenu } from "../catalogue/loadMenu";
+import * as field from "../fields";
+import { CATEGORIES } from "../kinds";
+
+const choice = z.object({ groupId: field.id, name: field.name });
+
+export const basketSchema = z
+  .array(
+    z.object({
+      productId: field.id,
+      qty: field.quantity.max(BASKET_LIMITS.qty),
+      modifiers: z.array(choice).max(BASKET_LIMITS.lines).default([]),
+      note: field.note.default(""),
+    }),
+  )
+  .max(BASKET_LIMITS.lines);
+
+/** Prices a customer's basket from the menu as it is now. */
+export async function ringBasket(
+  tx: VenueTx,
+  lines: readonly BasketLine[],
+  takeaway = false,
+): Promise<RungLine[]> {
+  const menu = await loadMenu(
+    tx,
+    lines.map(({ productId }) => productId),
+  );
+  const categories = await tx.all(CATEGORIES);
+  return lines.map(({ productId, qty, modifiers, note }) => {
+    const product = menu.product(productId);
+    const isListed = categories.some(({ id, active }) => active && id === product?.categoryId);
+    if (!product || product.openPrice || !isListed) {
+      throw invalid("lines", "Something in your basket is not on the menu.");
+    }
+    const [id, allergy] = [randomUUID(), soundsLikeAllergy(note)];
+    return ringLine(menu, { id, productId, qty, modifiers, note, allergy, takeaway }, tx.now);
+  });
+}
