@@ -2,7 +2,6 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { COMMAND_FILE, WEB_DIR } from "../paths";
 import { bundleServer } from "./bundleServer";
-import { APP_DIR } from "./expo";
 import { type BuildOptions, exportWeb, type WebApp } from "./exportWeb";
 import { fingerprint, readStamp, writeStamp } from "./stamps";
 
@@ -33,7 +32,7 @@ export const TARGETS: Target[] = [
     make: () => bundleServer("server/src/cli/main.ts", COMMAND_FILE),
   },
   webTarget("staff", "the staff app"),
-  ...(existsSync(join(APP_DIR, "GuestApp.tsx")) ? [webTarget("guest", "the customer pages")] : []),
+  webTarget("guest", "the customer pages"),
 ];
 
 /** Makes a target unless its sources are unchanged. A full build also serves for a quick one. */

@@ -1,10 +1,13 @@
 import { isRunning } from "../pricing/schedule";
-import type { Instant } from "../time/venueTime";
+import { type Instant, wallClock, weekdayOf } from "../time/venueTime";
+import { dayName } from "../time/weekdays";
 import type { Venue } from "../venue/types";
 import type { Coordinates } from "./types";
 
+type Hours = Pick<Venue, "openingHours" | "timezone">;
+
 export const isOpenAt = (
-  { openingHours, timezone }: Pick<Venue, "openingHours" | "timezone">,
+  { openingHours, timezone }: Hours,
   at: Instant | number,
 ): boolean =>
   openingHours.some(({ day, open, close }) =>
@@ -14,6 +17,19 @@ export const isOpenAt = (
       timezone,
     ),
   );
+
+/** "today at 17:00", "on Friday at 12:00", or `null` for a venue with no hours. */
+export function nextOpening({ openingHours, timezone }: Hours, at: number): string | null {
+  const { date, time } = wallClock(at, timezone);
+  const [next] = openingHours
+    .map(({ day, open }) => {
+      const daysAhead = (day - weekdayOf(date) + 7) % 7;
+      return { day, open, daysAhead: daysAhead === 0 && open <= time ? 7 : daysAhead };
+    })
+    .sort((a, b) => a.daysAhead - b.daysAhead || a.open.localeCompare(b.open));
+  if (!next) return null;
+  return `${["today", "tomorrow"][next.daysAhead] ?? `on ${dayName(next.day)}`} at ${next.open}`;
+}
 
 const EARTH_RADIUS_KM = 6371.0088;
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;

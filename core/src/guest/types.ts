@@ -42,6 +42,8 @@ export interface GuestVenue extends Pick<
 > {
   trial: boolean;
   open: boolean;
+  /** Such as "tomorrow at 12:00". */
+  opensNext: string | null;
   canPayOnline: boolean;
   /** Its payments go to the simulator, so no card is charged. */
   testPayments: boolean;

@@ -6,6 +6,9 @@ import { cardRoutes } from "./cards";
 import { catalogueRoutes } from "./catalogue";
 import { customerRoutes } from "./customers";
 import { equipmentRoutes } from "./equipment";
+import { gatewayRoutes } from "./gateway";
+import { guestRoutes } from "./guest";
+import { onlineOrderingRoutes } from "./onlineOrdering";
 import { menuRoutes } from "./menu";
 import { receiptRoutes } from "./receipts";
 import { orderRoutes } from "./orders";
@@ -41,6 +44,9 @@ export const ROUTES: ((api: Api) => void)[] = [
   paymentRoutes,
   billRoutes,
   bookingRoutes,
+  guestRoutes,
+  onlineOrderingRoutes,
+  gatewayRoutes,
   oversightRoutes,
   reportRoutes,
 ];

@@ -2,6 +2,8 @@ import { BOOKING_JOBS } from "./bookings/jobs";
 import { ASK_TERMINAL } from "./cards/askTerminal";
 import { TEND_HOLD } from "./cards/holds";
 import type { Job } from "./context";
+import { EXPIRE_CHECKOUT } from "./gateway/checkout";
+import { ASK_GATEWAY } from "./gateway/followUps";
 import { OPEN_DRAWER } from "./receipts/drawer";
 import { EMAIL_RECEIPT } from "./receipts/email";
 import { PRINT_RECEIPT } from "./receipts/print";
@@ -15,5 +17,7 @@ export const JOBS: Job<unknown>[] = [
   OPEN_DRAWER,
   ASK_TERMINAL,
   TEND_HOLD,
+  EXPIRE_CHECKOUT,
+  ASK_GATEWAY,
   ...BOOKING_JOBS,
 ];

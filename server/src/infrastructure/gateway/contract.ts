@@ -28,7 +28,7 @@ export interface FollowUpCall extends Call {
 
 const words = z
   .string()
-  .transform((text) => text.toWellFormed().slice(0, 200))
+  .transform((text) => [...text].slice(0, 200).join(""))
   .nullish();
 
 export const resultSchema = z.object({

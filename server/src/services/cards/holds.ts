@@ -8,6 +8,7 @@ import { clash } from "@tillhouse/core/refusal";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Job } from "../context";
 import { terminalOfDevice } from "../equipment/terminals";
+import { GATEWAY_REQUESTS, queueFollowUp } from "../gateway/requests";
 import { BILLS, venueOf } from "../kinds";
 import { CUSTOMERS } from "../loyalty/customers";
 import { checkReferences, idTaken } from "../resources";
@@ -58,8 +59,19 @@ const terminal: HoldKeeper = {
   },
 };
 
+const gateway: HoldKeeper = {
+  async capture(tx, bill, hold, capture) {
+    const tender: Tender = { ...capture, method: "online", route: "hold", pending: true };
+    await issue(tx, { type: "pay", billId: bill.id, tender });
+    const amount = capture.amount + (capture.tip ?? 0);
+    await queueFollowUp(tx, bill, { id: capture.id, type: "capture", amount, of: hold.id });
+  },
+  release: (tx, bill, { id, amount }) =>
+    queueFollowUp(tx, bill, { id: randomUUID(), type: "release", amount, of: id }),
+};
+
 /** By the route that the hold was taken through. */
-const KEEPERS: Partial<Record<PaymentRoute, HoldKeeper>> = { standalone, terminal };
+const KEEPERS: Partial<Record<PaymentRoute, HoldKeeper>> = { standalone, terminal, gateway };
 
 async function unusedId(tx: VenueTx, id: string = randomUUID()): Promise<string> {
   if ((await tx.byKey(BILLS, `part:${id}`)).length > 0) throw idTaken();
@@ -98,11 +110,12 @@ export async function placeHold(
 }
 
 const isInUse = async (tx: VenueTx, holdId: string): Promise<boolean> =>
-  (await tx.byKey(CARD_REQUESTS, `using:${holdId}`)).length > 0;
+  (await tx.byKey(CARD_REQUESTS, `using:${holdId}`)).length > 0 ||
+  (await tx.byKey(GATEWAY_REQUESTS, `using:${holdId}`)).length > 0;
 
 async function needHeld(tx: VenueTx, id: string): Promise<[HoldKeeper, Bill, CardHold]> {
   const [hold, bill] = await needPart(tx, "holds", id);
-  if (await isInUse(tx, id)) throw clash("hold_busy", "That hold is waiting for the terminal.");
+  if (await isInUse(tx, id)) throw clash("hold_busy", "That hold is waiting for an answer.");
   const keeper = KEEPERS[hold.route];
   if (!keeper || hold.status !== "held") {
     throw clash("hold_ended", `That card is no longer held: it is marked as ${hold.status}.`);

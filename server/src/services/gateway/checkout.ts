@@ -108,9 +108,10 @@ export async function checkoutUrl(
     const gateway = await gatewayFor(context, request);
     const call = { type, id, amount, currency, description, returnUrl, expiresAt };
     const payUrl = await gateway.open(call);
-    await context.writeVenue(venueId, async (tx) =>
-      tx.put(GATEWAY_REQUESTS, { ...(await tx.need(GATEWAY_REQUESTS, id)), payUrl }),
-    );
+    await context.writeVenue(venueId, async (tx) => {
+      const latest = await tx.need(GATEWAY_REQUESTS, id);
+      if (isCheckout(latest)) await tx.put(GATEWAY_REQUESTS, { ...latest, payUrl });
+    });
     return payUrl;
   } catch (error) {
     if (!(error instanceof CallFailed)) throw error;

@@ -22,7 +22,7 @@ import { latitude, longitude, orderingSettingsOf } from "./settings";
 import { guestVenue, tableByCode } from "./storefront";
 
 export const guestOrderSchema = z.object({
-  id: field.ownId.optional().describe("Makes a repeat give the same order."),
+  id: field.id.min(20).optional().describe("Random. It makes a repeat give the same order."),
   mode: z.enum(ORDER_MODES),
   tableCode: field.id.optional().describe("From the table's QR code."),
   lines: basketSchema.min(1, "Your basket is empty."),

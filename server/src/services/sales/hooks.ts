@@ -1,5 +1,7 @@
 import { followBills } from "../bookings/followBills";
 import { watchCards } from "../cards/watchCards";
+import { sendOnlineRefunds } from "../gateway/followUps";
+import { withdrawUnpaid } from "../guest/withdrawUnpaid";
 import { updateAccounts } from "../loyalty/updateAccounts";
 import { openDrawerForCash } from "../receipts/drawer";
 import { deductStock } from "../stock/stockItems";
@@ -16,6 +18,8 @@ export const BILL_HOOKS: BillHook[] = [
   updateAccounts,
   deductStock,
   watchCards,
+  sendOnlineRefunds,
   openDrawerForCash,
   followBills,
+  withdrawUnpaid,
 ];

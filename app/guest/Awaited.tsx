@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { EmptyState } from "@/components/common/EmptyState";
+import { LoadingRows } from "@/components/common/LoadingRows";
+import type { Fetched } from "./api";
+import { GuestColumn } from "./GuestColumn";
+
+interface AwaitedProps<T> {
+  from: Fetched<T>;
+  children: (data: T) => ReactNode;
+}
+
+/** Skeletons, or what went wrong, until the first answer. */
+export function Awaited<T>({ from, children }: AwaitedProps<T>): ReactNode {
+  if (from.data !== undefined) return children(from.data);
+  if (from.problem === undefined) {
+    return (
+      <GuestColumn>
+        <LoadingRows />
+      </GuestColumn>
+    );
+  }
+  return (
+    <EmptyState
+      icon={from.refused ? "help-circle-outline" : "cloud-offline-outline"}
+      title="This page could not be opened"
+      message={from.problem}
+    >
+      <ActionButton label="Try again" onPress={from.reload} />
+    </EmptyState>
+  );
+}

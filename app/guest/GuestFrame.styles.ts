@@ -1,0 +1,21 @@
+import { row } from "@/theme/mixins";
+import { themedStyles } from "@/theme/themedStyles";
+import { space } from "@/theme/tokens";
+
+export const SITE_WIDTH = 1080;
+
+export const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1, minHeight: 0 },
+  bar: { borderBottomWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
+  barContent: {
+    ...row,
+    gap: space.sm,
+    width: "100%",
+    maxWidth: SITE_WIDTH,
+    minHeight: 56,
+    alignSelf: "center",
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  trial: { paddingVertical: space.xs, backgroundColor: colors.warningTint },
+}));

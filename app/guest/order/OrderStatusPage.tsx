@@ -1,0 +1,147 @@
+import { tableName } from "@tillhouse/core/drafts/sale";
+import type { GuestOrder, OrderStage } from "@tillhouse/core/guest/types";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Amount } from "@/components/common/Amount";
+import { AppText } from "@/components/common/AppText";
+import { Card } from "@/components/common/Card";
+import { Column, Row } from "@/components/common/Flex";
+import { Glyph } from "@/components/common/Glyph";
+import { Notice } from "@/components/common/Notice";
+import { Titles } from "@/components/common/Titles";
+import { useAttempt } from "@/hooks/useAttempt";
+import { guestApi, reloadEverything } from "../api";
+import { Awaited } from "../Awaited";
+import { leaveFor } from "../browser";
+import { GuestColumn } from "../GuestColumn";
+import type { GuestPageProps } from "../pages";
+import { goToMenu } from "../visit";
+import { useOrder } from "./lastOrder";
+import { useStyles } from "./OrderStatusPage.styles";
+import { stageMessage, STAGES } from "./stageWords";
+
+const STEPS: OrderStage[] = ["received", "preparing", "ready"];
+
+function Progress({ order }: { order: GuestOrder }): ReactElement {
+  const styles = useStyles();
+  const { stage } = order;
+  const reached = STEPS.indexOf(stage);
+  const tone = stage === "unpaid" ? "bad" : stage === "ready" ? "good" : "accent";
+  return (
+    <Card role="status" style={styles.progress}>
+      <View style={[styles.badge, styles[tone]]}>
+        <Glyph name={STAGES[stage].icon} size={32} tone={tone} />
+      </View>
+      <AppText variant="total" role="heading" aria-level={2}>
+        {STAGES[stage].title}
+      </AppText>
+      <AppText tone="muted" align="center">
+        {stageMessage(order)}
+      </AppText>
+      {reached >= 0 && (
+        <Row gap="xs" aria-hidden style={styles.steps}>
+          {STEPS.map((step, index) => (
+            <View
+              key={step}
+              style={[styles.step, index <= reached && styles[tone === "good" ? "done" : "passed"]]}
+            />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+function Items({ order }: { order: GuestOrder }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card title="Your order">
+      {order.lines.map(({ id, name, qty, options, amount }) => (
+        <Row key={id} top>
+          <Column gap={2} grow>
+            <AppText>
+              {qty} × {name}
+            </AppText>
+            {options.length > 0 && (
+              <AppText variant="small" tone="muted">
+                {options.join(" · ")}
+              </AppText>
+            )}
+          </Column>
+          <Amount value={amount} />
+        </Row>
+      ))}
+      <Row spread style={styles.total}>
+        <AppText variant="strong">Total</AppText>
+        <Amount variant="strong" value={order.total} />
+      </Row>
+      {order.refunded > 0 && (
+        <Row spread>
+          <AppText>Refunded</AppText>
+          <Amount value={order.refunded} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+function Actions({ order, code }: { order: GuestOrder; code: string }): ReactElement {
+  const { stage, payUrl, receiptPath } = order;
+  const { run, busy, problem } = useAttempt();
+  const cancel = (): void =>
+    run(() => guestApi.post(`/orders/${code}/cancel`).then(reloadEverything));
+  const look = { size: "medium", grow: true } as const;
+  return (
+    <>
+      {!!problem && <Notice tone="bad" message={problem} />}
+      <Row wrap>
+        {receiptPath && (
+          <ActionButton {...look} label="Receipt" onPress={() => leaveFor(receiptPath)} />
+        )}
+        {stage === "paying" ? (
+          <ActionButton {...look} label="Cancel order" busy={busy} onPress={cancel} />
+        ) : (
+          <ActionButton
+            {...look}
+            label={stage === "unpaid" ? "Back to your basket" : "Order more"}
+            weight="filled"
+            onPress={goToMenu}
+          />
+        )}
+        {payUrl && (
+          <ActionButton {...look} label="Pay now" weight="filled" onPress={() => leaveFor(payUrl)} />
+        )}
+      </Row>
+    </>
+  );
+}
+
+function whereTo({ mode, table }: GuestOrder, address: string): string | undefined {
+  if (table) return tableName(table);
+  if (mode === "collect") return ["Collection", address].filter(Boolean).join(" · ");
+  return mode === "delivery" ? "Delivery" : undefined;
+}
+
+export function OrderStatusPage({ venue, code }: GuestPageProps): ReactElement {
+  const fetched = useOrder(code || "none");
+  return (
+    <Awaited from={fetched}>
+      {(order) => (
+        <GuestColumn>
+          <Titles
+            variant="title"
+            title={`Order ${order.number}`}
+            subtitle={whereTo(order, venue.address)}
+          />
+          {!!fetched.problem && (
+            <Notice tone="warning" message={`This may be out of date. ${fetched.problem}`} />
+          )}
+          <Progress order={order} />
+          {order.lines.length > 0 && <Items order={order} />}
+          <Actions order={order} code={code} />
+        </GuestColumn>
+      )}
+    </Awaited>
+  );
+}

@@ -1,0 +1,39 @@
+import { guestPath } from "@tillhouse/core/guest/addresses";
+import type { OrderMode } from "@tillhouse/core/guest/types";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import { goTo, VENUE_ID } from "./browser";
+
+export interface Visit {
+  tableCode: string;
+  mode: OrderMode | null;
+  name: string;
+  phone: string;
+  loyalty: boolean;
+  address: string;
+  location: string;
+}
+
+const BLANK: Visit = {
+  tableCode: "",
+  mode: null,
+  name: "",
+  phone: "",
+  loyalty: false,
+  address: "",
+  location: "",
+};
+
+/** Where they sit and what they have typed. It outlasts the gateway's page, but not this tab. */
+export const useVisit = create<Visit>()(
+  persist(() => BLANK, {
+    name: `visit:${VENUE_ID}`,
+    storage: createJSONStorage(() => sessionStorage),
+  }),
+);
+
+/** Back to their table's menu, if they came by its code. */
+export function goToMenu(): void {
+  const { tableCode } = useVisit.getState();
+  goTo(guestPath(VENUE_ID, tableCode && "table", tableCode));
+}
