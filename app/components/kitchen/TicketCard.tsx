@@ -108,6 +108,7 @@ export function TicketCard({ docket, now }: { docket: Docket; now: number }): Re
   const details = [
     table && !title.endsWith(table) && `Table ${table}`,
     online ?? (ticket.takeaway && "Take away"),
+    online && ticket.billName && `Order ${ticket.billNumber}`,
     waiter,
     urgency === "late" && "Late",
   ];
@@ -132,6 +133,11 @@ export function TicketCard({ docket, now }: { docket: Docket; now: number }): Re
         </AppText>
       </View>
       <View style={styles.body}>
+        {ticket.contact && (
+          <AppText variant="strong">
+            {[ticket.contact.address, ticket.contact.phone].filter(Boolean).join("\n")}
+          </AppText>
+        )}
         {ticket.toldKitchen && (
           <Pill tone="bad" icon="chatbubble-outline" label="Already told: do not make twice" />
         )}

@@ -90,9 +90,7 @@ export function MenuList({ menu, basket }: MenuListProps): ReactElement {
   const [chosen, setChosen] = useState<string>();
   const category = menu.categories.find(({ id }) => id === chosen) ?? menu.categories[0];
   if (!category) {
-    return (
-      <EmptyState icon="book-outline" title="No menu yet" message="Please ask our staff." />
-    );
+    return <EmptyState icon="book-outline" title="No menu yet" message="Please ask our staff." />;
   }
   return (
     <View style={styles.list}>

@@ -43,7 +43,9 @@ export function MenuPage({ venue, code }: GuestPageProps): ReactElement {
             <Titles
               variant="title"
               title={seat ?? "Menu"}
-              subtitle={code && !obstacle ? "Order and pay here, and we bring it over" : venue.address}
+              subtitle={
+                code && !obstacle ? "Order and pay here, and we bring it over" : venue.address
+              }
             />
             {!!obstacle && <Notice tone="warning" message={obstacle} />}
             <LastOrderNotice />

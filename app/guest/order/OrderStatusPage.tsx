@@ -110,7 +110,12 @@ function Actions({ order, code }: { order: GuestOrder; code: string }): ReactEle
           />
         )}
         {payUrl && (
-          <ActionButton {...look} label="Pay now" weight="filled" onPress={() => leaveFor(payUrl)} />
+          <ActionButton
+            {...look}
+            label="Pay now"
+            weight="filled"
+            onPress={() => leaveFor(payUrl)}
+          />
         )}
       </Row>
     </>

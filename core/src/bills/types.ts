@@ -107,6 +107,12 @@ export interface BillLine extends RungLine {
   paidAfter: number;
 }
 
+/** How to reach a web customer. Only a delivery has an address. */
+export interface Contact {
+  phone: string;
+  address: string;
+}
+
 export interface Order {
   id: string;
   channel: Channel;
@@ -117,6 +123,7 @@ export interface Order {
   sentAt: Instant | null;
   /** Staff told the kitchen by word of mouth, during an outage. */
   toldKitchen: boolean;
+  contact?: Contact;
 }
 
 export interface VoidedItem extends Approved {

@@ -3,6 +3,7 @@ import type {
   BillKind,
   CardHold,
   Channel,
+  Contact,
   DiscountSize,
   LineQty,
   PaymentMethod,
@@ -51,6 +52,7 @@ export interface NewOrder {
   lines: RungLine[];
   /** The kitchen gets it only once the bill is paid, or has become a tab. */
   sendWhenPaid?: boolean;
+  contact?: Contact;
 }
 
 export type BillDetails = Partial<

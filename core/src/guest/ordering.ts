@@ -6,10 +6,7 @@ import type { Coordinates } from "./types";
 
 type Hours = Pick<Venue, "openingHours" | "timezone">;
 
-export const isOpenAt = (
-  { openingHours, timezone }: Hours,
-  at: Instant | number,
-): boolean =>
+export const isOpenAt = ({ openingHours, timezone }: Hours, at: Instant | number): boolean =>
   openingHours.some(({ day, open, close }) =>
     isRunning(
       { days: [day], startTime: open, endTime: close, startDate: null, endDate: null },

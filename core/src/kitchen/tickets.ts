@@ -43,6 +43,7 @@ export function ticketFor(bill: Bill, order: Order, at: Instant): Ticket | undef
     staffId: order.createdBy,
     sentAt: at,
     toldKitchen: order.toldKitchen,
+    contact: order.contact,
     lines: lines.map((line) => ticketLine(line, at)),
   };
 }

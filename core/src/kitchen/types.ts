@@ -1,4 +1,4 @@
-import type { Channel } from "../bills/types";
+import type { Channel, Contact } from "../bills/types";
 import type { AllergenRecord } from "../menu/allergens";
 import type { Course } from "../menu/types";
 import type { Instant } from "../time/venueTime";
@@ -38,5 +38,6 @@ export interface Ticket {
   staffId: string | null;
   sentAt: Instant;
   toldKitchen: boolean;
+  contact?: Contact;
   lines: TicketLine[];
 }

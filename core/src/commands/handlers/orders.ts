@@ -50,6 +50,7 @@ export const addOrder: Handler<"addOrder"> = (bill, { order }, bench) => {
     createdBy: staffId,
     sentAt: order.sendWhenPaid ? null : at,
     toldKitchen: false,
+    contact: order.contact,
   };
   const lines = withPrices(order.lines).map((line): BillLine => ({
     ...line,

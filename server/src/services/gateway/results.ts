@@ -29,7 +29,13 @@ export async function flagRequest(
 ): Promise<void> {
   const bill = await needBill(tx, billId);
   const message = `The ${NOUNS[type]} of ${formatMoney(amount, currency)} on ${billTitle(bill)} ${trouble}`;
-  await fileAttention(tx, { id: `${id}:${code}`, kind: "price_differs", code, billId: bill.id, message });
+  await fileAttention(tx, {
+    id: `${id}:${code}`,
+    kind: "price_differs",
+    code,
+    billId: bill.id,
+    message,
+  });
 }
 
 const holdAs = (bill: Bill, holdId: string, change: Partial<CardHold>): BillAction[] =>

@@ -68,5 +68,9 @@ export async function guestMenu(records: VenueReader, now: number): Promise<Gues
 export async function tableByCode(records: VenueReader, code: string): Promise<Table> {
   const [table] = await records.byKey(TABLES, `qr:${code}`);
   if (table?.active) return table;
-  throw new Refusal("unknown", "no_table", "That table's code is not in use. Please ask our staff.");
+  throw new Refusal(
+    "unknown",
+    "no_table",
+    "That table's code is not in use. Please ask our staff.",
+  );
 }
