@@ -225,6 +225,39 @@ test("a counter sale can be discounted and taken away, and the next starts clean
   await expect(till.getByRole("radio", { name: "Eat in" })).toBeChecked();
 });
 
+test("a split counter sale can be changed again, or become part of a tab", async ({
+  till,
+  api,
+}) => {
+  const splitAndReturn = async () => {
+    await button(till, "Split").click();
+    await till.getByRole("radio", { name: "Equal" }).click();
+    await till.getByRole("button", { name: "3 ways" }).click();
+    await till.getByRole("tab", { name: "Till" }).click();
+    await expect(orderPane(till)).toContainText("Sent once paid");
+  };
+  await ring(till, "Chips");
+  await pickTable(till, "4");
+  await send(till);
+  await tabButton(till, "Counter").click();
+  await ring(till, "Pilsner", "Pilsner");
+  await splitAndReturn();
+  await button(orderPane(till), "More").click();
+  await till.getByRole("button", { name: /^Change the order/ }).click();
+  await ring(till, "Pilsner");
+  await expect(unsentLine(till, "3 Pilsner")).toBeVisible();
+
+  await splitAndReturn();
+  await ring(till, "Cola");
+  await pickTable(till, "4");
+  await send(till);
+  await expect.poll(() => api.list("/tabs")).toMatchObject([{ name: "Table 4", balance: 2540 }]);
+  await button(orderPane(till), "More").click();
+  await screenshots(till, "till-more");
+  await till.keyboard.press("Escape");
+  await expect(tabButton(till, "Counter")).toHaveText("Counter");
+});
+
 test("two thumbs can overlap, and a drag or a long press rings nothing", async ({ till }) => {
   const session = await till.context().newCDPSession(till);
   const touch = (type: "touchStart" | "touchMove" | "touchEnd", ...touchPoints: Finger[]) =>

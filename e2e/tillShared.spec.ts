@@ -84,6 +84,19 @@ test("two devices on one table both keep their lines, even once it is closed", a
   await expect(tabButton(other, "Table 4")).toContainText("£3.20");
 });
 
+test("two windows of one till share a round, which is sent once", async ({ till, api }) => {
+  await pickTable(till, "4");
+  await ring(till, "Pilsner");
+  const twin = await till.context().newPage();
+  await twin.goto("/");
+  await ring(twin, "Cola");
+  await expect(totals(till)).toHaveText("Total£9.10");
+  await send(twin);
+  await expect(sentLine(till, "1 Cola")).toBeVisible();
+  await expect(unsentLine(till, "1 Pilsner")).toBeHidden();
+  await expect.poll(() => api.list("/orders")).toMatchObject([{ total: 910 }]);
+});
+
 test("every device shows how many are left, and what is sold out", async ({ till, openDevice }) => {
   const other = await openDevice();
   await tile(till, "Chips").click({ button: "right" });

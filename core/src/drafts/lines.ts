@@ -4,6 +4,7 @@ import { LIMITS } from "../limits";
 import type { ModifierChoice } from "../menu/modifiers";
 import { ringLine, vatRateOf, type LineRequest, type Menu } from "../menu/ringLine";
 import type { Product } from "../menu/types";
+import { unitPriceOf } from "../pricing/promotions";
 import { clash, invalid } from "../refusal";
 
 /** The lines after a change, and the one that now holds the changed units. */
@@ -38,6 +39,9 @@ export function addLine(lines: readonly RungLine[], line: RungLine, position = l
   if (twin) {
     const qty = twin.qty + line.qty;
     if (qty > LIMITS.lineQty) throw invalid("qty", `A line holds at most ${LIMITS.lineQty}.`);
+    if (unitPriceOf(twin) * qty > LIMITS.amount) {
+      throw invalid("qty", `That is more ${twin.name} than one line can come to.`);
+    }
     return { lines: replaceById(lines, { ...twin, qty }), lineId: twin.id };
   }
   if (lines.length >= LIMITS.orderLines) {

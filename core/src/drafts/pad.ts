@@ -1,5 +1,5 @@
 import type { Bill } from "../bills/types";
-import { groupBy } from "../collections";
+import { cachedPerObject, groupBy } from "../collections";
 import { currentBill } from "../commands/apply";
 import type { Books } from "../commands/types";
 import { COUNTER, type Draft, type Mint, type OpeningDetails, type OrderPad } from "./types";
@@ -40,14 +40,20 @@ export const withDraft = (pad: OrderPad, draft: Draft): OrderPad => ({
     : [...pad.drafts, draft],
 });
 
+const sentQuantities = cachedPerObject((bill: Bill) => {
+  const sent = new Map(bill.lines.map(({ id, qty }) => [id, qty]));
+  for (const { lineId, qty } of bill.voids) sent.set(lineId, (sent.get(lineId) ?? 0) + qty);
+  return sent;
+});
+
+export const hasArrived = (draft: Draft, bill: Bill): boolean =>
+  bill.orders.some(({ id }) => id === draft.orderId) ||
+  draft.lines.some(({ id }) => sentQuantities(bill).has(id));
+
 /** Once its order is on the bill, a draft keeps only what was rung while that was on its way. */
 function withoutSent(draft: Draft, bill: Bill, mint: Mint): Draft {
-  if (!bill.orders.some(({ id }) => id === draft.orderId)) return draft;
-  const sent = new Map<string, number>();
-  const count = (lineId: string, qty: number): unknown =>
-    sent.set(lineId, (sent.get(lineId) ?? 0) + qty);
-  for (const line of bill.lines) count(line.id, line.qty);
-  for (const voided of bill.voids) count(voided.lineId, voided.qty);
+  if (!hasArrived(draft, bill)) return draft;
+  const sent = sentQuantities(bill);
   const lines = draft.lines.flatMap((line) => {
     const qty = line.qty - (sent.get(line.id) ?? 0);
     return qty > 0 ? { ...line, id: mint.id(), qty } : [];

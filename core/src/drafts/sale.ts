@@ -4,9 +4,11 @@ import { figuresOf } from "../bills/totals";
 import type { Bill, Channel, RungLine } from "../bills/types";
 import { applyCommand } from "../commands/apply";
 import type { BillAction, BillActionOf, Books } from "../commands/types";
+import { LIMITS } from "../limits";
 import { notFound } from "../refusal";
 import type { Venue } from "../venue/types";
 import { qtyOf } from "./lines";
+import { hasArrived } from "./pad";
 import type { Draft } from "./types";
 
 /** A bill together with the lines that this device has yet to send to it. */
@@ -24,15 +26,19 @@ export interface Sale {
 
 const NO_LINES: readonly RungLine[] = [];
 
+/** Two drafts that have joined may hold more than one order can. The rest wait their turn. */
+const nextRound = ({ lines }: Draft): RungLine[] =>
+  lines.length > LIMITS.orderLines ? lines.slice(0, LIMITS.orderLines) : lines;
+
 /** A counter sale reaches the kitchen when it is paid for, and a tab's round at once. */
 export function roundAction(
   draft: Draft,
   stored: Bill | undefined,
   channel: Channel,
 ): BillActionOf<"addOrder"> {
-  const { billId, orderId: id, takeaway, lines, opening } = draft;
+  const { billId, orderId: id, takeaway, opening } = draft;
   const sendWhenPaid = (stored ?? opening).kind === "counter";
-  const order = { id, channel, takeaway, lines, sendWhenPaid };
+  const order = { id, channel, takeaway, lines: nextRound(draft), sendWhenPaid };
   return { type: "addOrder", billId, order, ...(!stored && { opening }) };
 }
 
@@ -62,8 +68,8 @@ export function billAfter(venue: Venue, bill: Bill | undefined, action: BillActi
 }
 
 function billWithDraft(venue: Venue, stored: Bill | undefined, draft: Draft): Bill {
-  const { billId, opening, lines, orderId } = draft;
-  const takesRound = stored?.status === "open" && !stored.orders.some(({ id }) => id === orderId);
+  const { billId, opening, lines } = draft;
+  const takesRound = stored?.status === "open" && !hasArrived(draft, stored);
   if (stored && (lines.length === 0 || !takesRound)) return stored;
   const action: BillAction =
     lines.length > 0 ? roundAction(draft, stored, "till") : { type: "openBill", billId, opening };
@@ -85,7 +91,7 @@ export function saleOf(
 
   const bill = draft ? billWithDraft(venue, stored, draft) : stored;
   if (!bill) return undefined;
-  const unsent = draft && bill !== stored ? draft.lines : NO_LINES;
+  const unsent = draft && bill !== stored ? nextRound(draft) : NO_LINES;
   const figures = figuresOf(bill);
   const sale = { billId: bill.id, bill, figures, stored, draft, unsent, unsentQty: qtyOf(unsent) };
   known.set(key, { venue, sale });

@@ -43,6 +43,8 @@ describe("unsent lines", () => {
     const { rung } = testMenu();
     expect(qtyOf(added(rung("ale", { qty: 998 }), rung("ale")))).toBe(999);
     expect(() => added(rung("ale", { qty: 999 }), rung("ale"))).toThrow(/at most 999/);
+    const dear = { ...rung("ale"), unitPrice: 50_000_001 };
+    expect(() => added(dear, { ...dear, id: "twin" })).toThrow(/than one line can come to/);
     const full = Array.from({ length: 500 }, (_, n) => rung("ale", { note: String(n) }));
     expect(() => addLine(full, rung("coffee"))).toThrow(/at most 500 lines/);
     expect(addLine(full, rung("ale", { note: "7" })).lines).toHaveLength(500);

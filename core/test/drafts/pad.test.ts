@@ -58,6 +58,16 @@ describe("the order pad", () => {
     expect(send(next).bills[0].lines).toHaveLength(4);
   });
 
+  it("sends more lines than an order holds as two rounds, losing none", () => {
+    const { tidy, padOn, active, send } = setUp();
+    const pad = padOn(
+      {},
+      Array.from({ length: 502 }, (_, n) => line(`line${n}`, 100)),
+    );
+    send(active(pad));
+    expect(send(active(tidy(pad))).bills[0].lines).toHaveLength(502);
+  });
+
   it("starts the next counter sale once one is paid", () => {
     const { tidy, active, send } = setUp();
     const empty = tidy(EMPTY_PAD);

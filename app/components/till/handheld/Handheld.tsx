@@ -2,16 +2,13 @@ import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { BackHandler, Platform } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Row } from "@/components/common/Flex";
-import { useMenuView } from "../menu/menuView";
+import { showOrderFor, useMenuView } from "../menu/menuView";
 import { OrderPane } from "../order/OrderPane";
 import { usePad } from "../pad/store";
 import { leaveSale } from "../pad/switching";
 import { useActiveBillId } from "../pad/useSale";
 import { HandheldMenu } from "./HandheldMenu";
 import { TablePicker } from "./TablePicker";
-
-const showOrderFor = (orderShownFor: string | null): void =>
-  useMenuView.setState({ orderShownFor });
 
 /** The till on a phone: a table, then its menu, with its order one tap away. */
 export function Handheld(): ReactElement {

@@ -2,10 +2,12 @@ import { range, sumBy } from "@tillhouse/core/collections";
 import type { MenuPage } from "@tillhouse/core/drafts/menuPages";
 import { useRef, type ReactElement } from "react";
 import { ScrollView, View, type ViewStyle } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
 import { Chip } from "@/components/common/Chip";
-import { ChipRow } from "@/components/common/ChipRow";
 import { GlyphButton } from "@/components/common/GlyphButton";
 import { Sheet } from "@/components/common/Sheet";
+import { useLayout } from "@/hooks/useLayout";
+import { ChoiceGrid } from "../prompts/ChoiceGrid";
 import { styles } from "./CategoryTabs.styles";
 import { showPage, useMenuView } from "./menuView";
 import { useMenuPages, useOpenPage } from "./useMenuPages";
@@ -30,6 +32,7 @@ function inRows(pages: MenuPage[], count: number): MenuPage[][] {
 
 /** Every category at once where `lines` rows hold them; otherwise a scrolling row and an index. */
 export function CategoryTabs({ width, lines }: { width: number; lines: number }): ReactElement {
+  const { phone } = useLayout();
   const pages = useMenuPages();
   const page = useOpenPage(pages);
   const isSearching = useMenuView((view) => view.search.trim() !== "");
@@ -89,13 +92,17 @@ export function CategoryTabs({ width, lines }: { width: number; lines: number })
       />
       {showsIndex && (
         <Sheet title="All categories" wide onClose={() => showIndex(false)}>
-          <ChipRow
-            wrap
-            label="Categories"
-            options={pages.map(({ id, name }) => ({ value: id, label: name }))}
-            value={page?.id}
-            onChange={jumpTo}
-          />
+          <ChoiceGrid role="group" aria-label="Categories" columns={phone ? 2 : 4}>
+            {pages.map(({ id, name }) => (
+              <ActionButton
+                key={id}
+                label={name}
+                grow
+                selected={id === page?.id}
+                onPress={() => jumpTo(id)}
+              />
+            ))}
+          </ChoiceGrid>
         </Sheet>
       )}
     </View>

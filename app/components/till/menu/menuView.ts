@@ -28,4 +28,7 @@ export const showPage = (pageId: string): void =>
 
 export const setSearch = (search: string): void => useMenuView.setState({ search });
 
+export const showOrderFor = (orderShownFor: string | null): void =>
+  useMenuView.setState({ orderShownFor });
+
 export const showInfo = (infoId: string | null): void => useMenuView.setState({ infoId });

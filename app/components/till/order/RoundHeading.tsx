@@ -27,7 +27,8 @@ export function RoundHeading({ order }: { order: Order }): ReactElement {
   const ticket = useCopy((copy) => copy.ticket[order.id]);
   const isWaiting = useOrderWaiting(order.id);
   const online = useOnline();
-  const { sentAt, takeaway, toldKitchen } = order;
+  const { channel, sentAt, takeaway, toldKitchen } = order;
+  const sent = sentAt === null ? "Sent once paid" : `Sent ${wallClock(sentAt, timezone).time}`;
 
   const status = ticket && roundStatus(ticket);
   let pill = status ? STATUS_PILLS[status] : undefined;
@@ -41,7 +42,8 @@ export function RoundHeading({ order }: { order: Order }): ReactElement {
   return (
     <View style={styles.caption}>
       <AppText variant="caption" grow>
-        {sentAt === null ? "Sent once paid" : `Sent ${wallClock(sentAt, timezone).time}`}
+        {channel === "booking_preorder" ? "Pre-order" : sent}
+        {channel === "table_qr" && " · Guest’s phone"}
         {takeaway && " · Take away"}
       </AppText>
       {pill && <Pill {...pill} />}

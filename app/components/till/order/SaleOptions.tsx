@@ -6,6 +6,8 @@ import { Row } from "@/components/common/Flex";
 import { ListRow, type ListRowProps } from "@/components/common/ListRow";
 import { Sheet } from "@/components/common/Sheet";
 import { Stepper } from "@/components/common/Stepper";
+import { openDrawer } from "@/components/pay/openDrawer";
+import { useHardware } from "@/components/pay/useHardware";
 import { TabActions } from "@/components/tabs/TabActions";
 import { useVenue } from "@/sync/copy";
 import { editDraft, ensureOpened, takeBack } from "../pad/sending";
@@ -23,6 +25,7 @@ interface SaleOptionsProps {
 function SaleRows({ sale, onClose }: SaleOptionsProps): ReactElement {
   const { servicePercent } = useVenue();
   const { billId, bill, stored, draft, unsentQty } = sale;
+  const hasDrawer = useHardware().printer?.hasDrawer === true;
   const takeaway = draft?.takeaway ?? false;
   const hasLines = bill.lines.length > 0;
   const isCounter = bill.kind === "counter";
@@ -48,6 +51,7 @@ function SaleRows({ sale, onClose }: SaleOptionsProps): ReactElement {
         icon: "create-outline",
         run: orToast(() => takeBack(billId)),
       },
+    hasDrawer && isCounter && { title: "Open the drawer", icon: "cash-outline", run: openDrawer },
     (unsentQty > 0 || (isCounter && !!stored && !hasLines)) && {
       title: isCounter ? "Clear the sale" : "Clear what is not sent",
       icon: "trash-outline",

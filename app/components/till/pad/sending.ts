@@ -8,6 +8,7 @@ import { Dimensions } from "react-native";
 import { dispatch } from "@/sync/commands";
 import { readBooks } from "@/sync/copy";
 import { TABLET_WIDTH } from "@/theme/tokens";
+import { showOrderFor } from "../menu/menuView";
 import { editPad, mint } from "./store";
 import { showSale } from "./switching";
 import { readActiveBillId, readSale } from "./useSale";
@@ -73,4 +74,5 @@ export async function takeBack(billId: string): Promise<void> {
       takeaway: order.takeaway,
     }));
   }
+  if (waiting.length > 0) showOrderFor(readActiveBillId());
 }

@@ -2,6 +2,7 @@ import { tabsByTable } from "@tillhouse/core/drafts/tables";
 import type { TabFlag } from "@tillhouse/core/tabs/standing";
 import type { Table } from "@tillhouse/core/venue/types";
 import type { ReactElement } from "react";
+import { useBookedAt } from "@/components/bookings/useBookedAt";
 import { useMoney } from "@/context/currency";
 import { useCopy } from "@/sync/copy";
 import { usePad } from "../pad/store";
@@ -25,6 +26,7 @@ interface LiveTableProps extends Pick<TableTileProps, "style"> {
 /** A table with its total and what needs doing, if it has a tab. */
 export function LiveTable({ table, onPick, style }: LiveTableProps): ReactElement {
   const money = useMoney();
+  const bookedAt = useBookedAt(table.id);
   const unopened = useUnopenedBillIds();
   const seatedId = useCopy((copy) => tabsByTable(copy.bill).get(table.id)?.id);
   const draftedId = usePad(
@@ -36,16 +38,13 @@ export function LiveTable({ table, onPick, style }: LiveTableProps): ReactElemen
   const sale = useSale(seatedId ?? draftedId ?? "");
   const flag = useTabFlag(sale);
   const taken = sale && (sale.stored || sale.unsentQty > 0) ? sale : undefined;
+  const seats = `${table.seats} ${table.seats === 1 ? "seat" : "seats"}`;
   return (
     <TableTile
       label={table.label}
-      detail={
-        taken
-          ? money(taken.figures.balance)
-          : `${table.seats} ${table.seats === 1 ? "seat" : "seats"}`
-      }
-      flag={flag?.label}
-      look={taken ? LOOKS[flag?.tone ?? "accent"] : "free"}
+      detail={taken ? money(taken.figures.balance) : (bookedAt ?? seats)}
+      flag={!taken && bookedAt ? "Booked" : flag?.label}
+      look={taken ? LOOKS[flag?.tone ?? "accent"] : bookedAt ? "booked" : "free"}
       onPress={() => onPick(table)}
       style={style}
     />
