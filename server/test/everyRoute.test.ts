@@ -132,6 +132,15 @@ it("answers 401 to no token or a made-up one, except on the routes that are mean
   ).toEqual([]);
 });
 
+it("limits calls to the public routes, other than those that count failures", async () => {
+  for (const route of routes.filter(
+    ({ role, path }) => !role && !/^\/(health|auth\/)/.test(path),
+  )) {
+    const { headers } = await call(server.client(), route, () => randomUUID());
+    expect(Number(headers["x-ratelimit-limit"]), route.name).toBeLessThanOrEqual(300);
+  }
+});
+
 it("answers 403 to each lesser role and to a locked device, and shows them no secrets elsewhere", async () => {
   const { venue, ids } = await stockedVenue("The Crown");
   const callers = [];

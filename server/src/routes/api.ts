@@ -61,8 +61,14 @@ export interface Call<
   records: VenueReader;
   /** The manager whose PIN the body's `approval` held. A wrong one has been refused by now. */
   approvedBy: string | null;
-  /** The call's one write. A repeat, by `Idempotency-Key` or a POST's own `id`, changes nothing. */
-  write<R>(work: (tx: VenueTx) => Promise<R>, replay?: (tx: VenueTx) => Promise<R>): Promise<R>;
+  /**
+   * The call's one write. A repeat, by `Idempotency-Key` or a POST's own `id`, changes nothing.
+   * `readById` answers a repeated `id` with the record as it now is, so no reply need be stored.
+   */
+  write<R>(
+    work: (tx: VenueTx) => Promise<R>,
+    readById?: (tx: VenueTx, id: string) => Promise<R>,
+  ): Promise<R>;
 }
 
 declare module "fastify" {
@@ -88,10 +94,23 @@ function fingerprintOf({ method, url, body }: FastifyRequest): string {
   );
 }
 
-function repeatKeysOf({ method, headers, body }: FastifyRequest): string[] {
-  const header = headers["idempotency-key"];
-  const ownId = method === "POST" && (body as { id?: string } | undefined)?.id;
-  return [...(ownId ? [`id:${ownId}`] : []), ...(header ? [`key:${digest(String(header))}`] : [])];
+function writerFor(context: Context, request: FastifyRequest): Call["write"] {
+  return (work, readById) => {
+    const { method, headers, body, session } = request;
+    const header = headers["idempotency-key"];
+    const ownId = method === "POST" && (body as { id?: string } | undefined)?.id;
+    const keys = [
+      ...(ownId ? [`id:${ownId}`] : []),
+      ...(header ? [`key:${digest(String(header))}`] : []),
+    ];
+    const repeatable = {
+      keys,
+      fingerprint: keys.length > 0 ? fingerprintOf(request) : "",
+      replay: ownId && readById ? (tx: VenueTx) => readById(tx, ownId) : undefined,
+    };
+    const actor = actorOf(session);
+    return context.writeVenue(session.venueId, (tx) => once(tx, repeatable, work), { actor });
+  };
 }
 
 function publicCall<Path extends string, Body, Query>(
@@ -138,17 +157,7 @@ export class Api {
             session,
             records: context.readVenue(session.venueId),
             approvedBy: approval ? await checkApproval(context, session, approval) : null,
-            write(work, replay) {
-              const keys = repeatKeysOf(request);
-              const fingerprint = keys.length > 0 ? fingerprintOf(request) : "";
-              return context.writeVenue(
-                session.venueId,
-                (tx) => once(tx, { keys, fingerprint, replay }, work),
-                {
-                  actor: actorOf(session),
-                },
-              );
-            },
+            write: writerFor(context, request),
           });
         },
       },

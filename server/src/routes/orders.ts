@@ -54,10 +54,10 @@ export function orderRoutes(api: Api): void {
       body: orderSchema,
     },
     async (call) => {
-      const { id, payments = [] } = call.body;
+      const { payments = [] } = call.body;
       const order = await call.write(
         async (tx) => viewOrder(tx, await placeOrder(tx, call)),
-        id ? (tx) => viewOrder(tx, id) : undefined,
+        viewOrder,
       );
       if (!payments.some(({ method }) => method === "card")) return order;
       const [, bill] = await needPart(call.records, "orders", order.id);

@@ -66,10 +66,9 @@ export function paymentRoutes(api: Api): void {
       body: paymentSchema,
     },
     async (call) => {
-      const { id } = call.body;
       const payment = await call.write(
         async (tx) => readPayment(tx, await takePayment(tx, call)),
-        id ? (tx) => readPayment(tx, id) : undefined,
+        readPayment,
       );
       return onceAnswered(api.context, call.records, payment, readPayment);
     },

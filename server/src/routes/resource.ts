@@ -55,10 +55,9 @@ export function resourceRoutes<T extends Stored, Schema extends z.ZodObject>(
     `POST ${path}`,
     { role: create, summary: `Add one ${kind.noun}`, reply, body: creation },
     async (call) => {
-      const { id } = call.body;
       const record = await call.write(
         (tx) => createRecord(tx, resource, call.body),
-        id ? (tx) => tx.need(kind, id) : undefined,
+        (tx, id) => tx.need(kind, id),
       );
       return view(record, call.session.access);
     },

@@ -59,13 +59,11 @@ export function tabRoutes(api: Api): void {
       reply: wholeTabReply,
       body: tabSchema,
     },
-    (call) => {
-      const { id } = call.body;
-      return call.write(
+    (call) =>
+      call.write(
         async (tx) => viewWholeTab(tx, await openTab(tx, call)),
-        id ? async (tx) => viewWholeTab(tx, await needBill(tx, id)) : undefined,
-      );
-    },
+        async (tx, id) => viewWholeTab(tx, await needBill(tx, id)),
+      ),
   );
 
   /** A route that does actions to a tab, and answers with the tab. */

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import pg from "pg";
 import { afterAll, beforeAll } from "vitest";
 import { type Config, IN_MEMORY, readConfig } from "../../src/config";
 import { type RunningServer, startServer } from "../../src/server";
+import { emptySchema } from "./postgres";
 import { Client, TestVenue } from "./venue";
 
 export const SETUP_CODE = "test-setup-code";
@@ -16,19 +16,8 @@ export async function emptyDatabase() {
     passwordRounds: 1,
   };
   if (!onPostgres) return { config, drop: async () => {} };
-  const url = new URL(process.env.TEST_DATABASE_URL!);
-  const admin = new pg.Client({ connectionString: url.href });
-  const schema = `test_${randomUUID().replaceAll("-", "")}`;
-  await admin.connect();
-  await admin.query(`create schema ${schema}`);
-  url.searchParams.set("options", `-c search_path=${schema}`);
-  return {
-    config: { ...config, databaseUrl: url.href },
-    async drop() {
-      await admin.query(`drop schema ${schema} cascade`);
-      await admin.end();
-    },
-  };
+  const { url, drop } = await emptySchema(process.env.TEST_DATABASE_URL!);
+  return { config: { ...config, databaseUrl: url }, drop };
 }
 
 /** The real server on an empty database, with a clock that stands still until a test moves it. */
