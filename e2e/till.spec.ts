@@ -232,7 +232,7 @@ test("a split counter sale can be changed again, or become part of a tab", async
   const splitAndReturn = async () => {
     await button(till, "Split").click();
     await till.getByRole("radio", { name: "Equal" }).click();
-    await till.getByRole("button", { name: "3 ways" }).click();
+    await button(till, "3 ways").click();
     await till.getByRole("tab", { name: "Till" }).click();
     await expect(orderPane(till)).toContainText("Sent once paid");
   };
@@ -244,6 +244,8 @@ test("a split counter sale can be changed again, or become part of a tab", async
   await splitAndReturn();
   await button(orderPane(till), "More").click();
   await till.getByRole("button", { name: /^Change the order/ }).click();
+  await unsentLine(till, "2 Pilsner").waitFor();
+  await till.reload();
   await ring(till, "Pilsner");
   await expect(unsentLine(till, "3 Pilsner")).toBeVisible();
 

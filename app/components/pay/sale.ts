@@ -1,5 +1,5 @@
-import { livePayments } from "@tillhouse/core/bills/payments";
 import type { Bill } from "@tillhouse/core/bills/types";
+import { canTakeBack } from "@tillhouse/core/drafts/sale";
 import { notFound } from "@tillhouse/core/refusal";
 import { sendUnsent, takeBack } from "@/components/till/pad/sending";
 import { readActiveBillId, readSale } from "@/components/till/pad/useSale";
@@ -25,9 +25,7 @@ const isUntouched = (bill: Bill): boolean =>
   bill.kind === "counter" &&
   bill.status === "open" &&
   bill.splitMode === null &&
-  livePayments(bill).length === 0 &&
-  bill.orders.length > 0 &&
-  bill.orders.every(({ sentAt }) => sentAt === null) &&
+  canTakeBack(bill) &&
   [bill, ...bill.lines].every(({ discount }) => discount === null);
 
 /** A counter sale that was not paid after all goes back to being lines that staff can change. */

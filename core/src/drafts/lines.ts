@@ -57,7 +57,7 @@ export const removeUnits = (lines: readonly RungLine[], lineId: string, qty: num
   });
 
 /** How many more can be rung, counting those that are on the draft already. */
-export const leftToRing = (product: Product, lines: readonly RungLine[]): number =>
+const leftToRing = (product: Product, lines: readonly RungLine[]): number =>
   (product.remaining ?? Infinity) - (qtyByProduct(lines).get(product.id) ?? 0);
 
 export function requireLeft(product: Product, lines: readonly RungLine[], qty: number): void {

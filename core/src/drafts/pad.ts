@@ -61,6 +61,12 @@ function withoutSent(draft: Draft, bill: Bill, mint: Mint): Draft {
   return { ...draft, orderId: mint.id(), lines, outlivedTab: false };
 }
 
+function withTakenBack(draft: Draft, bill: Bill): Draft {
+  const { takingBack, ...rest } = draft;
+  if (!takingBack || bill.orders.some(({ id }) => id === takingBack.orderId)) return draft;
+  return { ...rest, lines: [...takingBack.lines, ...draft.lines] };
+}
+
 /** Follows a draft's bill through whatever has happened to it, here or on another device. */
 function followBill(before: Draft, books: Books, mint: Mint): Draft | undefined {
   const bill = currentBill(books, before.billId);
@@ -68,7 +74,7 @@ function followBill(before: Draft, books: Books, mint: Mint): Draft | undefined 
     const seated = before.opening.tableId && books.openTabAt(before.opening.tableId);
     return seated ? { ...before, billId: seated.id } : before;
   }
-  const draft = withoutSent(before, bill, mint);
+  const draft = withTakenBack(withoutSent(before, bill, mint), bill);
   if (bill.status === "closed") {
     if (draft.lines.length === 0) return undefined;
     const { lines, takeaway } = draft;
@@ -103,6 +109,7 @@ export function tidyPad(pad: OrderPad, staffId: string, books: Books, mint: Mint
   const inUse = new Set(Object.values(on));
   const isWanted = (draft: Draft): boolean =>
     draft.lines.length > 0 ||
+    draft.takingBack !== undefined ||
     inUse.has(draft.billId) ||
     draft.counterOf === staffId ||
     (draft.counterOf !== null && books.bill(draft.billId) !== undefined);

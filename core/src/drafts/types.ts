@@ -12,6 +12,8 @@ export interface Draft {
   counterOf: string | null;
   takeaway: boolean;
   lines: RungLine[];
+  /** An order that is being withdrawn from the bill. Its lines return the moment that it has gone. */
+  takingBack?: { orderId: string; lines: RungLine[] };
   /** Its tab was closed elsewhere, so it now starts a new one. */
   outlivedTab: boolean;
 }

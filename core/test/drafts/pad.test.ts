@@ -78,6 +78,18 @@ describe("the order pad", () => {
     expect(next.billId).not.toBe(draft.billId);
   });
 
+  it("gets back a withdrawn order's lines only once it has left the bill, after a crash too", () => {
+    const { till, tidy, active, send } = setUp();
+    const empty = tidy(EMPTY_PAD);
+    const { billId, orderId } = active(empty);
+    send({ ...active(empty), lines: [line("ale", 500)] });
+    const takingBack = { orderId, lines: [line("again", 500)] };
+    const saved = withDraft(empty, { ...active(tidy(empty)), takingBack });
+    expect(active(tidy(saved)).lines).toEqual([]);
+    till.run({ type: "withdrawOrder", billId, orderId });
+    expect(active(tidy(tidy(saved))).lines).toEqual(takingBack.lines);
+  });
+
   it("forgets a table that was picked and left, but not one with lines", () => {
     const { tidy, padOn } = setUp();
     const left = (lines) => tidy({ ...padOn({ tableId: "t4" }, lines), on: {} }).drafts.length;

@@ -39,7 +39,7 @@ export function SaleFacts({ sale }: { sale: Sale }): ReactElement {
   );
 }
 
-export function MoreButton({ sale, compact }: { sale: Sale; compact: boolean }): ReactElement {
+function MoreButton({ sale, compact }: { sale: Sale; compact: boolean }): ReactElement {
   const [openFor, setOpenFor] = useState<string | null>(null);
   const open = (): void => setOpenFor(sale.billId);
   return (

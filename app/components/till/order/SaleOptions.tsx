@@ -1,9 +1,11 @@
+import type { Bill } from "@tillhouse/core/bills/types";
 import { canTakeBack, saleTitle } from "@tillhouse/core/drafts/sale";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { ActionButton } from "@/components/common/ActionButton";
+import { askToConfirm } from "@/components/common/askToConfirm";
 import { AppText } from "@/components/common/AppText";
 import { Row } from "@/components/common/Flex";
-import { ListRow, type ListRowProps } from "@/components/common/ListRow";
+import type { GlyphName } from "@/components/common/Glyph";
 import { Sheet } from "@/components/common/Sheet";
 import { Stepper } from "@/components/common/Stepper";
 import { openDrawer } from "@/components/pay/openDrawer";
@@ -12,6 +14,7 @@ import { TabActions } from "@/components/tabs/TabActions";
 import { useVenue } from "@/sync/copy";
 import { editDraft, ensureOpened, takeBack } from "../pad/sending";
 import type { Sale } from "../pad/useSale";
+import { ChoiceGrid } from "../prompts/ChoiceGrid";
 import { askDiscount, comp } from "../ringing/corrections";
 import { clearUnsent, setTakeaway } from "../ringing/editLines";
 import { orToast } from "../ringing/orToast";
@@ -22,6 +25,17 @@ interface SaleOptionsProps {
   onClose: () => void;
 }
 
+/** The sale becomes a new bill, so what a manager allowed has to be allowed again. */
+async function changeOrder(bill: Bill): Promise<void> {
+  const isDiscounted = [bill, ...bill.lines].some(({ discount }) => discount !== null);
+  const question = {
+    title: "Change the order?",
+    message: "Its discount will be taken off, and will need a manager again.",
+    action: "Change the order",
+  };
+  if (!isDiscounted || (await askToConfirm(question))) await takeBack(bill.id);
+}
+
 function SaleRows({ sale, onClose }: SaleOptionsProps): ReactElement {
   const { servicePercent } = useVenue();
   const { billId, bill, stored, draft, unsentQty } = sale;
@@ -30,42 +44,44 @@ function SaleRows({ sale, onClose }: SaleOptionsProps): ReactElement {
   const hasLines = bill.lines.length > 0;
   const isCounter = bill.kind === "counter";
 
-  const rows: (false | (Pick<ListRowProps, "title" | "icon"> & { run: () => unknown }))[] = [
+  const rows: (false | { title: string; icon: GlyphName; run: () => unknown })[] = [
     {
       title: takeaway ? "Eat in" : "Take away",
       icon: takeaway ? "restaurant-outline" : "bag-handle-outline",
       run: () => setTakeaway(!takeaway),
     },
     hasLines && { title: "Discount", icon: "pricetag-outline", run: () => askDiscount(billId) },
-    hasLines && { title: "Comp the whole bill", icon: "gift-outline", run: () => comp(billId) },
+    hasLines && { title: "Comp the bill", icon: "gift-outline", run: () => comp(billId) },
     servicePercent > 0 &&
       bill.servicePercent === 0 && {
-        title: `Add ${servicePercent}% optional service`,
+        title: `Add ${servicePercent}% service`,
         icon: "add-circle-outline",
         run: () => setService(servicePercent),
       },
     isCounter &&
       !!stored &&
       canTakeBack(stored) && {
-        title: "Change the order, dropping any split or discount",
+        title: "Change the order",
         icon: "create-outline",
-        run: orToast(() => takeBack(billId)),
+        run: orToast(() => changeOrder(bill)),
       },
     hasDrawer && isCounter && { title: "Open the drawer", icon: "cash-outline", run: openDrawer },
     (unsentQty > 0 || (isCounter && !!stored && !hasLines)) && {
-      title: isCounter ? "Clear the sale" : "Clear what is not sent",
+      title: isCounter ? "Clear the sale" : "Clear unsent",
       icon: "trash-outline",
       run: clearUnsent,
     },
   ];
   return (
-    <>
+    <ChoiceGrid columns={2}>
       {rows.flatMap((row) =>
         row ? (
-          <ListRow
+          <ActionButton
             key={row.title}
-            title={row.title}
+            label={row.title}
             icon={row.icon}
+            size="medium"
+            grow
             onPress={() => {
               onClose();
               row.run();
@@ -75,7 +91,7 @@ function SaleRows({ sale, onClose }: SaleOptionsProps): ReactElement {
           []
         ),
       )}
-    </>
+    </ChoiceGrid>
   );
 }
 
@@ -102,18 +118,16 @@ export function SaleOptions({ sale, onClose }: SaleOptionsProps): ReactElement {
           <Stepper label="Guests" value={bill.guests ?? 0} onChange={setGuests} />
         </Row>
       )}
-      <View>
-        {rows}
-        {isNewTab && (
-          <ListRow
-            title="Open the tab now"
-            detail="To hold a card, or to keep the table before they order"
-            icon="receipt-outline"
-            last
-            onPress={orToast(() => ensureOpened(billId))}
-          />
-        )}
-      </View>
+      {rows}
+      {isNewTab && (
+        <ActionButton
+          label="Open the tab now"
+          detail="before they order"
+          tone="accent"
+          size="medium"
+          onPress={orToast(() => ensureOpened(billId))}
+        />
+      )}
     </Sheet>
   );
 }

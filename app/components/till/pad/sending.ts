@@ -2,14 +2,14 @@ import type { BillActionOf } from "@tillhouse/core/commands/types";
 import { asRung } from "@tillhouse/core/drafts/lines";
 import { blankDraft, detailsOf, withDraft } from "@tillhouse/core/drafts/pad";
 import { roundAction } from "@tillhouse/core/drafts/sale";
-import { COUNTER, type Draft } from "@tillhouse/core/drafts/types";
+import type { Draft } from "@tillhouse/core/drafts/types";
 import { notFound } from "@tillhouse/core/refusal";
 import { Dimensions } from "react-native";
 import { dispatch } from "@/sync/commands";
 import { readBooks } from "@/sync/copy";
 import { TABLET_WIDTH } from "@/theme/tokens";
 import { showOrderFor } from "../menu/menuView";
-import { editPad, mint } from "./store";
+import { editPad, mint, saveEdits } from "./store";
 import { showSale } from "./switching";
 import { readActiveBillId, readSale } from "./useSale";
 
@@ -62,17 +62,16 @@ export async function takeBack(billId: string): Promise<void> {
   const bill = readBooks().bill(billId);
   if (!bill) return;
   const waiting = bill.orders.filter(({ sentAt }) => sentAt === null);
-  for (const order of waiting) {
-    await dispatch({ type: "withdrawOrder", billId, orderId: order.id });
+  if (waiting.length === 0) return;
+  showSale(billId);
+  for (const { id: orderId, takeaway } of waiting) {
     const lines = bill.lines
-      .filter(({ orderId, qty }) => orderId === order.id && qty > 0)
+      .filter((line) => line.orderId === orderId && line.qty > 0)
       .map((line) => ({ ...asRung(line), id: mint.id() }));
-    const isStillOpen = readBooks().bill(billId)?.status === "open";
-    showSale(isStillOpen ? billId : COUNTER);
-    editDraft(readActiveBillId(), (draft) => ({
-      lines: [...draft.lines, ...lines],
-      takeaway: order.takeaway,
-    }));
+    // Stored first, so that the lines are always either on the bill or on the pad.
+    editDraft(billId, () => ({ takeaway, takingBack: { orderId, lines } }));
+    saveEdits();
+    await dispatch({ type: "withdrawOrder", billId, orderId });
   }
-  if (waiting.length > 0) showOrderFor(readActiveBillId());
+  showOrderFor(readActiveBillId());
 }

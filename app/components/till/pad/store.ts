@@ -30,7 +30,7 @@ function save(pad: OrderPad): void {
   writePreference(KEY, pad);
 }
 
-function saveEdits(): void {
+export function saveEdits(): void {
   const { pad } = usePad.getState();
   if (pad !== saved && pad !== EMPTY_PAD) save(pad);
 }
