@@ -18,7 +18,6 @@ import { BookingList } from "@/components/bookings/BookingList";
 import { BookingSheet } from "@/components/bookings/BookingSheet";
 import { DayPicker } from "@/components/bookings/DayPicker";
 import type { Opening } from "@/components/bookings/dayView";
-import { askMoney } from "@/components/bookings/MoneySheet";
 import { TableMap } from "@/components/bookings/TableMap";
 import { Timeline } from "@/components/bookings/Timeline";
 import { useDayBookings, useListedBookings, useToday } from "@/components/bookings/useBookings";
@@ -87,7 +86,6 @@ export function BookingsScreen({ navigation }: ScreenProps<"Bookings">): ReactEl
   const showSaved = (booking: Booking): void => {
     goTo(businessDate(booking.start, venue));
     showToast(`Saved ${booking.name}’s booking`);
-    if (openId === "" && booking.depositAmount > 0) void askMoney(booking, "deposit");
   };
   const leaveFor = (route: "Till" | "Bill", billId: string): void => {
     setOpenId("");

@@ -18,6 +18,7 @@ import { RecordForm } from "@/components/form/RecordForm";
 import { useCopy, useVenue } from "@/sync/copy";
 import { CHANNEL_NAMES, TYPE_NAMES } from "./bookingWords";
 import type { Opening } from "./dayView";
+import { askMoney } from "./MoneySheet";
 import { PreOrderInput } from "./PreOrderInput";
 import { TablesInput } from "./TablesInput";
 
@@ -25,7 +26,8 @@ type Details = Pick<
   Booking,
   "name" | "phone" | "note" | "partySize" | "durationMin" | "tableIds" | "type" | "channel"
 >;
-type Values = Details & WallClock & { depositAmount: number | null; preOrder: RungLine[] };
+type Values = Details &
+  WallClock & { depositAmount: number | null; hold: number | null; preOrder: RungLine[] };
 
 const BLANK = {
   name: "",
@@ -36,6 +38,12 @@ const BLANK = {
   type: "table",
   channel: "phone",
 } as const;
+
+/** Only once the table is theirs, so a clash never costs a guest anything. */
+async function takeMoney(booking: Booking, hold: number | null): Promise<void> {
+  if (booking.depositAmount > 0) await askMoney(booking, "deposit");
+  if (hold) await askMoney(booking, "hold", hold);
+}
 
 interface BookingFormProps {
   from: Booking | Opening;
@@ -59,6 +67,7 @@ export function BookingForm({ from, onSaved, onClose }: BookingFormProps): React
     ...wallClock(from.start, timezone),
     tableIds: from.tableIds,
     depositAmount: booking?.depositAmount || null,
+    hold: null,
     preOrder: booking?.preOrder ?? [],
   };
 
@@ -67,7 +76,7 @@ export function BookingForm({ from, onSaved, onClose }: BookingFormProps): React
   const picksTable = (values: Values): boolean =>
     !booking && hasTables && values.type === "table" && values.tableIds.length === 0;
   const toBody = (values: Values): object => {
-    const { date: _date, time: _time, ...details } = values;
+    const { date: _date, time: _time, hold: _hold, ...details } = values;
     return {
       ...details,
       start: startOf(values),
@@ -130,12 +139,8 @@ export function BookingForm({ from, onSaved, onClose }: BookingFormProps): React
         half: true,
         options: BOOKING_CHANNELS.map((value) => ({ value, label: CHANNEL_NAMES[value] })),
       },
-      {
-        kind: "money",
-        name: "depositAmount",
-        label: "Deposit",
-        hint: "You take it once the booking is saved.",
-      },
+      { kind: "money", name: "depositAmount", label: "Deposit", half: !booking },
+      !booking && { kind: "money", name: "hold", label: "Card hold", half: true },
       { kind: "text", name: "note", label: "Note", input: { maxLength: LIMITS.noteLength } },
       !booking?.preOrderId && {
         kind: "custom",
@@ -156,7 +161,9 @@ export function BookingForm({ from, onSaved, onClose }: BookingFormProps): React
       fields={fields}
       onSave={async (values, context) => {
         if (!startOf(values)) throw invalid("date", "Check the year.");
-        onSaved((await save(values, context)) as Booking);
+        const saved = (await save(values, context)) as Booking;
+        onSaved(saved);
+        if (!booking) void takeMoney(saved, values.hold);
       }}
       onClose={onClose}
     />

@@ -124,30 +124,32 @@ export function BookingSheet({
           message="Bookings cannot change offline. You can still open their table at the till, and join that tab when you seat them later."
         />
       )}
-      <Column>
-        <Fact icon="time-outline">
-          {`${formatDate(wallClock(start, venue.timezone).date)}, ${hoursOf(booking, venue.timezone)}`}
-        </Fact>
-        <Fact icon="people-outline">{`${countOf(partySize, "guest")} · ${tablesOf(booking, tables)}`}</Fact>
-        {phone !== "" && <Fact icon="call-outline">{phone}</Fact>}
-        {note !== "" && <Fact icon="chatbubble-outline">{note}</Fact>}
-      </Column>
-      {preOrder.length > 0 && <PreOrder booking={booking} />}
-      <BookingMoney booking={booking} />
-      <Column role="group" aria-label="Change status">
-        <AppText variant="caption">Change status</AppText>
-        <Row wrap>
-          {Object.entries(NEXT_STATUSES[status]).map(([next, label]) => (
-            <ActionButton
-              key={next}
-              label={label}
-              tone={next === "cancelled" ? "danger" : undefined}
-              grow
-              disabled={disabled}
-              onPress={() => setStatus(booking, next as BookingStatus)}
-            />
-          ))}
-        </Row>
+      <Column gap="xl">
+        <Column>
+          <Fact icon="time-outline">
+            {`${formatDate(wallClock(start, venue.timezone).date)}, ${hoursOf(booking, venue.timezone)}`}
+          </Fact>
+          <Fact icon="people-outline">{`${countOf(partySize, "guest")} · ${tablesOf(booking, tables)}`}</Fact>
+          {phone !== "" && <Fact icon="call-outline">{phone}</Fact>}
+          {note !== "" && <Fact icon="chatbubble-outline">{note}</Fact>}
+        </Column>
+        {preOrder.length > 0 && <PreOrder booking={booking} />}
+        <BookingMoney booking={booking} />
+        <Column role="group" aria-label="Change status">
+          <AppText variant="caption">Change status</AppText>
+          <Row wrap>
+            {Object.entries(NEXT_STATUSES[status]).map(([next, label]) => (
+              <ActionButton
+                key={next}
+                label={label}
+                tone={next === "cancelled" ? "danger" : undefined}
+                grow
+                disabled={disabled}
+                onPress={() => setStatus(booking, next as BookingStatus)}
+              />
+            ))}
+          </Row>
+        </Column>
       </Column>
     </Sheet>
   );

@@ -19,14 +19,14 @@ import { newId } from "@/sync/commands";
 interface MoneySheetProps {
   booking: Booking;
   kind: "deposit" | "hold";
+  due: Pence;
   onDone: () => void;
 }
 
-function MoneySheet({ booking, kind, onDone }: MoneySheetProps): ReactElement {
+function MoneySheet({ booking, kind, due, onDone }: MoneySheetProps): ReactElement {
   const money = useMoney();
   const { terminal } = useHardware();
   const { busy, problem, run } = useAttempt();
-  const due = kind === "deposit" ? booking.depositAmount - booking.depositPaid : 0;
   const [typed, setTyped] = useState<Pence | null>(due > 0 ? due : null);
   const [reference, setReference] = useState("");
   // The same until the server has answered, so that trying again cannot take it twice.
@@ -96,5 +96,9 @@ function MoneySheet({ booking, kind, onDone }: MoneySheetProps): ReactElement {
   );
 }
 
-export const askMoney = (booking: Booking, kind: MoneySheetProps["kind"]): Promise<null> =>
-  present<never>((done) => <MoneySheet booking={booking} kind={kind} onDone={() => done(null)} />);
+export const askMoney = (
+  booking: Booking,
+  kind: MoneySheetProps["kind"],
+  due = kind === "deposit" ? booking.depositAmount - booking.depositPaid : 0,
+): Promise<null> =>
+  present<never>((done) => <MoneySheet {...{ booking, kind, due }} onDone={() => done(null)} />);

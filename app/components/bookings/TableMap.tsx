@@ -1,7 +1,8 @@
 import { takesTables } from "@tillhouse/core/bookings/status";
-import { overlaps } from "@tillhouse/core/bookings/tables";
+import { hoursOf, overlaps } from "@tillhouse/core/bookings/tables";
 import { type Booking, USUAL_MINUTES } from "@tillhouse/core/bookings/types";
 import { countOf } from "@tillhouse/core/countOf";
+import { tableName } from "@tillhouse/core/drafts/sale";
 import { tablesInOrder, tabsByTable } from "@tillhouse/core/drafts/tables";
 import { addDays, instantAt, type TimeOfDay, wallClock } from "@tillhouse/core/time/venueTime";
 import type { Table } from "@tillhouse/core/venue/types";
@@ -17,6 +18,8 @@ import { useNow } from "@/sync/time";
 import type { DayViewProps } from "./dayView";
 import { styles } from "./TableMap.styles";
 import { useToday } from "./useBookings";
+
+const ROOM_FOR_A_NAME = 80;
 
 /** Which tables could take a party at a given time, for a booking's usual length. */
 export function TableMap({ date, bookings, onOpen, onNew }: DayViewProps): ReactElement {
@@ -36,11 +39,11 @@ export function TableMap({ date, bookings, onOpen, onNew }: DayViewProps): React
     bookings.find(
       (each) => each.tableIds.includes(id) && takesTables(each) && overlaps(span, each),
     );
-  const stateOf = (table: Table): Pick<TableTileProps, "look" | "detail" | "flag"> => {
+  const stateOf = (table: Table): Pick<TableTileProps, "look" | "detail"> => {
     const booking = bookingAt(table);
     if (isNow && tabs.has(table.id)) return { look: "open", detail: "In use" };
     if (!booking) return { look: "free", detail: countOf(table.seats, "seat") };
-    return { look: "booked", detail: wallClock(booking.start, timezone).time, flag: booking.name };
+    return { look: "booked", detail: wallClock(booking.start, timezone).time };
   };
   const free = tables.filter((table) => stateOf(table).look === "free");
 
@@ -62,6 +65,10 @@ export function TableMap({ date, bookings, onOpen, onNew }: DayViewProps): React
             <TableTile
               label={table.label}
               {...stateOf(table)}
+              {...(booking && {
+                "aria-label": `${tableName(table.label)}, booked ${hoursOf(booking, timezone)}, ${booking.name}`,
+              })}
+              flag={height >= ROOM_FOR_A_NAME ? booking?.name : undefined}
               style={[styles.table, width === height && styles.round]}
               onPress={() => (booking ? onOpen(booking) : onNew({ start, tableIds: [table.id] }))}
             />

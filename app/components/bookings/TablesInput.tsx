@@ -39,7 +39,7 @@ export function TablesInput({
           return (
             <Chip
               key={table.id}
-              label={`${table.label} · ${detail}`}
+              label={`${table.label} (${detail})`}
               aria-label={`${tableName(table.label)}, ${detail}`}
               icon={free.has(table) ? undefined : "ban-outline"}
               selected={value.includes(table.id)}

@@ -8,6 +8,7 @@ import type {
 } from "@tillhouse/core/bookings/types";
 import { noteText } from "@tillhouse/core/drafts/allergenFilter";
 import { tableName } from "@tillhouse/core/drafts/sale";
+import { tablesInOrder } from "@tillhouse/core/drafts/tables";
 import type { Table } from "@tillhouse/core/venue/types";
 import type { PillProps } from "@/components/common/Pill";
 import { sayMoney } from "@/components/pay/paymentWords";
@@ -42,7 +43,9 @@ export const statusPill = ({ status }: Booking): Required<Pick<PillProps, "label
 
 /** "Table 4", "Tables 4, 5" */
 export function tablesOf({ tableIds }: Booking, tables: ById<Table>): string {
-  const labels = tableIds.flatMap((id) => tables[id]?.label ?? []);
+  const labels = tablesInOrder(tables).flatMap(({ id, label }) =>
+    tableIds.includes(id) ? label : [],
+  );
   if (labels.length > 1) return `Tables ${labels.join(", ")}`;
   return labels[0] ? tableName(labels[0]) : "No table";
 }

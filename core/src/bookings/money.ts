@@ -12,11 +12,18 @@ export const NO_MONEY: BookingMoney = {
   holdStatus: null,
 };
 
+/** The payment or hold that a guest is making on the gateway's page, if any. */
+export const checkoutOn = (bill: Bill): string | undefined =>
+  [...bill.payments, ...bill.holds].find(
+    ({ route, status }) => route === "gateway" && status === "pending",
+  )?.id;
+
 type Deposit = Pick<BookingMoney, "depositPaid" | "depositState" | "depositPaymentId">;
 
 function depositOn(bill: Bill, booking: Booking): Deposit {
   const deposits = livePayments(bill).filter(
-    ({ id, status }) => status === "succeeded" && id !== booking.noShowPaymentId,
+    ({ id, status, deposit }) =>
+      deposit && status === "succeeded" && id !== booking.noShowPaymentId,
   );
   const taken = sumBy(deposits, ({ amount }) => amount);
   const returned = sumBy(liveRefunds(bill), ({ paymentId, amount, status }) =>

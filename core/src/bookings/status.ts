@@ -24,3 +24,7 @@ export const STATUS_NAMES: Record<BookingStatus, string> = {
   no_show: "No-show",
   cancelled: "Cancelled",
 };
+
+/** A web booking that gave its table up because the guest's payment never came. */
+export const isUnpaid = ({ status, payBy }: Pick<Booking, "status" | "payBy">): boolean =>
+  status === "cancelled" && payBy !== null;

@@ -57,7 +57,7 @@ export interface Booking extends Stored, Sitting, BookingMoney {
   /** None until there is money to hold or the party is seated. */
   billId: string | null;
   noShowPaymentId: string | null;
-  /** A web booking that is still unpaid then gives its table up. */
+  /** A web booking that is still unpaid then gives its table up. It stays set on one that has. */
   payBy: Instant | null;
   /** The unguessable part of the guest's own page's address. */
   code: string;
@@ -73,6 +73,40 @@ export interface BookingTerms {
   durationMin: number;
   guarantee: (typeof GUARANTEES)[number];
   perHead: Pence;
+}
+
+export interface BookingSettings extends BookingTerms {
+  canPayOnline: boolean;
+  /** The booking page. */
+  url: string;
+}
+
+/** What the booking page offers a party on one day. */
+export interface BookingOffer extends Pick<BookingTerms, "durationMin" | "guarantee"> {
+  starts: Instant[];
+  /** The deposit or hold for the whole party. */
+  amount: Pence;
+  /** Why there are no starts. */
+  lack: "closed" | "too_large" | "full" | null;
+}
+
+/** A booking, as whoever holds its address sees it. */
+export interface GuestBooking extends Pick<
+  Booking,
+  | "status"
+  | "start"
+  | "durationMin"
+  | "partySize"
+  | "payBy"
+  | "depositPaid"
+  | "depositState"
+  | "holdAmount"
+  | "holdStatus"
+> {
+  /** While it is waiting to be paid. */
+  payUrl: string | null;
+  preOrder: { id: string; name: string; qty: number; options: string[] }[];
+  preOrderTotal: Pence;
 }
 
 declare module "../sync/records" {

@@ -21,6 +21,7 @@ import { statusRoutes } from "./status";
 import { stockRoutes } from "./stock";
 import { syncRoutes } from "./sync";
 import { tabRoutes } from "./tabs";
+import { webBookingRoutes } from "./webBookings";
 import { trialRoutes } from "./trial";
 
 /** Every group of routes that the server answers. */
@@ -47,6 +48,7 @@ export const ROUTES: ((api: Api) => void)[] = [
   guestRoutes,
   onlineOrderingRoutes,
   gatewayRoutes,
+  webBookingRoutes,
   oversightRoutes,
   reportRoutes,
 ];

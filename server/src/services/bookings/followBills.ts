@@ -1,5 +1,5 @@
 import type { Bill } from "@tillhouse/core/bills/types";
-import { moneyOf } from "@tillhouse/core/bookings/money";
+import { checkoutOn, moneyOf } from "@tillhouse/core/bookings/money";
 import { takesTables } from "@tillhouse/core/bookings/status";
 import type { Booking, BookingStatus } from "@tillhouse/core/bookings/types";
 import type { BillChange } from "@tillhouse/core/reports/ledger";
@@ -20,8 +20,10 @@ export const releaseTomorrow = (tx: VenueTx, booking: Booking): Promise<void> =>
 
 function statusAfter(booking: Booking, before: Bill | undefined, bill: Bill): BookingStatus {
   const { status, payBy, depositState, holdStatus } = booking;
-  if (status === "pending" && payBy && (depositState === "paid" || holdStatus === "held"))
-    return "confirmed";
+  if (status === "pending" && payBy) {
+    if (depositState === "paid" || holdStatus === "held") return "confirmed";
+    if (before && checkoutOn(before) && !checkoutOn(bill)) return "cancelled";
+  }
   if (status === "seated" && bill.status === "closed") return "completed";
   const isReopened = before?.status === "closed" && bill.status === "open";
   return status === "completed" && isReopened ? "seated" : status;
@@ -37,7 +39,7 @@ export async function followBills(tx: VenueTx, changes: readonly BillChange[]): 
       booking.depositAmount = Math.max(booking.depositAmount, booking.depositPaid);
       booking.status = statusAfter(booking, before, bill);
       if (booking.status !== was.status) {
-        booking.payBy = null;
+        if (booking.status !== "cancelled") booking.payBy = null;
         await releaseTomorrow(tx, booking);
       }
       if (JSON.stringify(booking) !== JSON.stringify(was)) await tx.put(BOOKINGS, booking);

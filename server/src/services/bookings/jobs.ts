@@ -3,8 +3,7 @@ import type { Booking } from "@tillhouse/core/bookings/types";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Job } from "../context";
 import { billOf } from "./bill";
-import { BOOKINGS, NEARING_JOB, PAY_BY_JOB, RELEASE_JOB, WIND_UP_JOB } from "./kinds";
-import { auditBooking } from "./save";
+import { BOOKINGS, NEARING_JOB, RELEASE_JOB, WIND_UP_JOB } from "./kinds";
 import { heldOn, letGo, windUp } from "./statuses";
 
 const RETRY_MS = 60_000;
@@ -20,13 +19,6 @@ const bookingJob = (
   },
 });
 
-async function giveUpUnpaid(tx: VenueTx, booking: Booking): Promise<void> {
-  if (booking.status !== "pending" || !booking.payBy) return;
-  await tx.put(BOOKINGS, { ...booking, status: "cancelled" });
-  await auditBooking(tx, booking, "cancelled", "not paid in time");
-  await windUp(tx, booking.id);
-}
-
 /** A hold that was taken on the tab later stays for as long as the tab is open. */
 async function releaseHolds(tx: VenueTx, booking: Booking): Promise<void> {
   const bill = await billOf(tx, booking);
@@ -40,7 +32,6 @@ async function releaseHolds(tx: VenueTx, booking: Booking): Promise<void> {
 
 export const BOOKING_JOBS: Job<null>[] = [
   bookingJob(NEARING_JOB, (tx, booking) => tx.put(BOOKINGS, { ...booking, imminent: true })),
-  bookingJob(PAY_BY_JOB, giveUpUnpaid),
   bookingJob(WIND_UP_JOB, (tx, { id }) => windUp(tx, id)),
   bookingJob(RELEASE_JOB, releaseHolds),
 ];

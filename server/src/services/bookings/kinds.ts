@@ -19,7 +19,6 @@ export const BOOKINGS = syncedKind("booking", {
 
 /* Each is keyed by its booking's id. What they do is in jobs.ts. */
 export const NEARING_JOB = { kind: "booking.nearing" };
-export const PAY_BY_JOB = { kind: "booking.payBy" };
 export const WIND_UP_JOB = { kind: "booking.windUp" };
 export const RELEASE_JOB = { kind: "booking.releaseHold" };
 

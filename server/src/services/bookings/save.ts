@@ -44,7 +44,7 @@ const customerWith = async (tx: VenueTx, phone: string): Promise<string | null> 
 
 export async function addBooking(
   tx: VenueTx,
-  { id, preOrder = [], ...input }: NewBooking & Partial<Pick<Booking, "payBy">>,
+  { id, preOrder = [], ...input }: NewBooking,
 ): Promise<Booking> {
   if (id && (await tx.get(BOOKINGS, id))) throw idTaken();
   const { start, partySize, durationMin = USUAL_MINUTES, phone = "" } = input;
@@ -67,7 +67,7 @@ export async function addBooking(
     preOrderId: null,
     billId: null,
     noShowPaymentId: null,
-    payBy: input.payBy ?? null,
+    payBy: null,
     code: randomToken(18),
     imminent: false,
   });

@@ -1,13 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill, CardHold } from "@tillhouse/core/bills/types";
-import { isCalledOff } from "@tillhouse/core/bookings/status";
+import { checkoutOn } from "@tillhouse/core/bookings/money";
+import { isCalledOff, isExpected } from "@tillhouse/core/bookings/status";
 import type { Booking } from "@tillhouse/core/bookings/types";
 import { awaitsCard } from "@tillhouse/core/commands/handlers/tabs";
 import { billTitle } from "@tillhouse/core/commands/workbench";
 import { clash, Refusal } from "@tillhouse/core/refusal";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { captureHold, releaseHold } from "../cards/holds";
+import { abandonCheckout } from "../gateway/checkout";
 import { openTabsAt } from "../sales/findBills";
 import { issue } from "../sales/runCommand";
 import { closeAsKept, openBillFor, waitingBillOf } from "./bill";
@@ -67,7 +69,7 @@ async function chargeNoShow(tx: VenueTx, booking: Booking, bill: Bill): Promise<
   }
   if (!hold) return;
   const id = randomUUID();
-  await tx.put(BOOKINGS, { ...booking, noShowPaymentId: id });
+  await tx.put(BOOKINGS, { ...(await tx.need(BOOKINGS, booking.id)), noShowPaymentId: id });
   // It is rung up once the card has answered, for what the card gave.
   await captureHold(tx, hold.id, { id, amount: hold.amount, deposit: true });
 }
@@ -80,13 +82,9 @@ export async function windUp(tx: VenueTx, id: string): Promise<void> {
   if (awaitsCard(bill) || bill.holds.some(({ status }) => status === "pending")) return;
   if (booking.status === "cancelled") await letGo(tx, heldOn(bill));
 
-  const amount = -figuresOf(bill).balance;
-  if (amount === 0 || booking.status === "no_show") return closeAsKept(tx, booking, bill);
-  // Paid after its table was given up. A refund that fails is left for a manager.
-  if (booking.payBy && bill.refunds.length === 0) {
-    const reason = "Paid after the table was released";
-    await issue(tx, { type: "refund", billId: bill.id, refundId: randomUUID(), amount, reason });
-  }
+  // A cancelled booking's deposit waits for a manager.
+  if (figuresOf(bill).balance === 0 || booking.status === "no_show")
+    await closeAsKept(tx, booking, bill);
 }
 
 /** Does what follows from the status that a booking has just been given. */
@@ -97,6 +95,8 @@ export async function enterStatus(
 ): Promise<Booking> {
   const { id, status } = booking;
   const bill = await waitingBillOf(tx, booking);
+  const checkoutId = bill && !isExpected(booking) && checkoutOn(bill);
+  if (checkoutId) await abandonCheckout(tx, checkoutId);
   if (status === "seated") await seat(tx, booking, joinTab);
   if (status === "no_show" && bill) await chargeNoShow(tx, booking, bill);
   if (status === "completed" && booking.depositState === "paid") {

@@ -1,0 +1,94 @@
+import { startsOn } from "@tillhouse/core/bookings/slots";
+import { takesTables } from "@tillhouse/core/bookings/status";
+import { bestTable, freeTables, MINUTE_MS } from "@tillhouse/core/bookings/tables";
+import type { BookingOffer, BookingTerms, Sitting } from "@tillhouse/core/bookings/types";
+import { clash } from "@tillhouse/core/refusal";
+import {
+  addDays,
+  type CalendarDate,
+  type Instant,
+  wallClock,
+} from "@tillhouse/core/time/venueTime";
+import { openingsOn } from "@tillhouse/core/venue/openingHours";
+import type { Table } from "@tillhouse/core/venue/types";
+import { LIVE } from "../../infrastructure/store/kind";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
+import { BILLS, TABLES, venueOf } from "../kinds";
+import { bookingsDuring } from "./kinds";
+import { bookingTerms } from "./terms";
+
+export async function openTerms(records: VenueReader): Promise<BookingTerms> {
+  const { name } = await venueOf(records);
+  const terms = await bookingTerms(records);
+  if (!terms.enabled) throw clash("bookings_off", `${name} is not taking bookings online.`);
+  return terms;
+}
+
+/** A party that walked in is taken to stay as long as one that booked. */
+async function walkIns(records: VenueReader, durationMin: number): Promise<Sitting[]> {
+  const { items } = await records.list(BILLS, { shelf: LIVE, limit: Infinity });
+  return items.flatMap(({ kind, tableId, bookingId, openedAt: start }) =>
+    kind === "tab" && tableId && !bookingId ? { start, durationMin, tableIds: [tableId] } : [],
+  );
+}
+
+/** Each of these starts, in order, at which a table is free for the party, with the best one. */
+async function tablesAt(
+  records: VenueReader,
+  starts: readonly Instant[],
+  { partySize, durationMin }: { partySize: number; durationMin: number },
+  now: number,
+): Promise<Map<Instant, Table>> {
+  const [first, last] = [starts[0], starts.at(-1)];
+  if (!first || !last) return new Map();
+  const spread = (Date.parse(last) - Date.parse(first)) / MINUTE_MS;
+  const booked = await bookingsDuring(records, { start: first, durationMin: spread + durationMin });
+  const isSoon = Date.parse(first) < now + durationMin * MINUTE_MS;
+  const taken = [
+    ...booked.filter(takesTables),
+    ...(isSoon ? await walkIns(records, durationMin) : []),
+  ];
+  const tables = await records.all(TABLES);
+  return new Map(
+    starts.flatMap((start) => {
+      const table = bestTable(freeTables(tables, taken, { start, durationMin }), partySize);
+      return table ? [[start, table]] : [];
+    }),
+  );
+}
+
+export async function offerFor(
+  records: VenueReader,
+  { date, partySize }: { date: CalendarDate; partySize: number },
+  now: number,
+): Promise<BookingOffer> {
+  const { durationMin, guarantee, perHead } = await openTerms(records);
+  const venue = await venueOf(records);
+  const open = startsOn(venue, date, durationMin, now);
+  const starts = [...(await tablesAt(records, open, { partySize, durationMin }, now)).keys()];
+  const fits = (await records.all(TABLES)).some(
+    ({ active, seats }) => active && seats >= partySize,
+  );
+  const why = !fits ? "too_large" : openingsOn(venue, date).length === 0 ? "closed" : "full";
+  const amount = guarantee === "none" ? 0 : perHead * partySize;
+  return { starts, durationMin, guarantee, amount, lack: starts.length > 0 ? null : why };
+}
+
+/** The table for a time that the page would offer now. A refusal says nothing of other guests. */
+export async function offeredTable(
+  records: VenueReader,
+  wanted: { start: Instant; partySize: number; durationMin: number },
+  now: number,
+): Promise<string> {
+  const { start, partySize, durationMin } = wanted;
+  const venue = await venueOf(records);
+  const { date } = wallClock(start, venue.timezone);
+  const isOffered = [date, addDays(date, -1)].some((day) =>
+    startsOn(venue, day, durationMin, now).includes(start),
+  );
+  if (!isOffered) throw clash("not_offered", "That time cannot be booked. Please choose another.");
+  const table = (await tablesAt(records, [start], wanted, now)).get(start);
+  if (!table)
+    throw clash("no_table", `No table for ${partySize} is free then. Please choose another time.`);
+  return table.id;
+}
