@@ -1,6 +1,6 @@
 import type { CardHold, RungLine } from "../bills/types";
 import type { Pence } from "../money/rounding";
-import type { Instant } from "../time/venueTime";
+import type { CalendarDate, Instant } from "../time/venueTime";
 import type { Stored } from "../venue/types";
 
 export const BOOKING_TYPES = ["table", "function", "event"] as const;
@@ -83,6 +83,8 @@ export interface BookingSettings extends BookingTerms {
 
 /** What the booking page offers a party on one day. */
 export interface BookingOffer extends Pick<BookingTerms, "durationMin" | "guarantee"> {
+  /** In the venue's time. */
+  today: CalendarDate;
   starts: Instant[];
   /** The deposit or hold for the whole party. */
   amount: Pence;
@@ -103,8 +105,6 @@ export interface GuestBooking extends Pick<
   | "holdAmount"
   | "holdStatus"
 > {
-  /** While it is waiting to be paid. */
-  payUrl: string | null;
   preOrder: { id: string; name: string; qty: number; options: string[] }[];
   preOrderTotal: Pence;
 }

@@ -25,7 +25,10 @@ import type { Api } from "./api";
 /** From one address. A booking takes a table, so few are allowed; looking is cheap. */
 const A_MINUTE = { looks: 900, bookings: 20 };
 
-const wanted = z.object({ date: field.calendarDate, partySize: z.coerce.number().pipe(partySize) });
+const wanted = z.object({
+  date: field.calendarDate.optional().describe("Left out, today."),
+  partySize: z.coerce.number().pipe(partySize),
+});
 
 export function webBookingRoutes(api: Api): void {
   const { context } = api;
@@ -106,7 +109,10 @@ export function webBookingRoutes(api: Api): void {
 
   api.public(
     "POST /guest/:venueId/bookings/:code/retry",
-    { summary: "Try again to pay for a booking", perMinute: A_MINUTE.bookings },
+    {
+      summary: "Get the page to pay on, taking a table again if the last try failed",
+      perMinute: A_MINUTE.bookings,
+    },
     async ({ params: { venueId, code }, request }) => {
       const { id } = await venueOf(context.readVenue(venueId));
       await context.writeVenue(id, (tx) => retryWebBooking(tx, code));

@@ -59,11 +59,13 @@ async function tablesAt(
 
 export async function offerFor(
   records: VenueReader,
-  { date, partySize }: { date: CalendarDate; partySize: number },
+  { date: asked, partySize }: { date?: CalendarDate; partySize: number },
   now: number,
 ): Promise<BookingOffer> {
   const { durationMin, guarantee, perHead } = await openTerms(records);
   const venue = await venueOf(records);
+  const today = wallClock(now, venue.timezone).date;
+  const date = asked ?? today;
   const open = startsOn(venue, date, durationMin, now);
   const starts = [...(await tablesAt(records, open, { partySize, durationMin }, now)).keys()];
   const fits = (await records.all(TABLES)).some(
@@ -71,7 +73,7 @@ export async function offerFor(
   );
   const why = !fits ? "too_large" : openingsOn(venue, date).length === 0 ? "closed" : "full";
   const amount = guarantee === "none" ? 0 : perHead * partySize;
-  return { starts, durationMin, guarantee, amount, lack: starts.length > 0 ? null : why };
+  return { today, starts, durationMin, guarantee, amount, lack: starts.length > 0 ? null : why };
 }
 
 /** The table for a time that the page would offer now. A refusal says nothing of other guests. */

@@ -12,7 +12,6 @@ import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import * as field from "../fields";
 import { startCheckout } from "../gateway/checkout";
-import { GATEWAY_REQUESTS, isCheckout } from "../gateway/requests";
 import { basketSchema, ringBasket } from "../guest/basket";
 import { venueOf } from "../kinds";
 import { readPhone } from "../loyalty/customers";
@@ -25,7 +24,7 @@ import { addBooking, changeBooking } from "./save";
 import { partySize, phone } from "./schema";
 
 export const webBookingSchema = z.object({
-  id: field.ownId.optional().describe("Makes a repeat give the same booking."),
+  id: field.id.optional().describe("Makes a repeat give the same booking."),
   name: field.text(60).min(1, "Give a name for the booking."),
   phone,
   note: field.note.default(""),
@@ -108,8 +107,6 @@ export async function retryWebBooking(tx: VenueTx, code: string): Promise<void> 
 /** It leaves out the name, phone number and note, since a link is easily passed on. */
 export async function guestBooking(records: VenueReader, code: string): Promise<GuestBooking> {
   const booking = await bookingByCode(records, code);
-  const checkoutId = await checkoutOf(records, booking);
-  const request = checkoutId ? await records.get(GATEWAY_REQUESTS, checkoutId) : undefined;
   const { status, start, durationMin, partySize, payBy, preOrder } = booking;
   const { depositPaid, depositState, holdAmount, holdStatus } = booking;
   return {
@@ -122,7 +119,6 @@ export async function guestBooking(records: VenueReader, code: string): Promise<
     depositState,
     holdAmount,
     holdStatus,
-    payUrl: request && isCheckout(request) ? request.payUrl : null,
     preOrder: preOrder.map(({ id, name, qty, modifiers }) => ({
       id,
       name,

@@ -1,0 +1,154 @@
+import { range } from "@tillhouse/core/collections";
+import { WEB_BOOKING } from "@tillhouse/core/bookings/slots";
+import { isExpected } from "@tillhouse/core/bookings/status";
+import type { BookingOffer, GuestBooking } from "@tillhouse/core/bookings/types";
+import { countOf } from "@tillhouse/core/countOf";
+import type { GuestVenue, PlacedOrder } from "@tillhouse/core/guest/types";
+import { LIMITS } from "@tillhouse/core/limits";
+import {
+  addDays,
+  type CalendarDate,
+  formatDate,
+  type Instant,
+} from "@tillhouse/core/time/venueTime";
+import { useState, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Card } from "@/components/common/Card";
+import { EmptyState } from "@/components/common/EmptyState";
+import { FieldFrame } from "@/components/common/FieldFrame";
+import { Row } from "@/components/common/Flex";
+import { Notice } from "@/components/common/Notice";
+import { PickerField } from "@/components/common/PickerField";
+import { Stepper } from "@/components/common/Stepper";
+import { TextField } from "@/components/common/TextField";
+import { Titles } from "@/components/common/Titles";
+import { useMoney } from "@/context/currency";
+import { useAttempt } from "@/hooks/useAttempt";
+import { useFetched } from "../api";
+import { useBasket } from "../basket/useBasket";
+import { GuestColumn } from "../GuestColumn";
+import type { GuestPageProps } from "../pages";
+import { useSubmission } from "../useSubmission";
+import { useVisit } from "../visit";
+import { termsOf, whenOf } from "./bookingWords";
+import { openBooking, useLastBooking } from "./openBooking";
+import { PreOrder } from "./PreOrder";
+import { Times } from "./Times";
+
+const RECHECK_MS = 60_000;
+
+const daysFrom = (today: CalendarDate): { value: CalendarDate; label: string }[] =>
+  range(WEB_BOOKING.daysAhead + 1).map((ahead) => {
+    const value = addDays(today, ahead);
+    return { value, label: ahead === 0 ? "Today" : formatDate(value, "ddd D MMM") };
+  });
+
+function LastBooking({ timezone }: Pick<GuestVenue, "timezone">): ReactElement | null {
+  const { code } = useLastBooking();
+  const { data } = useFetched<GuestBooking>(code ? `/bookings/${code}` : null);
+  if (!data || !isExpected(data)) return null;
+  return (
+    <Notice tone="accent" message={`You have a booking on ${whenOf(data.start, timezone)}.`}>
+      <ActionButton label="View" onPress={() => openBooking({ code, payUrl: null })} />
+    </Notice>
+  );
+}
+
+export function BookPage({ venue }: GuestPageProps): ReactElement {
+  const money = useMoney();
+  const basket = useBasket("preorder");
+  const { name, phone } = useVisit();
+  const { run, busy, problem } = useAttempt();
+  const { submit, errors } = useSubmission<PlacedOrder>("/bookings");
+  const [partySize, setPartySize] = useState(2);
+  const [date, setDate] = useState<CalendarDate>();
+  const [chosen, setChosen] = useState<Instant>();
+  const [note, setNote] = useState("");
+  const query = `partySize=${partySize}${date ? `&date=${date}` : ""}`;
+  const offer = useFetched<BookingOffer>(venue.takesBookings ? `/booking-times?${query}` : null, {
+    everyMs: RECHECK_MS,
+  });
+  // The venue's date, which the guest's own clock may not share. It outlasts each new search.
+  const [today, setToday] = useState<CalendarDate>();
+  if (offer.data && offer.data.today !== today) setToday(offer.data.today);
+
+  if (!venue.takesBookings) {
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        title="No bookings online"
+        message="Please contact us to book a table."
+      />
+    );
+  }
+  const start = offer.data?.starts.find((each) => each === chosen);
+  const { terms, action } = offer.data ? termsOf(offer.data, money) : { terms: "", action: "" };
+  const book = (): void =>
+    run(async () => {
+      const placed = await submit({ name, phone, note, partySize, start, preOrder: basket.lines });
+      basket.clear();
+      openBooking(placed);
+    });
+
+  return (
+    <GuestColumn>
+      <Titles variant="title" title="Book a table" subtitle={venue.address} />
+      <LastBooking timezone={venue.timezone} />
+      <Card title="Party and date">
+        <Row top gap="lg">
+          <FieldFrame label="Guests">
+            <Stepper label="Guests" value={partySize} min={1} onChange={setPartySize} />
+          </FieldFrame>
+          <PickerField
+            grow
+            label="Date"
+            options={today ? daysFrom(today) : []}
+            value={date ?? today}
+            onChange={setDate}
+          />
+        </Row>
+        <Times offer={offer} timezone={venue.timezone} value={start} onChange={setChosen} />
+      </Card>
+      {start && (
+        <>
+          <Card title="Your details">
+            <TextField
+              label="Your name"
+              autoComplete="name"
+              maxLength={60}
+              value={name}
+              error={errors.name}
+              onChange={(typed) => useVisit.setState({ name: typed })}
+            />
+            <TextField
+              label="Phone number"
+              inputMode="tel"
+              autoComplete="tel"
+              maxLength={40}
+              value={phone}
+              error={errors.phone}
+              onChange={(typed) => useVisit.setState({ phone: typed })}
+            />
+            <TextField
+              label="Anything we should know? (optional)"
+              maxLength={LIMITS.noteLength}
+              value={note}
+              error={errors.note}
+              onChange={setNote}
+            />
+          </Card>
+          <PreOrder start={start} basket={basket} />
+          <Titles
+            variant="strong"
+            title={`${countOf(partySize, "guest")}, ${whenOf(start, venue.timezone)}`}
+            subtitle={terms}
+          />
+        </>
+      )}
+      {!!problem && <Notice tone="bad" message={problem} />}
+      {start && (
+        <ActionButton label={action} weight="filled" size="large" busy={busy} onPress={book} />
+      )}
+    </GuestColumn>
+  );
+}

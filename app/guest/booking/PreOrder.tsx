@@ -1,0 +1,53 @@
+import { sumBy } from "@tillhouse/core/collections";
+import { countOf } from "@tillhouse/core/countOf";
+import type { GuestMenu } from "@tillhouse/core/guest/types";
+import type { Instant } from "@tillhouse/core/time/venueTime";
+import { useState, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { Card } from "@/components/common/Card";
+import { Sheet } from "@/components/common/Sheet";
+import { useFetched } from "../api";
+import { Awaited } from "../Awaited";
+import { BasketLines } from "../basket/BasketLines";
+import type { Basket } from "../basket/useBasket";
+import { MenuList } from "../menu/MenuList";
+
+/** Its prices are those of the booking's time, which may be in or out of a happy hour. */
+export function PreOrder({ start, basket }: { start: Instant; basket: Basket }): ReactElement {
+  const [choosing, setChoosing] = useState(false);
+  const count = sumBy(basket.lines, ({ qty }) => qty);
+  const menu = useFetched<GuestMenu>(choosing || count > 0 ? `/booking-menu?start=${start}` : null);
+  const close = (): void => setChoosing(false);
+  return (
+    <Card title="Pre-order (optional)">
+      <AppText tone="muted">Choose now, and pay with your bill on the day.</AppText>
+      {count > 0 && (
+        <Awaited from={menu}>{(data) => <BasketLines menu={data} basket={basket} />}</Awaited>
+      )}
+      <ActionButton
+        label="Choose from the menu"
+        icon="restaurant-outline"
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <Sheet
+          tall
+          title="Pre-order"
+          onClose={close}
+          footer={
+            <ActionButton
+              label={count > 0 ? `Done · ${countOf(count, "item")}` : "Done"}
+              weight="filled"
+              size="large"
+              grow
+              onPress={close}
+            />
+          }
+        >
+          <Awaited from={menu}>{(data) => <MenuList menu={data} basket={basket} />}</Awaited>
+        </Sheet>
+      )}
+    </Card>
+  );
+}

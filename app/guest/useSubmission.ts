@@ -1,0 +1,33 @@
+import { useRef, useState } from "react";
+import { ApiError, isOutage } from "@/api/http";
+import { randomBytes } from "@/platform/ids";
+import { guestApi, reloadEverything } from "./api";
+
+interface Submission<Reply> {
+  /** The last refusal's, by field. */
+  errors: Record<string, string>;
+  submit: (body: object) => Promise<Reply>;
+}
+
+/** Posts a form. A try that got no answer is sent again under the same id, so it counts once. */
+export function useSubmission<Reply>(path: string): Submission<Reply> {
+  const [errors, setErrors] = useState<Record<string, string>>({});
+  const unanswered = useRef<{ id: string; body: string }>(null);
+
+  const refused = (error: unknown): never => {
+    if (error instanceof ApiError && !isOutage(error)) {
+      unanswered.current = null;
+      setErrors(error.fields ?? {});
+      void reloadEverything();
+    }
+    throw error;
+  };
+  const submit = (body: object): Promise<Reply> => {
+    const earlier = unanswered.current;
+    const id = earlier?.body === JSON.stringify(body) ? earlier.id : randomBytes(16).join("-");
+    unanswered.current = { id, body: JSON.stringify(body) };
+    setErrors({});
+    return guestApi.post<Reply>(path, { ...body, id }).catch(refused);
+  };
+  return { errors, submit };
+}
