@@ -1,5 +1,7 @@
 import type { GuestVenue } from "@tillhouse/core/guest/types";
 import type { ComponentType } from "react";
+import { BookingStatusPage } from "./booking/BookingStatusPage";
+import { BookPage } from "./booking/BookPage";
 import { MenuPage } from "./menu/MenuPage";
 import { OrderStatusPage } from "./order/OrderStatusPage";
 
@@ -14,4 +16,6 @@ export const PAGES: Record<string, ComponentType<GuestPageProps>> = {
   "": MenuPage,
   table: MenuPage,
   order: OrderStatusPage,
+  book: BookPage,
+  booking: BookingStatusPage,
 };

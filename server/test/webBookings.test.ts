@@ -145,6 +145,7 @@ it("stops the payment of a booking that staff cancel, and refunds a paid one onl
   const unpaid = await ask("18:00");
   await mark(await latest(), "cancelled");
   await server.advance(0);
+  await server.advance(0);
   expect(await openBills()).toEqual([]);
   expect((await call("POST", `/bookings/${unpaid.code}/retry`)).code).toBe("cancelled");
 

@@ -24,11 +24,11 @@ export async function openTerms(records: VenueReader): Promise<BookingTerms> {
   return terms;
 }
 
-/** A party that walked in is taken to stay as long as one that booked. */
-async function walkIns(records: VenueReader, durationMin: number): Promise<Sitting[]> {
+/** A party at a table is taken to stay for a booking's length, whether or not it booked. */
+async function openTabs(records: VenueReader, durationMin: number): Promise<Sitting[]> {
   const { items } = await records.list(BILLS, { shelf: LIVE, limit: Infinity });
-  return items.flatMap(({ kind, tableId, bookingId, openedAt: start }) =>
-    kind === "tab" && tableId && !bookingId ? { start, durationMin, tableIds: [tableId] } : [],
+  return items.flatMap(({ kind, tableId, openedAt: start }) =>
+    kind === "tab" && tableId ? { start, durationMin, tableIds: [tableId] } : [],
   );
 }
 
@@ -46,7 +46,7 @@ async function tablesAt(
   const isSoon = Date.parse(first) < now + durationMin * MINUTE_MS;
   const taken = [
     ...booked.filter(takesTables),
-    ...(isSoon ? await walkIns(records, durationMin) : []),
+    ...(isSoon ? await openTabs(records, durationMin) : []),
   ];
   const tables = await records.all(TABLES);
   return new Map(

@@ -9,7 +9,7 @@ import { billTitle } from "@tillhouse/core/commands/workbench";
 import { clash, Refusal } from "@tillhouse/core/refusal";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { captureHold, releaseHold } from "../cards/holds";
-import { abandonCheckout } from "../gateway/checkout";
+import { EXPIRE_CHECKOUT } from "../gateway/checkout";
 import { openTabsAt } from "../sales/findBills";
 import { issue } from "../sales/runCommand";
 import { closeAsKept, openBillFor, waitingBillOf } from "./bill";
@@ -96,7 +96,7 @@ export async function enterStatus(
   const { id, status } = booking;
   const bill = await waitingBillOf(tx, booking);
   const checkoutId = bill && !isExpected(booking) && checkoutOn(bill);
-  if (checkoutId) await abandonCheckout(tx, checkoutId);
+  if (checkoutId) await tx.schedule(EXPIRE_CHECKOUT, null, { key: checkoutId });
   if (status === "seated") await seat(tx, booking, joinTab);
   if (status === "no_show" && bill) await chargeNoShow(tx, booking, bill);
   if (status === "completed" && booking.depositState === "paid") {

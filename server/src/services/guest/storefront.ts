@@ -11,6 +11,7 @@ import { offersOn, runningPromotions } from "@tillhouse/core/pricing/schedule";
 import { Refusal } from "@tillhouse/core/refusal";
 import type { Table } from "@tillhouse/core/venue/types";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
+import { bookingTerms } from "../bookings/terms";
 import { gatewayKindOf } from "../gateway/link";
 import { CATEGORIES, MODIFIER_GROUPS, PRODUCTS, PROMOTIONS, TABLES, venueOf } from "../kinds";
 import { orderingSettingsOf } from "./settings";
@@ -34,7 +35,7 @@ export async function guestVenue(records: VenueReader, now: number): Promise<Gue
     opensNext: nextOpening(venue, now),
     canPayOnline: gateway !== "none",
     testPayments: gateway === "simulator",
-    takesBookings: false,
+    takesBookings: (await bookingTerms(records)).enabled,
     modes: ORDER_MODES.filter((mode) => settings[mode] && gateway !== "none"),
     deliveryFee: settings.deliveryFee,
     radiusKm: settings.radiusKm,
