@@ -4,6 +4,8 @@ import type { Table } from "../venue/types";
 
 type ById<T> = Readonly<Record<string, T>>;
 
+const openedMs = cachedPerObject((bill: Bill) => Date.parse(bill.openedAt));
+
 const byLabel = new Intl.Collator("en-GB", { numeric: true });
 
 /** Tables in use, with 2 before 10. */
@@ -17,7 +19,7 @@ export const tablesInOrder = cachedPerObject((tables: ById<Table>): Table[] =>
 export const openBills = cachedPerObject((bills: ById<Bill>): Bill[] =>
   Object.values(bills)
     .filter(({ status }) => status === "open")
-    .sort((a, b) => Date.parse(a.openedAt) - Date.parse(b.openedAt)),
+    .sort((a, b) => openedMs(a) - openedMs(b)),
 );
 
 /** Each table's open tab: the older, where an outage left two. */
@@ -30,7 +32,9 @@ export const tabsByTable = cachedPerObject((bills: ById<Bill>): Map<string, Bill
   return seated;
 });
 
-const lastUsed = (bill: Bill): number => Date.parse(bill.orders.at(-1)?.createdAt ?? bill.openedAt);
+const lastUsed = cachedPerObject((bill: Bill) =>
+  Date.parse(bill.orders.at(-1)?.createdAt ?? bill.openedAt),
+);
 
 /** The tabs in hand and those used last, in the order given, so that none moves under a finger. */
 export function handyTabs(tabs: readonly Bill[], inHand: readonly string[], most: number): Bill[] {
