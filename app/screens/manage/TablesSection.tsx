@@ -1,11 +1,13 @@
 import { sumBy } from "@tillhouse/core/collections";
 import { countOf } from "@tillhouse/core/countOf";
+import type { OrderingSettings } from "@tillhouse/core/guest/types";
 import { invalid } from "@tillhouse/core/refusal";
 import { freeSpot, type Spot } from "@tillhouse/core/venue/floorGrid";
 import type { Table } from "@tillhouse/core/venue/types";
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { api } from "@/api/client";
-import { saveTo, written } from "@/api/resources";
+import { saveTo, useResource, written } from "@/api/resources";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { EmptyState } from "@/components/common/EmptyState";
@@ -17,6 +19,7 @@ import { RetireButton } from "@/components/office/RetireButton";
 import { SectionPage } from "@/components/office/SectionPage";
 import type { ManageSection } from "@/components/office/sections";
 import { useOpenRecord } from "@/components/office/useOpenRecord";
+import { RadiusCircle } from "@/components/online/RadiusCircle";
 import { MovableTable } from "@/components/settings/MovableTable";
 import { FloorPlan } from "@/components/tabs/FloorPlan";
 import { useLayout } from "@/hooks/useLayout";
@@ -76,6 +79,8 @@ function TableLayout(): ReactElement {
   const { phone } = useLayout();
   const stored = useCopy((copy) => copy.table);
   const { opened, open, place } = useOpenRecord<Table>("tables");
+  const ordering = useResource<OrderingSettings>("/online-ordering").data;
+  const deliveryKm = ordering?.delivery ? ordering.radiusKm : null;
   // A dropped table stays where it was put while the server is told.
   const [dropped, setDropped] = useState<Record<string, Spot>>({});
   const tables = Object.values(stored)
@@ -123,6 +128,7 @@ function TableLayout(): ReactElement {
               />
             )}
           >
+            {deliveryKm && <RadiusCircle km={deliveryKm} style={StyleSheet.absoluteFill} />}
             {tables.length === 0 && (
               <EmptyState
                 icon="restaurant-outline"
@@ -133,6 +139,7 @@ function TableLayout(): ReactElement {
           </FloorPlan>
           <AppText variant="small" tone="muted">
             Drag a table to move it. Tap it to change its name or seats.
+            {deliveryKm && ` The circle is the ${deliveryKm} km delivery radius, not to scale.`}
           </AppText>
         </Column>
       </BesideList>

@@ -1,31 +1,23 @@
-import { isRunning } from "../pricing/schedule";
-import { type Instant, wallClock, weekdayOf } from "../time/venueTime";
+import { range } from "../collections";
+import { addDays, toInstant, wallClock, weekdayOf } from "../time/venueTime";
 import { dayName } from "../time/weekdays";
-import type { Venue } from "../venue/types";
-import type { Coordinates } from "./types";
+import { openingsOn, type OpeningTimes } from "../venue/openingHours";
+import type { Coordinates, Opening } from "./types";
 
-type Hours = Pick<Venue, "openingHours" | "timezone">;
+/** From yesterday's, which may run past midnight, to a week ahead. */
+function openingsAround(venue: OpeningTimes, at: number): ReturnType<typeof openingsOn> {
+  const { date } = wallClock(at, venue.timezone);
+  return range(9, -1).flatMap((days) => openingsOn(venue, addDays(date, days)));
+}
 
-export const isOpenAt = ({ openingHours, timezone }: Hours, at: Instant | number): boolean =>
-  openingHours.some(({ day, open, close }) =>
-    isRunning(
-      { days: [day], startTime: open, endTime: close, startDate: null, endDate: null },
-      at,
-      timezone,
-    ),
-  );
-
-/** "today at 17:00", "on Friday at 12:00", or `null` for a venue with no hours. */
-export function nextOpening({ openingHours, timezone }: Hours, at: number): string | null {
-  const { date, time } = wallClock(at, timezone);
-  const [next] = openingHours
-    .map(({ day, open }) => {
-      const daysAhead = (day - weekdayOf(date) + 7) % 7;
-      return { day, open, daysAhead: daysAhead === 0 && open <= time ? 7 : daysAhead };
-    })
-    .sort((a, b) => a.daysAhead - b.daysAhead || a.open.localeCompare(b.open));
-  if (!next) return null;
-  return `${["today", "tomorrow"][next.daysAhead] ?? `on ${dayName(next.day)}`} at ${next.open}`;
+export function openingAt(venue: OpeningTimes, at: number): Opening {
+  const now = toInstant(at);
+  const next = openingsAround(venue, at).find(({ closes }) => closes > now);
+  if (!next || next.opens <= now) return { open: next !== undefined, opensNext: null };
+  const today = wallClock(at, venue.timezone).date;
+  const { date, time } = wallClock(next.opens, venue.timezone);
+  const soon = { [today]: "today", [addDays(today, 1)]: "tomorrow" };
+  return { open: false, opensNext: `${soon[date] ?? `on ${dayName(weekdayOf(date))}`} at ${time}` };
 }
 
 const EARTH_RADIUS_KM = 6371.0088;

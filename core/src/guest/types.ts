@@ -6,6 +6,12 @@ import type { Venue } from "../venue/types";
 export const ORDER_MODES = ["table_qr", "collect", "delivery"] as const satisfies Channel[];
 export type OrderMode = (typeof ORDER_MODES)[number];
 
+export interface Opening {
+  open: boolean;
+  /** While it is closed: "today at 17:00", "on Friday at 12:00", or `null` with no hours at all. */
+  opensNext: string | null;
+}
+
 export interface Coordinates {
   latitude: number;
   longitude: number;
@@ -36,14 +42,11 @@ export interface TableCode {
 }
 
 /** All that anyone on the internet may know of a venue. */
-export interface GuestVenue extends Pick<
-  Venue,
-  "id" | "name" | "currency" | "timezone" | "address" | "openingHours"
-> {
+export interface GuestVenue
+  extends
+    Opening,
+    Pick<Venue, "id" | "name" | "currency" | "timezone" | "address" | "openingHours"> {
   trial: boolean;
-  open: boolean;
-  /** Such as "tomorrow at 12:00". */
-  opensNext: string | null;
   canPayOnline: boolean;
   /** Its payments go to the simulator, so no card is charged. */
   testPayments: boolean;

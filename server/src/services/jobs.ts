@@ -4,6 +4,7 @@ import { TEND_HOLD } from "./cards/holds";
 import type { Job } from "./context";
 import { EXPIRE_CHECKOUT } from "./gateway/checkout";
 import { ASK_GATEWAY } from "./gateway/followUps";
+import { FORGET_CONTACT } from "./guest/contacts";
 import { OPEN_DRAWER } from "./receipts/drawer";
 import { EMAIL_RECEIPT } from "./receipts/email";
 import { PRINT_RECEIPT } from "./receipts/print";
@@ -19,5 +20,6 @@ export const JOBS: Job<unknown>[] = [
   TEND_HOLD,
   EXPIRE_CHECKOUT,
   ASK_GATEWAY,
+  FORGET_CONTACT,
   ...BOOKING_JOBS,
 ];

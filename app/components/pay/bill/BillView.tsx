@@ -6,6 +6,7 @@ import { ScrollView, View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Card } from "@/components/common/Card";
 import { Notice } from "@/components/common/Notice";
+import { OnlineOrderNotice } from "@/components/online/OnlineOrderNotice";
 import { useMoney } from "@/context/currency";
 import { useLayout } from "@/hooks/useLayout";
 import { useAppNavigation } from "@/navigation/routes";
@@ -47,6 +48,7 @@ export function BillView({ bill }: { bill: Bill }): ReactElement {
           />
         </Notice>
       )}
+      <OnlineOrderNotice bill={bill} />
       <PendingCards bill={bill} />
       {isOwing && (
         <Notice tone="accent" message={`${money(balance)} is left to pay.`}>

@@ -18,6 +18,7 @@ import { once } from "../once";
 import { issue } from "../sales/runCommand";
 import { serverOpening } from "../sales/sell";
 import { basketSchema, ringBasket } from "./basket";
+import { keepContactForNow } from "./contacts";
 import { latitude, longitude, orderingSettingsOf } from "./settings";
 import { guestVenue, tableByCode } from "./storefront";
 
@@ -104,6 +105,7 @@ async function openOrder(tx: VenueTx, input: OrderInput): Promise<Opened> {
     const now = formatMoney(total, venue.currency);
     throw clash("price_changed", `Prices have changed, and your order now comes to ${now}.`);
   }
+  if (contact) await keepContactForNow(tx, id, customer?.id ?? null);
   const checkoutId = await startCheckout(tx, {
     billId: id,
     action: "payment",

@@ -2,7 +2,7 @@ import { guestPath } from "@tillhouse/core/guest/addresses";
 import { ORDER_MODES, type OrderingSettings, type TableCode } from "@tillhouse/core/guest/types";
 import { clash, invalid } from "@tillhouse/core/refusal";
 import type { Stored } from "@tillhouse/core/venue/types";
-import { toString as drawQrCode } from "qrcode";
+import { toDataURL } from "qrcode";
 import { z } from "zod";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
@@ -71,8 +71,7 @@ export async function tableCodes(records: VenueReader, origin: string): Promise<
   return Promise.all(
     tables.map(async ({ id, label, qrCode }) => {
       const url = origin + guestPath(records.venueId, "table", qrCode);
-      const svg = await drawQrCode(url, { type: "svg" });
-      return { id, label, url, image: `data:image/svg+xml;base64,${btoa(svg)}` };
+      return { id, label, url, image: await toDataURL(url, { scale: 8 }) };
     }),
   );
 }

@@ -1,5 +1,5 @@
 import { FAVOURITES, menuPages } from "@tillhouse/core/drafts/menuPages";
-import { isOpenAt, nextOpening } from "@tillhouse/core/guest/ordering";
+import { openingAt } from "@tillhouse/core/guest/ordering";
 import {
   type GuestMenu,
   type GuestProduct,
@@ -31,8 +31,7 @@ export async function guestVenue(records: VenueReader, now: number): Promise<Gue
     address,
     openingHours,
     trial,
-    open: isOpenAt(venue, now),
-    opensNext: nextOpening(venue, now),
+    ...openingAt(venue, now),
     canPayOnline: gateway !== "none",
     testPayments: gateway === "simulator",
     takesBookings: (await bookingTerms(records)).enabled,

@@ -1,0 +1,58 @@
+import { tableName } from "@tillhouse/core/drafts/sale";
+import { tableSheet } from "@tillhouse/core/guest/tableSheet";
+import type { TableCode } from "@tillhouse/core/guest/types";
+import type { ReactElement } from "react";
+import { Image } from "react-native";
+import { usePagedList } from "@/api/resources";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { Column, Row } from "@/components/common/Flex";
+import { showFailure } from "@/components/common/toast";
+import { FormPanel } from "@/components/form/FormPanel";
+import { Loaded } from "@/components/office/Loaded";
+import { printPage } from "@/platform/printing";
+import { useVenue } from "@/sync/copy";
+import { styles } from "./TableCodes.styles";
+
+export function TableCodes(): ReactElement {
+  const { name } = useVenue();
+  const list = usePagedList<TableCode>("/online-ordering/table-codes");
+  const codes = list.data ?? [];
+  return (
+    <FormPanel
+      title="Table codes"
+      subtitle="Each opens the menu for its own table"
+      icon="qr-code-outline"
+      buttons={
+        codes.length > 0 && (
+          <ActionButton
+            label="Print the codes"
+            icon="print-outline"
+            size="medium"
+            onPress={() => printPage(tableSheet(name, codes)).catch(showFailure)}
+          />
+        )
+      }
+    >
+      <Loaded from={list}>
+        {() => (
+          <Row wrap gap="md">
+            {codes.length === 0 && <AppText tone="muted">Add your tables under Tables.</AppText>}
+            {codes.map(({ id, label, image }) => (
+              <Column key={id} gap="xs" style={styles.code}>
+                <Image
+                  source={{ uri: image }}
+                  aria-label={`QR code for ${tableName(label)}`}
+                  style={styles.image}
+                />
+                <AppText variant="label" align="center" numberOfLines={1}>
+                  {tableName(label)}
+                </AppText>
+              </Column>
+            ))}
+          </Row>
+        )}
+      </Loaded>
+    </FormPanel>
+  );
+}
