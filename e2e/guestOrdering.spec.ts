@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import type { TableCode } from "@tillhouse/core/guest/types";
 import { WEEK } from "@tillhouse/core/time/weekdays";
 import { expectAccessible, screenshots } from "./support/looks";
+import { approve, expectBill } from "./support/paying";
 import { expect, test } from "./support/test";
 import { button } from "./support/till";
 
@@ -138,10 +139,15 @@ test("a manager turns delivery on; it is refused outside the radius, and refunde
   );
   await screenshots(till, "ordering-ticket");
   const [bill] = await api.list("/bills");
-  await till.goto(`/bill/${bill?.id}`);
+  await till.goto(`/bills/${bill?.id}`);
   await expect(till.getByText(/Delivery for Sam Patel\s12 Quay Street/)).toBeVisible();
   await screenshots(till, "ordering-bill");
   await button(till, "Refund an amount").click();
+  await button(till, "All of it").click();
+  await button(till, "Refund £17.50").click();
+  await approve(till, "Never arrived");
+  await expectBill(api, `${bill?.id}`, { refunds: [{ method: "online", status: "succeeded" }] });
+  await expect(heading(phone, "Refunded")).toBeVisible();
 });
 
 test.describe("a live venue", () => {
