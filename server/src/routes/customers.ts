@@ -4,6 +4,7 @@ import { notFound } from "@tillhouse/core/refusal";
 import { z } from "zod";
 import type { VenueTx } from "../infrastructure/store/VenueTx";
 import * as field from "../services/fields";
+import { forgetContactsOf } from "../services/guest/contacts";
 import { venueOf } from "../services/kinds";
 import {
   CUSTOMERS,
@@ -90,6 +91,9 @@ export function customerRoutes(api: Api): void {
   api.write(
     "DELETE /customers/:id",
     { role: "manager", summary: "Erase a customer's details, points and stamps for good" },
-    (tx, { params }) => eraseCustomer(tx, params.id),
+    async (tx, { params }) => {
+      await forgetContactsOf(tx, params.id);
+      return eraseCustomer(tx, params.id);
+    },
   );
 }
