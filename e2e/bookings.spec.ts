@@ -58,6 +58,7 @@ test("a booking with a deposit and a pre-order is seated onto its tab", async ({
   await till.getByRole("tab", { name: "Bookings" }).click();
   const form = await fillBooking(till, "Grace Okafor", "18:30", "5");
   await form.getByLabel("Deposit").fill("10");
+  await form.getByLabel("Card hold").fill("40");
   await button(form, "Add to the pre-order").click();
   await sheet(till, "Add to the pre-order").getByPlaceholder("Search").fill("fish");
   await till.getByRole("radio", { name: /Fish & Chips/ }).click();
@@ -66,9 +67,11 @@ test("a booking with a deposit and a pre-order is seated onto its tab", async ({
   await button(form, "Save booking").click();
   await button(till, "Card £10.00").click();
   await till.getByRole("button", { name: /^Approved/ }).click();
+  await button(till, "Record the hold £40.00").click();
 
   await bar(till, "Table 5", "Grace Okafor").click();
   await expect(sheet(till, "Grace Okafor").getByText("£10.00 deposit paid")).toBeVisible();
+  await expect(sheet(till, "Grace Okafor").getByText("£40.00 held on card")).toBeVisible();
   await expectAccessible(till);
   await screenshots(till, "booking");
   await button(till, "Seat").click();
@@ -104,6 +107,9 @@ test("the day shows as a timeline, a list and a map, offline too", async ({ api,
   await book("Lucas Silva", 2, "13:00", 120, ["7"], { status: "no_show" });
   await book("Hannah Berg", 2, "19:00", 120, ["7"], { start: "2026-07-24T18:00:00Z" });
 
+  await till.getByRole("tab", { name: "Tabs" }).click();
+  await expect(till.getByRole("button", { name: /^Table 5, (?=.*Booked).*19:30/ })).toBeVisible();
+  await screenshots(till, "tabs-booked");
   await till.getByRole("tab", { name: "Bookings" }).click();
   await expect(till.getByText("Fri 10 Jul · 5 bookings · 26 guests")).toBeVisible();
   const [short, long] = await Promise.all([
@@ -119,6 +125,17 @@ test("the day shows as a timeline, a list and a map, offline too", async ({ api,
   await till.getByPlaceholder("Name or phone").fill("berg");
   await expect(till.getByRole("button", { name: /Hannah Berg.*Fri 24 Jul/ })).toBeVisible();
   await till.getByPlaceholder("Name or phone").clear();
+
+  await button(till, "Day after").click();
+  await expect(till.getByText("Sat 11 Jul · 0 bookings")).toBeVisible();
+  await book("Sam Hall", 2, "19:00", 120, ["1"], { start: "2026-07-11T18:00:00Z" });
+  await bar(till, "Table 1", "Sam Hall").click();
+  await button(till, "Edit").click();
+  await till.getByLabel("Date").fill("2026-08-01");
+  await button(till, "Save booking").click();
+  await expect(sheet(till, "Sam Hall").getByText("Sat 1 Aug 2026, 19:00–21:00")).toBeVisible();
+  await button(till, "Close").click();
+  await button(till, "Today").click();
 
   guard.allow(NETWORK_ERRORS);
   await cutNetwork(till);

@@ -2,10 +2,11 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { coversOn } from "../src/services/bookings/covers";
 import { bookableVenue, HOUR } from "./support/bookings";
+import { linkedVenue } from "./support/cards";
 import { allSales } from "./support/selling";
 import { useServer } from "./support/server";
 
-const server = useServer();
+const server = useServer({ localDevices: "all" });
 
 describe("clashes", () => {
   it("refuses an overlap, naming the other booking, and takes no deposit for it", async () => {
@@ -101,11 +102,14 @@ describe("seating", () => {
     await venue.patch(`/products/${pie.id}`, { price: 1800 });
     expect((await venue.get("/sync")).records.ticket).toBeUndefined();
 
+    await server.advance(HOUR);
     const { billId, preOrderId, depositState } = await mark(booking, "seated");
     expect(depositState).toBe("on_tab");
     expect(await venue.get(`/tabs/${billId}`)).toMatchObject({
       name: "Priya",
       tableId: four.id,
+      guests: 4,
+      openedAt: new Date(server.now).toISOString(),
       total: 3000,
       balance: 1000,
     });
@@ -195,3 +199,32 @@ describe("deposits and holds", () => {
     expect(await allSales(venue)).toMatchObject(sales);
   });
 });
+
+it.each([
+  ["approves", 7000, "captured"],
+  ["declines", 2000, "held"],
+])(
+  "rings a no-show up for what a linked terminal gave, when it %s the capture",
+  async (answer, total, holdStatus) => {
+    const { venue, simulator } = await linkedVenue(server);
+    const start = new Date(server.now).toISOString();
+    const { id } = await venue.post("/bookings", {
+      name: "Priya",
+      partySize: 4,
+      start,
+      tableIds: [],
+    });
+    const read = () => venue.get(`/bookings/${id}`);
+    await venue.post(`/bookings/${id}/deposit`, { method: "card", amount: 2000 });
+    await expect.poll(read).toMatchObject({ depositState: "paid" });
+    await venue.post(`/bookings/${id}/hold`, { amount: 5000 });
+    await expect.poll(read).toMatchObject({ holdStatus: "held" });
+
+    if (answer === "declines") simulator.next("decline");
+    const { billId } = await venue.patch(`/bookings/${id}`, { status: "no_show" });
+    await expect
+      .poll(() => venue.get(`/tabs/${billId}`))
+      .toMatchObject({ status: "closed", total });
+    expect(await read()).toMatchObject({ depositPaid: 2000, depositState: "kept", holdStatus });
+  },
+);

@@ -21,7 +21,7 @@ export function PreOrder({ start, basket }: { start: Instant; basket: Basket }):
   const close = (): void => setChoosing(false);
   return (
     <Card title="Pre-order (optional)">
-      <AppText tone="muted">Choose now, and pay with your bill on the day.</AppText>
+      <AppText tone="muted">Choose now, and pay on the day.</AppText>
       {count > 0 && (
         <Awaited from={menu}>{(data) => <BasketLines menu={data} basket={basket} />}</Awaited>
       )}

@@ -40,7 +40,7 @@ export function standingOf(booking: GuestBooking, timezone: string): StatusCardP
   const off = { icon: "close-circle-outline", tone: "bad" } as const;
   const on = { icon: "checkmark-circle-outline", tone: "good" } as const;
   if (isUnpaid(booking)) {
-    const message = "Your card was not accepted in time, so the table was released.";
+    const message = "Your card was declined or the time to pay ran out, so the table was released.";
     return { ...off, title: "Not booked", message };
   }
   switch (status) {

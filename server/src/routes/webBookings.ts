@@ -22,8 +22,8 @@ import { guestMenu } from "../services/guest/storefront";
 import { venueOf } from "../services/kinds";
 import type { Api } from "./api";
 
-/** From one address. A booking takes a table, so few are allowed; looking is cheap. */
-const A_MINUTE = { looks: 900, bookings: 20 };
+/** From one address. Each takes a table, so far fewer are allowed than other public calls. */
+const BOOKINGS_A_MINUTE = 20;
 
 const wanted = z.object({
   date: field.calendarDate.optional().describe("Left out, today."),
@@ -59,7 +59,6 @@ export function webBookingRoutes(api: Api): void {
     {
       summary: "List the times that a party can book on a day",
       query: wanted,
-      perMinute: A_MINUTE.looks,
     },
     ({ params, query }) => offerFor(context.readVenue(params.venueId), query, context.clock()),
   );
@@ -69,7 +68,6 @@ export function webBookingRoutes(api: Api): void {
     {
       summary: "Read the menu with the offers that will run at a booking's start",
       query: z.object({ start: field.instant }),
-      perMinute: A_MINUTE.looks,
     },
     async ({ params, query }) => {
       const records = context.readVenue(params.venueId);
@@ -93,7 +91,7 @@ export function webBookingRoutes(api: Api): void {
     {
       summary: "Book a table, and get the page to pay on if there is a deposit or hold",
       body: webBookingSchema,
-      perMinute: A_MINUTE.bookings,
+      perMinute: BOOKINGS_A_MINUTE,
     },
     async ({ params, body, request }) => {
       const { id } = await venueOf(context.readVenue(params.venueId));
@@ -101,17 +99,15 @@ export function webBookingRoutes(api: Api): void {
     },
   );
 
-  api.public(
-    "GET /guest/:venueId/bookings/:code",
-    { summary: "See a booking", perMinute: A_MINUTE.looks },
-    ({ params }) => guestBooking(context.readVenue(params.venueId), params.code),
+  api.public("GET /guest/:venueId/bookings/:code", { summary: "See a booking" }, ({ params }) =>
+    guestBooking(context.readVenue(params.venueId), params.code),
   );
 
   api.public(
     "POST /guest/:venueId/bookings/:code/retry",
     {
       summary: "Get the page to pay on, taking a table again if the last try failed",
-      perMinute: A_MINUTE.bookings,
+      perMinute: BOOKINGS_A_MINUTE,
     },
     async ({ params: { venueId, code }, request }) => {
       const { id } = await venueOf(context.readVenue(venueId));

@@ -5,14 +5,12 @@ import { checkoutOn } from "@tillhouse/core/bookings/money";
 import { isCalledOff, isExpected } from "@tillhouse/core/bookings/status";
 import type { Booking } from "@tillhouse/core/bookings/types";
 import { awaitsCard } from "@tillhouse/core/commands/handlers/tabs";
-import { billTitle } from "@tillhouse/core/commands/workbench";
 import { clash, Refusal } from "@tillhouse/core/refusal";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { captureHold, releaseHold } from "../cards/holds";
 import { EXPIRE_CHECKOUT } from "../gateway/checkout";
-import { openTabsAt } from "../sales/findBills";
 import { issue } from "../sales/runCommand";
-import { closeAsKept, openBillFor, waitingBillOf } from "./bill";
+import { closeAsKept, openTabFor, waitingBillOf } from "./bill";
 import { releaseTomorrow } from "./followBills";
 import { BOOKINGS } from "./kinds";
 
@@ -32,27 +30,8 @@ export async function letGo(tx: VenueTx, holds: readonly CardHold[]): Promise<vo
 
 /** The pre-order goes on the tab held, so the kitchen makes none of it until staff say. */
 async function seat(tx: VenueTx, booking: Booking, joinTab: boolean): Promise<void> {
-  const {
-    name,
-    partySize: guests,
-    customerId,
-    preOrder,
-    tableIds: [tableId = null],
-  } = booking;
-  const { id: billId, kind } = await openBillFor(tx, booking);
-  if (kind === "booking") {
-    const [tab] = tableId ? await openTabsAt(tx, tableId) : [];
-    if (tab && !joinTab) {
-      throw clash("table_taken", `Their table already has an open tab: ${billTitle(tab)}.`);
-    }
-    const details = { name, guests: tab?.guests ? null : guests, customerId };
-    if (tab) {
-      await issue(tx, { type: "editBill", billId, details });
-      await issue(tx, { type: "mergeBill", billId, intoBillId: tab.id });
-    } else {
-      await issue(tx, { type: "editBill", billId, details: { ...details, tableId }, asTab: true });
-    }
-  }
+  const { preOrder } = booking;
+  const { id: billId } = await openTabFor(tx, booking, joinTab);
   if (preOrder.length === 0 || booking.preOrderId) return;
   const id = randomUUID();
   const lines = preOrder.map((line) => ({ ...line, held: true }));
