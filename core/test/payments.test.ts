@@ -132,6 +132,26 @@ test("on an open tab a refund only puts the amount back on the balance", () => {
   expect(tab.figures().balance).toBe(1500);
 });
 
+test("an item on an open tab is refunded once, until it has been paid for again", () => {
+  const tab = tabOf([line("pie", 650, 2), line("meal", 3000)]);
+  const paymentId = tab.cash(4300);
+  const refundPie = () => tab.refund({ paymentId, lines: [{ lineId: "pie", qty: 1 }] });
+  refundPie();
+  refundPie();
+  expect(refusalOf(refundPie)).toBe("refund_exceeds");
+  expect(tab.figures().balance).toBe(1300);
+  tab.cash(1300);
+  expect(refundPie().amount).toBe(650);
+});
+
+test("tabs whose lines share an id are not joined", () => {
+  const till = testTill();
+  const [from, to] = [till.open(), till.open()];
+  for (const tab of [from, to]) tab.order([line("pie", 650)]);
+  const lines = [{ lineId: "pie", qty: 1, newLineId: "new" }];
+  expect(refusalOf(() => from.act("moveLines", { toBillId: to.id, lines }))).toBe("duplicate");
+});
+
 test("a write-off drops unpaid service first, and is not takings", () => {
   const tab = tabOf([line("meal", 4650)], { servicePercent: 10 });
   tab.act("writeOff", { reason: "Walk-out" });

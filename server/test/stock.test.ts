@@ -57,6 +57,22 @@ test("stock is low at its reorder level, and a refund restocks only if asked to"
   expect((await read()).qty).toBe(0.6);
 });
 
+test("a refund by amount restocks once it has given back the whole bill", async () => {
+  const { venue, sell, read } = await stocked();
+  const { payments } = await sell(3);
+  const refund = (amount) =>
+    venue.post(`/payments/${payments[0].id}/refund`, {
+      amount,
+      restock: true,
+      reason: "Wrong",
+      approval: venue.approval,
+    });
+  await refund(1199);
+  expect((await read()).qty).toBe(0.4);
+  await refund(1);
+  expect((await read()).qty).toBe(1);
+});
+
 test("every change of level is in the history, a page at a time", async () => {
   const { venue, path, sell } = await stocked();
   await venue.post(`${path}/movements`, { reason: "goods_in", qty: 6 });

@@ -22,6 +22,19 @@ export const refundDue = (bill: Bill): Pence => Math.max(0, -figuresOf(bill).bal
 const partsPaidBy = (bill: Bill, paymentId: string | undefined): number[] =>
   bill.parts.flatMap((part) => (part.paymentIds.some((id) => id === paymentId) ? part.part : []));
 
+/** Units refunded on an open tab, where nobody has paid since. */
+const unitsOwedAgain = (bill: Bill, line: BillLine): number =>
+  sumBy(liveRefunds(bill), ({ owedAgain }) =>
+    bill.status === "open" && owedAgain?.paymentCount === bill.payments.length
+      ? sumBy(owedAgain.lines, ({ lineId, qty }) => (lineId === line.id ? qty : 0))
+      : 0,
+  );
+
+export const unrefundedLines = (bill: Bill): LineQty[] =>
+  bill.lines
+    .map((line) => ({ lineId: line.id, qty: unrefundedUnits(bill, line).length }))
+    .filter(({ qty }) => qty > 0);
+
 /** What was really paid for these items, taking first the units that this payment's guest had. */
 export function priceRefundedLines(
   bill: Bill,
@@ -40,7 +53,9 @@ export function priceRefundedLines(
     const runs = perUnit(line.shares);
     const isOwn = (unit: number): number =>
       Number(runs[unit]?.parts.some((part) => ownParts.includes(part)));
-    const left = unrefundedUnits(bill, line).sort((a, b) => isOwn(b) - isOwn(a));
+    const left = unrefundedUnits(bill, line)
+      .sort((a, b) => isOwn(b) - isOwn(a))
+      .slice(unitsOwedAgain(bill, line));
     if (qty > left.length) {
       const count = left.length === 0 ? "No more" : `Only ${left.length}`;
       throw clash("refund_exceeds", `${count} of ${line.name} can be refunded.`);

@@ -195,6 +195,8 @@ export interface Refund extends Approved {
   vat: VatRow[];
   service: Pence;
   lines: RefundedLine[];
+  /** Items whose price went back on an open tab's balance, and how many payments it had then. */
+  owedAgain?: { lines: LineQty[]; paymentCount: number };
   restock: boolean;
   providerRef: string | null;
   failure: string | null;

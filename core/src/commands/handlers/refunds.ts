@@ -6,6 +6,7 @@ import {
   refundSources,
   refundVat,
   unrefunded,
+  unrefundedLines,
 } from "../../bills/refunds";
 import type { Bill, Refund, RefundedLine } from "../../bills/types";
 import { replaceById, sumBy } from "../../collections";
@@ -50,9 +51,16 @@ export const refund: Handler<"refund"> = (bill, action, bench) => {
 
   // Nothing is sold until the bill closes, so before that the money only goes back on the balance.
   const isSale = bill.status === "closed";
-  const lines = isSale ? items : [];
   let held = isSale ? (action.lines ? 0 : refundDue(bill)) : owed;
-  const pots = potsFor(bill, lines);
+  const pots = potsFor(bill, isSale ? items : []);
+  // A bare amount names no items, but one that gives back all that is left covers every one of them.
+  const returnsAll = owed > held && owed - held >= sumBy(pots, (pot) => pot.gross);
+  const covered =
+    action.lines || !returnsAll ? items : priceRefundedLines(bill, unrefundedLines(bill));
+  const owedAgain =
+    isSale || !action.lines
+      ? undefined
+      : { lines: [...action.lines], paymentCount: bill.payments.length };
   let refunded = bill;
   for (const [index, payment] of sources.entries()) {
     const amount = Math.min(owed, refundableOf(bill, payment));
@@ -72,7 +80,8 @@ export const refund: Handler<"refund"> = (bill, action, bench) => {
         rate === null || gross === 0 ? [] : { rate, gross, vat: refundVat(refunded, rate, gross) },
       ),
       service: sumBy(drawn, ([{ rate }, gross]) => (rate === null ? gross : 0)),
-      lines: index === 0 ? lines : [],
+      lines: index === 0 && isSale ? covered : [],
+      owedAgain: index === 0 ? owedAgain : undefined,
       restock: action.restock ?? false,
       providerRef: null,
       failure: null,

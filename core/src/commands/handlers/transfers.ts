@@ -36,6 +36,10 @@ function receivingBill(source: Bill, id: string, bench: Workbench): Bill {
   requireOpen(target);
   if (target.id === source.id) throw clash("same_tab", "Those are already one tab.");
   if (target.trial !== source.trial) throw clash("trial", "Trial and live sales cannot be mixed.");
+  const lineIds = new Set(target.lines.map((line) => line.id));
+  if (source.lines.some((line) => lineIds.has(line.id))) {
+    throw clash("duplicate", "Those tabs have lines with the same id, so they cannot be joined.");
+  }
   return target;
 }
 
