@@ -169,7 +169,7 @@ describe("deposits and holds", () => {
     const { venue, book, mark, read } = await bookableVenue(server);
     const [came, cancelled] = [await book("19:00"), await book("12:00")];
     for (const { id } of [came, cancelled])
-      await venue.post(`/bookings/${id}/hold`, { amount: 4000 });
+      await venue.post("/preauth", { bookingId: id, amount: 4000 });
     expect((await mark(cancelled, "cancelled")).holdStatus).toBe("released");
     await venue.post(`/tabs/${(await mark(came, "seated")).billId}/close`);
     await server.advance(24 * HOUR - 1);

@@ -8,7 +8,7 @@ const ANN = { name: "Ann Lée", phone: "07700 900123", email: "ann@example.test"
 test("a customer is found by phone however it is typed, or by their code", async () => {
   const venue = await server.signUp();
   const ann = await venue.post("/customers", ANN);
-  expect(ann).toMatchObject({ phone: "+447700900123", points: 0, stamps: 0 });
+  expect(ann).toMatchObject({ phone: "07700 900123", points: 0, stamps: 0 });
   const typings = ["07700900123", "+44 (0)7700 900-123", "0044 7700 900123", "7700900123"];
   for (const text of [...typings, ann.code, ` ${ann.code.toLowerCase()}`]) {
     expect((await venue.post("/customers/lookup", { text, add: true })).id).toBe(ann.id);

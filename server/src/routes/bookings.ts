@@ -57,7 +57,10 @@ export function bookingRoutes(api: Api): void {
   api.write(
     "POST /bookings/:id/hold",
     { role, summary: "Hold an amount on a card against a no-show", body: holdSchema },
-    (tx, { params, body }) => holdCard(tx, params.id, body),
+    async (tx, { params, body }) => {
+      await holdCard(tx, params.id, body);
+      return tx.need(BOOKINGS, params.id);
+    },
   );
 
   api.write(

@@ -1,7 +1,8 @@
 import { may } from "@tillhouse/core/access/roles";
-import { clash, forbidden } from "@tillhouse/core/refusal";
+import { clash, forbidden, invalid } from "@tillhouse/core/refusal";
 import { z } from "zod";
 import type { VenueReader } from "../infrastructure/store/VenueReader";
+import { holdCard } from "../services/bookings/deposits";
 import { abortRequest } from "../services/cards/askTerminal";
 import { captureHold, placeHold, releaseHold } from "../services/cards/holds";
 import { recordOutcome } from "../services/cards/outcomes";
@@ -18,7 +19,8 @@ const WAIT_MS = 50_000;
 
 const holding = z.object({
   id: field.ownId.optional(),
-  tabId: field.id,
+  tabId: field.id.nullish(),
+  bookingId: field.id.nullish(),
   amount: field.pence.min(1),
   providerRef: field.name.optional().describe("Records a hold taken on a standalone machine."),
 });
@@ -52,9 +54,13 @@ export function cardRoutes(api: Api): void {
 
   api.route(
     "POST /preauth",
-    { role, summary: "Hold an amount on a card for a tab", body: holding },
+    { role, summary: "Hold an amount on a card for a tab or a booking", body: holding },
     async ({ body, records, write }) => {
-      const id = await write((tx) => placeHold(tx, body.tabId, body));
+      const id = await write((tx) => {
+        if (body.tabId) return placeHold(tx, body.tabId, body);
+        if (body.bookingId) return holdCard(tx, body.bookingId, body);
+        throw invalid("tabId", "Say which tab or booking the hold is for.");
+      });
       await awaitAnswer(context, records.venueId, id, WAIT_MS);
       return readHold(records, id);
     },

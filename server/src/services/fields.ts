@@ -39,8 +39,17 @@ export const percent = z.number().min(0).max(100);
 export const quantity = z.int().min(1).max(LIMITS.lineQty);
 export const weekday = z.int().min(0).max(6);
 
-export const instant = z.iso
-  .datetime({ offset: true, error: "Give a time such as 2026-07-06T18:00:00Z.", abort: true })
+export const instant = z
+  .string()
+  // ISO 8601 lets the seconds be left out.
+  .overwrite((value) => value.replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00"))
+  .check(
+    z.iso.datetime({
+      offset: true,
+      error: "Give a time such as 2026-07-06T18:00:00Z.",
+      abort: true,
+    }),
+  )
   .refine(inLivingMemory, { error: ABSURD_DATE, abort: true })
   .overwrite(toInstant);
 export const calendarDate = z.iso
@@ -59,8 +68,8 @@ export const pin = z.string().regex(PIN_PATTERN, "A PIN is four digits.");
 
 /** Loosely checked, so that a missing or wrong one is a 403 and counts as a wrong try. */
 export const approval = z
-  .object({ staffId: z.string().max(120), pin: z.string().max(120) })
-  .optional()
+  .object({ staffId: z.string().max(120).default(""), pin: z.string().max(120).default("") })
+  .nullish()
   .describe("A manager's say-so.");
 export type Approval = NonNullable<z.output<typeof approval>>;
 

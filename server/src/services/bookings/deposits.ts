@@ -50,17 +50,17 @@ export async function takeDeposit(
   return tx.need(BOOKINGS, bookingId);
 }
 
+/** Gives the hold's id. */
 export async function holdCard(
   tx: VenueTx,
   bookingId: string,
   asked: z.output<typeof holdSchema>,
-): Promise<Booking> {
+): Promise<string> {
   const bill = await billForMoney(tx, bookingId);
   if (bill.holds.some(({ status }) => status === "held" || status === "pending")) {
     throw clash("already_held", "This booking already has a card hold.");
   }
-  await placeHold(tx, bill.id, asked);
-  return tx.need(BOOKINGS, bookingId);
+  return placeHold(tx, bill.id, asked);
 }
 
 export const decisionSchema = z.object({

@@ -1,5 +1,6 @@
 import { LIMITS } from "@tillhouse/core/limits";
 import { ALLERGENS } from "@tillhouse/core/menu/allergens";
+import { allergenNamed } from "@tillhouse/core/menu/readAllergens";
 import { COURSES } from "@tillhouse/core/menu/types";
 import { invalid } from "@tillhouse/core/refusal";
 import { z } from "zod";
@@ -13,7 +14,12 @@ const MOST_OPTIONS = 200;
 
 const sort = z.int().min(-1e9).max(1e9).optional();
 const allergens = z
-  .array(z.enum(ALLERGENS))
+  .array(
+    z.preprocess(
+      (name) => (typeof name === "string" && allergenNamed(name)) || name,
+      z.enum(ALLERGENS),
+    ),
+  )
   .max(MOST_LINKS)
   .overwrite((list) => [...new Set(list)]);
 const links = z

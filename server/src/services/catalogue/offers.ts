@@ -25,8 +25,9 @@ function checkRule({ type, value, buyQty }: Promotion): void {
   }
 }
 
-function checkSchedule({ type, startTime, endTime, startDate, endDate }: Promotion): void {
-  const timed = type === "happy_hour" || startTime || endTime;
+function checkSchedule({ type, days, startTime, endTime, startDate, endDate }: Promotion): void {
+  const dated = days.length > 0 || startDate || endDate;
+  const timed = (type === "happy_hour" && !dated) || startTime || endTime;
   if (timed && !startTime) throw invalid("startTime", "Give the time that it starts.");
   if (timed && !endTime) throw invalid("endTime", "Give the time that it ends.");
   if (timed && startTime === endTime) throw invalid("endTime", "It cannot end when it starts.");

@@ -14,17 +14,28 @@ import { venueOf } from "../kinds";
 import { createRecord, defineResource } from "../resources";
 
 /** An erased customer stays as an empty record, since bills hold the id. */
-export type StoredCustomer = Customer & { erased?: true };
+export type StoredCustomer = Customer & {
+  erased?: true;
+  /** `phone` is kept as it was typed. This is its international form, by which it is found. */
+  fullPhone?: string | null;
+};
 
-const nationalDigits = (phone: string | null): string | undefined =>
+const nationalDigits = (phone: string | null | undefined): string | undefined =>
   parsePhoneNumberFromString(phone ?? "")
     ?.formatNational()
     .replace(/\D/g, "");
 
 export const CUSTOMERS = privateKind<StoredCustomer>("customer", {
-  searchOf: ({ name, phone, email, code }) => [name, phone, nationalDigits(phone), email, code],
-  keysOf: ({ phone, code }) => [
-    ...(phone ? [`phone:${phone}`] : []),
+  searchOf: ({ name, phone, fullPhone, email, code }) => [
+    name,
+    phone,
+    fullPhone,
+    nationalDigits(fullPhone),
+    email,
+    code,
+  ],
+  keysOf: ({ fullPhone, code }) => [
+    ...(fullPhone ? [`phone:${fullPhone}`] : []),
     ...(code ? [`code:${code}`] : []),
   ],
 });
@@ -65,14 +76,14 @@ export const customers = defineResource({
   defaults: () => ({ phone: null, email: null, code: newCode(), points: 0, stamps: 0, rewards: 0 }),
   async check(tx, customer) {
     if (customer.erased) throw notFound("customer");
-    if (!customer.phone) return { ...customer, phone: null };
+    if (!customer.phone) return { ...customer, phone: null, fullPhone: null };
     const phone = readPhone(customer.phone, await venueOf(tx));
     if (!phone) throw invalid("phone", BAD_PHONE);
     const [holder] = await tx.byKey(CUSTOMERS, `phone:${phone}`);
     if (holder && holder.id !== customer.id) {
       throw clash("phone_taken", `${holder.name} already has that phone number.`);
     }
-    return { ...customer, phone };
+    return { ...customer, fullPhone: phone };
   },
   // The audit log cannot be erased, so it never names a customer.
   titleOf: () => "record",

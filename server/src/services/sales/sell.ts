@@ -17,7 +17,7 @@ import { BILLS, venueOf } from "../kinds";
 import { idTaken } from "../resources";
 import { checkAndRun } from "./checkSale";
 import { guests, part } from "./commandSchema";
-import { needBill, needPart } from "./findBills";
+import { needBill, needPart, openTabsAt } from "./findBills";
 import { commandFor } from "./runCommand";
 
 /* Selling by REST. Each call builds the command that a till would have sent. */
@@ -203,11 +203,20 @@ function ringLines(menu: Menu, { lines, offline, takeaway }: OrderInput, at: Ins
   });
 }
 
+/** An unpaid round for a table joins its open tab, so that the table has no second bill. */
+async function tabFor(
+  tx: VenueTx,
+  { tabId, tableId, payments }: OrderInput,
+): Promise<Bill | undefined> {
+  if (tabId) return needBill(tx, tabId, "tab");
+  return tableId && !payments?.length ? (await openTabsAt(tx, tableId))[0] : undefined;
+}
+
 /** Gives the order's id. With no tab it is a counter sale, whose bill shares that id. */
 export async function placeOrder(tx: VenueTx, seller: Seller<OrderInput>): Promise<string> {
-  const { id = randomUUID(), channel, tabId, tableId, customerId, payments = [] } = seller.body;
+  const { id = randomUUID(), channel, tableId, customerId, payments = [] } = seller.body;
   const { takeaway = channel === "collect" || channel === "delivery" } = seller.body;
-  const tab = tabId ? await needBill(tx, tabId, "tab") : undefined;
+  const tab = await tabFor(tx, seller.body);
   const menu = await loadMenu(
     tx,
     seller.body.lines.map(({ productId }) => productId),
