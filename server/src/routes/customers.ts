@@ -1,8 +1,6 @@
 import { LIMITS } from "@tillhouse/core/limits";
-import type { Customer } from "@tillhouse/core/loyalty/types";
 import { notFound } from "@tillhouse/core/refusal";
 import { z } from "zod";
-import type { VenueTx } from "../infrastructure/store/VenueTx";
 import * as field from "../services/fields";
 import { forgetContactsOf } from "../services/guest/contacts";
 import { venueOf } from "../services/kinds";
@@ -73,19 +71,18 @@ export function customerRoutes(api: Api): void {
       const found = await findCustomer(records, text);
       if (found) return viewCustomer(found);
       if (!add) throw notFound("customer");
-      const work = (tx: VenueTx): Promise<Customer> => findOrAddCustomer(tx, text, name);
-      return viewCustomer(await write(work, work));
+      const id = await write(async (tx) => (await findOrAddCustomer(tx, text, name)).id);
+      return viewCustomer(await records.need(CUSTOMERS, id));
     },
   );
 
   api.route(
     "PATCH /customers/:id",
     { role: "staff", summary: "Change a customer's details", body: customers.schema.partial() },
-    ({ params, body, write }) =>
-      write(
-        (tx) => updateRecord(tx, customers, params.id, body),
-        (tx) => tx.need(CUSTOMERS, params.id),
-      ).then(viewCustomer),
+    async ({ params, body, records, write }) => {
+      const id = await write(async (tx) => (await updateRecord(tx, customers, params.id, body)).id);
+      return viewCustomer(await records.need(CUSTOMERS, id));
+    },
   );
 
   api.write(

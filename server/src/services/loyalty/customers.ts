@@ -89,7 +89,7 @@ export const customers = defineResource({
   titleOf: () => "record",
 });
 
-export const viewCustomer = (customer: StoredCustomer): Customer => ({
+export const viewCustomer = ({ fullPhone: _key, ...customer }: StoredCustomer): Customer => ({
   ...customer,
   ...shownBalance(customer),
 });
