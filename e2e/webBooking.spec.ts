@@ -40,9 +40,11 @@ test("a guest books with a deposit, is seated, and pays the rest", async ({
     "20:30",
     "21:00",
   ]);
-  await guest.getByLabel("Date").selectOption({ label: "Sat 11 Jul" });
+  await guest.getByLabel("Date").fill("2026-07-11");
   await expect(guest.getByText("We are closed that day.")).toBeVisible();
-  await guest.getByLabel("Date").selectOption({ label: "Today" });
+  await guest.getByLabel("Date").fill("2027-07-09");
+  await expect(guest.getByText("Please choose a day in the next 180 days.")).toBeVisible();
+  await guest.getByLabel("Date").fill("2026-07-10");
   await button(guest, "Guests: more").click();
   await button(guest, "19:00").click();
   await guest.getByLabel("Your name").fill("Grace Okafor");

@@ -1,24 +1,18 @@
-import { range } from "@tillhouse/core/collections";
-import { WEB_BOOKING } from "@tillhouse/core/bookings/slots";
+import { isWholeDate } from "@tillhouse/core/bookings/diary";
 import { isExpected } from "@tillhouse/core/bookings/status";
 import type { BookingOffer, GuestBooking } from "@tillhouse/core/bookings/types";
 import { countOf } from "@tillhouse/core/countOf";
 import type { GuestVenue, PlacedOrder } from "@tillhouse/core/guest/types";
 import { LIMITS } from "@tillhouse/core/limits";
-import {
-  addDays,
-  type CalendarDate,
-  formatDate,
-  type Instant,
-} from "@tillhouse/core/time/venueTime";
+import { type CalendarDate, type Instant } from "@tillhouse/core/time/venueTime";
 import { useState, type ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Card } from "@/components/common/Card";
+import { DateField } from "@/components/common/DateField";
 import { EmptyState } from "@/components/common/EmptyState";
 import { FieldFrame } from "@/components/common/FieldFrame";
 import { Row } from "@/components/common/Flex";
 import { Notice } from "@/components/common/Notice";
-import { PickerField } from "@/components/common/PickerField";
 import { Stepper } from "@/components/common/Stepper";
 import { TextField } from "@/components/common/TextField";
 import { Titles } from "@/components/common/Titles";
@@ -36,12 +30,6 @@ import { PreOrder } from "./PreOrder";
 import { Times } from "./Times";
 
 const RECHECK_MS = 60_000;
-
-const daysFrom = (today: CalendarDate): { value: CalendarDate; label: string }[] =>
-  range(WEB_BOOKING.daysAhead + 1).map((ahead) => {
-    const value = addDays(today, ahead);
-    return { value, label: ahead === 0 ? "Today" : formatDate(value, "ddd D MMM") };
-  });
 
 function LastBooking({ timezone }: Pick<GuestVenue, "timezone">): ReactElement | null {
   const { code } = useLastBooking();
@@ -65,7 +53,8 @@ export function BookPage({ venue }: GuestPageProps): ReactElement {
   const [chosen, setChosen] = useState<Instant>();
   const [note, setNote] = useState("");
   const query = `partySize=${partySize}${date ? `&date=${date}` : ""}`;
-  const offer = useFetched<BookingOffer>(venue.takesBookings ? `/booking-times?${query}` : null, {
+  const isAskable = venue.takesBookings && (date === undefined || isWholeDate(date));
+  const offer = useFetched<BookingOffer>(isAskable ? `/booking-times?${query}` : null, {
     everyMs: RECHECK_MS,
   });
   // The venue's date, which the guest's own clock may not share. It outlasts each new search.
@@ -99,15 +88,11 @@ export function BookPage({ venue }: GuestPageProps): ReactElement {
           <FieldFrame label="Guests">
             <Stepper label="Guests" value={partySize} min={1} onChange={setPartySize} />
           </FieldFrame>
-          <PickerField
-            grow
-            label="Date"
-            options={today ? daysFrom(today) : []}
-            value={date ?? today}
-            onChange={setDate}
-          />
+          <DateField grow label="Date" value={date ?? today ?? ""} onChange={setDate} />
         </Row>
-        <Times offer={offer} timezone={venue.timezone} value={start} onChange={setChosen} />
+        {isAskable && (
+          <Times offer={offer} timezone={venue.timezone} value={start} onChange={setChosen} />
+        )}
       </Card>
       {start && (
         <>

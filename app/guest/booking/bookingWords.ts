@@ -1,3 +1,4 @@
+import { WEB_BOOKING } from "@tillhouse/core/bookings/slots";
 import { isUnpaid } from "@tillhouse/core/bookings/status";
 import type { BookingOffer, GuestBooking } from "@tillhouse/core/bookings/types";
 import type { Pence } from "@tillhouse/core/money/rounding";
@@ -14,6 +15,7 @@ export function whenOf(start: Instant, timezone: string): string {
 
 export const LACKS: Record<NonNullable<BookingOffer["lack"]>, string> = {
   closed: "We are closed that day. Please choose another.",
+  out_of_range: `Please choose a day in the next ${WEB_BOOKING.daysAhead} days.`,
   too_large: "That is more than any one table seats. Please ask our staff about a large party.",
   full: "There are no times left that day. Please choose another.",
 };

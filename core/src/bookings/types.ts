@@ -89,7 +89,7 @@ export interface BookingOffer extends Pick<BookingTerms, "durationMin" | "guaran
   /** The deposit or hold for the whole party. */
   amount: Pence;
   /** Why there are no starts. */
-  lack: "closed" | "too_large" | "full" | null;
+  lack: "closed" | "out_of_range" | "too_large" | "full" | null;
 }
 
 /** A booking, as whoever holds its address sees it. */

@@ -1,4 +1,4 @@
-import { startsOn } from "@tillhouse/core/bookings/slots";
+import { startsOn, WEB_BOOKING } from "@tillhouse/core/bookings/slots";
 import { takesTables } from "@tillhouse/core/bookings/status";
 import { bestTable, freeTables, MINUTE_MS } from "@tillhouse/core/bookings/tables";
 import type { BookingOffer, BookingTerms, Sitting } from "@tillhouse/core/bookings/types";
@@ -71,7 +71,9 @@ export async function offerFor(
   const fits = (await records.all(TABLES)).some(
     ({ active, seats }) => active && seats >= partySize,
   );
-  const why = !fits ? "too_large" : openingsOn(venue, date).length === 0 ? "closed" : "full";
+  const inRange = date >= today && date <= addDays(today, WEB_BOOKING.daysAhead);
+  const ofDay = openingsOn(venue, date).length === 0 ? "closed" : "full";
+  const why = !fits ? "too_large" : inRange ? ofDay : "out_of_range";
   const amount = guarantee === "none" ? 0 : perHead * partySize;
   return { today, starts, durationMin, guarantee, amount, lack: starts.length > 0 ? null : why };
 }
