@@ -13,12 +13,14 @@ interface FigureTableProps {
   table: ReportTable;
   /** The titles of columns to leave out, where there is no room. */
   without?: readonly string[];
+  /** Shows every row at once. */
+  whole?: boolean;
 }
 
-export function FigureTable({ table, without = [] }: FigureTableProps): ReactElement {
+export function FigureTable({ table, without = [], whole }: FigureTableProps): ReactElement {
   const styles = useStyles();
   const { currency } = useVenue();
-  const [shown, setShown] = useState(FIRST_ROWS);
+  const [shown, setShown] = useState(whole ? Infinity : FIRST_ROWS);
   const columns = table.columns
     .map(([title, kind], index) => ({ title, kind, index }))
     .filter(({ title }) => !without.includes(title));

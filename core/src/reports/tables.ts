@@ -41,25 +41,30 @@ export const amountsTable = (title: string, rows: [string, Pence | null][]): Rep
   rows,
 });
 
+export const SUMMARY_LINES: [title: string, amountOf: (totals: SalesTotals) => Pence][] = [
+  ["Gross sales", (totals) => totals.grossSales],
+  ["VAT", (totals) => totals.vat],
+  ["Net sales", (totals) => totals.net],
+  ["Discounts", (totals) => totals.discounts],
+  ["Voids", (totals) => totals.voids],
+  ["Refunds", (totals) => totals.refunds],
+  ["VAT on refunds", (totals) => totals.refundVat],
+  ["Write-offs", (totals) => totals.writeOffs],
+  ["Service charge", (totals) => totals.serviceCharge],
+  ["Tips", (totals) => totals.tips],
+  ["Deposits taken", (totals) => totals.deposits.taken],
+  ["Deposits used", (totals) => totals.deposits.used],
+  ["Deposits returned", (totals) => totals.deposits.returned],
+  ["Change in money held", (totals) => totals.heldChange],
+];
+
 /** The tables that a Z-report has too. */
 export const TOTALS_TABLES = {
   summary: (totals: SalesTotals): ReportTable =>
-    amountsTable("Summary", [
-      ["Gross sales", totals.grossSales],
-      ["VAT", totals.vat],
-      ["Net sales", totals.net],
-      ["Discounts", totals.discounts],
-      ["Voids", totals.voids],
-      ["Refunds", totals.refunds],
-      ["VAT on refunds", totals.refundVat],
-      ["Write-offs", totals.writeOffs],
-      ["Service charge", totals.serviceCharge],
-      ["Tips", totals.tips],
-      ["Deposits taken", totals.deposits.taken],
-      ["Deposits used", totals.deposits.used],
-      ["Deposits returned", totals.deposits.returned],
-      ["Change in money held", totals.heldChange],
-    ]),
+    amountsTable(
+      "Summary",
+      SUMMARY_LINES.map(([title, amountOf]) => [title, amountOf(totals)]),
+    ),
   methods: ({ byMethod }: SalesTotals): ReportTable => ({
     title: "Takings by method",
     columns: [

@@ -1,9 +1,11 @@
+import { accountingRoutes } from "./accounting";
 import type { Api } from "./api";
 import { authRoutes, deviceRoutes } from "./auth";
 import { billRoutes } from "./bills";
 import { bookingRoutes } from "./bookings";
 import { cardRoutes } from "./cards";
 import { catalogueRoutes } from "./catalogue";
+import { closeOfDayRoutes } from "./closeOfDay";
 import { customerRoutes } from "./customers";
 import { equipmentRoutes } from "./equipment";
 import { gatewayRoutes } from "./gateway";
@@ -51,4 +53,6 @@ export const ROUTES: ((api: Api) => void)[] = [
   webBookingRoutes,
   oversightRoutes,
   reportRoutes,
+  closeOfDayRoutes,
+  accountingRoutes,
 ];

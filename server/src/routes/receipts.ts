@@ -20,7 +20,7 @@ async function queued(
   return reply.code(202).send({ queued: true });
 }
 
-const PAGE_HEADERS = {
+export const PAGE_HEADERS = {
   "content-type": "text/html; charset=utf-8",
   "content-security-policy": [
     "default-src 'none'",

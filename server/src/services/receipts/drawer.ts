@@ -5,6 +5,7 @@ import { whenCallFails } from "../../infrastructure/outbound/guard";
 import { drawerKick } from "../../infrastructure/printers/escPos";
 import { sendToPrinter } from "../../infrastructure/printers/sendToPrinter";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { recordNoSale } from "../closeOfDay/cashUp";
 import type { Job } from "../context";
 import { PRINTERS } from "../equipment/kinds";
 import { printerOfDevice } from "../equipment/printers";
@@ -40,6 +41,7 @@ export async function openDrawerForNoSale(tx: VenueTx, reason: string): Promise<
     throw clash("no_drawer", "This device has no cash drawer. An owner can add one in Settings.");
   }
   await tx.audit({ action: "drawer.opened", summary: "Opened the drawer with no sale", reason });
+  await recordNoSale(tx, reason);
 }
 
 /** Opens the drawer for cash taken or handed back. A payment that only corrects another moves none. */

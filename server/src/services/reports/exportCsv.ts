@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { formatDecimal } from "@tillhouse/core/money/format";
 import type { Period } from "@tillhouse/core/reports/salesReport";
 import {
@@ -8,11 +9,13 @@ import {
   SALES_TABLES,
   tipsTable,
 } from "@tillhouse/core/reports/tables";
+import { zListTable } from "@tillhouse/core/reports/zTables";
 import Papa from "papaparse";
-import type { VenueReader } from "../../infrastructure/store/VenueReader";
+import type { Page, VenueReader } from "../../infrastructure/store/VenueReader";
+import { listZReports } from "../closeOfDay/books";
 import { venueOf } from "../kinds";
 import { salesReport } from "./salesReport";
-import { pagesOfTips } from "./tips";
+import { listTips } from "./tips";
 
 /** What a spreadsheet would run as a formula, or turn into a number or a date, as with "1664". */
 const NOT_READ_AS_TEXT = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]|^[\s£$€(.]*\d[\d\s.,/:%)eE+-]*$/;
@@ -22,7 +25,20 @@ function csvCell(cell: Cell, kind: ColumnKind | undefined): Cell {
   return cell !== null && kind === "text" && NOT_READ_AS_TEXT.test(cell) ? `'${cell}` : cell;
 }
 
-/** A long report comes in parts, so that sales are taken in between. */
+/** A long list is read in pages, so that sales are taken in between. */
+async function* inPages<T>(
+  read: (cursor: string | undefined) => Promise<Page<T>>,
+  tableOf: (items: T[]) => ReportTable,
+): AsyncGenerator<ReportTable> {
+  let cursor: string | undefined;
+  do {
+    const page = await read(cursor);
+    yield tableOf(page.items);
+    cursor = page.next;
+    await letOthersRun();
+  } while (cursor);
+}
+
 async function* partsOf(
   records: VenueReader,
   name: ExportName,
@@ -30,8 +46,13 @@ async function* partsOf(
 ): AsyncGenerator<ReportTable> {
   if (name === "tips") {
     const { timezone } = await venueOf(records);
-    for await (const tips of pagesOfTips(records, period)) yield tipsTable(tips, timezone);
-  } else if (name !== "zreports") yield SALES_TABLES[name](await salesReport(records, period));
+    yield* inPages(
+      (cursor) => listTips(records, period, { cursor }),
+      (tips) => tipsTable(tips, timezone),
+    );
+  } else if (name === "zreports") {
+    yield* inPages((cursor) => listZReports(records, period, { cursor }), zListTable);
+  } else yield SALES_TABLES[name](await salesReport(records, period));
 }
 
 export async function exportCsv(

@@ -1,6 +1,7 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { addEntry, addTally, type Tally } from "@tillhouse/core/reports/tally";
 import { LRUCache } from "lru-cache";
-import type { Flag } from "../../infrastructure/database/tables";
+import type { Tables } from "../../infrastructure/database/tables";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Context, Job } from "../context";
@@ -9,85 +10,90 @@ import { entryIn, ledgerAfter } from "./readLedger";
 
 /** A report adds up at most about this many entries for itself. */
 const ROLL_UP_EVERY = 500;
-/** These two keep each write of tallies short. */
-const MOST_DAYS_A_WRITE = 3;
-const MOST_ENTRIES_A_WRITE = 5000;
+/** Bounds memory when years of past sales are loaded at once. */
+const MOST_ENTRIES_A_BATCH = 20_000;
+/** Keeps each write short, since sales wait for it. */
+const MOST_SPANS_A_WRITE = 4;
+
+type Span = Pick<Tables["tallies"], "trial" | "span">;
+
+/** A row with no sums, whose position every tally has reached. */
+const EVERYTHING: Span = { trial: 0, span: "" };
 
 export const monthOf = (date: string): string => date.slice(0, 7);
 
-/** Every entry up to this ledger position is in the tallies of its day and its month. */
-export async function rolledThrough({ db, venueId }: VenueReader): Promise<number> {
-  const row = await db
-    .selectFrom("tallies")
-    .select("through")
-    .where("venueId", "=", venueId)
-    .orderBy("through", "desc")
-    .limit(1)
-    .executeTakeFirst();
-  return row?.through ?? 0;
-}
-
-export function selectTally(
+export async function readTally(
   { db, venueId }: VenueReader,
-  trial: Flag,
-  span: string,
-): Promise<{ through: number; data: string } | undefined> {
-  return db
+  { trial, span }: Span,
+): Promise<{ through: number; data: string }> {
+  const row = await db
     .selectFrom("tallies")
     .select(["through", "data"])
     .where((eb) => eb.and({ venueId, trial, span }))
     .executeTakeFirst();
+  return row ?? { through: 0, data: "{}" };
 }
 
-interface Batch {
+/** Every entry up to this ledger position is in the tallies of its day and its month. */
+export const rolledThrough = async (records: VenueReader): Promise<number> =>
+  (await readTally(records, EVERYTHING)).through;
+
+/** The sums of one span's entries after the position that its stored tally had reached. */
+interface Addition extends Span {
   after: number;
-  through: number;
-  trial: Flag;
-  byDay: Map<string, Tally>;
-  /** The ledger goes on beyond it. */
-  full: boolean;
+  tally: Tally;
 }
 
-async function readBatch(records: VenueReader): Promise<Batch> {
+async function readBatch(
+  records: VenueReader,
+): Promise<{ additions: Addition[]; through: number; full: boolean }> {
   const { timezone } = await venueOf(records);
-  const after = await rolledThrough(records);
-  const batch: Batch = { after, through: after, trial: 0, byDay: new Map(), full: false };
-  let entries = 0;
-  for await (const row of ledgerAfter(records, after)) {
-    const tally = batch.byDay.get(row.businessDate) ?? {};
-    const noRoom = !batch.byDay.has(row.businessDate) && batch.byDay.size >= MOST_DAYS_A_WRITE;
-    if (entries === MOST_ENTRIES_A_WRITE || noRoom || (entries > 0 && row.trial !== batch.trial)) {
-      return { ...batch, full: true };
+  const start = await rolledThrough(records);
+  const bySpan = new Map<string, Addition>();
+  let [through, entries] = [start, 0];
+  for await (const row of ledgerAfter(records, start)) {
+    const { trial, businessDate, position } = row;
+    const entry = entryIn(row);
+    for (const span of [businessDate, monthOf(businessDate)]) {
+      let addition = bySpan.get(trial + span);
+      if (!addition) {
+        const { through: after } = await readTally(records, { trial, span });
+        bySpan.set(trial + span, (addition = { trial, span, after, tally: {} }));
+        await letOthersRun();
+      }
+      // A batch that was cut short by a restart has left some tallies ahead of the rest.
+      if (position > addition.after) addEntry(addition.tally, entry, timezone);
     }
-    addEntry(tally, entryIn(row), timezone);
-    batch.byDay.set(row.businessDate, tally);
-    batch.trial = row.trial;
-    batch.through = row.position;
-    entries += 1;
+    through = position;
+    if (++entries === MOST_ENTRIES_A_BATCH) break;
   }
-  return batch;
+  const additions = [...bySpan.values(), { ...EVERYTHING, after: start, tally: {} }];
+  return {
+    additions: additions.filter(({ after }) => after < through),
+    through,
+    full: entries === MOST_ENTRIES_A_BATCH,
+  };
 }
 
-async function storeBatch(tx: VenueTx, { after, through, trial, byDay }: Batch): Promise<void> {
-  if ((await rolledThrough(tx)) !== after) return;
-  const spans = new Map<string, Tally>();
-  for (const [day, more] of byDay) {
-    for (const span of [day, monthOf(day)]) {
-      const tally =
-        spans.get(span) ??
-        (JSON.parse((await selectTally(tx, trial, span))?.data ?? "{}") as Tally);
-      addTally(tally, more);
-      spans.set(span, tally);
-    }
-  }
-  for (const [span, tally] of spans) {
-    const sums = { through, data: JSON.stringify(tally) };
+/** `false` if another server's roll-up got there first. */
+async function store(
+  tx: VenueTx,
+  additions: readonly Addition[],
+  through: number,
+): Promise<boolean> {
+  for (const { trial, span, after, tally } of additions) {
+    const stored = await readTally(tx, { trial, span });
+    if (stored.through !== after) return false;
+    const sum = JSON.parse(stored.data) as Tally;
+    addTally(sum, tally);
+    const sums = { through, data: JSON.stringify(sum) };
     await tx.db
       .insertInto("tallies")
       .values({ venueId: tx.venueId, trial, span, ...sums })
       .onConflict((conflict) => conflict.columns(["venueId", "trial", "span"]).doUpdateSet(sums))
       .execute();
   }
+  return true;
 }
 
 /** Adds the ledger's newest entries to the tallies, a little at a time. */
@@ -97,10 +103,13 @@ export async function rollUp(
   signal: AbortSignal,
 ): Promise<void> {
   for (let more = true; more;) {
-    signal.throwIfAborted();
-    const batch = await readBatch(context.readVenue(venueId));
-    if (batch.byDay.size > 0) await context.writeVenue(venueId, (tx) => storeBatch(tx, batch));
-    more = batch.full;
+    const { additions, through, full } = await readBatch(context.readVenue(venueId));
+    while (additions.length > 0) {
+      signal.throwIfAborted();
+      const some = additions.splice(0, MOST_SPANS_A_WRITE);
+      if (!(await context.writeVenue(venueId, (tx) => store(tx, some, through)))) return;
+    }
+    more = full;
   }
 }
 

@@ -10,7 +10,7 @@ import { addDays, type CalendarDate } from "@tillhouse/core/time/venueTime";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import { STAFF, venueOf } from "../kinds";
 import { entryIn, ledgerAfter } from "./readLedger";
-import { monthOf, rolledThrough, selectTally } from "./rollUp";
+import { monthOf, readTally, rolledThrough } from "./rollUp";
 
 export async function staffNamer(records: VenueReader): Promise<StaffNamer> {
   const names = new Map((await records.all(STAFF)).map(({ id, name }) => [id, name]));
@@ -46,7 +46,7 @@ async function tallyOf(records: VenueReader, period: Period, timezone: string): 
   const heldThrough = new Map<string, number>();
   for (const span of new Set(days.map(spanOf))) {
     if (heldThrough.size > 0) await letOthersRun();
-    const { through = 0, data = "{}" } = (await selectTally(records, trial, span)) ?? {};
+    const { through, data } = await readTally(records, { trial, span });
     addTally(tally, JSON.parse(data) as Tally);
     heldThrough.set(span, through);
   }

@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
 import { invalid } from "@tillhouse/core/refusal";
 import { type PaymentEntry, signOf } from "@tillhouse/core/reports/ledger";
 import type { Period, TipRecord } from "@tillhouse/core/reports/salesReport";
@@ -39,17 +38,4 @@ export async function listTips(
   });
   const last = rows.length > limit && rows[limit - 1];
   return last ? { items, next: `${last.businessDate}_${last.position}` } : { items };
-}
-
-export async function* pagesOfTips(
-  records: VenueReader,
-  period: Period,
-): AsyncGenerator<TipRecord[]> {
-  let cursor: string | undefined;
-  do {
-    const page = await listTips(records, period, { cursor });
-    yield page.items;
-    cursor = page.next;
-    await letOthersRun();
-  } while (cursor);
 }

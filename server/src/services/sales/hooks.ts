@@ -2,6 +2,7 @@ import { followBills } from "../bookings/followBills";
 import { watchCards } from "../cards/watchCards";
 import { sendOnlineRefunds } from "../gateway/followUps";
 import { withdrawUnpaid } from "../guest/withdrawUnpaid";
+import { keepClosedPayments } from "../closeOfDay/closedPayments";
 import { updateAccounts } from "../loyalty/updateAccounts";
 import { openDrawerForCash } from "../receipts/drawer";
 import { deductStock } from "../stock/stockItems";
@@ -12,6 +13,7 @@ import type { BillHook } from "./runCommand";
 
 /** All that follows on the server from a change to a bill, in order. */
 export const BILL_HOOKS: BillHook[] = [
+  keepClosedPayments,
   writeLedger,
   auditBills,
   watchBills,

@@ -3,6 +3,7 @@ import { businessDate } from "@tillhouse/core/time/venueTime";
 import { prepared } from "../../infrastructure/database/prepared";
 import type { Tables } from "../../infrastructure/database/tables";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { openBook } from "../closeOfDay/closeDays";
 import { venueOf } from "../kinds";
 import { rollUpWhenDue } from "../reports/rollUp";
 
@@ -15,6 +16,7 @@ export async function appendToLedger(tx: VenueTx, entries: readonly LedgerEntry[
   if (entries.length === 0) return;
   const venue = await venueOf(tx);
   for (const entry of entries) {
+    if (entry.at >= venue.createdAt) await openBook(tx, entry);
     await insertEntry(tx.db, {
       venueId: tx.venueId,
       position: tx.nextPosition(),

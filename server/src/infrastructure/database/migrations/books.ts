@@ -7,7 +7,7 @@ declare module "../tables" {
     tallies: {
       venueId: string;
       trial: Flag;
-      /** A business date, or a month as YYYY-MM. */
+      /** A business date, a month as YYYY-MM, or empty for how far all of them go. */
       span: string;
       /** It holds the span's entries up to this ledger position. */
       through: number;
@@ -22,7 +22,6 @@ export const books: Migration = (db) =>
     `create table tallies (
       "venueId" text not null, trial integer not null, span text not null,
       through bigint not null, data text not null, primary key ("venueId", trial, span))`,
-    `create index tallies_by_position on tallies ("venueId", through)`,
     // Reports read tallies, so only tips are still looked up by date.
     `drop index ledger_by_date`,
     `create index ledger_tips on ledger ("venueId", "businessDate", position) where kind = 'tipped'`,

@@ -1,0 +1,84 @@
+import { journalOf } from "@tillhouse/core/accounting/journal";
+import { sayClosed, zHtml } from "@tillhouse/core/reports/zHtml";
+import { zTitle, type ZReport } from "@tillhouse/core/reports/zReport";
+import { zTables } from "@tillhouse/core/reports/zTables";
+import { formatDate } from "@tillhouse/core/time/venueTime";
+import type { ReactElement } from "react";
+import { api } from "@/api/client";
+import { written } from "@/api/resources";
+import { ActionButton } from "@/components/common/ActionButton";
+import { AppText } from "@/components/common/AppText";
+import { Column } from "@/components/common/Flex";
+import { Notice } from "@/components/common/Notice";
+import { showFailure } from "@/components/common/toast";
+import { FormPanel } from "@/components/form/FormPanel";
+import { sayWhen } from "@/components/pay/paymentWords";
+import { useAttempt } from "@/hooks/useAttempt";
+import { printPage } from "@/platform/printing";
+import { useCopy, useVenue } from "@/sync/copy";
+import { FigureTable } from "./FigureTable";
+
+export const SYNC_TONES = { pending: "warning", sent: "good", failed: "bad" } as const;
+
+function saySync({ syncStatus, syncedAt, syncProblem, nextTryAt, reference }: ZReport): string {
+  const problem = syncProblem ?? "";
+  if (syncedAt) return `Sent ${sayWhen(syncedAt)} as ${reference}. ${problem}`.trim();
+  if (syncStatus === "failed") return `It could not be sent. ${problem}`;
+  return problem && nextTryAt
+    ? `${problem} Next try: ${sayWhen(nextTryAt)}.`
+    : "Sending to the accounts…";
+}
+
+export function ZReportPanel({ report }: { report: ZReport }): ReactElement {
+  const venue = useVenue();
+  const closer = useCopy((copy) => copy.staff[report.closedBy ?? ""]?.name);
+  const { busy, problem, run } = useAttempt();
+  const { syncStatus } = report;
+  const canSend = syncStatus
+    ? syncStatus !== "sent" && report.syncProblem !== null
+    : venue.accountingProvider !== "none" && !report.trial && journalOf(report).length > 0;
+  return (
+    <FormPanel
+      title={zTitle(report)}
+      subtitle={formatDate(report.businessDate)}
+      problem={problem}
+      buttons={
+        <>
+          <ActionButton
+            label="Print"
+            icon="print-outline"
+            size="medium"
+            grow
+            onPress={() => printPage(zHtml(report, venue, closer)).catch(showFailure)}
+          />
+          {canSend && (
+            <ActionButton
+              label={syncStatus ? "Resend" : "Send to accounts"}
+              weight="filled"
+              size="medium"
+              grow
+              busy={busy}
+              onPress={() => run(() => written(api.post(`/zreports/${report.id}/resend`)))}
+            />
+          )}
+        </>
+      }
+    >
+      {syncStatus && <Notice tone={SYNC_TONES[syncStatus]} message={saySync(report)} />}
+      <AppText variant="small" tone="muted">
+        {sayClosed(report, venue.timezone, closer)}
+      </AppText>
+      {/* It takes focus, so that a keyboard can scroll the panel. */}
+      <Column gap="lg" role="group" aria-label="Figures" tabIndex={0}>
+        {zTables(report).map((table, index) => (
+          <Column key={index} gap="none">
+            <AppText variant="strong" role="heading" aria-level={3}>
+              {table.title}
+            </AppText>
+            <FigureTable table={table} whole />
+          </Column>
+        ))}
+      </Column>
+    </FormPanel>
+  );
+}

@@ -1,0 +1,116 @@
+import type { Drawer } from "@tillhouse/core/reports/cashUp";
+import type { OpenDay } from "@tillhouse/core/reports/zReport";
+import { cardsTable, drawerTable } from "@tillhouse/core/reports/zTables";
+import { formatDate } from "@tillhouse/core/time/venueTime";
+import { useState, type ReactElement } from "react";
+import { usePagedList, useResource } from "@/api/resources";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Row } from "@/components/common/Flex";
+import { GlyphButton } from "@/components/common/GlyphButton";
+import { Loaded } from "@/components/office/Loaded";
+import { SectionPage } from "@/components/office/SectionPage";
+import type { ManageSection } from "@/components/office/sections";
+import { CashUpForm, STEP_WORDS, type CashUpTask } from "@/components/reports/CashUpForm";
+import { CloseDaySheet } from "@/components/reports/CloseDaySheet";
+import { DrawerForm } from "@/components/reports/DrawerForm";
+import { FigureTable } from "@/components/reports/FigureTable";
+import { ReportCard } from "@/components/reports/ReportCard";
+import { useAppNavigation } from "@/navigation/routes";
+import { useVenue } from "@/sync/copy";
+
+const REFRESH_MS = 10_000;
+const DRAWER_STEPS = ["float", "paidIn", "paidOut", "count"] as const;
+
+type Opened = { task: CashUpTask } | { drawer: Drawer | null } | { closing: true };
+
+function CashUp(): ReactElement {
+  const { dayCutOff } = useVenue();
+  const navigation = useAppNavigation();
+  const today = useResource<OpenDay>("/cash-up", { refreshMs: REFRESH_MS });
+  const drawers = usePagedList<Drawer>("/drawers?retired=true", { all: true }).data;
+  const [opened, open] = useState<Opened | null>(null);
+  const close = (): void => open(null);
+  const day = today.data;
+
+  const stepButton = (task: CashUpTask): ReactElement => (
+    <ActionButton
+      key={task.step}
+      label={STEP_WORDS[task.step].title}
+      onPress={() => open({ task })}
+    />
+  );
+  const editButton = (id: string): ReactElement | undefined => {
+    const drawer = drawers?.find((each) => each.id === id);
+    return (
+      drawer && (
+        <GlyphButton
+          icon="pencil-outline"
+          label={`Edit ${drawer.name}`}
+          onPress={() => open({ drawer })}
+        />
+      )
+    );
+  };
+  const startClosing = (): void => {
+    today.retry();
+    open({ closing: true });
+  };
+
+  return (
+    <SectionPage
+      title="Cash-up"
+      subtitle={day && `${formatDate(day.businessDate)} · closes by itself at ${dayCutOff}`}
+      actions={
+        <>
+          <ActionButton label="New drawer" icon="add" onPress={() => open({ drawer: null })} />
+          <ActionButton
+            label="Close the day"
+            weight="filled"
+            disabled={!day}
+            onPress={startClosing}
+          />
+        </>
+      }
+    >
+      <Loaded from={today}>
+        {({ cashUp }) => (
+          <>
+            {cashUp.drawers.map((drawer) => (
+              <ReportCard
+                key={drawer.drawerId}
+                title={drawer.name}
+                action={editButton(drawer.drawerId)}
+              >
+                <FigureTable table={drawerTable(drawer)} whole />
+                <Row wrap>{DRAWER_STEPS.map((step) => stepButton({ step, drawer }))}</Row>
+              </ReportCard>
+            ))}
+            <ReportCard title="Cards">
+              <FigureTable table={cardsTable(cashUp.cards)} />
+              <Row>{stepButton({ step: "cardTotal" })}</Row>
+            </ReportCard>
+          </>
+        )}
+      </Loaded>
+      {opened && "task" in opened && <CashUpForm {...opened.task} onClose={close} />}
+      {opened && "drawer" in opened && <DrawerForm drawer={opened.drawer} onClose={close} />}
+      {opened && "closing" in opened && day && (
+        <CloseDaySheet
+          day={day}
+          onClose={close}
+          onClosed={() => navigation.navigate("Manage", { section: "zreports" })}
+        />
+      )}
+    </SectionPage>
+  );
+}
+
+export const section: ManageSection = {
+  id: "cash-up",
+  title: "Cash-up",
+  icon: "cash-outline",
+  group: "Trade",
+  order: 2,
+  needs: "closeDay",
+  Screen: CashUp,
+};

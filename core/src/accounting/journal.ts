@@ -1,0 +1,39 @@
+import { PAYMENT_METHODS } from "../bills/types";
+import type { Pence } from "../money/rounding";
+import type { SalesTotals } from "../reports/salesTotals";
+import { ACCOUNT_ROLES, type AccountRole } from "./types";
+
+/** A debit is above zero and a credit below. A journal's amounts add up to nothing. */
+export interface JournalLine {
+  role: AccountRole;
+  description: string;
+  /** With its VAT. */
+  amount: Pence;
+  /** For sales and their refunds. Its sign is the amount's. */
+  vat?: { rate: number; amount: Pence };
+}
+
+/** A day's journal. It has no lines when no money moved. */
+export function journalOf(day: SalesTotals): JournalLine[] {
+  const line = (role: AccountRole, amount: Pence): JournalLine => ({
+    role,
+    description: ACCOUNT_ROLES[role],
+    amount,
+  });
+  const atRates = (what: string, sign: number, rows: SalesTotals["byRate"]): JournalLine[] =>
+    rows.map(({ rate, gross, vat }) => ({
+      role: "sales",
+      description: `${what} at ${rate}%`,
+      amount: sign * gross,
+      vat: { rate, amount: sign * vat + 0 },
+    }));
+  return [
+    ...PAYMENT_METHODS.map((method) => line(method, day.byMethod[method])),
+    line("writeOffs", day.writeOffs),
+    ...atRates("Sales", -1, day.byRate),
+    ...atRates("Refunds", 1, day.refundsByRate),
+    line("service", day.serviceRefunded - day.serviceCharge),
+    line("tips", -day.tips),
+    line("held", -day.heldChange),
+  ].filter(({ amount }) => amount !== 0);
+}

@@ -1,0 +1,51 @@
+import type { Pence } from "../money/rounding";
+import type { CalendarDate, Instant } from "../time/venueTime";
+import type { Stored } from "../venue/types";
+import type { CashUp } from "./cashUp";
+import type { SalesTotals } from "./salesTotals";
+
+/** What a Z-report says. None of it changes once it is made. */
+export interface DayFigures extends SalesTotals {
+  trial: boolean;
+  businessDate: CalendarDate;
+  /** The part of the figures that arrived after a Z-report for its own day had been made. */
+  late: (SalesTotals & { dates: CalendarDate[] }) | null;
+  /** On no closed bill at the close: deposits, payments on open tabs and overpayments. */
+  moneyHeld: Pence;
+  cashUp: CashUp;
+}
+
+/** Where its journal has got to. */
+export interface SyncState {
+  /** `null` where nothing is to be sent: no link, a trial, or a day on which no money moved. */
+  syncStatus: "pending" | "sent" | "failed" | null;
+  syncedAt: Instant | null;
+  /** Why the last try failed, or a warning that came with success. */
+  syncProblem: string | null;
+  /** Since it was made or last resent. */
+  syncFailures: number;
+  nextTryAt: Instant | null;
+  /** The provider's id for the journal. */
+  journalId: string | null;
+}
+
+export interface ZReport extends Stored, DayFigures, SyncState {
+  /** From 1, with no gaps. A trial's are counted apart. */
+  number: number;
+  /** `null` when it was made at the cut-off. */
+  closedBy: string | null;
+  /** Names its journal in the accounts. */
+  reference: string;
+}
+
+/** `GET /cash-up`: the Z-report as it would be now, and what a manager should know first. */
+export interface OpenDay extends DayFigures {
+  openTabs: { id: string; name: string; balance: Pence }[];
+  /** Out of contact, so they may hold sales that the server has not had. */
+  silentDevices: { id: string; name: string; lastSeenAt: Instant }[];
+}
+
+export const zTitle = ({ number, trial }: Pick<ZReport, "number" | "trial">): string =>
+  `${trial ? "Trial " : ""}Z-report ${number}`;
+
+export const SYNC_WORDS = { pending: "Pending", sent: "Sent", failed: "Failed" } as const;

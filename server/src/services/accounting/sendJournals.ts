@@ -1,0 +1,102 @@
+import { journalOf } from "@tillhouse/core/accounting/journal";
+import { clash } from "@tillhouse/core/refusal";
+import { zTitle } from "@tillhouse/core/reports/zReport";
+import { toInstant } from "@tillhouse/core/time/venueTime";
+import { ProviderRefused } from "../../infrastructure/accounting/http";
+import { logFailure } from "../../infrastructure/log";
+import { CallFailed } from "../../infrastructure/outbound/guard";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { PENDING, type StoredZReport, Z_REPORTS } from "../closeOfDay/books";
+import type { Context, Job } from "../context";
+import { venueOf } from "../kinds";
+import { postJournal } from "./postJournal";
+
+const RETRY_MS = 3_600_000;
+const MOST_RETRIES = 24;
+const LONGEST_WAIT_MS = 24 * RETRY_MS;
+
+const isRateLimit = (error: unknown): error is ProviderRefused =>
+  error instanceof ProviderRefused && error.status === 429;
+
+const waitAfter = (error: unknown): number =>
+  Math.min(Math.max(RETRY_MS, isRateLimit(error) ? error.retryAfterMs : 0), LONGEST_WAIT_MS);
+
+async function noteFailure(tx: VenueTx, id: string, error: unknown): Promise<void> {
+  const report = await tx.need(Z_REPORTS, id);
+  if (report.syncStatus !== "pending") return;
+  const syncFailures = report.syncFailures + 1;
+  const givesUp = syncFailures > MOST_RETRIES;
+  await tx.put(Z_REPORTS, {
+    ...report,
+    syncStatus: givesUp ? "failed" : "pending",
+    syncProblem:
+      error instanceof CallFailed ? error.message : "The server had a fault. Its log says more.",
+    syncFailures,
+    nextTryAt: givesUp ? null : toInstant(Date.parse(tx.now) + waitAfter(error)),
+    refusals: report.refusals + Number(error instanceof ProviderRefused && !isRateLimit(error)),
+  });
+}
+
+async function send(context: Context, report: StoredZReport, signal: AbortSignal): Promise<void> {
+  const { id: journalId, warnings } = await postJournal(context, report, signal);
+  await context.writeVenue(report.venueId, async (tx) =>
+    tx.put(Z_REPORTS, {
+      ...(await tx.need(Z_REPORTS, report.id)),
+      syncStatus: "sent",
+      syncedAt: tx.now,
+      syncProblem: warnings.join(" ") || null,
+      nextTryAt: null,
+      journalId,
+    }),
+  );
+}
+
+/** One for each venue, so that its journals go one at a time, within the providers' limits. */
+export const SEND_JOURNALS: Job<null> = {
+  kind: "sendJournals",
+  async run(context, { venueId, signal }) {
+    const dueAt = ({ nextTryAt }: StoredZReport): number => Date.parse(nextTryAt ?? "") || 0;
+    for (;;) {
+      const pending = await context.readVenue(venueId).byKey(Z_REPORTS, PENDING);
+      const [next] = pending.sort((a, b) => dueAt(a) - dueAt(b) || a.number - b.number);
+      if (!next) return;
+      if (dueAt(next) > context.clock()) return { againInMs: dueAt(next) - context.clock() };
+      try {
+        await send(context, next, signal);
+      } catch (error) {
+        signal.throwIfAborted();
+        if (!(error instanceof CallFailed)) logFailure("Sending a journal", error);
+        await context.writeVenue(venueId, (tx) => noteFailure(tx, next.id, error));
+        if (isRateLimit(error)) return { againInMs: waitAfter(error) };
+      }
+    }
+  },
+  retryInMs: () => RETRY_MS,
+};
+
+export async function queueJournal(tx: VenueTx, report: StoredZReport): Promise<StoredZReport> {
+  await tx.schedule(SEND_JOURNALS, null, { key: "journals" });
+  return tx.put(Z_REPORTS, {
+    ...report,
+    syncStatus: "pending",
+    syncProblem: null,
+    syncFailures: 0,
+    nextTryAt: tx.now,
+  });
+}
+
+/** Starts the tries afresh. It also sends a report that was made before the link was. */
+export async function resendJournal(tx: VenueTx, id: string): Promise<StoredZReport> {
+  const report = await tx.need(Z_REPORTS, id);
+  if (report.syncStatus === "sent") return report;
+  if (report.trial) throw clash("trial", "A trial's Z-reports are never sent to the accounts.");
+  if (journalOf(report).length === 0) throw clash("nothing_to_send", "No money moved on that day.");
+  if ((await venueOf(tx)).accountingProvider === "none") {
+    throw clash(
+      "not_linked",
+      "No accounts are linked. An owner can connect them under Accounting.",
+    );
+  }
+  await tx.audit({ action: "zReport.resent", subjectId: id, summary: `Resent ${zTitle(report)}` });
+  return queueJournal(tx, report);
+}

@@ -1,0 +1,137 @@
+import { isDeepStrictEqual } from "node:util";
+import { journalOf } from "@tillhouse/core/accounting/journal";
+import { clash } from "@tillhouse/core/refusal";
+import { type ZReport, zTitle } from "@tillhouse/core/reports/zReport";
+import {
+  addDays,
+  businessDate,
+  businessDayStart,
+  type CalendarDate,
+  formatDate,
+  type Instant,
+  type TradingDay,
+} from "@tillhouse/core/time/venueTime";
+import { logFailure } from "../../infrastructure/log";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { referenceFor } from "../accounting/references";
+import { queueJournal } from "../accounting/sendJournals";
+import type { Context, Job } from "../context";
+import { venueOf } from "../kinds";
+import { rollUp } from "../reports/rollUp";
+import { idTaken } from "../resources";
+import { type Book, bookId, BOOKS, dayKey, emptyBook, Z_REPORTS } from "./books";
+import { type Draft, readDay } from "./readDay";
+
+/** The cut-off is a setting, so the job never sleeps longer than this on the strength of it. */
+const LOOK_EVERY_MS = 3_600_000;
+const RETRY_MS = 60_000;
+
+const cutOffOf = (date: CalendarDate, venue: TradingDay): Instant =>
+  businessDayStart(addDays(date, 1), venue);
+
+/** A book starts with its first entry, and from then on closes itself every day. */
+export async function openBook(
+  tx: VenueTx,
+  { trial, at }: { trial: boolean; at: Instant },
+): Promise<void> {
+  if (await tx.get(BOOKS, bookId(trial))) return;
+  const openDay = businessDate(at, await venueOf(tx));
+  await tx.put(BOOKS, emptyBook(tx.venueId, trial, openDay, tx.nextPosition()));
+  await tx.schedule(CLOSE_DAYS, { trial }, { key: bookId(trial) });
+}
+
+/** A draft is added up outside any write, so another close may have got in first. */
+const isCurrent = async (tx: VenueTx, { book }: Draft): Promise<boolean> =>
+  isDeepStrictEqual(await tx.get(BOOKS, book.id), book);
+
+async function storeZReport(
+  tx: VenueTx,
+  draft: Draft,
+  { at, openDay, id }: { at: Instant; openDay: CalendarDate; id?: string },
+): Promise<ZReport> {
+  const { book, figures, through, settledThrough } = draft;
+  const { businessDate: date, trial, moneyHeld } = figures;
+  const number = book.lastNumber + 1;
+  const closed = { date, through, at };
+  await tx.put(BOOKS, { ...book, openDay, closed, settledThrough, lastNumber: number, moneyHeld });
+  const earlierThatDay = await tx.byKey(Z_REPORTS, dayKey(trial, date));
+  const report = await tx.put(Z_REPORTS, {
+    ...tx.stamp(id),
+    number,
+    closedBy: tx.actor.staffId,
+    ...figures,
+    reference: referenceFor(tx.venueId, figures, earlierThatDay.length),
+    syncStatus: null,
+    syncedAt: null,
+    syncProblem: null,
+    syncFailures: 0,
+    nextTryAt: null,
+    journalId: null,
+    refusals: 0,
+  });
+  await tx.audit({
+    action: "day.closed",
+    subjectId: report.id,
+    summary: `Made ${zTitle(report)} for ${formatDate(date)}`,
+    amount: report.grossSales,
+  });
+  const isLinked = (await venueOf(tx)).accountingProvider !== "none";
+  return isLinked && !trial && journalOf(report).length > 0 ? queueJournal(tx, report) : report;
+}
+
+async function passCutOff(tx: VenueTx, draft: Draft): Promise<void> {
+  if (!(await isCurrent(tx, draft))) return;
+  const { book, settledThrough } = draft;
+  const venue = await venueOf(tx);
+  const next = addDays(book.openDay, 1);
+  // A quiet day gets its Z-report too, unless it has had one or the trial is over.
+  const isOwed = book.trial === venue.trial && book.closed?.date !== book.openDay;
+  if (draft.hasEntries || isOwed) {
+    await storeZReport(tx, draft, { at: cutOffOf(book.openDay, venue), openDay: next });
+  } else await tx.put(BOOKS, { ...book, openDay: next, settledThrough });
+}
+
+/** Closes, oldest first, each day whose cut-off has passed. It gives the book as it leaves it. */
+export async function closeDueDays(
+  context: Context,
+  venueId: string,
+  trial: boolean,
+  signal?: AbortSignal,
+): Promise<Book | undefined> {
+  const records = context.readVenue(venueId);
+  for (;;) {
+    signal?.throwIfAborted();
+    const book = await records.get(BOOKS, bookId(trial));
+    if (!book || book.openDay >= businessDate(context.clock(), await venueOf(records))) return book;
+    const draft = await readDay(records, book, book.openDay);
+    await context.writeVenue(venueId, (tx) => passCutOff(tx, draft));
+  }
+}
+
+export const CLOSE_DAYS: Job<{ trial: boolean }> = {
+  kind: "closeDays",
+  async run(context, { venueId, payload, signal }) {
+    try {
+      const book = await closeDueDays(context, venueId, payload.trial, signal);
+      await rollUp(context, venueId, signal);
+      const venue = await venueOf(context.readVenue(venueId));
+      const wait = book ? Date.parse(cutOffOf(book.openDay, venue)) - context.clock() : Infinity;
+      return { againInMs: Math.min(wait, LOOK_EVERY_MS) };
+    } catch (error) {
+      if (!signal.aborted) logFailure("Closing the day", error);
+      throw error;
+    }
+  },
+  retryInMs: () => RETRY_MS,
+};
+
+/** A manager's close, before the cut-off. Whatever follows it that day gets another Z-report. */
+export async function closeEarly(tx: VenueTx, draft: Draft, id?: string): Promise<ZReport> {
+  const { book, figures } = draft;
+  const isRepeat = !draft.hasEntries && book.closed?.date === figures.businessDate;
+  if (isRepeat || !(await isCurrent(tx, draft))) {
+    throw clash("already_closed", "This day is already closed, and nothing has happened since.");
+  }
+  if (id && (await tx.get(Z_REPORTS, id))) throw idTaken();
+  return storeZReport(tx, draft, { at: tx.now, openDay: book.openDay, id });
+}

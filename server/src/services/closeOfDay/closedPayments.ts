@@ -1,0 +1,41 @@
+import type { Payment } from "@tillhouse/core/bills/types";
+import { clash } from "@tillhouse/core/refusal";
+import { added, type BillChange } from "@tillhouse/core/reports/ledger";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { venueOf } from "../kinds";
+import { entryIn } from "../reports/readLedger";
+import { bookId, BOOKS, isOnZReport } from "./books";
+
+async function isClosed(tx: VenueTx, payment: Payment, trial: boolean): Promise<boolean> {
+  const book = await tx.get(BOOKS, bookId(trial));
+  if (!book?.closed || payment.at > book.closed.at) return false;
+  if (payment.at < (await venueOf(tx)).createdAt) return false;
+  // It was taken before the last close, but it may have reached the server only afterwards.
+  const rows = await tx.db
+    .selectFrom("ledger")
+    .select(["businessDate", "position", "data"])
+    .where("venueId", "=", tx.venueId)
+    .where("position", ">", book.settledThrough)
+    .where("data", "like", `%${payment.id}%`)
+    .execute();
+  return !rows.some((row) => {
+    const entry = entryIn(row);
+    return entry.kind === "payment" && entry.paymentId === payment.id && !isOnZReport(book, row);
+  });
+}
+
+/** Refuses to undo or correct a payment that a Z-report has counted. */
+export async function keepClosedPayments(
+  tx: VenueTx,
+  changes: readonly BillChange[],
+): Promise<void> {
+  for (const [{ paymentId }, bill] of added(changes, ({ reversals }) => reversals)) {
+    const payment = bill.payments.find(({ id }) => id === paymentId);
+    if (payment && (await isClosed(tx, payment, bill.trial))) {
+      throw clash(
+        "day_closed",
+        "That payment is on a Z-report, so it cannot be changed. Refund it instead.",
+      );
+    }
+  }
+}

@@ -1,0 +1,69 @@
+import { CashUpSheet } from "@tillhouse/core/reports/cashUp";
+import { totalsOf } from "@tillhouse/core/reports/salesTotals";
+import { addEntry, type Tally } from "@tillhouse/core/reports/tally";
+import type { DayFigures } from "@tillhouse/core/reports/zReport";
+import type { CalendarDate } from "@tillhouse/core/time/venueTime";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
+import { venueOf } from "../kinds";
+import { entryIn, ledgerAfter } from "../reports/readLedger";
+import { type Book, DRAWERS, isOnZReport } from "./books";
+
+/** A Z-report that has been added up but not stored. */
+export interface Draft {
+  book: Book;
+  figures: DayFigures;
+  hasEntries: boolean;
+  through: number;
+  settledThrough: number;
+}
+
+/** Adds up, a slice at a time, all that is dated up to a day and is on no Z-report yet. */
+export async function readDay(
+  records: VenueReader,
+  book: Book,
+  date: CalendarDate,
+): Promise<Draft> {
+  const { timezone, createdAt } = await venueOf(records);
+  const { closed, trial } = book;
+  const sheet = new CashUpSheet(await records.all(DRAWERS), closed?.at ?? "");
+  const [all, late]: [Tally, Tally] = [{}, {}];
+  const lateDates = new Set<CalendarDate>();
+  let through = book.settledThrough;
+  let firstLeft: number | undefined;
+  let hasEntries = false;
+
+  for await (const row of ledgerAfter(records, book.settledThrough)) {
+    through = row.position;
+    if (Boolean(row.trial) !== trial || isOnZReport(book, row)) continue;
+    if (row.businessDate > date) {
+      firstLeft ??= row.position;
+      continue;
+    }
+    const entry = entryIn(row);
+    // Past sales that an owner loaded were another till's, and are on its Z-reports.
+    if (entry.at < createdAt) continue;
+    hasEntries = true;
+    addEntry(all, entry, timezone);
+    sheet.add(entry);
+    if (closed && row.businessDate <= closed.date && entry.kind !== "cashUp") {
+      addEntry(late, entry, timezone);
+      lateDates.add(row.businessDate);
+    }
+  }
+
+  const totals = totalsOf(all);
+  return {
+    book,
+    figures: {
+      trial,
+      businessDate: date,
+      ...totals,
+      late: lateDates.size > 0 ? { dates: [...lateDates].sort(), ...totalsOf(late) } : null,
+      moneyHeld: book.moneyHeld + totals.heldChange,
+      cashUp: sheet.figures(),
+    },
+    hasEntries,
+    through,
+    settledThrough: firstLeft === undefined ? through : firstLeft - 1,
+  };
+}
