@@ -228,3 +228,12 @@ it.each([
     expect(await read()).toMatchObject({ depositPaid: 2000, depositState: "kept", holdStatus });
   },
 );
+
+it("forgets an erased customer's name and number on their bookings", async () => {
+  const { venue, body } = await bookableVenue(server);
+  const phone = "07700 900123";
+  const customer = await venue.post("/customers", { name: "Priya", phone });
+  const { id } = await venue.post("/bookings", body("19:00", { phone }));
+  await venue.delete(`/customers/${customer.id}`);
+  expect(await venue.get(`/bookings/${id}`)).toMatchObject({ name: "Erased customer", phone: "" });
+});

@@ -1,6 +1,7 @@
 import { LIMITS } from "@tillhouse/core/limits";
 import { notFound } from "@tillhouse/core/refusal";
 import { z } from "zod";
+import { forgetBookingsOf } from "../services/bookings/forget";
 import * as field from "../services/fields";
 import { forgetContactsOf } from "../services/guest/contacts";
 import { venueOf } from "../services/kinds";
@@ -90,6 +91,7 @@ export function customerRoutes(api: Api): void {
     { role: "manager", summary: "Erase a customer's details, points and stamps for good" },
     async (tx, { params }) => {
       await forgetContactsOf(tx, params.id);
+      await forgetBookingsOf(tx, params.id);
       return eraseCustomer(tx, params.id);
     },
   );

@@ -14,7 +14,11 @@ import { venueOf } from "../kinds";
 export const BOOKINGS = syncedKind("booking", {
   dateOf: ({ start }) => start,
   searchOf: ({ name, phone }) => [name, phone, phone.replace(/\D/g, "")],
-  keysOf: ({ code, billId, customerId }) => [`code:${code}`, ...(billId ? [`bill:${billId}`] : []), ...(customerId ? [`customer:${customerId}`] : [])],
+  keysOf: ({ code, billId, customerId }) => [
+    `code:${code}`,
+    ...(billId ? [`bill:${billId}`] : []),
+    ...(customerId ? [`customer:${customerId}`] : []),
+  ],
 });
 
 /* Each is keyed by its booking's id. What they do is in jobs.ts. */
