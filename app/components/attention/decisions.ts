@@ -44,8 +44,13 @@ const REASONS: Record<Attention["kind"], string[]> = {
   card_unknown: [],
 };
 
+const GATEWAY_REASONS = ["Checked the gateway's records", "Put right with the guest"];
+
 const CODE_REASONS: Record<string, string[]> = {
   card_differs: ["Checked the terminal's report", "Put right with the guest"],
+  gateway_failed: GATEWAY_REASONS,
+  gateway_silent: GATEWAY_REASONS,
+  gateway_differs: GATEWAY_REASONS,
   no_reward: ["Given anyway", "Spoke to staff"],
 };
 

@@ -43,6 +43,9 @@ const REFUSED_TITLES: Partial<Record<Action["type"], string>> = {
 
 const CODE_TITLES: Record<string, string> = {
   card_differs: "A terminal disagrees with a bill",
+  gateway_failed: "The gateway refused a request",
+  gateway_silent: "The gateway has not answered",
+  gateway_differs: "The gateway disagrees with a bill",
   no_reward: "A reward was not earned",
 };
 
