@@ -1,8 +1,10 @@
-import type { Page } from "@playwright/test";
+import { gzipSync } from "node:zlib";
+import type { Page, Response } from "@playwright/test";
+import { sumBy } from "@tillhouse/core/collections";
 import type { TableCode } from "@tillhouse/core/guest/types";
 import { WEEK } from "@tillhouse/core/time/weekdays";
 import { expectAccessible, screenshots } from "./support/looks";
-import { approve, expectBill } from "./support/paying";
+import { approve, expectBill, productId } from "./support/paying";
 import { expect, test } from "./support/test";
 import { button } from "./support/till";
 
@@ -14,11 +16,12 @@ test.use({
   venueSettings: { trial: true, openingHours, address: "1 Harbour Way, Bristol" },
 });
 
-const product = (page: Page, name: string) => page.getByTestId("product").filter({ hasText: name });
+const product = (page: Page, name: string | RegExp) =>
+  page.getByTestId("product").filter({ hasText: name });
 const heading = (page: Page, name: string) => page.getByRole("heading", { name, exact: true });
 const viewOrder = (page: Page) => page.getByRole("button", { name: /^View order/ }).click();
 
-async function choose(page: Page, category: string, name: string) {
+async function choose(page: Page, category: string, name: string | RegExp) {
   await button(page, category).click();
   await product(page, name).first().click();
 }
@@ -65,7 +68,6 @@ test("a guest orders from a table's code, is declined, pays, and sees it made re
   await expect(kitchen.getByTestId("ticket")).toHaveCount(0);
 
   await button(phone, "Back to your basket").click();
-  await viewOrder(phone);
   await button(phone, "Pay £32.40").click();
   await answerGateway(phone, "Pay £32.40");
   await expect(heading(phone, "Received")).toBeVisible();
@@ -119,16 +121,16 @@ test("a manager turns delivery on; it is refused outside the radius, and refunde
   await phone.getByLabel("Your name").fill("Sam Patel");
   await phone.getByLabel("Phone number", { exact: true }).fill("07700 900123");
   await phone.getByLabel("Delivery address").fill("12 Quay Street");
-  await phone.getByLabel("Its coordinates").fill("51.3811, -2.3590");
+  await phone.getByLabel("Location", { exact: true }).fill("51.3811, -2.3590");
   await button(phone, "Pay £17.50").click();
-  await expect(phone.getByText("17.9 km away, and we deliver within 2 km").last()).toBeInViewport();
+  await expect(phone.getByText("17.9 km away, and we deliver within 2 km")).toBeInViewport();
   await screenshots(phone, "guest-too-far");
   expect(await api.list("/bills")).toEqual([]);
 
   await phone.context().grantPermissions(["geolocation"]);
   await phone.context().setGeolocation({ latitude: 51.46, longitude: -2.6 });
   await button(phone, "Use my location").click();
-  await expect(phone.getByLabel("Its coordinates")).toHaveValue("51.46000, -2.60000");
+  await expect(phone.getByLabel("Location", { exact: true })).toHaveValue("51.46000, -2.60000");
   await button(phone, "Pay £17.50").click();
   await answerGateway(phone, "Pay £17.50");
   await expect(heading(phone, "Received")).toBeVisible();
@@ -148,6 +150,40 @@ test("a manager turns delivery on; it is refused outside the radius, and refunde
   await approve(till, "Never arrived");
   await expectBill(api, `${bill?.id}`, { refunds: [{ method: "online", status: "succeeded" }] });
   await expect(heading(phone, "Refunded")).toBeVisible();
+});
+
+test("a guest who turns back at the gateway can cancel, and the first load is under 250 KB", async ({
+  page,
+  api,
+  venue,
+}) => {
+  await api.patch("/online-ordering", { collect: true });
+  const chips = await productId(api, "Chips");
+  const bodies: Promise<Buffer>[] = [];
+  const weigh = (response: Response) => bodies.push(response.body());
+  await page.on("response", weigh).goto(`/guest/${venue.id}`);
+  await choose(page, "Mains", /^Chips/);
+  await page.evaluate(() => document.fonts.ready);
+  page.off("response", weigh);
+  expect(sumBy(await Promise.all(bodies), (body) => gzipSync(body).length)).toBeLessThan(250_000);
+
+  await page.getByLabel("Your name").fill("Sam");
+  await button(page, "Pay £4.50").click();
+  await expect(button(page, "Decline the card")).toBeVisible();
+  await page.goBack();
+  await expect(button(page, "Pay now")).toBeVisible();
+  await screenshots(page, "guest-paying");
+  await button(page, "Cancel order").click();
+  await api.patch(`/products/${chips}`, { remaining: 0 });
+  await button(page, "Back to your basket").click();
+  await expect(product(page, "Pilsner")).toBeVisible();
+  await page.reload();
+  await button(page, "Mains").click();
+  await expect(product(page, "Sold out")).toContainText("Chips");
+  await expect(button(page, "Remove what is unavailable")).toBeDisabled();
+  await screenshots(page, "guest-sold-out");
+  await button(page, "Remove Chips").click();
+  await expect(heading(page, "Nothing yet")).toBeVisible();
 });
 
 test.describe("a live venue", () => {

@@ -2,7 +2,7 @@ import { row } from "@/theme/mixins";
 import { themedStyles } from "@/theme/themedStyles";
 import { space } from "@/theme/tokens";
 
-export const SITE_WIDTH = 1080;
+export const SITE_WIDTH = 1160;
 
 export const useStyles = themedStyles((colors) => ({
   fill: { flex: 1, minHeight: 0 },

@@ -6,6 +6,7 @@ import { goTo, VENUE_ID } from "./browser";
 
 export interface Visit {
   tableCode: string;
+  basketOpen: boolean;
   mode: OrderMode | null;
   name: string;
   phone: string;
@@ -16,6 +17,7 @@ export interface Visit {
 
 const BLANK: Visit = {
   tableCode: "",
+  basketOpen: false,
   mode: null,
   name: "",
   phone: "",
@@ -31,6 +33,11 @@ export const useVisit = create<Visit>()(
     storage: createJSONStorage(() => sessionStorage),
   }),
 );
+
+/** Scanning a table's code means ordering to that table, whatever was chosen before. */
+export function sitAt(tableCode: string): void {
+  if (tableCode !== useVisit.getState().tableCode) useVisit.setState({ tableCode, mode: null });
+}
 
 /** Back to their table's menu, if they came by its code. */
 export function goToMenu(): void {

@@ -94,7 +94,9 @@ it("believes only a fresh, signed webhook for this venue's payment and its amoun
   ])
     expect(await deliver(bad)).toBe(401);
 
-  expect(await (await linkedVenue()).report("payment.succeeded", call)).toBe(200);
+  const other = await linkedVenue();
+  expect(await other.report("payment.succeeded", call)).toBe(200);
+  expect(await other.flags()).toMatchObject([{ message: expect.stringContaining("12.00 GBP") }]);
   expect(await report("payment.disputed", call)).toBe(200);
   expect(await report("hold.succeeded", call)).toBe(200);
   expect(await report("payment.succeeded", call, { amount: "12" })).toBe(422);

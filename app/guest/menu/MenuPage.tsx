@@ -11,7 +11,7 @@ import { useBasket } from "../basket/useBasket";
 import { Checkout } from "../order/Checkout";
 import { LastOrderNotice } from "../order/LastOrderNotice";
 import type { GuestPageProps } from "../pages";
-import { useVisit } from "../visit";
+import { sitAt } from "../visit";
 import { MenuList } from "./MenuList";
 import { styles } from "./MenuPage.styles";
 import { useMenu } from "./useMenu";
@@ -28,9 +28,7 @@ export function MenuPage({ venue, code }: GuestPageProps): ReactElement {
   const menu = useMenu();
   const basket = useBasket("order");
   const table = useFetched<{ label: string }>(code ? `/tables/${code}` : null);
-  useEffect(() => {
-    useVisit.setState({ tableCode: code });
-  }, [code]);
+  useEffect(() => sitAt(code), [code]);
 
   const modes = venue.modes.filter((mode) => mode !== "table_qr" || code !== "");
   const obstacle = table.refused ? table.problem : whyNoOrders(venue, modes);

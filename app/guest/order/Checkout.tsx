@@ -2,7 +2,7 @@ import { sumBy } from "@tillhouse/core/collections";
 import { quoteBasket } from "@tillhouse/core/guest/basket";
 import { readCoordinates } from "@tillhouse/core/guest/ordering";
 import type { GuestMenu, GuestVenue, OrderMode } from "@tillhouse/core/guest/types";
-import { useState, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
@@ -18,7 +18,7 @@ import { BasketLines, totalOf } from "../basket/BasketLines";
 import type { Basket } from "../basket/useBasket";
 import { useVisit } from "../visit";
 import { useStyles } from "./Checkout.styles";
-import { CustomerFields } from "./CustomerFields";
+import { CustomerFields, firstAtFault } from "./CustomerFields";
 import { usePlaceOrder } from "./usePlaceOrder";
 
 interface CheckoutProps {
@@ -32,6 +32,8 @@ interface CheckoutProps {
 
 const TITLE = "Your order";
 
+const setOpen = (basketOpen: boolean): void => void useVisit.setState({ basketOpen });
+
 /** The basket, the way to get it and the button that pays: beside the menu, or a sheet on a phone. */
 export function Checkout({ venue, menu, basket, modes, seat }: CheckoutProps): ReactElement | null {
   const styles = useStyles();
@@ -39,7 +41,6 @@ export function Checkout({ venue, menu, basket, modes, seat }: CheckoutProps): R
   const { phone } = useLayout();
   const visit = useVisit();
   const { place, busy, problem, errors } = usePlaceOrder();
-  const [open, setOpen] = useState(false);
 
   const names = { table_qr: seat ?? "Table", collect: "Collection", delivery: "Delivery" };
   const mode = modes.find((each) => each === visit.mode) ?? modes[0] ?? "collect";
@@ -49,7 +50,9 @@ export function Checkout({ venue, menu, basket, modes, seat }: CheckoutProps): R
   const total = totalOf(quote) + deliveryFee;
   const isStuck = quote.some((line) => line.problem !== null);
   const isEmpty = basket.lines.length === 0;
-  if (open && isEmpty) setOpen(false);
+  useEffect(() => {
+    if (isEmpty) setOpen(false);
+  }, [isEmpty]);
 
   const pay = (): void =>
     place({
@@ -87,7 +90,7 @@ export function Checkout({ venue, menu, basket, modes, seat }: CheckoutProps): R
   );
   const footer = (
     <Column grow={phone}>
-      {!!problem && <Notice tone="bad" message={problem} />}
+      {!!problem && !firstAtFault(errors) && <Notice tone="bad" message={problem} />}
       <ActionButton
         label={isStuck ? "Remove what is unavailable" : `Pay ${money(total)}`}
         weight="filled"
@@ -124,7 +127,7 @@ export function Checkout({ venue, menu, basket, modes, seat }: CheckoutProps): R
         size="large"
         onPress={() => setOpen(true)}
       />
-      {open && (
+      {visit.basketOpen && (
         <Sheet title={TITLE} subtitle={subtitle} footer={footer} onClose={() => setOpen(false)}>
           {form}
         </Sheet>

@@ -1,76 +1,102 @@
 import type { OrderMode } from "@tillhouse/core/guest/types";
 import { LIMITS } from "@tillhouse/core/limits";
-import type { ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import type { TextInput } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
-import type { FieldProps } from "@/components/common/FieldFrame";
 import { SwitchField } from "@/components/common/SwitchField";
-import { TextField } from "@/components/common/TextField";
+import { TextField, type TextFieldProps } from "@/components/common/TextField";
 import { useAttempt } from "@/hooks/useAttempt";
 import { locate } from "../browser";
 import { useVisit } from "../visit";
 
+const FIELDS = ["name", "phone", "address", "location"] as const;
+type FieldName = (typeof FIELDS)[number];
+type Errors = Record<string, string>;
+
+export const firstAtFault = (errors: Errors): FieldName | undefined =>
+  FIELDS.find((name) => errors[name]);
+
 interface CustomerFieldsProps {
   mode: OrderMode;
   radiusKm: number;
-  errors: Record<string, string>;
+  errors: Errors;
 }
 
 export function CustomerFields({ mode, radiusKm, errors }: CustomerFieldsProps): ReactElement {
   const visit = useVisit();
   const locating = useAttempt();
-  const isDelivery = mode === "delivery";
-  const bind = (
-    name: "name" | "phone" | "address" | "location",
-  ): Omit<FieldProps<string>, "label"> => ({
+  // An error goes once its field has been changed.
+  const [changedSince, setChangedSince] = useState<Partial<Record<FieldName, Errors>>>({});
+  const atFault = useRef<TextInput>(null);
+  useEffect(() => atFault.current?.focus(), [errors]);
+
+  const change = (name: FieldName, value: string): void => {
+    useVisit.setState({ [name]: value });
+    setChangedSince((names) => ({ ...names, [name]: errors }));
+  };
+  const bind = (name: FieldName): Omit<TextFieldProps, "label"> => ({
     value: visit[name],
-    onChange: (value) => useVisit.setState({ [name]: value }),
-    error: errors[name],
+    onChange: (value) => change(name, value),
+    error: changedSince[name] === errors ? undefined : errors[name],
   });
+  const focusRef = (name: FieldName): typeof atFault | undefined =>
+    name === firstAtFault(errors) ? atFault : undefined;
   const shareLocation = (): void =>
     locating.run(async () => {
       const { latitude, longitude } = await locate();
-      useVisit.setState({ location: `${latitude.toFixed(5)}, ${longitude.toFixed(5)}` });
+      change("location", `${latitude.toFixed(5)}, ${longitude.toFixed(5)}`);
     });
 
+  const isDelivery = mode === "delivery";
+  const location = bind("location");
   return (
     <>
       {mode !== "table_qr" && (
-        <TextField label="Your name" autoComplete="name" maxLength={60} {...bind("name")} />
+        <TextField
+          {...bind("name")}
+          ref={focusRef("name")}
+          label="Your name"
+          autoComplete="name"
+          maxLength={60}
+        />
       )}
       <TextField
+        {...bind("phone")}
+        ref={focusRef("phone")}
         label={isDelivery ? "Phone number" : "Phone number (optional)"}
-        hint={isDelivery ? "In case we cannot find you." : "Give it to collect points and stamps."}
+        hint={isDelivery ? undefined : "Give it to collect points and stamps."}
         inputMode="tel"
         autoComplete="tel"
         maxLength={40}
-        {...bind("phone")}
       />
       {isDelivery && (
         <>
-          <SwitchField
-            label="Collect points and stamps on this number"
-            value={visit.loyalty}
-            onChange={(loyalty) => useVisit.setState({ loyalty })}
-          />
           <TextField
+            {...bind("address")}
+            ref={focusRef("address")}
             label="Delivery address"
             autoComplete="street-address"
-            multiline
             maxLength={LIMITS.noteLength}
-            {...bind("address")}
           />
           <TextField
-            label="Its coordinates"
-            hint={`We deliver within ${radiusKm} km. Share your location, or paste them from a map.`}
-            placeholder="51.4545, -2.5879"
-            {...bind("location")}
-            error={errors.location ?? (visit.location ? undefined : locating.problem)}
+            {...location}
+            ref={focusRef("location")}
+            label="Location"
+            hint={`We deliver within ${radiusKm} km. Use your location, or paste the address’s coordinates from a map.`}
+            placeholder="Latitude, longitude"
+            error={(visit.location ? undefined : locating.problem) ?? location.error}
           />
           <ActionButton
             label="Use my location"
             icon="location-outline"
             busy={locating.busy}
             onPress={shareLocation}
+          />
+          <SwitchField
+            label="Collect points and stamps"
+            hint="On your phone number."
+            value={visit.loyalty}
+            onChange={(loyalty) => useVisit.setState({ loyalty })}
           />
         </>
       )}

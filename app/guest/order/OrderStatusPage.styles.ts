@@ -1,11 +1,7 @@
-import { centred, tints } from "@/theme/mixins";
 import { themedStyles } from "@/theme/themedStyles";
 import { radius, space } from "@/theme/tokens";
 
 export const useStyles = themedStyles((colors) => ({
-  ...tints(colors),
-  progress: { alignItems: "center", gap: space.sm, paddingVertical: space.xl },
-  badge: { ...centred, width: 64, height: 64, borderRadius: radius.round },
   steps: { alignSelf: "stretch", marginTop: space.md },
   step: { flex: 1, height: 6, borderRadius: radius.round, backgroundColor: colors.recessed },
   passed: { backgroundColor: colors.accent },

@@ -7,7 +7,6 @@ import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { Column, Row } from "@/components/common/Flex";
-import { Glyph } from "@/components/common/Glyph";
 import { Notice } from "@/components/common/Notice";
 import { Titles } from "@/components/common/Titles";
 import { useAttempt } from "@/hooks/useAttempt";
@@ -16,6 +15,7 @@ import { Awaited } from "../Awaited";
 import { leaveFor } from "../browser";
 import { GuestColumn } from "../GuestColumn";
 import type { GuestPageProps } from "../pages";
+import { StatusCard } from "../StatusCard";
 import { goToMenu } from "../visit";
 import { useOrder } from "./lastOrder";
 import { useStyles } from "./OrderStatusPage.styles";
@@ -29,16 +29,7 @@ function Progress({ order }: { order: GuestOrder }): ReactElement {
   const reached = STEPS.indexOf(stage);
   const tone = stage === "unpaid" ? "bad" : stage === "ready" ? "good" : "accent";
   return (
-    <Card role="status" style={styles.progress}>
-      <View style={[styles.badge, styles[tone]]}>
-        <Glyph name={STAGES[stage].icon} size={32} tone={tone} />
-      </View>
-      <AppText variant="total" role="heading" aria-level={2}>
-        {STAGES[stage].title}
-      </AppText>
-      <AppText tone="muted" align="center">
-        {stageMessage(order)}
-      </AppText>
+    <StatusCard {...STAGES[stage]} tone={tone} message={stageMessage(order)}>
       {reached >= 0 && (
         <Row gap="xs" aria-hidden style={styles.steps}>
           {STEPS.map((step, index) => (
@@ -49,7 +40,7 @@ function Progress({ order }: { order: GuestOrder }): ReactElement {
           ))}
         </Row>
       )}
-    </Card>
+    </StatusCard>
   );
 }
 

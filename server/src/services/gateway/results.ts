@@ -75,7 +75,7 @@ export async function resolveOnBill(
 ): Promise<void> {
   const bill = await needBill(tx, request.billId);
   for (const action of actionsFor(request, bill, result)) {
-    await issue(tx, action, { trial: bill.trial });
+    await issue(tx, action, { trial: bill.trial, staffId: null });
   }
 }
 

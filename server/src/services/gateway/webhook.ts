@@ -1,3 +1,4 @@
+import { formatDecimal } from "@tillhouse/core/money/format";
 import { invalid, Refusal } from "@tillhouse/core/refusal";
 import { Webhook } from "standardwebhooks";
 import { z } from "zod";
@@ -9,9 +10,11 @@ import {
   simulatedWebhook,
 } from "../../infrastructure/gateway/simulator";
 import { findInAnyVenue } from "../../infrastructure/store/VenueReader";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Context } from "../context";
 import * as field from "../fields";
 import { venueOf } from "../kinds";
+import { fileAttention } from "../sales/attention";
 import { needBill } from "../sales/findBills";
 import { parseInput } from "../validation";
 import { linkOf } from "./link";
@@ -23,7 +26,7 @@ const EVENT_TYPE = /^(payment|hold|capture|release|refund)\.(succeeded|failed)$/
 const dataSchema = z.object({
   data: resultSchema
     .omit({ status: true })
-    .extend({ id: field.id, amount: field.pence, currency: z.string() }),
+    .extend({ id: field.id, amount: field.pence, currency: z.string().length(3) }),
 });
 
 function verified(secret: string | undefined, { body, headers }: Delivery): unknown {
@@ -40,7 +43,17 @@ function verified(secret: string | undefined, { body, headers }: Delivery): unkn
   }
 }
 
-/** Events of other types, or about payments that are not this venue's, are accepted and ignored. */
+/** As after a restore from a backup, which may be older than the order. */
+async function flagStrayPayment(tx: VenueTx, id: string, sum: string): Promise<void> {
+  await fileAttention(tx, {
+    id: `${id}:stray`,
+    kind: "price_differs",
+    code: "gateway_differs",
+    message: `The gateway took ${sum} for payment ${id}, which is on no bill here. Check it in the gateway's own records, and refund it there.`,
+  });
+}
+
+/** Events of other types are accepted and ignored. */
 export async function receiveWebhook(
   context: Context,
   venueId: string,
@@ -57,6 +70,9 @@ export async function receiveWebhook(
 
   await context.writeVenue(venueId, async (tx) => {
     const request = await tx.get(GATEWAY_REQUESTS, id);
+    if (!request && type === "payment" && status === "succeeded") {
+      return flagStrayPayment(tx, id, `${formatDecimal(amount)} ${currency}`);
+    }
     if (request?.type !== type || (request.simulatorCode !== null) !== simulated) return;
     const matches = amount === request.amount && currency.toUpperCase() === request.currency;
     if (matches || status === "failed") return recordResult(tx, id, { ...details, status });

@@ -68,10 +68,11 @@ export async function tableCodes(records: VenueReader, origin: string): Promise<
   const tables = (await records.all(TABLES))
     .filter(({ active }) => active)
     .sort((a, b) => a.label.localeCompare(b.label, "en", { numeric: true }));
-  return Promise.all(
-    tables.map(async ({ id, label, qrCode }) => {
-      const url = origin + guestPath(records.venueId, "table", qrCode);
-      return { id, label, url, image: await toDataURL(url, { scale: 8 }) };
-    }),
-  );
+  const codes: TableCode[] = [];
+  // One at a time, so that sales are served between them.
+  for (const { id, label, qrCode } of tables) {
+    const url = origin + guestPath(records.venueId, "table", qrCode);
+    codes.push({ id, label, url, image: await toDataURL(url, { scale: 8 }) });
+  }
+  return codes;
 }
