@@ -33,6 +33,13 @@ export function nameWindow(title: string): void {
   document.title = title;
 }
 
+/** Focus alone can leave the message beneath a field out of sight. */
+export function leadTo(field: { focus(): void } | null): void {
+  if (!field) return;
+  field.focus();
+  document.activeElement?.scrollIntoView({ block: "center" });
+}
+
 const LOCATE_WITHIN_MS = 15_000;
 
 export const locate = (): Promise<Coordinates> =>

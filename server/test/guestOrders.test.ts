@@ -169,6 +169,14 @@ it("earns points on a phone number without showing whose it is, and refunds onli
   expect((await venue.get(`/customers/${customer.id}`)).points).toBe(0);
 });
 
+it("forgets a delivery's phone number and address when its customer is erased", async () => {
+  const { venue, order, bill, tickets } = await orderingVenue(server);
+  const { code, payUrl } = await order({ ...delivery, loyalty: true });
+  await answerSimulator(server, payUrl, "pay");
+  await venue.delete(`/customers/${(await bill(code)).customerId}`);
+  expect(JSON.stringify([await bill(code), await tickets()])).not.toMatch(/Quay|900123/);
+});
+
 it("shows the public the menu and nothing behind it", async () => {
   const { venue, guest, path, pie } = await orderingVenue(server);
   await venue.patch(`/products/${pie.id}`, { recipe: "Secret", allergens: null });
