@@ -57,6 +57,27 @@ describe("what a bill earns", () => {
     expect([earned()[2], earned(null)[2]]).toEqual([0, 1]);
   });
 
+  test("points cover the whole bill when a discount is withdrawn after a guest has paid", () => {
+    const { tab, earned } = tabWith([line("cake", 2000), line("pie", 2000)]);
+    tab.act("setDiscount", { size: { percent: 50 }, reason: "Test" });
+    tab.act("splitByItem", { moves: [{ lineId: "pie", qty: 1, parts: [2] }] });
+    tab.cash(1000, { splitPart: 1 });
+    tab.act("setDiscount", { size: null, reason: "Test" });
+    tab.cash(3000, { splitPart: 2 });
+    expect(earned()[0]).toBe(40);
+  });
+
+  test("service handed back with a voided item costs no points", () => {
+    const { tab, earned } = tabWith([line("cake", 1000), line("pie", 1000)]);
+    tab.act("setService", { percent: 10 });
+    const deposit = tab.cash(1100);
+    tab.act("splitByItem", { moves: [{ lineId: "pie", qty: 1, parts: [2] }] });
+    for (const splitPart of [1, 2]) tab.cash(550, { splitPart });
+    tab.act("voidLine", { lineId: "pie", qty: 1, reason: "Test" });
+    tab.refund({ paymentId: deposit, amount: 1100 });
+    expect(earned()[0]).toBe(10);
+  });
+
   test("each guest of a split by item earns on their own items, as soon as they pay", () => {
     const { tab, earned } = tabWith([line("coffee", 300, 3), line("wine", 2000)], {});
     const moves = [

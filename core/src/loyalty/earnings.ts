@@ -62,7 +62,11 @@ function spendByHolder(bill: Bill, terms: LoyaltyTerms): Map<Holder, Spend> {
   };
 
   // What was written off, or handed back on an open tab, is not in here.
-  let money = Math.max(0, figures.paid - sumBy(guests, (part) => part.service));
+  const service = Math.min(
+    figures.serviceCharge,
+    sumBy(guests, (part) => part.service),
+  );
+  let money = Math.max(0, figures.paid - service);
   const left = new Map(
     figures.lines.map((line) => [
       line.line.id,
@@ -104,6 +108,12 @@ function spendByHolder(bill: Bill, terms: LoyaltyTerms): Map<Holder, Spend> {
   );
   const payers = [...groupBy(others, (payment) => holderOf(bill, payment))];
   const weights = payers.map(([, payments]) => takenBy(bill, payments).paid);
+  // With nobody else paying, the rest is what a later change to the bill added to the last guest's part.
+  const last = guests.at(-1);
+  if (last && !weights.some((weight) => weight > 0)) {
+    add(holderOfPart(bill, last), goods, 0);
+    return spends;
+  }
   const [goodsShares, stampShares] = [spread(goods, weights), spread(stamps, weights)];
   payers.forEach(([holder], index) =>
     add(holder, goodsShares[index] ?? 0, stampShares[index] ?? 0),
