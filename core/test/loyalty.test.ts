@@ -74,6 +74,7 @@ describe("what a bill earns", () => {
     tab.act("splitByItem", { moves: [{ lineId: "pie", qty: 1, parts: [2] }] });
     for (const splitPart of [1, 2]) tab.cash(550, { splitPart });
     tab.act("voidLine", { lineId: "pie", qty: 1, reason: "Test" });
+    expect(earned()[0]).toBe(10);
     tab.refund({ paymentId: deposit, amount: 1100 });
     expect(earned()[0]).toBe(10);
   });

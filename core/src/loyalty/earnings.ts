@@ -66,7 +66,7 @@ function spendByHolder(bill: Bill, terms: LoyaltyTerms): Map<Holder, Spend> {
     figures.serviceCharge,
     sumBy(guests, (part) => part.service),
   );
-  let money = Math.max(0, figures.paid - service);
+  let money = Math.max(0, Math.min(figures.paid - service, figures.total - figures.serviceCharge));
   const left = new Map(
     figures.lines.map((line) => [
       line.line.id,
