@@ -71,7 +71,7 @@ test("a manager reads the day's reports, cashes up short, closes the day and pri
   await expect(page.getByRole("group", { name: "Gross profit" })).toContainText("70.0%");
   await expect(page.getByRole("img", { name: "15:00: £72.00 from 1 bill" })).toBeVisible();
   await expect(page.getByRole("table", { name: "Tip records" })).toContainText(
-    "£7.00CardOlive Owner",
+    "Olive OwnerCard£7.00",
   );
   await expectAccessible(page);
   await screenshots(page, "reports");
@@ -80,6 +80,7 @@ test("a manager reads the day's reports, cashes up short, closes the day and pri
   expect(readFileSync(await (await download).path(), "utf8")).toMatch(
     /^\uFEFFProduct,.*\r\nCrème brûlée,1,250\.00,.*\r\n'=Rosé,1,72\.00,/,
   );
+  await page.getByRole("table", { name: "VAT by rate" }).scrollIntoViewIfNeeded();
   await screenshots(page, "reports-lower");
   await page.getByLabel("First day").fill("2026-07-04");
   await expect(page.getByText("This cannot be before the first day.")).toBeVisible();

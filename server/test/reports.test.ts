@@ -45,7 +45,7 @@ it("breaks sales down by hour, product and staff, with GP% over the costs that a
     uncostedNet: 300,
   });
   expect(await csvOf(venue, "tips")).toBe(
-    "\uFEFFBusiness day,Time,Amount,Method,Staff\r\n2026-07-06,13:00,2.00,Card,A staff\r\n",
+    "\uFEFFDay,Time,Staff,Method,Amount\r\n2026-07-06,13:00,A staff,Card,2.00\r\n",
   );
 });
 

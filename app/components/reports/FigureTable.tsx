@@ -25,7 +25,7 @@ export function FigureTable({ table, without = [], whole }: FigureTableProps): R
     .map(([title, kind], index) => ({ title, kind, index }))
     .filter(({ title }) => !without.includes(title));
   const lookOf = (kind: ColumnKind): object =>
-    kind === "text" || kind === "moment" ? styles.words : styles.figure;
+    kind === "text" ? styles.words : kind === "moment" ? styles.moment : styles.figure;
   return (
     <>
       <View role="table" aria-label={table.title}>

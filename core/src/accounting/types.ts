@@ -9,7 +9,7 @@ export const ACCOUNT_ROLES = {
   online: "Online takings",
   service: "Service charge",
   tips: "Tips owed",
-  held: "Deposits and money held",
+  held: "Money held",
   writeOffs: "Write-offs",
 } as const;
 export type AccountRole = keyof typeof ACCOUNT_ROLES;

@@ -22,7 +22,7 @@ type Charges = Pick<Receipt, "items" | "adjustments" | "total" | "balance"> & {
   credits: ReceiptRow[];
 };
 
-const METHOD_NAMES: Record<PaymentMethod, string> = {
+export const METHOD_NAMES: Record<PaymentMethod, string> = {
   cash: "Cash",
   card: "Card",
   online: "Online",

@@ -1,7 +1,8 @@
-import { PAYMENT_METHODS, type PaymentMethod } from "../bills/types";
+import { PAYMENT_METHODS } from "../bills/types";
 import { formatGrossProfit } from "../menu/grossProfit";
 import { formatMoney } from "../money/format";
 import type { Pence } from "../money/rounding";
+import { METHOD_NAMES } from "../receipts/receiptOf";
 import { wallClock } from "../time/venueTime";
 import type { SalesFigures, TipRecord } from "./salesReport";
 import type { SalesTotals } from "./salesTotals";
@@ -23,12 +24,6 @@ export function formatCell(cell: Cell, kind: ColumnKind, currency: string): stri
   if (kind === "percent") return formatGrossProfit(cell);
   return kind === "money" ? formatMoney(cell, currency) : cell.toLocaleString("en-GB");
 }
-
-export const METHOD_TITLES: Record<PaymentMethod, string> = {
-  cash: "Cash",
-  card: "Card",
-  online: "Online",
-};
 
 export const hourTitle = (hour: number): string => `${String(hour).padStart(2, "0")}:00`;
 
@@ -71,7 +66,7 @@ export const TOTALS_TABLES = {
       ["Method", "text"],
       ["Takings", "money"],
     ],
-    rows: PAYMENT_METHODS.map((method) => [METHOD_TITLES[method], byMethod[method]]),
+    rows: PAYMENT_METHODS.map((method) => [METHOD_NAMES[method], byMethod[method]]),
   }),
   vat: ({ byRate, refundsByRate }: SalesTotals): ReportTable => ({
     title: "VAT by rate",
@@ -142,17 +137,17 @@ export type ExportName = SalesTableName | "tips" | "zreports";
 export const tipsTable = (tips: readonly TipRecord[], timezone: string): ReportTable => ({
   title: "Tip records",
   columns: [
-    ["Business day", "moment"],
+    ["Day", "moment"],
     ["Time", "moment"],
-    ["Amount", "money"],
-    ["Method", "text"],
     ["Staff", "text"],
+    ["Method", "text"],
+    ["Amount", "money"],
   ],
   rows: tips.map(({ businessDate, at, amount, method, staffName }) => [
     businessDate,
     wallClock(at, timezone).time,
-    amount,
-    METHOD_TITLES[method],
     staffName,
+    METHOD_NAMES[method],
+    amount,
   ]),
 });

@@ -1,16 +1,11 @@
 import { PAYMENT_METHODS } from "../bills/types";
 import { sumBy } from "../collections";
 import type { Pence } from "../money/rounding";
+import { METHOD_NAMES } from "../receipts/receiptOf";
 import { formatDate } from "../time/venueTime";
 import type { DrawerFigures, Reconciled } from "./cashUp";
 import { takingsOf } from "./salesTotals";
-import {
-  amountsTable,
-  METHOD_TITLES,
-  type ReportTable,
-  SUMMARY_LINES,
-  TOTALS_TABLES,
-} from "./tables";
+import { amountsTable, type ReportTable, SUMMARY_LINES, TOTALS_TABLES } from "./tables";
 import { type DayFigures, SYNC_WORDS, type ZReport } from "./zReport";
 
 const countRows = (label: string, count: Reconciled): [string, number | null][] => [
@@ -71,7 +66,7 @@ export function zTables(day: DayFigures): ReportTable[] {
 const LISTED: [title: string, amountOf: (day: DayFigures) => Pence | null][] = [
   ...SUMMARY_LINES,
   ...PAYMENT_METHODS.map((method): (typeof LISTED)[number] => [
-    METHOD_TITLES[method],
+    METHOD_NAMES[method],
     ({ byMethod }) => byMethod[method],
   ]),
   ["Late gross sales", ({ late }) => late?.grossSales ?? 0],

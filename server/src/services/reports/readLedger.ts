@@ -5,8 +5,8 @@ import type { VenueReader } from "../../infrastructure/store/VenueReader";
 
 export type LedgerRow = Pick<Tables["ledger"], "position" | "businessDate" | "trial" | "data">;
 
-/** About two milliseconds' work. SQLite answers on the thread that also takes sales. */
-export const SLICE = 200;
+/** A few milliseconds' work at most. SQLite answers on the thread that also takes sales. */
+const SLICE = 100;
 
 export const entryIn = ({ data }: Pick<LedgerRow, "data">): LedgerEntry =>
   JSON.parse(data) as LedgerEntry;

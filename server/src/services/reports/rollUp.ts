@@ -1,4 +1,6 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
+import { sumBy } from "@tillhouse/core/collections";
+import type { LedgerEntry } from "@tillhouse/core/reports/ledger";
 import { addEntry, addTally, type Tally } from "@tillhouse/core/reports/tally";
 import { LRUCache } from "lru-cache";
 import type { Tables } from "../../infrastructure/database/tables";
@@ -8,8 +10,8 @@ import type { Context, Job } from "../context";
 import { venueOf } from "../kinds";
 import { entryIn, ledgerAfter } from "./readLedger";
 
-/** A report adds up at most about this many entries for itself. */
-const ROLL_UP_EVERY = 500;
+/** Entries and their sold items together. A report adds up at most about this many for itself. */
+const ROLL_UP_EVERY = 1500;
 /** Bounds memory when years of past sales are loaded at once. */
 const MOST_ENTRIES_A_BATCH = 20_000;
 /** Keeps each write short, since sales wait for it. */
@@ -119,10 +121,11 @@ export const ROLL_UP: Job<null> = {
 };
 
 /** Only a hint: when a restart loses it, reports add up a longer tail until the next roll-up. */
-const entriesSinceRollUp = new LRUCache<string, number>({ max: 10_000 });
+const addedSinceRollUp = new LRUCache<string, number>({ max: 10_000 });
 
-export async function rollUpWhenDue(tx: VenueTx, entriesAdded: number): Promise<void> {
-  const count = (entriesSinceRollUp.get(tx.venueId) ?? 0) + entriesAdded;
-  entriesSinceRollUp.set(tx.venueId, count % ROLL_UP_EVERY);
+export async function rollUpWhenDue(tx: VenueTx, entries: readonly LedgerEntry[]): Promise<void> {
+  const added = sumBy(entries, (entry) => 1 + ("items" in entry ? entry.items.length : 0));
+  const count = (addedSinceRollUp.get(tx.venueId) ?? 0) + added;
+  addedSinceRollUp.set(tx.venueId, count % ROLL_UP_EVERY);
   if (count >= ROLL_UP_EVERY) await tx.schedule(ROLL_UP, null, { key: "ledger" });
 }

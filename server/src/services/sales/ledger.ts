@@ -27,7 +27,7 @@ export async function appendToLedger(tx: VenueTx, entries: readonly LedgerEntry[
       data: JSON.stringify(entry),
     });
   }
-  await rollUpWhenDue(tx, entries.length);
+  await rollUpWhenDue(tx, entries);
 }
 
 export const writeLedger = (tx: VenueTx, changes: readonly BillChange[]): Promise<void> =>
