@@ -1,9 +1,12 @@
+import { may } from "@tillhouse/core/access/roles";
+import { tableName } from "@tillhouse/core/drafts/sale";
 import { readyLines } from "@tillhouse/core/kitchen/board";
 import type { Ticket } from "@tillhouse/core/kitchen/types";
 import { useEffect } from "react";
 import { showToast } from "@/components/common/toast";
 import { feelTap } from "@/platform/haptics";
 import { push } from "@/platform/push";
+import { readCopy } from "@/sync/copy";
 import { device } from "@/sync/device";
 import { readSession } from "@/sync/session";
 
@@ -11,15 +14,18 @@ import { readSession } from "@/sync/session";
 const ignore = (): void => undefined;
 
 function announce(ticket: Ticket, earlier: Ticket | undefined): void {
-  if (!earlier || ticket === earlier || ticket.staffId === null) return;
+  if (!earlier || ticket === earlier) return;
   const known = new Set(readyLines(earlier).map(({ id }) => id));
   const fresh = readyLines(ticket).filter(({ id }) => !known.has(id));
   if (fresh.length === 0) return;
   const { user, signedInAs } = readSession();
-  if (ticket.staffId !== (user ?? signedInAs)?.id) return;
-  const title = `Ready for ${ticket.billName || `order ${ticket.billNumber}`}`;
+  const person = user ?? signedInAs;
+  // Nobody took a web order, so everyone on the floor hears of it.
+  if (!person || !may(person.role, "sell") || (ticket.staffId ?? person.id) !== person.id) return;
+  const table = ticket.channel === "table_qr" ? readCopy().table[ticket.tableId ?? ""] : undefined;
+  const title = `Ready for ${table ? tableName(table.label) : ticket.billName || `order ${ticket.billNumber}`}`;
   const body = fresh.map(({ qty, name }) => `${qty} ${name}`).join(", ");
-  push.send(ticket.staffId, { title, body }).catch(ignore);
+  push.send(person.id, { title, body }).catch(ignore);
 }
 
 /** Tells whoever took an order that the kitchen has made it. */
