@@ -5,6 +5,7 @@ import { figuresOf, leftToPay } from "@tillhouse/core/bills/totals";
 import { sumBy } from "@tillhouse/core/collections";
 import { SUMMARY_LINES } from "@tillhouse/core/reports/tables";
 import { takingsOf } from "@tillhouse/core/reports/salesTotals";
+import { sendingOf } from "@tillhouse/core/reports/zReport";
 import { addDays, businessDate } from "@tillhouse/core/time/venueTime";
 import fc from "fast-check";
 import { expect, it } from "vitest";
@@ -139,7 +140,7 @@ it.each([
           );
           const journal = journalOf(z);
           expect(sumBy(journal, ({ amount }) => amount)).toBe(0);
-          expect(z.syncStatus).toBe(journal.length > 0 ? "sent" : null);
+          expect(sendingOf(z)).toBe(journal.length > 0 ? "sent" : null);
           expect(
             standIn[provider].journals.filter(({ label }) => label.includes(z.reference)),
           ).toHaveLength(Math.min(1, journal.length));

@@ -33,7 +33,8 @@ describe("cash-up", () => {
     expect(report).toMatchObject({
       number: 1,
       closedBy: venue.signedIn.staff.id,
-      syncStatus: null,
+      syncStatus: "pending",
+      nextTryAt: null,
       cashUp: {
         drawers: [
           { float: 10_000, cashTaken: 25_000, paidOut: 1500, expected: 33_500, variance: -500 },

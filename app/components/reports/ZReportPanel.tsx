@@ -1,6 +1,6 @@
 import { journalOf } from "@tillhouse/core/accounting/journal";
 import { sayClosed, zHtml } from "@tillhouse/core/reports/zHtml";
-import { zTitle, type ZReport } from "@tillhouse/core/reports/zReport";
+import { sendingOf, zTitle, type ZReport } from "@tillhouse/core/reports/zReport";
 import { zTables } from "@tillhouse/core/reports/zTables";
 import { formatDate } from "@tillhouse/core/time/venueTime";
 import type { ReactElement } from "react";
@@ -33,7 +33,7 @@ export function ZReportPanel({ report }: { report: ZReport }): ReactElement {
   const venue = useVenue();
   const closer = useCopy((copy) => copy.staff[report.closedBy ?? ""]?.name);
   const { busy, problem, run } = useAttempt();
-  const { syncStatus } = report;
+  const syncStatus = sendingOf(report);
   const canSend = syncStatus
     ? syncStatus !== "sent" && report.syncProblem !== null
     : venue.accountingProvider !== "none" && !report.trial && journalOf(report).length > 0;

@@ -1,5 +1,5 @@
 import { countOf } from "@tillhouse/core/countOf";
-import { SYNC_WORDS, zTitle, type ZReport } from "@tillhouse/core/reports/zReport";
+import { sendingOf, SYNC_WORDS, zTitle, type ZReport } from "@tillhouse/core/reports/zReport";
 import { formatDate } from "@tillhouse/core/time/venueTime";
 import type { ReactElement } from "react";
 import { usePagedList, withQuery } from "@/api/resources";
@@ -36,7 +36,7 @@ function ZReports(): ReactElement {
         detail: `${zTitle(report)} · ${countOf(report.billCount, "bill")}`,
         pills: [
           report.late !== null && { label: "Late arrivals", tone: "neutral" },
-          report.syncStatus !== null && {
+          sendingOf(report) !== null && {
             label: SYNC_WORDS[report.syncStatus],
             tone: SYNC_TONES[report.syncStatus],
           },

@@ -17,8 +17,7 @@ export interface DayFigures extends SalesTotals {
 
 /** Where its journal has got to. */
 export interface SyncState {
-  /** `null` where nothing is to be sent: no link, a trial, or a day on which no money moved. */
-  syncStatus: "pending" | "sent" | "failed" | null;
+  syncStatus: "pending" | "sent" | "failed";
   syncedAt: Instant | null;
   /** Why the last try failed, or a warning that came with success. */
   syncProblem: string | null;
@@ -47,5 +46,9 @@ export interface OpenDay extends DayFigures {
 
 export const zTitle = ({ number, trial }: Pick<ZReport, "number" | "trial">): string =>
   `${trial ? "Trial " : ""}Z-report ${number}`;
+
+/** `null` where nothing is on its way: no link, a trial, or a day on which no money moved. */
+export const sendingOf = ({ syncStatus, nextTryAt }: SyncState): SyncState["syncStatus"] | null =>
+  syncStatus === "pending" && nextTryAt === null ? null : syncStatus;
 
 export const SYNC_WORDS = { pending: "Pending", sent: "Sent", failed: "Failed" } as const;

@@ -6,7 +6,7 @@ import { formatDate } from "../time/venueTime";
 import type { DrawerFigures, Reconciled } from "./cashUp";
 import { takingsOf } from "./salesTotals";
 import { amountsTable, type ReportTable, SUMMARY_LINES, TOTALS_TABLES } from "./tables";
-import { type DayFigures, SYNC_WORDS, type ZReport } from "./zReport";
+import { type DayFigures, sendingOf, SYNC_WORDS, type ZReport } from "./zReport";
 
 const countRows = (label: string, count: Reconciled): [string, number | null][] => [
   [count.movedSinceCount ? `${label} (before the last payment)` : label, count.counted],
@@ -94,6 +94,6 @@ export const zListTable = (reports: readonly ZReport[]): ReportTable => ({
     report.businessDate,
     report.billCount,
     ...LISTED.map(([, amountOf]) => amountOf(report)),
-    report.syncStatus && SYNC_WORDS[report.syncStatus],
+    sendingOf(report) && SYNC_WORDS[report.syncStatus],
   ]),
 });

@@ -61,9 +61,9 @@ export interface StoredZReport extends ZReport {
 export const Z_REPORTS = privateKind<StoredZReport>("zReport", {
   noun: "Z-report",
   dateOf: ({ businessDate, number }) => `${businessDate} ${String(number).padStart(8, "0")}`,
-  keysOf: ({ trial, businessDate, syncStatus }) => [
+  keysOf: ({ trial, businessDate, nextTryAt }) => [
     dayKey(trial, businessDate),
-    ...(syncStatus === "pending" ? [PENDING] : []),
+    ...(nextTryAt ? [PENDING] : []),
   ],
 });
 

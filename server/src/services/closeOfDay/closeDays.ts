@@ -61,7 +61,7 @@ async function storeZReport(
     closedBy: tx.actor.staffId,
     ...figures,
     reference: referenceFor(tx.venueId, figures, earlierThatDay.length),
-    syncStatus: null,
+    syncStatus: "pending",
     syncedAt: null,
     syncProblem: null,
     syncFailures: 0,
