@@ -12,7 +12,8 @@ import type { Fate, Happening } from "./audit";
 import type { Dice } from "./dice";
 import { nextMove } from "./moves";
 
-const TIMINGS = { slowMs: 200, requestMs: 1_500, answerMs: 400, silenceMs: 1_000, saveMs: 300 };
+/** The limit on a request stays real: a shorter one would starve devices on a busy machine. */
+const TIMINGS = { slowMs: 200, answerMs: 400, silenceMs: 2_000, saveMs: 300 };
 const CASH_WAIT_MS = 150;
 /** Staff are slower than this loop, so it lets a backlog clear before adding to it. */
 const MOST_WAITING = 40;
@@ -54,17 +55,17 @@ export class SimulatedTill {
 
   endTrouble(): void {
     this.tablet.wire.mishapFor = () => ({});
-    this.tablet.wire.set("up");
+    this.reconnect();
   }
 
   /** Does one thing. `null` when there was nothing to do. */
   async step(): Promise<Happening | null> {
     const { dice } = this;
-    this.passTime();
     if (this.outageLeft === 0 && waitingOn(this.device) > MOST_WAITING) {
       await pause(10);
       return null;
     }
+    this.passTime();
     const { standing } = this.device.venue;
     if (dice.chance(1)) await standing.lock();
     if (this.device.session.getState().phase === "locked") await standing.unlock(this.manager.pin);
@@ -83,10 +84,16 @@ export class SimulatedTill {
     return { action, fate };
   }
 
+  /** Connections from before the outage are reset, as when a router comes back. */
+  private reconnect(): void {
+    this.tablet.wire.set("off");
+    this.tablet.wire.set("up");
+  }
+
   private passTime(): void {
     const { dice, tablet } = this;
     if (this.outageLeft > 0) {
-      if (--this.outageLeft === 0) tablet.wire.set("up");
+      if (--this.outageLeft === 0) this.reconnect();
     } else if (dice.chance(1)) {
       this.outages += 1;
       this.outageLeft = 5 + dice.below(40);

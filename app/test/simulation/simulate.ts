@@ -29,6 +29,7 @@ export interface Outcome extends Audit {
 
 const DEVICES = 8;
 const PRICES = [280, 495, 560, 1250, 1895];
+/** How long the devices may go without progress once the trouble has ended. */
 const SETTLE_MS = 90_000;
 
 async function stockVenue(url: string): Promise<TestVenue> {
@@ -54,9 +55,11 @@ async function compare(venue: TestVenue, tills: SimulatedTill[]): Promise<string
 
 /** Waits for every queue to empty and every copy to match, and says what still does not. */
 async function settle(venue: TestVenue, tills: SimulatedTill[]): Promise<string[]> {
-  const deadline = Date.now() + SETTLE_MS;
+  let deadline = 0;
+  let fewest = Infinity;
   for (;;) {
     const waiting = sumBy(tills, ({ device }) => waitingOn(device));
+    if (waiting < fewest) [fewest, deadline] = [waiting, Date.now() + SETTLE_MS];
     const faults =
       waiting > 0 ? [`${waiting} commands were never sent`] : await compare(venue, tills);
     if (faults.length === 0 || Date.now() > deadline) return faults;
