@@ -1,4 +1,4 @@
-import { figuresOf, leftToPay } from "@tillhouse/core/bills/totals";
+import { figuresOf, figuresOfPart, leftToPay } from "@tillhouse/core/bills/totals";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { EmptyState } from "@/components/common/EmptyState";
@@ -35,7 +35,7 @@ export function PayScreen({ route, navigation }: ScreenProps<"Pay">): ReactEleme
   }
 
   // The split may have been dropped since this address was made.
-  const part = figuresOf(bill).parts.find((each) => each.part === route.params.part)?.part;
+  const part = figuresOfPart(bill, route.params.part)?.part;
   const moveOn = (): void => {
     const paid = readBill(billId);
     if (paid.status === "closed" || leftToPay(paid, part) > 0) return;

@@ -6,9 +6,9 @@ import type {
   BookingStatus,
   BookingType,
 } from "@tillhouse/core/bookings/types";
-import { noteText } from "@tillhouse/core/drafts/allergenFilter";
 import { tableName } from "@tillhouse/core/drafts/sale";
 import { tablesInOrder } from "@tillhouse/core/drafts/tables";
+import { noteText } from "@tillhouse/core/kitchen/notes";
 import type { Table } from "@tillhouse/core/venue/types";
 import type { PillProps } from "@/components/common/Pill";
 import { sayMoney } from "@/components/pay/paymentWords";

@@ -1,3 +1,4 @@
+import { countOf } from "@tillhouse/core/countOf";
 import type { DeviceProfile } from "@tillhouse/core/sync/protocol";
 import { usePagedList } from "@/api/resources";
 import type { SearchChoice } from "@/components/form/fields";
@@ -27,5 +28,5 @@ export function usagePills(
 ): RowView["pills"] {
   const count = devices.filter(({ value }) => deviceIds.includes(value)).length;
   if (!active || count === 0) return [{ label: active ? "No device" : "Retired", tone: "warning" }];
-  return [{ label: count === 1 ? "1 device" : `${count} devices`, tone: "accent" }];
+  return [{ label: countOf(count, "device"), tone: "accent" }];
 }

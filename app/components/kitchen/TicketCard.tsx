@@ -1,6 +1,5 @@
-import { guestLetter } from "@tillhouse/core/bills/parts";
+import { guestName } from "@tillhouse/core/bills/parts";
 import type { Channel } from "@tillhouse/core/bills/types";
-import { noteText } from "@tillhouse/core/drafts/allergenFilter";
 import {
   bump,
   byCourse,
@@ -10,10 +9,11 @@ import {
   type Docket,
 } from "@tillhouse/core/kitchen/board";
 import type { TicketLine } from "@tillhouse/core/kitchen/types";
-import { ALLERGEN_NAMES } from "@tillhouse/core/menu/allergens";
+import { allergenList } from "@tillhouse/core/menu/allergens";
 import { formatMinutes, minutesSince } from "@tillhouse/core/time/venueTime";
 import { Fragment, type ReactElement } from "react";
 import { View } from "react-native";
+import { noteText } from "@tillhouse/core/kitchen/notes";
 import { AppText } from "@/components/common/AppText";
 import { Pill } from "@/components/common/Pill";
 import { showFailure } from "@/components/common/toast";
@@ -40,7 +40,7 @@ const ONLINE: Partial<Record<Channel, string>> = {
 function allergenWords({ allergens }: TicketLine): string {
   if (allergens === null) return "Allergens not recorded";
   if (allergens.length === 0) return "None of the 14 allergens";
-  return `Contains ${allergens.map((each) => ALLERGEN_NAMES[each].toLowerCase()).join(", ")}`;
+  return `Contains ${allergenList(allergens).toLowerCase()}`;
 }
 
 function Dish({
@@ -53,7 +53,7 @@ function Dish({
   const styles = useStyles();
   const isVoid = line.qty === 0;
   const tone = isVoid || isMade(line) || line.firedAt === null ? "muted" : "text";
-  const guest = line.guest === null ? [] : `Guest ${guestLetter(line.guest)}`;
+  const guest = line.guest === null ? [] : guestName(line.guest);
   const details = [line.modifiers, guest].flat().join(" · ");
   return (
     <View style={styles.line}>

@@ -3,6 +3,7 @@ import { tableName } from "@tillhouse/core/drafts/sale";
 import { readyLines } from "@tillhouse/core/kitchen/board";
 import type { Ticket } from "@tillhouse/core/kitchen/types";
 import { useEffect } from "react";
+import { listOf } from "@tillhouse/core/drafts/rounds";
 import { showToast } from "@/components/common/toast";
 import { feelTap } from "@/platform/haptics";
 import { push } from "@/platform/push";
@@ -24,7 +25,7 @@ function announce(ticket: Ticket, earlier: Ticket | undefined): void {
   if (!person || !may(person.role, "sell") || (ticket.staffId ?? person.id) !== person.id) return;
   const table = ticket.channel === "table_qr" ? readCopy().table[ticket.tableId ?? ""] : undefined;
   const title = `Ready for ${table ? tableName(table.label) : ticket.billName || `order ${ticket.billNumber}`}`;
-  const body = fresh.map(({ qty, name }) => `${qty} ${name}`).join(", ");
+  const body = listOf(fresh);
   push.send(person.id, { title, body }).catch(ignore);
 }
 

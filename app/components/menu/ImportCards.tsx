@@ -1,4 +1,4 @@
-import { ALLERGEN_NAMES, type AllergenRecord } from "@tillhouse/core/menu/allergens";
+import { allergenList, type AllergenRecord } from "@tillhouse/core/menu/allergens";
 import {
   IMPORT_FIELD_NAMES,
   IMPORT_FIELDS,
@@ -90,7 +90,7 @@ const OUTCOMES: Record<ImportedProduct["outcome"], PillProps> = {
 
 function allergenWords(allergens: AllergenRecord): string {
   if (allergens === null) return "Allergens not recorded";
-  return allergens.map((allergen) => ALLERGEN_NAMES[allergen]).join(", ") || "No allergens";
+  return allergenList(allergens) || "No allergens";
 }
 
 export function SampleCard({ report }: { report: ImportReport }): ReactElement | null {

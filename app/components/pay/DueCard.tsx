@@ -1,6 +1,6 @@
-import { changeFor, livePayments, takenBy } from "@tillhouse/core/bills/payments";
+import { canUndo, changeFor, livePayments, takenBy } from "@tillhouse/core/bills/payments";
 import { refundDue } from "@tillhouse/core/bills/refunds";
-import { figuresOf } from "@tillhouse/core/bills/totals";
+import { figuresOf, figuresOfPart } from "@tillhouse/core/bills/totals";
 import type { Bill, Payment } from "@tillhouse/core/bills/types";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
@@ -16,7 +16,7 @@ import { useStyles } from "./DueCard.styles";
 import { FigureRow } from "./FigureRow";
 import { partLabel, paymentName } from "./paymentWords";
 import { PendingCards } from "./PendingCards";
-import { canUndo, undoPayment } from "./undoPayment";
+import { undoPayment } from "./undoPayment";
 
 function PaidRow({ bill, payment }: { bill: Bill; payment: Payment }): ReactElement {
   const money = useMoney();
@@ -57,7 +57,7 @@ export function DueCard({ bill, part, children }: DueCardProps): ReactElement {
   const styles = useStyles();
   const { phone } = useLayout();
   const figures = figuresOf(bill);
-  const own = figures.parts.find((each) => each.part === part);
+  const own = figuresOfPart(bill, part);
   const paid = (own?.payments ?? livePayments(bill)).filter(({ status }) => status === "succeeded");
   const owed = refundDue(bill);
   const caption = owed > 0 ? "Refund due" : "Left to pay";

@@ -1,4 +1,4 @@
-import { changeFor } from "@tillhouse/core/bills/payments";
+import { canUndo, changeFor } from "@tillhouse/core/bills/payments";
 import type { Bill, Payment } from "@tillhouse/core/bills/types";
 import { formatMoneyShort } from "@tillhouse/core/money/format";
 import type { ReactElement } from "react";
@@ -14,7 +14,7 @@ import { useStyles } from "./LastSale.styles";
 import { RewardOffer } from "./loyalty/RewardOffer";
 import { paidByLabel, partPaidBy } from "./paymentWords";
 import { showReceipt } from "./receipt/showReceipt";
-import { canUndo, keepChange, undoPayment } from "./undoPayment";
+import { keepChange, undoPayment } from "./undoPayment";
 
 interface LastSaleProps {
   /** Icons in place of words, where there is little room. */

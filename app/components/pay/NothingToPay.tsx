@@ -1,5 +1,5 @@
 import { refundDue } from "@tillhouse/core/bills/refunds";
-import { figuresOf } from "@tillhouse/core/bills/totals";
+import { figuresOf, figuresOfPart } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
@@ -12,8 +12,8 @@ import { closeSettled } from "./takeMoney";
 export function NothingToPay({ bill, part }: { bill: Bill; part?: number }): ReactElement {
   const money = useMoney();
   const figures = figuresOf(bill);
-const { balance } = figures;
-const { pending } = figures.parts.find((each) => each.part === part) ?? figures;
+  const { balance } = figures;
+  const { pending } = figuresOfPart(bill, part) ?? figures;
   if (pending > 0) {
     return (
       <EmptyState

@@ -1,4 +1,4 @@
-import { figuresOf } from "@tillhouse/core/bills/totals";
+import { figuresOf, figuresOfPart } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
 import type { Action } from "@tillhouse/core/commands/types";
 import type { ReactElement } from "react";
@@ -16,7 +16,7 @@ export function ServiceRow({ bill, part }: { bill: Bill; part?: number }): React
   const money = useMoney();
   const venue = useVenue();
   const figures = figuresOf(bill);
-  const own = figures.parts.find((each) => each.part === part);
+  const own = figuresOfPart(bill, part);
   const isOn = own ? own.service > 0 : bill.servicePercent > 0;
   const canRestore = own ? own.waived > 0 : bill.tableId !== null && venue.servicePercent > 0;
   if (own?.frozen || !(isOn || canRestore)) return null;

@@ -1,5 +1,5 @@
+import { requirePayment } from "@tillhouse/core/bills/payments";
 import type { Payment } from "@tillhouse/core/bills/types";
-import { requirePayment } from "@tillhouse/core/commands/handlers/payments";
 import { present } from "@/components/common/layers";
 import { attempt } from "./attempt";
 import { CardSheet, type CardEnding } from "./card/CardSheet";
@@ -9,7 +9,8 @@ import { readBill } from "./useBill";
 /** Shows a card payment until it is answered, or staff leave it waiting. */
 export async function followCard(
   billId: string,
-  { id: paymentId, amount: asked }: Pick<Payment, "id" | "amount">, { canRetry = false } = {},
+  { id: paymentId, amount: asked }: Pick<Payment, "id" | "amount">,
+  { canRetry = false } = {},
 ): Promise<CardEnding> {
   const ending = await present<CardEnding>((done) => (
     <CardSheet {...{ billId, paymentId, asked, canRetry }} onEnd={done} />
@@ -23,6 +24,6 @@ export async function followCard(
 /** Picks up a card left waiting by a reload, a lock or another device. */
 export const answerCard = (billId: string, paymentId: string): Promise<boolean> =>
   attempt(`answer ${paymentId}`, async () => {
-const payment = requirePayment(readBill(billId), paymentId);
-return (await followCard(billId, payment)) === "paid";
-});
+    const payment = requirePayment(readBill(billId), paymentId);
+    return (await followCard(billId, payment)) === "paid";
+  });

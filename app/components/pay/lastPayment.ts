@@ -1,4 +1,4 @@
-import { changeFor } from "@tillhouse/core/bills/payments";
+import { changeFor, standingPayment } from "@tillhouse/core/bills/payments";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill, Payment } from "@tillhouse/core/bills/types";
 import { saleFinished } from "@/components/access/autoLock";
@@ -13,22 +13,15 @@ const NONE = { billId: "", paymentId: "" };
 export function notePayment(billId: string, paymentId: string): void {
   writePreference(KEY, { billId, paymentId });
   const bill = readBill(billId);
-  const payment = standing(bill, paymentId);
+  const payment = standingPayment(bill, paymentId);
   const change = payment ? changeFor(payment) : 0;
   if (figuresOf(bill).balance <= 0)
     saleFinished(change > 0 ? `${sayMoney(change)} change` : undefined);
 }
 
-/** Keeping the change or correcting the method puts a new payment in the old one's place. */
-function standing(bill: Bill, paymentId: string | null): Payment | undefined {
-  const reversal = bill.reversals.find((each) => each.paymentId === paymentId);
-  if (reversal) return standing(bill, reversal.replacedBy);
-  return bill.payments.find(({ id, status }) => id === paymentId && status === "succeeded");
-}
-
 export function useLastPayment(): { bill: Bill; payment: Payment } | null {
   const [{ billId, paymentId }] = usePreference(KEY, NONE);
   const bill = useBill(billId);
-  const payment = bill && standing(bill, paymentId);
+  const payment = bill && standingPayment(bill, paymentId);
   return bill && payment ? { bill, payment } : null;
 }

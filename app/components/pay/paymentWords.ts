@@ -1,18 +1,13 @@
 import { partName } from "@tillhouse/core/bills/parts";
-import { figuresOf } from "@tillhouse/core/bills/totals";
-import type { Bill, Payment, PaymentMethod } from "@tillhouse/core/bills/types";
+import { figuresOfPart } from "@tillhouse/core/bills/totals";
+import type { Bill, Payment } from "@tillhouse/core/bills/types";
 import { saleTitle } from "@tillhouse/core/drafts/sale";
 import { formatMoney } from "@tillhouse/core/money/format";
 import type { Pence } from "@tillhouse/core/money/rounding";
+import { METHOD_NAMES } from "@tillhouse/core/receipts/receiptOf";
 import { formatDate, wallClock, type Instant } from "@tillhouse/core/time/venueTime";
 import { readVenue } from "@/sync/copy";
 import { serverNow } from "@/sync/time";
-
-const METHOD_NAMES: Record<PaymentMethod, string> = {
-  cash: "Cash",
-  card: "Card",
-  online: "Online",
-};
 
 /** For words made outside a component. */
 export const sayMoney = (amount: Pence): string => formatMoney(amount, readVenue().currency);
@@ -30,7 +25,7 @@ export function paidByLabel(payments: readonly Payment[]): string {
 }
 
 export function partLabel(bill: Bill, part: number | undefined): string | undefined {
-  const own = figuresOf(bill).parts.find((each) => each.part === part);
+  const own = figuresOfPart(bill, part);
   return own && partName(own.part, own.mode);
 }
 

@@ -1,5 +1,5 @@
 import type { Bill } from "@tillhouse/core/bills/types";
-import { canTakeBack } from "@tillhouse/core/drafts/sale";
+import { isUntouchedSale } from "@tillhouse/core/drafts/sale";
 import { notFound } from "@tillhouse/core/refusal";
 import { sendUnsent, takeBack } from "@/components/till/pad/sending";
 import { readActiveBillId, readSale } from "@/components/till/pad/useSale";
@@ -20,19 +20,11 @@ export const openSplit = (billId: string, navigation: AppNavigation): Promise<bo
     navigation.navigate("Split", { billId });
   });
 
-/** Taking a sale back starts a new bill, which would lose its split or a manager's discount. */
-const isUntouched = (bill: Bill): boolean =>
-  bill.kind === "counter" &&
-  bill.status === "open" &&
-  bill.splitMode === null &&
-  canTakeBack(bill) &&
-  [bill, ...bill.lines].every(({ discount }) => discount === null);
-
 /** A counter sale that was not paid after all goes back to being lines that staff can change. */
 export const takeBackUnpaid = (billId: string): Promise<boolean> =>
   attempt(`take back ${billId}`, async () => {
     const bill = readSale(billId)?.stored;
-    if (!bill || !isUntouched(bill)) return false;
+    if (!bill || !isUntouchedSale(bill)) return false;
     await takeBack(billId);
     if (bill.customerId)
       await setPayer(readShownBill(readActiveBillId()), undefined, bill.customerId);

@@ -1,7 +1,5 @@
-import { isKeyedByHand, refundableOf } from "@tillhouse/core/bills/payments";
-import type { Bill, Payment } from "@tillhouse/core/bills/types";
+import { requirePayment } from "@tillhouse/core/bills/payments";
 import { canUndoAlone } from "@tillhouse/core/commands/approval";
-import { requirePayment } from "@tillhouse/core/commands/handlers/payments";
 import { askApproval } from "@/components/access/askApproval";
 import { showToast } from "@/components/common/toast";
 import { CASH_WAIT_MS, dispatch, dispatchAndWait, newId, preview } from "@/sync/commands";
@@ -12,13 +10,6 @@ import { paymentName, sayMoney } from "./paymentWords";
 import { readBill } from "./useBill";
 
 const MISTAP = "Tapped by mistake";
-
-/** Whether to offer Undo. A linked or online card has really been charged, and is refunded instead. */
-export const canUndo = (bill: Bill, payment: Payment): boolean =>
-  isKeyedByHand(payment) &&
-  !payment.deposit &&
-  refundableOf(bill, payment) === payment.amount &&
-  bill.refunds.every((refund) => refund.status === "failed" || refund.amount === refund.fromHeld);
 
 export const undoPayment = (billId: string, paymentId: string): Promise<boolean> =>
   attempt(`undo ${paymentId}`, async () => {

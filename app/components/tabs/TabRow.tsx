@@ -6,6 +6,7 @@ import { formatMinutes, minutesSince, wallClock } from "@tillhouse/core/time/ven
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useShallow } from "zustand/shallow";
+import { countOf } from "@tillhouse/core/countOf";
 import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
 import { ListRow } from "@/components/common/ListRow";
@@ -41,7 +42,7 @@ export function TabRow({ bill, now, narrow, onOpen }: TabRowProps): ReactElement
     : formatMinutes(minutesSince(bill.openedAt, now));
   const details = [
     table !== title && table,
-    bill.guests && `${bill.guests} ${bill.guests === 1 ? "guest" : "guests"}`,
+    bill.guests && countOf(bill.guests, "guest"),
     bill.closedAt && bill.number,
     opener,
     narrow && when.replaceAll(" ", "\u00a0"),

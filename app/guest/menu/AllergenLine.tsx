@@ -1,5 +1,4 @@
-import { allergenList, knownAllergens } from "@tillhouse/core/drafts/allergenFilter";
-import type { AllergenRecord } from "@tillhouse/core/menu/allergens";
+import { allergenList, type AllergenRecord, knownAllergens } from "@tillhouse/core/menu/allergens";
 import type { ModifierOption } from "@tillhouse/core/menu/types";
 import type { ReactElement } from "react";
 import { AppText } from "@/components/common/AppText";

@@ -1,6 +1,7 @@
 import type { OrderingOverview } from "@tillhouse/core/guest/types";
 import type { ReactElement } from "react";
 import { Linking } from "react-native";
+import { isLocalOnly } from "@tillhouse/core/guest/addresses";
 import { useResource } from "@/api/resources";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
@@ -12,8 +13,6 @@ import type { ManageSection } from "@/components/office/sections";
 import { OrderingForm } from "@/components/online/OrderingForm";
 import { TableCodes } from "@/components/online/TableCodes";
 import { useVenue } from "@/sync/copy";
-
-const ONLY_THIS_MACHINE = /^https?:\/\/(localhost|127\.|\[::1\])/;
 
 function Warnings({ gateway }: Pick<OrderingOverview, "gateway">): ReactElement {
   const { openingHours } = useVenue();
@@ -54,7 +53,7 @@ function MenuAddress({ url }: { url: string }): ReactElement {
       }
     >
       <AppText selectable>{url}</AppText>
-      {ONLY_THIS_MACHINE.test(url) && (
+      {isLocalOnly(url) && (
         <Notice
           tone="warning"
           message="Guests’ phones cannot reach this address. Set a public one under Venue before you print any codes."

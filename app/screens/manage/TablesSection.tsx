@@ -1,4 +1,3 @@
-import { sumBy } from "@tillhouse/core/collections";
 import { countOf } from "@tillhouse/core/countOf";
 import type { OrderingSettings } from "@tillhouse/core/guest/types";
 import { invalid } from "@tillhouse/core/refusal";
@@ -6,6 +5,7 @@ import { freeSpot, type Spot } from "@tillhouse/core/venue/floorGrid";
 import type { Table } from "@tillhouse/core/venue/types";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { seatsAt } from "@tillhouse/core/bookings/tables";
 import { api } from "@/api/client";
 import { saveTo, useResource, written } from "@/api/resources";
 import { ActionButton } from "@/components/common/ActionButton";
@@ -95,7 +95,7 @@ function TableLayout(): ReactElement {
     );
   };
 
-  const seats = sumBy(tables, (table) => table.seats);
+  const seats = seatsAt(tables);
   const openId = opened?.record?.id;
   return (
     <SectionPage

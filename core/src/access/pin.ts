@@ -1,7 +1,6 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 
-export const PIN_LENGTH = 4;
 export const PIN_PATTERN = /^\d{4}$/;
 
 /**

@@ -36,5 +36,7 @@ export const startingParts = (bill: Bill, guest: number | null): number[] =>
 export const guestLetter = (part: number): string =>
   part <= 26 ? String.fromCharCode(64 + part) : String(part);
 
+export const guestName = (part: number): string => `Guest ${guestLetter(part)}`;
+
 export const partName = (part: number, mode: SplitMode): string =>
-  mode === "items" ? `Guest ${guestLetter(part)}` : `Share ${part}`;
+  mode === "items" ? guestName(part) : `Share ${part}`;

@@ -1,6 +1,7 @@
 import { sumBy } from "../collections";
 import type { Pence } from "../money/rounding";
-import type { Bill, Part, Payment, Refund } from "./types";
+import { notFound } from "../refusal";
+import type { Bill, CardHold, Part, Payment, Refund } from "./types";
 
 export const isReversed = (bill: Bill, payment: Payment): boolean =>
   bill.reversals.some(({ paymentId }) => paymentId === payment.id);
@@ -41,3 +42,26 @@ export function takenBy(bill: Bill, payments: readonly Payment[]): { paid: Pence
 /** Cash, or a card on a standalone machine: nothing outside the till knows of it. */
 export const isKeyedByHand = ({ route }: Pick<Payment, "route">): boolean =>
   route === "drawer" || route === "standalone";
+
+/** Whether to offer Undo. A linked or online card has really been charged, and is refunded instead. */
+export const canUndo = (bill: Bill, payment: Payment): boolean =>
+  isKeyedByHand(payment) &&
+  !payment.deposit &&
+  refundableOf(bill, payment) === payment.amount &&
+  bill.refunds.every((refund) => refund.status === "failed" || refund.amount === refund.fromHeld);
+
+export const activeHolds = (bill: Bill): CardHold[] =>
+  bill.holds.filter(({ status }) => status === "held");
+
+/** Keeping the change or correcting the method puts a new payment in the old one's place. */
+export function standingPayment(bill: Bill, paymentId: string | null): Payment | undefined {
+  const reversal = bill.reversals.find((each) => each.paymentId === paymentId);
+  if (reversal) return standingPayment(bill, reversal.replacedBy);
+  return bill.payments.find(({ id, status }) => id === paymentId && status === "succeeded");
+}
+
+export function requirePayment(bill: Bill, paymentId: string): Payment {
+  const payment = bill.payments.find(({ id }) => id === paymentId);
+  if (!payment) throw notFound("payment");
+  return payment;
+}

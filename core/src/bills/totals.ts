@@ -92,11 +92,15 @@ export const figuresOf = cachedPerObject((bill: Bill): BillFigures => {
   };
 });
 
+/** One part's figures, or nothing if the split has no such part. */
+export const figuresOfPart = (bill: Bill, part: number | undefined): PartFigures | undefined =>
+  figuresOf(bill).parts.find((each) => each.part === part);
+
 /** The most that can be taken now, for the bill or one part: its balance less pending cards. */
 export function leftToPay(bill: Bill, part?: number | null): Pence {
   const figures = figuresOf(bill);
   const ofBill = Math.max(0, figures.balance - figures.pending);
   if (part === undefined || part === null) return ofBill;
-  const own = figures.parts.find((each) => each.part === part);
+  const own = figuresOfPart(bill, part);
   return own ? Math.max(0, Math.min(ofBill, own.balance - own.pending)) : 0;
 }

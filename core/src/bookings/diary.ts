@@ -1,3 +1,4 @@
+import { clamp } from "../clamp";
 import { cachedPerObject } from "../collections";
 import {
   addDays,
@@ -55,7 +56,7 @@ export function timelineSpan(
 
 /** How far through the span a moment falls, from 0 to 100. */
 export const percentThrough = ({ start, durationMin }: Span, moment: number): number =>
-  Math.min(100, Math.max(0, ((moment - Date.parse(start)) * 100) / (durationMin * MINUTE_MS)));
+  clamp(((moment - Date.parse(start)) * 100) / (durationMin * MINUTE_MS), 0, 100);
 
 /** A browser's date field passes through years such as 0020 while one is typed. */
 export const isWholeDate = (typed: string | null): boolean => /^2[01]\d\d-/.test(typed ?? "");

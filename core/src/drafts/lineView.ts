@@ -1,9 +1,9 @@
 import type { LineFigures } from "../bills/figures";
-import { guestLetter } from "../bills/parts";
+import { guestName } from "../bills/parts";
 import type { Discount } from "../bills/types";
 import { sumBy } from "../collections";
+import { noteText } from "../kitchen/notes";
 import { formatMoney } from "../money/format";
-import { noteText } from "./allergenFilter";
 
 /** A line in the words that the till shows. It is flat, so that two can be compared at a glance. */
 export interface LineView {
@@ -31,7 +31,7 @@ export function lineView({ line, rows, units, subtotal }: LineFigures, currency:
     ...line.modifiers.map(({ name, priceDelta }) =>
       priceDelta > 0 ? `${name} +${money(priceDelta)}` : name,
     ),
-    line.guest !== null && `Guest ${guestLetter(line.guest)}`,
+    line.guest !== null && guestName(line.guest),
     line.held && "On hold",
     line.paidQty > 0 && (line.paidQty === line.qty ? "Paid" : `${line.paidQty} paid`),
   ];

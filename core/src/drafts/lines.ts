@@ -3,9 +3,10 @@ import { cachedPerObject, replaceById, sumBy } from "../collections";
 import { LIMITS } from "../limits";
 import type { ModifierChoice } from "../menu/modifiers";
 import { ringLine, vatRateOf, type LineRequest, type Menu } from "../menu/ringLine";
+import { soldOut } from "../menu/soldOut";
 import type { Product } from "../menu/types";
 import { unitPriceOf } from "../pricing/promotions";
-import { clash, invalid } from "../refusal";
+import { invalid } from "../refusal";
 
 /** The lines after a change, and the one that now holds the changed units. */
 export interface Rung {
@@ -61,9 +62,7 @@ const leftToRing = (product: Product, lines: readonly RungLine[]): number =>
   (product.remaining ?? Infinity) - (qtyByProduct(lines).get(product.id) ?? 0);
 
 export function requireLeft(product: Product, lines: readonly RungLine[], qty: number): void {
-  if (leftToRing(product, lines) >= qty) return;
-  const left = product.remaining === 0 ? "is sold out" : `has only ${product.remaining} left`;
-  throw clash("sold_out", `${product.name} ${left}.`);
+  if (leftToRing(product, lines) < qty) throw soldOut(product);
 }
 
 /** What to ask the menu for, to have the same again. */

@@ -110,3 +110,11 @@ export const saleTitle = ({ kind, name }: Pick<Bill, "kind" | "name">): string =
 /** "Table 4", but "Snug" for a table that has a name. */
 export const tableName = (label: string): string =>
   /^\p{L}?\d/u.test(label) ? `Table ${label}` : label;
+
+/** Taking a sale back starts a new bill, which would lose its split or a manager's discount. */
+export const isUntouchedSale = (bill: Bill): boolean =>
+  bill.kind === "counter" &&
+  bill.status === "open" &&
+  bill.splitMode === null &&
+  canTakeBack(bill) &&
+  [bill, ...bill.lines].every(({ discount }) => discount === null);

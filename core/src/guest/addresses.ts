@@ -1,3 +1,7 @@
 /** A customer page's address, to put after the venue's own. With no page it is the menu. */
 export const guestPath = (venueId: string, page?: string, code?: string): string =>
   ["/guest", venueId, page, code].filter(Boolean).join("/");
+
+/** Such an address opens only on the machine that runs the server, so no guest's phone can use it. */
+export const isLocalOnly = (url: string): boolean =>
+  /^https?:\/\/(localhost|127\.|\[::1\])/.test(url);

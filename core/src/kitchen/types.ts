@@ -1,4 +1,4 @@
-import type { Channel, Contact } from "../bills/types";
+import type { BillKind, Channel, Contact } from "../bills/types";
 import type { AllergenRecord } from "../menu/allergens";
 import type { Course } from "../menu/types";
 import type { Instant } from "../time/venueTime";
@@ -29,7 +29,7 @@ export interface Ticket {
   id: string;
   venueId: string;
   billId: string;
-  billKind: "tab" | "counter" | "web" | "booking";
+  billKind: BillKind;
   billName: string;
   billNumber: string;
   tableId: string | null;

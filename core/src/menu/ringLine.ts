@@ -6,7 +6,7 @@ import { offersOn, runningPromotions } from "../pricing/schedule";
 import { invalid } from "../refusal";
 import { roundQuantity } from "../quantity";
 import type { Instant } from "../time/venueTime";
-import { ALLERGENS } from "./allergens";
+import { knownAllergens } from "./allergens";
 import { choiceProblem, defaultChoices, type ModifierChoice } from "./modifiers";
 import type { ModifierGroup, ModifierOption, Product, Promotion } from "./types";
 
@@ -87,11 +87,7 @@ export function ringLine(menu: Menu, request: LineRequest, at: Instant): RungLin
     })),
     course: product.course,
     // An option's allergens cannot make an unrecorded product's list look complete.
-    allergens:
-      allergens &&
-      ALLERGENS.filter(
-        (each) => allergens.includes(each) || options.some((o) => o.allergens.includes(each)),
-      ),
+    allergens: allergens && knownAllergens(allergens, options),
     note: request.note ?? "",
     allergy: request.allergy ?? false,
     guest: request.guest ?? null,

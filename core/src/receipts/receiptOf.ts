@@ -1,7 +1,7 @@
 import type { BillFigures, PartFigures } from "../bills/figures";
 import { partName } from "../bills/parts";
 import { changeFor, livePayments } from "../bills/payments";
-import { figuresOf } from "../bills/totals";
+import { figuresOf, figuresOfPart } from "../bills/totals";
 import type { Bill, Payment, PaymentMethod, Refund, VatRow } from "../bills/types";
 import { sumBy } from "../collections";
 import { formatMoney } from "../money/format";
@@ -114,7 +114,7 @@ const refundEntry = (bill: Bill, refund: Refund, venue: ReceiptVenue): ReceiptRe
  */
 export function receiptOf(bill: Bill, venue: ReceiptVenue, options: ReceiptOptions = {}): Receipt {
   const figures = figuresOf(bill);
-  const part = figures.parts.find((each) => each.part === options.part);
+  const part = figuresOfPart(bill, options.part);
   if (options.part !== undefined && !part) throw notFound("part of the bill");
   const { currency, vatNumber } = venue;
   const invoiceTo = linesIn(bill.invoiceTo);

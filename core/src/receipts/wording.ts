@@ -8,3 +8,6 @@ export function balanceRow({ balance, total }: Receipt): ReceiptRow | null {
 }
 
 export const headingOf = (receipt: Receipt): string => `${receipt.title} ${receipt.number}`;
+
+/** Above this, a business needs its name and address on the receipt to reclaim the VAT. */
+export const SIMPLIFIED_INVOICE_LIMIT = 25_000;

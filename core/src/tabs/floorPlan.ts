@@ -1,3 +1,4 @@
+import { clamp } from "../clamp";
 import type { Table } from "../venue/types";
 
 export interface Size {
@@ -16,9 +17,6 @@ const AISLE = 10;
 
 /** How many times wider than deep a table is drawn. */
 const stretchOf = ({ seats }: Table): number => (seats <= 2 ? 1 : seats <= 4 ? 1.3 : 1.7);
-
-const clamp = (value: number, least: number, most: number): number =>
-  Math.max(least, Math.min(most, value));
 
 /** Draws tables as large as they can be without touching, and wholly inside the plan. */
 export function placeTables(tables: readonly Table[], plan: Size): PlacedTable[] {

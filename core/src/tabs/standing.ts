@@ -1,9 +1,11 @@
+import { activeHolds } from "../bills/payments";
 import { figuresOf } from "../bills/totals";
 import type { Bill } from "../bills/types";
 import { sumBy } from "../collections";
+import { coursesIn } from "../drafts/rounds";
 import { COURSE_NAMES, readyLines } from "../kitchen/board";
 import type { Ticket } from "../kitchen/types";
-import { COURSES, type Course } from "../menu/types";
+import type { Course } from "../menu/types";
 import { formatMoneyShort } from "../money/format";
 import type { Instant } from "../time/venueTime";
 
@@ -27,7 +29,7 @@ export const closedSince = (start: Instant, bills: readonly Bill[]): Bill[] =>
     .sort((a, b) => Date.parse(b.closedAt ?? "") - Date.parse(a.closedAt ?? ""));
 
 export const heldCourses = (bill: Bill): Course[] =>
-  COURSES.filter((course) => bill.lines.some((l) => l.held && l.qty > 0 && l.course === course));
+  coursesIn(bill.lines.filter(({ held }) => held));
 
 export const ticketsOf = (bill: Bill, ticket: (id: string) => Ticket | undefined): Ticket[] =>
   bill.orders.flatMap(({ id }) => ticket(id) ?? []);
@@ -54,7 +56,7 @@ export function flagFor(bill: Bill, tickets: readonly Ticket[], currency: string
     return { label: `${settled} of ${payers} paid`, tone: "accent" };
   }
   if (bill.printedAt) return { label: "Bill printed", tone: "warning" };
-  const onCard = sumBy(bill.holds, (hold) => (hold.status === "held" ? hold.amount : 0));
+  const onCard = sumBy(activeHolds(bill), ({ amount }) => amount);
   if (onCard > 0) {
     const isOver = balance > onCard;
     const label = isOver ? `Over its ${money(onCard)} hold` : `${money(onCard)} held on card`;

@@ -1,3 +1,4 @@
+import { clamp } from "../clamp";
 import { range } from "../collections";
 import type { Table } from "./types";
 
@@ -17,7 +18,7 @@ const STEP = 2.5;
 
 /** Rounds a place on the plan so that tables line up, and keeps it inside the walls. */
 export function snapSpot({ x, y }: Spot): Spot {
-  const snap = (at: number): number => Math.max(0, Math.min(100, Math.round(at / STEP) * STEP));
+  const snap = (at: number): number => clamp(Math.round(at / STEP) * STEP, 0, 100);
   return { x: snap(x), y: snap(y) };
 }
 

@@ -1,8 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { noteText, soundsLikeAllergy, whyUnsuitable } from "../../src/drafts/allergenFilter";
+import { soundsLikeAllergy, whyUnsuitable } from "../../src/drafts/allergenFilter";
 import { menuPages, searchMenu } from "../../src/drafts/menuPages";
 import { describeGroup, firstProblem, promptFor, toggleChoice } from "../../src/drafts/prompts";
 import { tableName } from "../../src/drafts/sale";
+import { noteText } from "../../src/kitchen/notes";
 import { NOON } from "../support/till";
 import { group, option, product, size } from "./menu";
 

@@ -1,4 +1,4 @@
-import { changeFor, isReversed } from "@tillhouse/core/bills/payments";
+import { canUndo, changeFor, isReversed } from "@tillhouse/core/bills/payments";
 import type { Approved, Bill, Payment, Refund, Stamp } from "@tillhouse/core/bills/types";
 import type { Pence } from "@tillhouse/core/money/rounding";
 import { nameOfLine } from "@tillhouse/core/receipts/items";
@@ -17,7 +17,7 @@ import { TerminalWait } from "../card/TerminalWait";
 import { correctMethod, otherMethod } from "../corrections/correctMethod";
 import { partLabel, partPaidBy, paymentName, sayWhen } from "../paymentWords";
 import { showReceipt } from "../receipt/showReceipt";
-import { canUndo, undoPayment } from "../undoPayment";
+import { undoPayment } from "../undoPayment";
 import { useStyles } from "./MoneyHistory.styles";
 
 interface EntryProps {

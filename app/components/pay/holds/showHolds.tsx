@@ -1,5 +1,6 @@
 import { billTitle } from "@tillhouse/core/commands/workbench";
 import type { ReactElement } from "react";
+import { activeHolds } from "@tillhouse/core/bills/payments";
 import { present } from "@/components/common/layers";
 import { Notice } from "@/components/common/Notice";
 import { Sheet } from "@/components/common/Sheet";
@@ -9,7 +10,6 @@ import { useBill } from "../useBill";
 import { useCardBlock } from "../useHardware";
 import { HeldCard } from "./HeldCard";
 import { HoldForm } from "./HoldForm";
-import { activeHolds } from "./holds";
 
 function HoldsSheet({
   billId,

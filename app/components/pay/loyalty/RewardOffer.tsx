@@ -1,6 +1,7 @@
 import type { Bill } from "@tillhouse/core/bills/types";
 import { balanceInWords } from "@tillhouse/core/loyalty/wording";
 import type { ReactElement } from "react";
+import { rewardableLine } from "@tillhouse/core/loyalty/rewards";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { Column } from "@/components/common/Flex";
@@ -8,18 +9,18 @@ import { Notice } from "@/components/common/Notice";
 import { useOnline } from "@/sync/connection";
 import { useDoubleTapGuard } from "../useDoubleTapGuard";
 
-import { redeemReward, rewardableLine, type Redemption } from "./redeemReward";
+import { redeemReward, type Redemption } from "./redeemReward";
 import { useCustomer, useStampCard } from "./useCustomer";
 
 export function RewardNotice(redemption: Redemption): ReactElement {
   const online = useOnline();
   const guard = useDoubleTapGuard();
-  const { customer, reward } = redemption;
+  const { customer, reward, bill, part } = redemption;
   const count = customer.rewards > 1 ? ` (${customer.rewards} to claim)` : "";
   return (
     <Notice tone="good" message={`Free ${reward.name} earned${count}`}>
       <ActionButton
-        label={rewardableLine(redemption) ? "Use it" : "Give it now"}
+        label={rewardableLine(bill, reward.id, part) ? "Use it" : "Give it now"}
         icon="gift-outline"
         disabled={!online}
         style={guard}

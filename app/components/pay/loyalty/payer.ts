@@ -1,4 +1,4 @@
-import { figuresOf } from "@tillhouse/core/bills/totals";
+import { figuresOfPart } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { create } from "zustand";
 import { editDraft } from "@/components/till/pad/sending";
@@ -16,7 +16,7 @@ function payerOf(chosen: Chosen, bill: Bill, part: number | undefined): string |
   if (part === undefined) return bill.customerId;
   const named = chosen[keyOf(bill, part)];
   if (named !== undefined) return named;
-  const payments = figuresOf(bill).parts.find((each) => each.part === part)?.payments ?? [];
+  const payments = figuresOfPart(bill, part)?.payments ?? [];
   return payments.find(({ customerId }) => customerId)?.customerId ?? null;
 }
 

@@ -1,8 +1,7 @@
-import { unpaidUnits } from "@tillhouse/core/bills/parts";
-import { perUnit } from "@tillhouse/core/bills/runs";
-import type { Bill, BillLine } from "@tillhouse/core/bills/types";
+import type { Bill } from "@tillhouse/core/bills/types";
 import type { NewOrder } from "@tillhouse/core/commands/types";
 import { promptFor } from "@tillhouse/core/drafts/prompts";
+import { rewardableLine } from "@tillhouse/core/loyalty/rewards";
 import type { Customer } from "@tillhouse/core/loyalty/types";
 import { defaultChoices, type ModifierChoice } from "@tillhouse/core/menu/modifiers";
 import { groupsOf, ringLine } from "@tillhouse/core/menu/ringLine";
@@ -25,20 +24,6 @@ export interface Redemption {
   bill: Bill;
   part?: number;
 }
-
-/** A unit of the reward that this payer is about to be charged for. */
-export const rewardableLine = ({ bill, part, reward }: Redemption): BillLine | undefined =>
-  bill.status !== "open"
-    ? undefined
-    : bill.lines.find(
-        (line) =>
-          line.productId === reward.id &&
-          line.rewardQty + line.paidQty < line.qty &&
-          unpaidUnits(bill, line).includes(line.rewardQty) &&
-          (part === undefined ||
-            bill.splitMode !== "items" ||
-            (perUnit(line.shares)[line.rewardQty]?.parts[0] ?? 1) === part),
-      );
 
 /** It is made as they last had it, or else as the menu has it. Staff are asked only if they must be. */
 async function choicesFor({
@@ -82,7 +67,7 @@ export const redeemReward = (redemption: Redemption): Promise<boolean> =>
     const customerId = customer.id;
     const isOpen = bill.status === "open";
     if (isOpen) await sendUnsent(bill.id);
-    const line = rewardableLine({ ...redemption, bill: readShownBill(bill.id) });
+    const line = rewardableLine(readShownBill(bill.id), reward.id, redemption.part);
     if (line) {
       await dispatchAndWait({ type: "useReward", billId: bill.id, lineId: line.id, customerId });
     } else {

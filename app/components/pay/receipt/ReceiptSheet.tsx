@@ -1,8 +1,9 @@
-import { figuresOf } from "@tillhouse/core/bills/totals";
+import { figuresOfPart } from "@tillhouse/core/bills/totals";
 import { receiptPath } from "@tillhouse/core/receipts/address";
 import { receiptOf } from "@tillhouse/core/receipts/receiptOf";
-import { headingOf } from "@tillhouse/core/receipts/wording";
+import { headingOf, SIMPLIFIED_INVOICE_LIMIT } from "@tillhouse/core/receipts/wording";
 import { useState, type ReactElement } from "react";
+import { isLocalOnly } from "@tillhouse/core/guest/addresses";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { Column, Row } from "@/components/common/Flex";
@@ -20,11 +21,8 @@ import { InvoiceForm } from "./InvoiceForm";
 import { printBill } from "./printBill";
 import { styles } from "./ReceiptSheet.styles";
 
-/** Above this, a business needs its name and address on the receipt to reclaim the VAT. */
-const SIMPLIFIED_INVOICE_LIMIT = 25_000;
-
 function scanningAdvice(address: string, online: boolean): string {
-  if (/^https?:\/\/(localhost|127\.|\[::1\])/.test(address)) {
+  if (isLocalOnly(address)) {
     return "This code opens only on this computer until the venue's web address is set, under Manage.";
   }
   return online
@@ -54,7 +52,7 @@ export function ReceiptSheet({
   if (!bill) return null;
 
   // Another device may have dropped the split since this was opened.
-  const part = figuresOf(bill).parts.find((each) => each.part === asked)?.part;
+  const part = figuresOfPart(bill, asked)?.part;
   const receipt = receiptOf(bill, venue, { part });
   const address = (venue.publicUrl || serverAddress) + receiptPath(bill, part);
   const closeForm = (): void => setForm(null);

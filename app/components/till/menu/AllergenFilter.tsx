@@ -1,5 +1,9 @@
-import { allergenList } from "@tillhouse/core/drafts/allergenFilter";
-import { ALLERGEN_NAMES, ALLERGENS, type Allergen } from "@tillhouse/core/menu/allergens";
+import {
+  type Allergen,
+  ALLERGEN_NAMES,
+  allergenList,
+  ALLERGENS,
+} from "@tillhouse/core/menu/allergens";
 import { useState, type ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Sheet } from "@/components/common/Sheet";

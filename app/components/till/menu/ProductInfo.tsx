@@ -1,5 +1,9 @@
-import { allergenList } from "@tillhouse/core/drafts/allergenFilter";
-import { ALLERGEN_NAMES, ALLERGENS, type AllergenRecord } from "@tillhouse/core/menu/allergens";
+import {
+  ALLERGEN_NAMES,
+  allergenList,
+  type AllergenRecord,
+  ALLERGENS,
+} from "@tillhouse/core/menu/allergens";
 import { groupsOf } from "@tillhouse/core/menu/ringLine";
 import type { ReactElement } from "react";
 import { View } from "react-native";

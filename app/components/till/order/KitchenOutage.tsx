@@ -1,8 +1,8 @@
-import { noteText } from "@tillhouse/core/drafts/allergenFilter";
 import { hasFood } from "@tillhouse/core/drafts/rounds";
 import type { Ticket, TicketLine } from "@tillhouse/core/kitchen/types";
 import type { ReactElement } from "react";
 import { ScrollView, View, type StyleProp, type ViewStyle } from "react-native";
+import { noteText } from "@tillhouse/core/kitchen/notes";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { Row } from "@/components/common/Flex";

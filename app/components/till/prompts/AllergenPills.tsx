@@ -1,5 +1,9 @@
-import { knownAllergens } from "@tillhouse/core/drafts/allergenFilter";
-import { ALLERGEN_NAMES, type Allergen, type AllergenRecord } from "@tillhouse/core/menu/allergens";
+import {
+  type Allergen,
+  ALLERGEN_NAMES,
+  type AllergenRecord,
+  knownAllergens,
+} from "@tillhouse/core/menu/allergens";
 import type { ModifierOption } from "@tillhouse/core/menu/types";
 import type { ReactElement } from "react";
 import { Row } from "@/components/common/Flex";

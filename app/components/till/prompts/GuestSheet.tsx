@@ -1,4 +1,4 @@
-import { guestLetter } from "@tillhouse/core/bills/parts";
+import { guestLetter, guestName } from "@tillhouse/core/bills/parts";
 import type { RungLine } from "@tillhouse/core/bills/types";
 import { range } from "@tillhouse/core/collections";
 import type { LineChange } from "@tillhouse/core/drafts/lines";
@@ -37,7 +37,7 @@ export function GuestSheet({ line, guests, onDone }: GuestSheetProps): ReactElem
           <ActionButton
             key={guest}
             label={guestLetter(guest)}
-            aria-label={`Guest ${guestLetter(guest)}`}
+            aria-label={guestName(guest)}
             size="large"
             selected={guest === line.guest}
             onPress={() => onDone({ guest })}

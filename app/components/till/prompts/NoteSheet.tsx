@@ -1,8 +1,9 @@
 import type { RungLine } from "@tillhouse/core/bills/types";
-import { allergenList, soundsLikeAllergy } from "@tillhouse/core/drafts/allergenFilter";
 import type { LineChange } from "@tillhouse/core/drafts/lines";
 import { LIMITS } from "@tillhouse/core/limits";
 import { useState, type ReactElement } from "react";
+import { soundsLikeAllergy } from "@tillhouse/core/drafts/allergenFilter";
+import { allergenList } from "@tillhouse/core/menu/allergens";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Sheet } from "@/components/common/Sheet";
 import { SwitchField } from "@/components/common/SwitchField";

@@ -5,6 +5,7 @@ import { figuresOf } from "../../bills/totals";
 import type { Bill, BillLine, Order, RungLine } from "../../bills/types";
 import { range, replaceById, sumBy } from "../../collections";
 import { LIMITS } from "../../limits";
+import { soldOut } from "../../menu/soldOut";
 import { clash, invalid, notFound } from "../../refusal";
 import type { NewOrder } from "../types";
 import { requireLine, requireOpen, requireWhole, type Handler, type Workbench } from "../workbench";
@@ -29,10 +30,7 @@ function countOut(lines: readonly RungLine[], direction: 1 | -1, bench: Workbenc
     const product = line.productId === null ? undefined : bench.product(line.productId);
     if (!product || product.remaining === null) continue;
     const remaining = product.remaining - direction * line.qty;
-    if (remaining < 0 && !bench.command.committed) {
-      const left = product.remaining === 0 ? "is sold out" : `has only ${product.remaining} left`;
-      throw clash("sold_out", `${product.name} ${left}.`);
-    }
+    if (remaining < 0 && !bench.command.committed) throw soldOut(product);
     bench.putProduct({ ...product, remaining: Math.max(0, remaining) });
   }
 }

@@ -1,9 +1,16 @@
-import { changeFor, isKeyedByHand, isReversed, liveRefunds } from "../../bills/payments";
+import { frozenParts } from "../../bills/parts";
+import {
+  changeFor,
+  isKeyedByHand,
+  isReversed,
+  liveRefunds,
+  requirePayment,
+} from "../../bills/payments";
 import { figuresOf, leftToPay } from "../../bills/totals";
 import type { Bill, Payment, PaymentMethod, PaymentRoute, Reversal } from "../../bills/types";
 import { replaceById, sumBy } from "../../collections";
 import { LIMITS } from "../../limits";
-import { clash, invalid, notFound } from "../../refusal";
+import { clash, invalid } from "../../refusal";
 import type { Tender } from "../types";
 import { billTitle, requireOpen, requireWhole, type Handler, type Workbench } from "../workbench";
 import { requireOpenPart } from "./splits";
@@ -36,6 +43,12 @@ function checkTender(tender: Tender, bench: Workbench): void {
   }
 }
 
+function requireNewPayment(bill: Bill, paymentId: string): void {
+  if (bill.payments.some(({ id }) => id === paymentId)) {
+    throw clash("duplicate", "That payment is already on this bill.");
+  }
+}
+
 function checkOwed(bill: Bill, tender: Tender, bench: Workbench): void {
   if (bill.status !== "open") throw clash("already_paid", `${billTitle(bill)} is already paid.`);
   if (tender.deposit) return;
@@ -57,9 +70,7 @@ const closeIfCleared = (bill: Bill, payment: Payment, bench: Workbench): Bill =>
 
 export function takeTender(bill: Bill, tender: Tender, bench: Workbench): Bill {
   checkTender(tender, bench);
-  if (bill.payments.some(({ id }) => id === tender.id)) {
-    throw clash("duplicate", "That payment is already on this bill.");
-  }
+  requireNewPayment(bill, tender.id);
   // Money that a till showed as taken is in the drawer, so it is recorded even if it overpays.
   if (tender.pending || !bench.command.committed) checkOwed(bill, tender, bench);
 
@@ -93,12 +104,6 @@ export function takeTender(bill: Bill, tender: Tender, bench: Workbench): Bill {
 }
 
 export const pay: Handler<"pay"> = (bill, { tender }, bench) => takeTender(bill, tender, bench);
-
-export function requirePayment(bill: Bill, paymentId: string): Payment {
-  const payment = bill.payments.find(({ id }) => id === paymentId);
-  if (!payment) throw notFound("payment");
-  return payment;
-}
 
 export const resolvePayment: Handler<"resolvePayment"> = (bill, answer, bench) => {
   const asked = requirePayment(bill, answer.paymentId);
@@ -157,9 +162,7 @@ export const reversePayment: Handler<"reversePayment"> = (bill, { paymentId, rea
 
 /** Payments are never edited: a correction reverses one and records another in its place. */
 function replace(bill: Bill, old: Payment, next: Payment, reason: string, bench: Workbench): Bill {
-  if (bill.payments.some(({ id }) => id === next.id)) {
-    throw clash("duplicate", "That payment is already on this bill.");
-  }
+  requireNewPayment(bill, next.id);
   return {
     ...bill,
     reversals: [
@@ -195,7 +198,7 @@ export const correctMethod: Handler<"correctMethod"> = (bill, action, bench) => 
 export const writeOff: Handler<"writeOff"> = (bill, { reason }, bench) => {
   requireOpen(bill);
   requireNoPendingCard(bill);
-  const unsplit: Bill = { ...bill, splitMode: null, parts: bill.parts.filter((p) => p.frozen) };
+  const unsplit: Bill = { ...bill, splitMode: null, parts: frozenParts(bill) };
   const { balance, serviceCharge, parts } = figuresOf(unsplit);
   if (balance <= 0) throw clash("balance", `${billTitle(bill)} has nothing left to write off.`);
   const unpaidService = Math.max(0, serviceCharge - sumBy(parts, (part) => part.service));

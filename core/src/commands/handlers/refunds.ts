@@ -1,4 +1,4 @@
-import { isKeyedByHand, refundableOf } from "../../bills/payments";
+import { isKeyedByHand, refundableOf, requirePayment } from "../../bills/payments";
 import {
   grossByRate,
   priceRefundedLines,
@@ -14,7 +14,6 @@ import { LIMITS } from "../../limits";
 import { spreadOver, type Pence } from "../../money/rounding";
 import { clash, invalid, notFound } from "../../refusal";
 import { requireWhole, type Handler } from "../workbench";
-import { requirePayment } from "./payments";
 
 /** Sales at one VAT rate or, with no rate, service. */
 interface Pot {
