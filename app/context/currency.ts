@@ -7,7 +7,9 @@ export const CurrencyContext = createContext("GBP");
 
 export const useCurrency = (): string => use(CurrencyContext);
 
-export function useMoney(): (amount: Pence) => string {
+export type MoneyFormat = (amount: Pence) => string;
+
+export function useMoney(): MoneyFormat {
   const currency = useCurrency();
   return (amount) => formatMoney(amount, currency);
 }

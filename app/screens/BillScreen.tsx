@@ -11,7 +11,7 @@ import { BillView } from "@/components/pay/bill/BillView";
 import { HeaderAction } from "@/components/pay/HeaderAction";
 import { sayWhen } from "@/components/pay/paymentWords";
 import { showReceipt } from "@/components/pay/receipt/showReceipt";
-import { useBill } from "@/components/pay/useBill";
+import { useBill } from "@/hooks/useBill";
 import type { ScreenProps } from "@/navigation/routes";
 import { borrowBill } from "@/sync/copy";
 

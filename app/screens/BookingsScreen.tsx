@@ -17,7 +17,7 @@ import { BookingForm } from "@/components/bookings/BookingForm";
 import { BookingList } from "@/components/bookings/BookingList";
 import { BookingSheet } from "@/components/bookings/BookingSheet";
 import { DayPicker } from "@/components/bookings/DayPicker";
-import type { Opening } from "@/components/bookings/dayView";
+import type { BookingSlot } from "@/components/bookings/dayView";
 import { TableMap } from "@/components/bookings/TableMap";
 import { Timeline } from "@/components/bookings/Timeline";
 import { useDayBookings, useListedBookings, useToday } from "@/components/bookings/useBookings";
@@ -65,7 +65,7 @@ export function BookingsScreen({ navigation }: ScreenProps<"Bookings">): ReactEl
   const [chosenView, setView] = useState<ViewName>("timeline");
   const [typed, setTyped] = useState("");
   const [openId, setOpenId] = useState("");
-  const [editing, setEditing] = useState<Booking | Opening | null>(null);
+  const [editing, setEditing] = useState<Booking | BookingSlot | null>(null);
 
   const date = picked ?? today;
   const search = useDebounced(typed.trim());

@@ -10,10 +10,10 @@ import { PaymentDesk } from "@/components/pay/PaymentDesk";
 import { payerName } from "@/components/pay/paymentWords";
 import { printBill } from "@/components/pay/receipt/printBill";
 import { openSplit } from "@/components/pay/sale";
-import { readBill } from "@/components/pay/useBill";
 import { useReturnWhenPaid } from "@/components/pay/useReturnWhenPaid";
 import { leaveSale } from "@/components/till/pad/switching";
 import { useSale } from "@/components/till/pad/useSale";
+import { readBill } from "@/hooks/useBill";
 
 import type { ScreenProps } from "@/navigation/routes";
 

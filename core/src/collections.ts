@@ -30,3 +30,9 @@ export function cachedPerObject<A extends object, R>(compute: (arg: A) => R): (a
     return cache.get(arg) as R;
   };
 }
+
+/** Keeps the order in which things were chosen. */
+export const toggled = <T>(chosen: readonly T[], value: T): T[] =>
+  chosen.includes(value) ? chosen.filter((each) => each !== value) : [...chosen, value];
+
+export type ById<T> = Readonly<Record<string, T>>;

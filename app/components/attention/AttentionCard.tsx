@@ -1,8 +1,8 @@
-import { currentBill } from "@tillhouse/core/commands/apply";
 import type { Attention } from "@tillhouse/core/sync/attention";
 import { formatDate, wallClock } from "@tillhouse/core/time/venueTime";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
+import { billIn } from "@tillhouse/core/bills/merges";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
@@ -34,7 +34,7 @@ export function AttentionCard({ attention }: { attention: Attention }): ReactEle
   const { kind, command, message, billId } = attention;
   const staffName = useCopy((copy) => copy.staff[command?.staffId ?? ""]?.name);
 
-  const bill = billId ? currentBill({ bill: (id) => bills[id] }, billId) : undefined;
+  const bill = billId ? billIn(bills, billId) : undefined;
   const { title, contents } = describeAttention(attention, bill, money);
   const remedy = remedyFor(attention, {
     bills,

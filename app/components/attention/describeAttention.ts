@@ -1,8 +1,8 @@
 import type { Bill, RungLine } from "@tillhouse/core/bills/types";
 import { tendersOf } from "@tillhouse/core/commands/approval";
 import type { Action } from "@tillhouse/core/commands/types";
-import type { Pence } from "@tillhouse/core/money/rounding";
 import type { Attention, AttentionKind } from "@tillhouse/core/sync/attention";
+import type { MoneyFormat } from "@/context/currency";
 
 export interface AttentionWords {
   title: string;
@@ -52,7 +52,7 @@ const CODE_TITLES: Record<string, string> = {
 const lineText = ({ qty, name, modifiers }: RungLine): string =>
   [`${qty} × ${name}`, ...modifiers.map((modifier) => modifier.name)].join(", ");
 
-function contentsOf(action: Action, bill: Bill | undefined, money: Money): string[] {
+function contentsOf(action: Action, bill: Bill | undefined, money: MoneyFormat): string[] {
   const taken = tendersOf(action).map(
     ({ amount, tip = 0, method }) => `${money(amount + tip)} taken by ${method}`,
   );
@@ -62,12 +62,10 @@ function contentsOf(action: Action, bill: Bill | undefined, money: Money): strin
   return [line ? lineText({ ...line, qty: action.qty }) : "", action.reason].filter(Boolean);
 }
 
-type Money = (amount: Pence) => string;
-
 export function describeAttention(
   { kind, code, command }: Attention,
   bill: Bill | undefined,
-  money: Money,
+  money: MoneyFormat,
 ): AttentionWords {
   if (kind !== "refused" || !command)
     return { title: CODE_TITLES[code ?? ""] ?? TITLES[kind], contents: [] };

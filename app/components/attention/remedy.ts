@@ -1,10 +1,10 @@
+import { billIn } from "@tillhouse/core/bills/merges";
 import { refundableOf } from "@tillhouse/core/bills/payments";
 import { refundDue } from "@tillhouse/core/bills/refunds";
 import type { Bill } from "@tillhouse/core/bills/types";
-import { currentBill } from "@tillhouse/core/commands/apply";
 import type { Action, BillOpening } from "@tillhouse/core/commands/types";
-import type { Pence } from "@tillhouse/core/money/rounding";
 import type { Attention } from "@tillhouse/core/sync/attention";
+import type { MoneyFormat } from "@/context/currency";
 import type { ById } from "@/sync/copy";
 
 /** The command that puts a record right, and the decision that is logged for it. */
@@ -18,12 +18,9 @@ export interface RemedyContext {
   bills: ById<Bill>;
   /** Every attention record that the device holds, decided or not. */
   records: ById<Attention>;
-  money(amount: Pence): string;
+  money: MoneyFormat;
   newTab(name: string, tableId: string | null): BillOpening;
 }
-
-const billIn = (bills: ById<Bill>, id: string): Bill | undefined =>
-  currentBill({ bill: (each) => bills[each] }, id);
 
 /**
  * The new tab takes the record's id, so two people who both move the round make one tab, and the

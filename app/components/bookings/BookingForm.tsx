@@ -17,7 +17,7 @@ import type { Field } from "@/components/form/fields";
 import { RecordForm } from "@/components/form/RecordForm";
 import { useCopy, useVenue } from "@/sync/copy";
 import { CHANNEL_NAMES, TYPE_NAMES } from "./bookingWords";
-import type { Opening } from "./dayView";
+import type { BookingSlot } from "./dayView";
 import { askMoney } from "./MoneySheet";
 import { PreOrderInput } from "./PreOrderInput";
 import { TablesInput } from "./TablesInput";
@@ -40,13 +40,13 @@ const BLANK = {
 } as const;
 
 /** Only once the table is theirs, so a clash never costs a guest anything. */
-async function takeMoney(booking: Booking, hold: number | null): Promise<void> {
+async function askGuarantees(booking: Booking, hold: number | null): Promise<void> {
   if (booking.depositAmount > 0) await askMoney(booking, "deposit");
   if (hold) await askMoney(booking, "hold", hold);
 }
 
 interface BookingFormProps {
-  from: Booking | Opening;
+  from: Booking | BookingSlot;
   onSaved: (booking: Booking) => void;
   onClose: () => void;
 }
@@ -163,7 +163,7 @@ export function BookingForm({ from, onSaved, onClose }: BookingFormProps): React
         if (!startOf(values)) throw invalid("date", "Check the year.");
         const saved = (await save(values, context)) as Booking;
         onSaved(saved);
-        if (!booking) void takeMoney(saved, values.hold);
+        if (!booking) void askGuarantees(saved, values.hold);
       }}
       onClose={onClose}
     />

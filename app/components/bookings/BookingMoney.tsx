@@ -10,7 +10,7 @@ import { Pill } from "@/components/common/Pill";
 import { TerminalWait } from "@/components/pay/card/TerminalWait";
 import { sayWhen } from "@/components/pay/paymentWords";
 import { PendingCards } from "@/components/pay/PendingCards";
-import { useBill } from "@/components/pay/useBill";
+import { useBill } from "@/hooks/useBill";
 import { useOnline } from "@/sync/connection";
 import { keepDeposit, refundDeposit } from "./bookingActions";
 import { depositPill, holdPill } from "./bookingWords";

@@ -7,16 +7,16 @@ import { businessDate, formatDate, wallClock } from "@tillhouse/core/time/venueT
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
+import { FigureRow } from "@/components/common/FigureRow";
 import { Column, Row } from "@/components/common/Flex";
 import { Glyph, type GlyphName } from "@/components/common/Glyph";
 import { Notice } from "@/components/common/Notice";
 import { Pill } from "@/components/common/Pill";
 import { Sheet } from "@/components/common/Sheet";
-import { FigureRow } from "@/components/pay/FigureRow";
-import { useBill } from "@/components/pay/useBill";
+import { useBill } from "@/hooks/useBill";
 import { useOnline } from "@/sync/connection";
 import { useCopy, useVenue } from "@/sync/copy";
-import { seat, setStatus } from "./bookingActions";
+import { seat, setBookingStatus } from "./bookingActions";
 import { BookingMoney } from "./BookingMoney";
 import { CHANNEL_NAMES, lineDetail, statusPill, tablesOf, TYPE_NAMES } from "./bookingWords";
 import { useToday } from "./useBookings";
@@ -145,7 +145,7 @@ export function BookingSheet({
                 tone={next === "cancelled" ? "danger" : undefined}
                 grow
                 disabled={disabled}
-                onPress={() => setStatus(booking, next as BookingStatus)}
+                onPress={() => setBookingStatus(booking, next as BookingStatus)}
               />
             ))}
           </Row>

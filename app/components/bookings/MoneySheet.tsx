@@ -11,9 +11,9 @@ import { Notice } from "@/components/common/Notice";
 import { Sheet } from "@/components/common/Sheet";
 import { TextField } from "@/components/common/TextField";
 import { followCard } from "@/components/pay/answerCard";
-import { useHardware } from "@/components/pay/useHardware";
 import { useMoney } from "@/context/currency";
 import { useAttempt } from "@/hooks/useAttempt";
+import { useHardware } from "@/hooks/useHardware";
 import { newId } from "@/sync/commands";
 
 interface MoneySheetProps {

@@ -5,11 +5,11 @@ import { tableName } from "@tillhouse/core/drafts/sale";
 import { tablesInOrder } from "@tillhouse/core/drafts/tables";
 import { businessDate } from "@tillhouse/core/time/venueTime";
 import type { ReactElement } from "react";
+import { toggled } from "@tillhouse/core/collections";
 import { Chip } from "@/components/common/Chip";
 import { Column, Row } from "@/components/common/Flex";
 import { Notice } from "@/components/common/Notice";
 import type { CustomInput } from "@/components/form/fields";
-import { toggled } from "@/components/form/toggled";
 import { useCopy, useVenue } from "@/sync/copy";
 import { useDayBookings } from "./useBookings";
 

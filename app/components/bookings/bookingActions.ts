@@ -6,7 +6,7 @@ import { api } from "@/api/client";
 import { written } from "@/api/resources";
 import { askApproval } from "@/components/access/askApproval";
 import { askToConfirm } from "@/components/common/askToConfirm";
-import { attempt } from "@/components/pay/attempt";
+import { attempt } from "@/components/common/attempt";
 import { refund } from "@/components/pay/corrections/refund";
 import { sayMoney } from "@/components/pay/paymentWords";
 import { readCopy } from "@/sync/copy";
@@ -37,7 +37,7 @@ function warningFor(booking: Booking, status: BookingStatus): string {
   return (outcomes[status] ?? []).filter(Boolean).join(" ");
 }
 
-export const setStatus = (booking: Booking, status: BookingStatus): Promise<boolean> =>
+export const setBookingStatus = (booking: Booking, status: BookingStatus): Promise<boolean> =>
   attempt(`booking ${booking.id}`, async () => {
     const message = warningFor(booking, status);
     const action = status === "no_show" ? "Mark as a no-show" : "Cancel the booking";

@@ -3,13 +3,8 @@ import type { DeviceProfile } from "@tillhouse/core/sync/protocol";
 import { usePagedList } from "@/api/resources";
 import type { SearchChoice } from "@/components/form/fields";
 import type { RowView } from "@/components/office/RecordRow";
+import { RETIRED } from "@/components/office/retired";
 import { useSession } from "@/sync/session";
-
-export const ADDRESS_INPUT = {
-  inputMode: "url",
-  autoCapitalize: "none",
-  autoCorrect: false,
-} as const;
 
 /** The signed-in devices that equipment can be given to. */
 export function useDeviceChoices(): SearchChoice[] {
@@ -27,6 +22,7 @@ export function usagePills(
   devices: SearchChoice[],
 ): RowView["pills"] {
   const count = devices.filter(({ value }) => deviceIds.includes(value)).length;
-  if (!active || count === 0) return [{ label: active ? "No device" : "Retired", tone: "warning" }];
+  if (!active) return [RETIRED];
+  if (count === 0) return [{ label: "No device", tone: "warning" }];
   return [{ label: countOf(count, "device"), tone: "accent" }];
 }

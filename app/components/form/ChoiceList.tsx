@@ -1,6 +1,7 @@
 import { searchIn } from "@tillhouse/core/search";
 import { useState, type ReactElement } from "react";
 import { FlatList } from "react-native";
+import { toggled } from "@tillhouse/core/collections";
 import { ActionButton } from "@/components/common/ActionButton";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Column, Row } from "@/components/common/Flex";
@@ -9,7 +10,6 @@ import { ListRow } from "@/components/common/ListRow";
 import { SearchBox } from "@/components/common/SearchBox";
 import { useStyles } from "./ChoiceList.styles";
 import type { SearchChoice } from "./fields";
-import { toggled } from "./toggled";
 
 export interface ChoiceListProps {
   options: readonly SearchChoice[];

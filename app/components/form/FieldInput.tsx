@@ -1,5 +1,6 @@
 import { LIMITS } from "@tillhouse/core/limits";
 import type { ReactElement } from "react";
+import { toggled } from "@tillhouse/core/collections";
 import { Chip } from "@/components/common/Chip";
 import { DateField } from "@/components/common/DateField";
 import { FieldFrame } from "@/components/common/FieldFrame";
@@ -16,7 +17,6 @@ import { errorsWithin } from "./fieldErrors";
 import type { InputField } from "./fields";
 import { styles } from "./FormFields.styles";
 import { SearchField } from "./SearchField";
-import { toggled } from "./toggled";
 import type { Form } from "./useForm";
 
 interface FieldInputProps<Values> {

@@ -53,3 +53,9 @@ export function deviceTimeZone(): string {
   const zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   return /UTC|GMT/.test(zone) ? "Europe/London" : zone;
 }
+
+export const ADDRESS_INPUT = {
+  inputMode: "url",
+  autoCapitalize: "none",
+  autoCorrect: false,
+} as const;

@@ -1,9 +1,9 @@
 import type { Allergen, AllergenRecord } from "@tillhouse/core/menu/allergens";
 import type { ReactElement } from "react";
+import { toggled } from "@tillhouse/core/collections";
 import { Chip } from "@/components/common/Chip";
 import { Row } from "@/components/common/Flex";
 import type { CustomInput } from "@/components/form/fields";
-import { toggled } from "@/components/form/toggled";
 import { ALLERGEN_CHOICES } from "./allergenChoices";
 
 /** "None" is only ever chosen on purpose: unticking the last allergen leaves it not recorded. */

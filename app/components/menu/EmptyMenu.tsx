@@ -1,18 +1,17 @@
-import { may } from "@tillhouse/core/access/roles";
 import type { ReactElement } from "react";
 import { api } from "@/api/client";
 import { ActionButton } from "@/components/common/ActionButton";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Notice } from "@/components/common/Notice";
 import { useAttempt } from "@/hooks/useAttempt";
+import { useMay } from "@/hooks/useMay";
 import { useAppNavigation } from "@/navigation/routes";
 import { refreshCopy, useCopy } from "@/sync/copy";
-import { useSession } from "@/sync/session";
 
 /** What the till shows until there is something to sell. */
 export function EmptyMenu(): ReactElement {
   const navigation = useAppNavigation();
-  const { access } = useSession();
+  const manages = useMay("backOffice");
   const { busy, problem, run } = useAttempt();
   const hasCategory = useCopy(({ category }) =>
     Object.values(category).some(({ active }) => active),
@@ -20,7 +19,7 @@ export function EmptyMenu(): ReactElement {
   const [thing, section] = hasCategory ? ["product", "products"] : ["category", "categories"];
   const title = `Add your first ${thing}`;
 
-  if (!access || !may(access, "backOffice")) {
+  if (!manages) {
     return (
       <EmptyState
         icon="restaurant-outline"

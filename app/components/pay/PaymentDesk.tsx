@@ -8,6 +8,7 @@ import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Flex";
 import { Segments } from "@/components/common/Segments";
 import { SwitchField } from "@/components/common/SwitchField";
+import { useCardBlock } from "@/hooks/useHardware";
 import { useLayout } from "@/hooks/useLayout";
 import { DueCard } from "./DueCard";
 import { HeldCard } from "./holds/HeldCard";
@@ -19,7 +20,6 @@ import { PhoneExtras, type Extra } from "./PhoneExtras";
 import { ServiceRow } from "./ServiceRow";
 import { TakeButton, TenderPad } from "./TenderPad";
 import { TipPicker } from "./TipPicker";
-import { useCardBlock } from "./useHardware";
 import { useTender, type TenderMethod } from "./useTender";
 
 const METHODS = [

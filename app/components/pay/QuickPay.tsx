@@ -3,6 +3,7 @@ import type { Bill } from "@tillhouse/core/bills/types";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Column, Row } from "@/components/common/Flex";
+import { useCardBlock } from "@/hooks/useHardware";
 import { useAppNavigation } from "@/navigation/routes";
 import { styles } from "./Buttons.styles";
 import { CashNotes } from "./CashNotes";
@@ -10,7 +11,6 @@ import { RewardOffer } from "./loyalty/RewardOffer";
 import { PendingCards } from "./PendingCards";
 import { openSplit, takeBackUnpaid } from "./sale";
 import { closeSettled, takeCard, takeCash } from "./takeMoney";
-import { useCardBlock } from "./useHardware";
 
 interface QuickPayProps {
   /** With its unsent lines on it. */

@@ -4,11 +4,11 @@ import type { Action } from "@tillhouse/core/commands/types";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
+import { attempt } from "@/components/common/attempt";
 import { Row } from "@/components/common/Flex";
 import { useMoney } from "@/context/currency";
 import { dispatch } from "@/sync/commands";
 import { useVenue } from "@/sync/copy";
-import { attempt } from "./attempt";
 import { styles } from "./ServiceRow.styles";
 
 /** The optional service on a bill or one part: one tap takes it off, and one puts it back. */

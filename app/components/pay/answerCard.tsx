@@ -1,10 +1,10 @@
 import { requirePayment } from "@tillhouse/core/bills/payments";
 import type { Payment } from "@tillhouse/core/bills/types";
+import { attempt } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
-import { attempt } from "./attempt";
+import { readBill } from "@/hooks/useBill";
 import { CardSheet, type CardEnding } from "./card/CardSheet";
 import { notePayment } from "./lastPayment";
-import { readBill } from "./useBill";
 
 /** Shows a card payment until it is answered, or staff leave it waiting. */
 export async function followCard(

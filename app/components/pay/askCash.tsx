@@ -2,13 +2,13 @@ import type { Bill } from "@tillhouse/core/bills/types";
 import { NO_TIP } from "@tillhouse/core/money/tendering";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
+import { attempt } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
 import { Sheet } from "@/components/common/Sheet";
 import { useMoney } from "@/context/currency";
-import { attempt } from "./attempt";
+import { readBill, useBill } from "@/hooks/useBill";
 import { payerName } from "./paymentWords";
 import { TakeButton, TenderPad } from "./TenderPad";
-import { readBill, useBill } from "./useBill";
 import { useTender } from "./useTender";
 
 interface CashSheetProps {

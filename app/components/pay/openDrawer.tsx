@@ -1,8 +1,8 @@
 import { api } from "@/api/client";
 import { ActionButton } from "@/components/common/ActionButton";
+import { attempt } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
 import { Sheet } from "@/components/common/Sheet";
-import { attempt } from "./attempt";
 
 const REASONS = [
   "Giving change",

@@ -1,10 +1,10 @@
 import type { Bill } from "@tillhouse/core/bills/types";
 import { isUntouchedSale } from "@tillhouse/core/drafts/sale";
 import { notFound } from "@tillhouse/core/refusal";
+import { attempt } from "@/components/common/attempt";
 import { sendUnsent, takeBack } from "@/components/till/pad/sending";
 import { readActiveBillId, readSale } from "@/components/till/pad/useSale";
 import type { AppNavigation } from "@/navigation/routes";
-import { attempt } from "./attempt";
 import { setPayer } from "./loyalty/payer";
 
 /** The bill as staff see it, with this device's unsent lines on it. */

@@ -5,16 +5,16 @@ import type { Pence } from "@tillhouse/core/money/rounding";
 import { clash } from "@tillhouse/core/refusal";
 import { api } from "@/api/client";
 import { saleFinished } from "@/components/access/autoLock";
+import { attempt } from "@/components/common/attempt";
 import { sendUnsent, unsentRound } from "@/components/till/pad/sending";
+import { readBill } from "@/hooks/useBill";
+import { readHardware } from "@/hooks/useHardware";
 import { CASH_WAIT_MS, dispatch, dispatchAndWait, newId } from "@/sync/commands";
 import { refreshCopy } from "@/sync/copy";
 import { followCard } from "./answerCard";
-import { attempt } from "./attempt";
 import { notePayment } from "./lastPayment";
 import { readGuestAccount } from "./loyalty/payer";
 import { readShownBill } from "./sale";
-import { readBill } from "./useBill";
-import { readHardware } from "./useHardware";
 
 export interface PaymentRequest {
   billId: string;
@@ -28,7 +28,7 @@ export interface PaymentRequest {
 
 type Send = (action: Action) => Promise<void>;
 
-const payingOf = ({ billId, part }: PaymentRequest): string => `pay ${billId} ${part}`;
+const attemptName = ({ billId, part }: PaymentRequest): string => `pay ${billId} ${part}`;
 
 function tenderFor(bill: Bill, request: PaymentRequest): Omit<Tender, "method" | "route"> {
   const amount = request.amount ?? leftToPay(bill, request.part);
@@ -55,10 +55,11 @@ async function sendTender(bill: Bill, tender: Tender, send: Send): Promise<void>
 }
 
 /** Another device may be collecting the same tab, so cash gives the server a moment to say so. */
-const sendBriefly: Send = (action) => dispatchAndWait(action, { commitAfterMs: CASH_WAIT_MS });
+const sendAndWaitBriefly: Send = (action) =>
+  dispatchAndWait(action, { commitAfterMs: CASH_WAIT_MS });
 
 export const takeCash = (request: PaymentRequest & { tendered?: Pence }): Promise<boolean> =>
-  attempt(payingOf(request), async () => {
+  attempt(attemptName(request), async () => {
     const bill = readShownBill(request.billId);
     const tender: Tender = {
       ...tenderFor(bill, request),
@@ -66,7 +67,7 @@ export const takeCash = (request: PaymentRequest & { tendered?: Pence }): Promis
       route: "drawer",
       tendered: request.tendered,
     };
-    await sendTender(bill, tender, bill.kind === "counter" ? dispatch : sendBriefly);
+    await sendTender(bill, tender, bill.kind === "counter" ? dispatch : sendAndWaitBriefly);
     notePayment(bill.id, tender.id);
   });
 
@@ -81,11 +82,11 @@ async function chargeCard(request: PaymentRequest): Promise<boolean> {
 
 /** Reserves the amount on the server before any machine is asked, then follows the card. */
 export const takeCard = (request: PaymentRequest): Promise<boolean> =>
-  attempt(payingOf(request), () => chargeCard(request));
+  attempt(attemptName(request), () => chargeCard(request));
 
 /** Settles against a card held on the tab. The guest and their card need not be there. */
 export const takeHeldCard = (holdId: string, request: PaymentRequest): Promise<boolean> =>
-  attempt(payingOf(request), async () => {
+  attempt(attemptName(request), async () => {
     const { id: paymentId, ...tender } = tenderFor(readShownBill(request.billId), request);
     const round = unsentRound(request.billId);
     if (round) await dispatchAndWait(round);
@@ -96,7 +97,7 @@ export const takeHeldCard = (holdId: string, request: PaymentRequest): Promise<b
 
 /** Ends a sale with nothing to pay: a free reward, a comp, or a tab paid up and kept open. */
 export const closeSettled = (billId: string): Promise<boolean> =>
-  attempt(payingOf({ billId }), async () => {
+  attempt(attemptName({ billId }), async () => {
     await sendUnsent(billId);
     if (readBill(billId).status === "open") await dispatch({ type: "closeBill", billId });
     saleFinished();

@@ -1,13 +1,13 @@
 import { requirePayment } from "@tillhouse/core/bills/payments";
 import { canUndoAlone } from "@tillhouse/core/commands/approval";
 import { askApproval } from "@/components/access/askApproval";
+import { attempt } from "@/components/common/attempt";
 import { showToast } from "@/components/common/toast";
+import { readBill } from "@/hooks/useBill";
 import { CASH_WAIT_MS, dispatch, dispatchAndWait, newId, preview } from "@/sync/commands";
 import { readSession } from "@/sync/session";
 import { serverNow } from "@/sync/time";
-import { attempt } from "./attempt";
 import { paymentName, sayMoney } from "./paymentWords";
-import { readBill } from "./useBill";
 
 const MISTAP = "Tapped by mistake";
 

@@ -10,9 +10,9 @@ import {
 } from "@tillhouse/core/money/tendering";
 import { useState } from "react";
 import type { ViewStyle } from "react-native";
+import { useCardBlock } from "@/hooks/useHardware";
 import { takeCard, takeCash } from "./takeMoney";
 import { useDoubleTapGuard } from "./useDoubleTapGuard";
-import { useCardBlock } from "./useHardware";
 
 export type TenderMethod = "card" | "cash";
 

@@ -1,5 +1,5 @@
 import { range, sumBy } from "@tillhouse/core/collections";
-import { covers, dayOf, paidMinutes } from "@tillhouse/core/rota/shifts";
+import { dayOf, includesDay, paidMinutes } from "@tillhouse/core/rota/shifts";
 import type { FlaggedShift, Leave, WeekForecast } from "@tillhouse/core/rota/types";
 import { addDays, formatDate, wallClock, type CalendarDate } from "@tillhouse/core/time/venueTime";
 import type { Staff } from "@tillhouse/core/venue/types";
@@ -35,7 +35,7 @@ function Cell({ person, date, shifts, leave, onOpen }: CellProps): ReactElement 
   const { timezone } = useVenue();
   const own = shifts.filter((shift) => dayOf(shift, timezone) === date);
   const away = leave.find(
-    (each) => each.staffId === person.id && each.status !== "declined" && covers(each, date),
+    (each) => each.staffId === person.id && each.status !== "declined" && includesDay(each, date),
   );
   const where = `${person.name}, ${formatDate(date, "dddd")}`;
   const open = (shift: FlaggedShift | null): void => onOpen?.({ shift, staffId: person.id, date });

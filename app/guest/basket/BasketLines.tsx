@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
+import { FigureRow } from "@/components/common/FigureRow";
 import { Column, Row } from "@/components/common/Flex";
 import { Stepper } from "@/components/common/Stepper";
 import { TextField } from "@/components/common/TextField";
@@ -91,16 +92,8 @@ export function BasketLines({ menu, basket, deliveryFee = 0 }: BasketLinesProps)
           <Line key={`${index} ${quoted.line.productId}`} quoted={quoted} basket={basket} />
         ))}
       </Column>
-      {deliveryFee > 0 && (
-        <Row spread>
-          <AppText>Delivery</AppText>
-          <Amount value={deliveryFee} />
-        </Row>
-      )}
-      <Row spread>
-        <AppText variant="heading">Total</AppText>
-        <Amount variant="heading" value={totalOf(quote) + deliveryFee} />
-      </Row>
+      {deliveryFee > 0 && <FigureRow label="Delivery" value={deliveryFee} />}
+      <FigureRow variant="heading" label="Total" value={totalOf(quote) + deliveryFee} />
     </Column>
   );
 }

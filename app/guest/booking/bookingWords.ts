@@ -1,11 +1,9 @@
 import { WEB_BOOKING } from "@tillhouse/core/bookings/slots";
 import { isUnpaid } from "@tillhouse/core/bookings/status";
 import type { BookingOffer, GuestBooking } from "@tillhouse/core/bookings/types";
-import type { Pence } from "@tillhouse/core/money/rounding";
 import { formatDate, type Instant, wallClock } from "@tillhouse/core/time/venueTime";
+import type { MoneyFormat } from "@/context/currency";
 import type { StatusCardProps } from "../StatusCard";
-
-type Money = (amount: Pence) => string;
 
 /** "Friday 10 July at 19:00" */
 export function whenOf(start: Instant, timezone: string): string {
@@ -23,7 +21,7 @@ export const LACKS: Record<NonNullable<BookingOffer["lack"]>, string> = {
 /** What the guest agrees to, and the button that agrees to it. */
 export function termsOf(
   { guarantee, amount }: BookingOffer,
-  money: Money,
+  money: MoneyFormat,
 ): { terms: string; action: string } {
   const sum = money(amount);
   if (guarantee === "deposit") {
@@ -92,7 +90,7 @@ const HOLDS: Partial<Record<NonNullable<GuestBooking["holdStatus"]>, string>> = 
   lapsed: "has lapsed, and nothing was charged",
 };
 
-export function moneyFacts(booking: GuestBooking, money: Money): [string, string][] {
+export function moneyFacts(booking: GuestBooking, money: MoneyFormat): [string, string][] {
   const deposit = DEPOSITS[booking.depositState];
   const hold = booking.holdStatus && HOLDS[booking.holdStatus];
   const facts: [string, string][] = [];

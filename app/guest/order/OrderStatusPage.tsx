@@ -6,6 +6,7 @@ import { ActionButton } from "@/components/common/ActionButton";
 import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
+import { FigureRow } from "@/components/common/FigureRow";
 import { Column, Row } from "@/components/common/Flex";
 import { Notice } from "@/components/common/Notice";
 import { Titles } from "@/components/common/Titles";
@@ -67,12 +68,7 @@ function Items({ order }: { order: GuestOrder }): ReactElement {
         <AppText variant="strong">Total</AppText>
         <Amount variant="strong" value={order.total} />
       </Row>
-      {order.refunded > 0 && (
-        <Row spread>
-          <AppText>Refunded</AppText>
-          <Amount value={order.refunded} />
-        </Row>
-      )}
+      {order.refunded > 0 && <FigureRow label="Refunded" value={order.refunded} />}
     </Card>
   );
 }

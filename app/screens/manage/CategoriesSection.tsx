@@ -4,11 +4,11 @@ import type { Category } from "@tillhouse/core/menu/types";
 import type { ReactElement } from "react";
 import { saveTo } from "@/api/resources";
 import { RecordForm } from "@/components/form/RecordForm";
-import { RETIRED } from "@/components/menu/retiredPill";
 import { ReorderButtons } from "@/components/menu/MoveButtons";
 import { useCategories, useProducts } from "@/components/menu/useMenuRecords";
 import { RecordList } from "@/components/office/RecordList";
 import { RetireButton } from "@/components/office/RetireButton";
+import { RETIRED } from "@/components/office/retired";
 import type { ManageSection } from "@/components/office/sections";
 
 function CategoryList(): ReactElement {

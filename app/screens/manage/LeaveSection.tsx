@@ -8,7 +8,8 @@ import { FormPanel } from "@/components/form/FormPanel";
 import { RecordForm } from "@/components/form/RecordForm";
 import { RecordList } from "@/components/office/RecordList";
 import type { ManageSection } from "@/components/office/sections";
-import { useManagesRota, useTeam } from "@/components/rota/useTeam";
+import { useTeam } from "@/components/rota/useTeam";
+import { useMay } from "@/hooks/useMay";
 import { useCopy, useVenue } from "@/sync/copy";
 import { useSession } from "@/sync/session";
 import { serverNow } from "@/sync/time";
@@ -29,7 +30,7 @@ type LeaveValues = Pick<Leave, "note" | "status"> &
 
 function LeaveForm({ request }: { request: Leave | null }): ReactElement {
   const { user } = useSession();
-  const manages = useManagesRota();
+  const manages = useMay("backOffice");
   const team = useTeam(request ? [request.staffId] : []);
   if (request && !manages) {
     return (

@@ -4,11 +4,11 @@ import type { ModifierGroup } from "@tillhouse/core/menu/types";
 import type { ReactElement } from "react";
 import { saveTo } from "@/api/resources";
 import { RecordForm } from "@/components/form/RecordForm";
-import { RETIRED } from "@/components/menu/retiredPill";
 import { BLANK_OPTION, OptionsInput, type TypedOption } from "@/components/menu/OptionsInput";
 import { useProducts } from "@/components/menu/useMenuRecords";
 import { RecordList } from "@/components/office/RecordList";
 import { RetireButton } from "@/components/office/RetireButton";
+import { byNameRetiredLast, RETIRED } from "@/components/office/retired";
 import type { ManageSection } from "@/components/office/sections";
 import { useCopy } from "@/sync/copy";
 
@@ -84,9 +84,7 @@ function GroupList(): ReactElement {
     <RecordList<ModifierGroup>
       title="Modifiers"
       subtitle="Sizes, choices and extras. Add them to a product under Products."
-      source={Object.values(groups).sort(
-        (a, b) => +b.active - +a.active || a.name.localeCompare(b.name),
-      )}
+      source={Object.values(groups).sort(byNameRetiredLast)}
       search="Group or option"
       addLabel="New group"
       empty={{

@@ -4,6 +4,7 @@ import { toInstant } from "@tillhouse/core/time/venueTime";
 import type { ReactElement } from "react";
 import { PromotionForm, useSentence } from "@/components/menu/PromotionForm";
 import { RecordList } from "@/components/office/RecordList";
+import { byNameRetiredLast } from "@/components/office/retired";
 import type { ManageSection } from "@/components/office/sections";
 import { useCopy, useVenue } from "@/sync/copy";
 import { useNow } from "@/sync/time";
@@ -12,9 +13,7 @@ function PromotionList(): ReactElement {
   const sentence = useSentence();
   const { timezone } = useVenue();
   const now = toInstant(useNow(30_000));
-  const promotions = Object.values(useCopy((copy) => copy.promotion)).sort(
-    (a, b) => +b.active - +a.active || a.name.localeCompare(b.name),
-  );
+  const promotions = Object.values(useCopy((copy) => copy.promotion)).sort(byNameRetiredLast);
   const running = new Set(runningPromotions(promotions, now, timezone).map(({ id }) => id));
   return (
     <RecordList<Promotion>

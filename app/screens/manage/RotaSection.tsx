@@ -14,9 +14,9 @@ import { SectionPage } from "@/components/office/SectionPage";
 import type { ManageSection } from "@/components/office/sections";
 import { sayHours, sayPercent } from "@/components/rota/rotaWords";
 import { ShiftForm, type ShiftSlot } from "@/components/rota/ShiftForm";
-import { useManagesRota } from "@/components/rota/useTeam";
 import { WeekGrid } from "@/components/rota/WeekGrid";
 import { useMoney } from "@/context/currency";
+import { useMay } from "@/hooks/useMay";
 import { useVenue } from "@/sync/copy";
 import { serverNow } from "@/sync/time";
 
@@ -46,7 +46,7 @@ function WeekSummary({ forecast }: { forecast: WeekForecast }): ReactElement {
 
 function Rota(): ReactElement {
   const venue = useVenue();
-  const manages = useManagesRota();
+  const manages = useMay("backOffice");
   const [monday, setMonday] = useState(() => mondayOf(businessDate(serverNow(), venue)));
   const [slot, setSlot] = useState<ShiftSlot | null>(null);
   const week = { from: monday, to: addDays(monday, 6) };

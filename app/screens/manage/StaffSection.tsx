@@ -10,6 +10,7 @@ import { RecordForm } from "@/components/form/RecordForm";
 import { PasswordGate } from "@/components/office/PasswordGate";
 import { RecordList } from "@/components/office/RecordList";
 import { RetireButton } from "@/components/office/RetireButton";
+import { byNameRetiredLast, RETIRED } from "@/components/office/retired";
 import type { ManageSection } from "@/components/office/sections";
 import { ROLE_DUTIES, ROLE_NAMES } from "@/components/settings/roleWords";
 import { useMoney } from "@/context/currency";
@@ -105,9 +106,7 @@ function StaffForm({ person }: { person: Staff | null }): ReactElement {
 function StaffList(): ReactElement {
   const money = useMoney();
   const staff = usePagedList<Staff>("/staff?retired=true", { all: true });
-  const people = staff.data
-    ?.slice()
-    .sort((a, b) => +b.active - +a.active || a.name.localeCompare(b.name));
+  const people = staff.data?.slice().sort(byNameRetiredLast);
   return (
     <RecordList<Staff>
       title="Staff"
@@ -125,7 +124,7 @@ function StaffList(): ReactElement {
         pills: [
           active
             ? { label: ROLE_NAMES[role], tone: atLeast(role, "manager") ? "accent" : "neutral" }
-            : { label: "Retired", tone: "warning" },
+            : RETIRED,
         ],
       })}
       editor={(person) => <StaffForm person={person} />}

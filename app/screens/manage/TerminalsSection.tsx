@@ -1,9 +1,9 @@
 import type { TerminalSettings } from "@tillhouse/core/hardware/types";
 import type { ReactElement } from "react";
 import { saveTo } from "@/api/resources";
-import { ADDRESS_INPUT, usagePills, useDeviceChoices } from "@/components/equipment/devices";
+import { usagePills, useDeviceChoices } from "@/components/equipment/devices";
 import { TestButton } from "@/components/equipment/TestButton";
-import { NEW_PASSWORD_INPUT } from "@/components/form/commonFields";
+import { ADDRESS_INPUT, NEW_PASSWORD_INPUT } from "@/components/form/commonFields";
 import { RecordForm } from "@/components/form/RecordForm";
 import { RecordList } from "@/components/office/RecordList";
 import { RetireButton } from "@/components/office/RetireButton";

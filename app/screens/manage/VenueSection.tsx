@@ -6,7 +6,7 @@ import { api } from "@/api/client";
 import { changedFields, written, type SaveContext } from "@/api/resources";
 import { AppText } from "@/components/common/AppText";
 import { QrCode } from "@/components/common/QrCode";
-import { CURRENCY_CHOICES, timeZoneChoices } from "@/components/form/commonFields";
+import { ADDRESS_INPUT, CURRENCY_CHOICES, timeZoneChoices } from "@/components/form/commonFields";
 import { FormPanel } from "@/components/form/FormPanel";
 import { RecordForm } from "@/components/form/RecordForm";
 import { askForOwnerAccess } from "@/components/office/PasswordGate";
@@ -64,9 +64,7 @@ function PublicAddress({ editable }: { editable: boolean }): ReactElement {
           label: "Public address",
           hint: "One that guests’ phones can reach. Leave it empty to use this device’s.",
           input: {
-            inputMode: "url",
-            autoCapitalize: "none",
-            autoCorrect: false,
+            ...ADDRESS_INPUT,
             placeholder: "https://",
           },
         },

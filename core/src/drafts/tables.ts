@@ -1,8 +1,6 @@
 import type { Bill } from "../bills/types";
-import { cachedPerObject } from "../collections";
+import { type ById, cachedPerObject } from "../collections";
 import type { Table } from "../venue/types";
-
-type ById<T> = Readonly<Record<string, T>>;
 
 const openedMs = cachedPerObject((bill: Bill) => Date.parse(bill.openedAt));
 

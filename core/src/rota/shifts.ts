@@ -35,7 +35,7 @@ export const paidMinutes = (shift: Shift): number => minutesOf(shift) - shift.br
 /** An overnight shift belongs to the day on which it starts. */
 export const dayOf = (shift: Span, zone: string): CalendarDate => wallClock(shift.start, zone).date;
 
-export const covers = ({ from, to }: Leave, date: CalendarDate): boolean =>
+export const includesDay = ({ from, to }: Leave, date: CalendarDate): boolean =>
   from <= date && date <= to;
 
 export const fallsOnLeave = (shift: Shift, leave: readonly Leave[], zone: string): boolean =>
@@ -43,5 +43,5 @@ export const fallsOnLeave = (shift: Shift, leave: readonly Leave[], zone: string
     (each) =>
       each.status === "approved" &&
       each.staffId === shift.staffId &&
-      covers(each, dayOf(shift, zone)),
+      includesDay(each, dayOf(shift, zone)),
   );

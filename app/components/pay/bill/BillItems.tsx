@@ -7,11 +7,11 @@ import { View } from "react-native";
 import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
+import { FigureRow } from "@/components/common/FigureRow";
 import { Glyph } from "@/components/common/Glyph";
 import { ListRow } from "@/components/common/ListRow";
 import { Pill } from "@/components/common/Pill";
 import { Stepper } from "@/components/common/Stepper";
-import { FigureRow } from "../FigureRow";
 import { billStatus } from "./billStatus";
 import { useStyles } from "./BillItems.styles";
 

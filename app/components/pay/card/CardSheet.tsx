@@ -6,10 +6,10 @@ import { ActionButton } from "@/components/common/ActionButton";
 import { Row } from "@/components/common/Flex";
 import { Sheet } from "@/components/common/Sheet";
 import { useMoney } from "@/context/currency";
+import { useBill } from "@/hooks/useBill";
 import { CASH_WAIT_MS, dispatchAndWait } from "@/sync/commands";
 import { partPaidBy, payerName } from "../paymentWords";
 import { useDoubleTapGuard } from "../useDoubleTapGuard";
-import { useBill } from "../useBill";
 import { CardFace } from "./CardFace";
 import { MachineAnswer, type Answer } from "./MachineAnswer";
 import { TerminalWait } from "./TerminalWait";
@@ -20,8 +20,8 @@ interface CardSheetProps {
   billId: string;
   paymentId: string;
   /** A quick terminal may have approved less before this is first drawn. */
-asked: Pence;
-canRetry: boolean;
+  asked: Pence;
+  canRetry: boolean;
   onEnd: (ending: CardEnding) => void;
 }
 
@@ -46,13 +46,15 @@ function endingOf(
 
 export function CardSheet({
   billId,
-  paymentId, asked, canRetry,
+  paymentId,
+  asked,
+  canRetry,
   onEnd,
 }: CardSheetProps): ReactElement | null {
   const money = useMoney();
   const bill = useBill(billId);
   const payment = bill?.payments.find(({ id }) => id === paymentId);
-  
+
   const [aborted, setAborted] = useState(false);
   const guard = useDoubleTapGuard();
   const ending = endingOf(payment, asked, aborted);

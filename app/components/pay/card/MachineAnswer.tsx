@@ -1,10 +1,10 @@
 import type { Pence } from "@tillhouse/core/money/rounding";
 import { useId, useState, type ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
+import { attempt } from "@/components/common/attempt";
 import { Row } from "@/components/common/Flex";
 import { MoneyField } from "@/components/common/MoneyField";
 import { useMoney } from "@/context/currency";
-import { attempt } from "../attempt";
 import { useDoubleTapGuard } from "../useDoubleTapGuard";
 import { CardFace } from "./CardFace";
 

@@ -1,8 +1,8 @@
 import type { Bill, Payment } from "@tillhouse/core/bills/types";
 import { askApproval } from "@/components/access/askApproval";
+import { attempt } from "@/components/common/attempt";
 import { showToast } from "@/components/common/toast";
 import { dispatchAndWait, newId } from "@/sync/commands";
-import { attempt } from "../attempt";
 import { sayMoney } from "../paymentWords";
 
 export const otherMethod = ({ method }: Payment): string => (method === "cash" ? "card" : "cash");

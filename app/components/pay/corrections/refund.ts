@@ -4,11 +4,11 @@ import type { Bill, Refund } from "@tillhouse/core/bills/types";
 import { groupBy, sumBy } from "@tillhouse/core/collections";
 import type { BillActionOf } from "@tillhouse/core/commands/types";
 import { askApproval } from "@/components/access/askApproval";
+import { attempt } from "@/components/common/attempt";
 import { showToast } from "@/components/common/toast";
+import { readBill } from "@/hooks/useBill";
 import { dispatchAndWait, newId, preview } from "@/sync/commands";
-import { attempt } from "../attempt";
 import { sayMoney } from "../paymentWords";
-import { readBill } from "../useBill";
 
 type RefundAction = BillActionOf<"refund">;
 export type RefundRequest = Pick<RefundAction, "amount" | "lines" | "restock" | "paymentId">;

@@ -1,10 +1,10 @@
 import { billTitle } from "@tillhouse/core/commands/workbench";
 import { askApproval } from "@/components/access/askApproval";
+import { attempt } from "@/components/common/attempt";
 import { showToast } from "@/components/common/toast";
+import { readBill } from "@/hooks/useBill";
 import { dispatch, preview } from "@/sync/commands";
-import { attempt } from "../attempt";
 import { sayMoney } from "../paymentWords";
-import { readBill } from "../useBill";
 
 export const writeOffBill = (billId: string): Promise<boolean> =>
   attempt(`write off ${billId}`, async () => {

@@ -6,13 +6,13 @@ import { api } from "@/api/client";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { askToConfirm } from "@/components/common/askToConfirm";
+import { attempt } from "@/components/common/attempt";
 import { Column, Row } from "@/components/common/Flex";
 import { useMoney } from "@/context/currency";
+import { useCardBlock } from "@/hooks/useHardware";
 import { refreshCopy } from "@/sync/copy";
-import { attempt } from "../attempt";
 import { takeHeldCard, type PaymentRequest } from "../takeMoney";
 import { useDoubleTapGuard } from "../useDoubleTapGuard";
-import { useCardBlock } from "../useHardware";
 import { useStyles } from "./HeldCard.styles";
 
 interface HeldCardProps extends Pick<PaymentRequest, "part" | "tip" | "keepOpen"> {

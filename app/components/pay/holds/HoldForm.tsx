@@ -4,14 +4,14 @@ import { useState, type ReactElement } from "react";
 import { api } from "@/api/client";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
+import { attempt } from "@/components/common/attempt";
 import { ChipRow } from "@/components/common/ChipRow";
 import { MoneyField } from "@/components/common/MoneyField";
 import { TextField } from "@/components/common/TextField";
 import { useCurrency, useMoney } from "@/context/currency";
+import { useCardBlock, useHardware } from "@/hooks/useHardware";
 import { newId } from "@/sync/commands";
 import { refreshCopy } from "@/sync/copy";
-import { attempt } from "../attempt";
-import { useCardBlock, useHardware } from "../useHardware";
 
 const USUAL_HOLDS: Pence[] = [2000, 5000, 10_000, 20_000];
 

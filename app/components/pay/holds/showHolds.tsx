@@ -5,9 +5,9 @@ import { present } from "@/components/common/layers";
 import { Notice } from "@/components/common/Notice";
 import { Sheet } from "@/components/common/Sheet";
 import { useMoney } from "@/context/currency";
+import { useBill } from "@/hooks/useBill";
+import { useCardBlock } from "@/hooks/useHardware";
 import { TerminalWait } from "../card/TerminalWait";
-import { useBill } from "../useBill";
-import { useCardBlock } from "../useHardware";
 import { HeldCard } from "./HeldCard";
 import { HoldForm } from "./HoldForm";
 

@@ -5,9 +5,9 @@ import { balanceInWords } from "@tillhouse/core/loyalty/wording";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
+import { attempt } from "@/components/common/attempt";
 import { Column, Row } from "@/components/common/Flex";
 import { Glyph } from "@/components/common/Glyph";
-import { attempt } from "../attempt";
 
 import { CustomerFinder } from "./CustomerFinder";
 import { setPayer, usePayerId } from "./payer";

@@ -7,6 +7,7 @@ import { defaultChoices, type ModifierChoice } from "@tillhouse/core/menu/modifi
 import { groupsOf, ringLine } from "@tillhouse/core/menu/ringLine";
 import type { Product } from "@tillhouse/core/menu/types";
 import { toInstant } from "@tillhouse/core/time/venueTime";
+import { attempt } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
 import { showToast } from "@/components/common/toast";
 import { sendUnsent } from "@/components/till/pad/sending";
@@ -14,7 +15,6 @@ import { ModifierPrompt, type PromptAnswer } from "@/components/till/prompts/Mod
 import { dispatchAndWait, newId, newOpening } from "@/sync/commands";
 import { readMenu } from "@/sync/copy";
 import { serverNow } from "@/sync/time";
-import { attempt } from "../attempt";
 import { readShownBill } from "../sale";
 import { refreshCustomer } from "./useCustomer";
 

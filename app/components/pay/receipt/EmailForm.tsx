@@ -8,9 +8,9 @@ import { Notice } from "@/components/common/Notice";
 import { TextField } from "@/components/common/TextField";
 import { showToast } from "@/components/common/toast";
 import { useAttempt } from "@/hooks/useAttempt";
+import { useHardware } from "@/hooks/useHardware";
 import { useOnline } from "@/sync/connection";
 import { useCustomer } from "../loyalty/useCustomer";
-import { useHardware } from "../useHardware";
 
 interface EmailFormProps {
   bill: Bill;

@@ -11,11 +11,11 @@ import { Pill } from "@/components/common/Pill";
 import { QrCode } from "@/components/common/QrCode";
 import { Sheet } from "@/components/common/Sheet";
 import { useMoney } from "@/context/currency";
+import { useBill } from "@/hooks/useBill";
 
 import { useOnline } from "@/sync/connection";
 import { useVenue } from "@/sync/copy";
 import { useSession } from "@/sync/session";
-import { useBill } from "../useBill";
 import { EmailForm } from "./EmailForm";
 import { InvoiceForm } from "./InvoiceForm";
 import { printBill } from "./printBill";

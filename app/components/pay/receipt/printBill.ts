@@ -2,16 +2,16 @@ import type { Bill } from "@tillhouse/core/bills/types";
 import { receiptsHtml } from "@tillhouse/core/receipts/receiptHtml";
 import { receiptOf } from "@tillhouse/core/receipts/receiptOf";
 import { api } from "@/api/client";
+import { attempt } from "@/components/common/attempt";
 import { showToast } from "@/components/common/toast";
 import { sendUnsent } from "@/components/till/pad/sending";
+import { readBill } from "@/hooks/useBill";
+import { readHardware } from "@/hooks/useHardware";
 import { printPage } from "@/platform/printing";
 import { CASH_WAIT_MS, dispatch, dispatchAndWait } from "@/sync/commands";
 import { readConnection } from "@/sync/connection";
 import { readVenue } from "@/sync/copy";
 import { readPreference, writePreference } from "@/sync/preferences";
-import { attempt } from "../attempt";
-import { readBill } from "../useBill";
-import { readHardware } from "../useHardware";
 
 type PartNumber = number | undefined;
 

@@ -6,8 +6,8 @@ import {
 } from "@tillhouse/core/menu/allergens";
 import { useState, type ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
+import { ChoiceGrid } from "@/components/common/ChoiceGrid";
 import { Sheet } from "@/components/common/Sheet";
-import { ChoiceGrid } from "../prompts/ChoiceGrid";
 import { useMenuView } from "./menuView";
 
 const avoid = (avoided: Allergen[]): void => useMenuView.setState({ avoided });

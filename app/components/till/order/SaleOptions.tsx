@@ -4,20 +4,20 @@ import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { askToConfirm } from "@/components/common/askToConfirm";
 import { AppText } from "@/components/common/AppText";
+import { orToast } from "@/components/common/attempt";
+import { ChoiceGrid } from "@/components/common/ChoiceGrid";
 import { Row } from "@/components/common/Flex";
 import type { GlyphName } from "@/components/common/Glyph";
 import { Sheet } from "@/components/common/Sheet";
 import { Stepper } from "@/components/common/Stepper";
 import { openDrawer } from "@/components/pay/openDrawer";
-import { useHardware } from "@/components/pay/useHardware";
 import { TabActions } from "@/components/tabs/TabActions";
+import { useHardware } from "@/hooks/useHardware";
 import { useVenue } from "@/sync/copy";
 import { editDraft, ensureOpened, takeBack } from "../pad/sending";
 import type { Sale } from "../pad/useSale";
-import { ChoiceGrid } from "../prompts/ChoiceGrid";
 import { askDiscount, comp } from "../ringing/corrections";
 import { clearUnsent, setTakeaway } from "../ringing/editLines";
-import { orToast } from "../ringing/orToast";
 import { setService } from "../ringing/saleActions";
 
 interface SaleOptionsProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
+import { orToast } from "@/components/common/attempt";
 import { showToast } from "@/components/common/toast";
 import { useLayout } from "@/hooks/useLayout";
 import { readConnection } from "@/sync/connection";
 import { leaveSale } from "../pad/switching";
-import { orToast } from "../ringing/orToast";
 import { sendRound } from "../ringing/saleActions";
 import { useStyles } from "./Order.styles";
 

@@ -5,8 +5,8 @@ import type { LineChange } from "@tillhouse/core/drafts/lines";
 import { LIMITS } from "@tillhouse/core/limits";
 import { useState, type ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
+import { ChoiceGrid } from "@/components/common/ChoiceGrid";
 import { Sheet } from "@/components/common/Sheet";
-import { ChoiceGrid } from "./ChoiceGrid";
 import { UnitScope } from "./UnitScope";
 
 const USUAL_GUESTS = 8;

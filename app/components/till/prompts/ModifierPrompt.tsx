@@ -17,11 +17,11 @@ import type { Pence } from "@tillhouse/core/money/rounding";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
+import { ChoiceGrid } from "@/components/common/ChoiceGrid";
 import { Column, Row } from "@/components/common/Flex";
 import { Sheet } from "@/components/common/Sheet";
 import { useMoney } from "@/context/currency";
 import { AllergenPills } from "./AllergenPills";
-import { ChoiceGrid } from "./ChoiceGrid";
 import { flagged, OptionButton } from "./OptionButton";
 
 /** The little that the prompt needs of a product, which a guest's menu has too. */

@@ -4,6 +4,7 @@ import type { BillActionOf } from "@tillhouse/core/commands/types";
 import { billAfter, saleTitle } from "@tillhouse/core/drafts/sale";
 import { formatMoney } from "@tillhouse/core/money/format";
 import { askApproval } from "@/components/access/askApproval";
+import { orToast } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
 import { dispatch } from "@/sync/commands";
 import { readVenue } from "@/sync/copy";
@@ -11,7 +12,6 @@ import { ensureOpened, sendUnsent } from "../pad/sending";
 import { readSale } from "../pad/useSale";
 import { DiscountSheet, type DiscountChoice } from "../prompts/DiscountSheet";
 import { VoidCountSheet } from "../prompts/VoidCountSheet";
-import { orToast } from "./orToast";
 import { selectLine } from "./selection";
 
 const VOID_REASONS = ["Rung by mistake", "Guest changed their mind", "Sent back", "Not available"];

@@ -9,6 +9,7 @@ import {
 } from "@tillhouse/core/drafts/lines";
 import { groupsOf } from "@tillhouse/core/menu/ringLine";
 import type { Course } from "@tillhouse/core/menu/types";
+import { orToast } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
 import { showToast } from "@/components/common/toast";
 import { dispatch, newId } from "@/sync/commands";
@@ -19,7 +20,6 @@ import { readActiveBillId, readSale } from "../pad/useSale";
 import { GuestSheet } from "../prompts/GuestSheet";
 import { ModifierPrompt, type PromptAnswer } from "../prompts/ModifierPrompt";
 import { NoteSheet } from "../prompts/NoteSheet";
-import { orToast } from "./orToast";
 import { ringAnother } from "./ring";
 import { selectLine, useSelection } from "./selection";
 

@@ -8,6 +8,7 @@ import type { Offer, Product } from "@tillhouse/core/menu/types";
 import type { Pence } from "@tillhouse/core/money/rounding";
 import { offersOn, runningPromotions } from "@tillhouse/core/pricing/schedule";
 import { toInstant } from "@tillhouse/core/time/venueTime";
+import { orToast } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
 import { messageOf } from "@/components/common/messageOf";
 import { showToast } from "@/components/common/toast";
@@ -19,7 +20,6 @@ import { draftOf, editDraft } from "../pad/sending";
 import { readActiveBillId, readSale } from "../pad/useSale";
 import { ModifierPrompt, type PromptAnswer } from "../prompts/ModifierPrompt";
 import { OpenPriceSheet } from "../prompts/OpenPriceSheet";
-import { orToast } from "./orToast";
 import { selectLine } from "./selection";
 
 /** Adds to the sale that the till is on, at the price in force now. */

@@ -1,6 +1,7 @@
 import { withDraft } from "@tillhouse/core/drafts/pad";
 import { saleTitle, tableName } from "@tillhouse/core/drafts/sale";
 import { saleFinished } from "@/components/access/autoLock";
+import { orToast } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
 import { dispatch } from "@/sync/commands";
 import { readBooks } from "@/sync/copy";
@@ -9,7 +10,6 @@ import { editPad } from "../pad/store";
 import { showSale, showTable, startTab } from "../pad/switching";
 import { readActiveBillId, readSale, type Sale } from "../pad/useSale";
 import { TabPicker, type TabChoice } from "../tables/TabPicker";
-import { orToast } from "./orToast";
 import { selectLine } from "./selection";
 
 /** Resolves to what to tell staff, once the round is safely stored. */

@@ -1,8 +1,8 @@
 import { tablesInOrder } from "@tillhouse/core/drafts/tables";
 import type { Table } from "@tillhouse/core/venue/types";
 import type { ReactElement } from "react";
+import { ChoiceGrid } from "@/components/common/ChoiceGrid";
 import { useCopy } from "@/sync/copy";
-import { ChoiceGrid } from "../prompts/ChoiceGrid";
 import { LiveTable } from "./LiveTable";
 
 interface TableGridProps {

@@ -1,3 +1,4 @@
+import { billIn } from "@tillhouse/core/bills/merges";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { currentBill } from "@tillhouse/core/commands/apply";
 import { notFound } from "@tillhouse/core/refusal";
@@ -5,7 +6,7 @@ import { readBooks, useCopy } from "@/sync/copy";
 
 /** The bill as it was sent, following merges. */
 export const useBill = (billId: string): Bill | undefined =>
-  useCopy((copy) => currentBill({ bill: (id) => copy.bill[id] }, billId));
+  useCopy((copy) => billIn(copy.bill, billId));
 
 export function readBill(billId: string): Bill {
   const bill = currentBill(readBooks(), billId);

@@ -1,8 +1,8 @@
 import type { Pence } from "@tillhouse/core/money/rounding";
 import type { ReactElement } from "react";
-import { Amount } from "@/components/common/Amount";
-import { AppText, type AppTextProps } from "@/components/common/AppText";
-import { Row } from "@/components/common/Flex";
+import { Amount } from "./Amount";
+import { AppText, type AppTextProps } from "./AppText";
+import { Row } from "./Flex";
 
 interface FigureRowProps extends Pick<AppTextProps, "variant" | "tone"> {
   label: string;

@@ -1,4 +1,4 @@
-import { showFailure } from "@/components/common/toast";
+import { showFailure } from "./toast";
 
 const running = new Set<string>();
 
@@ -18,3 +18,14 @@ export async function attempt(name: string, work: () => Promise<boolean | void>)
     running.delete(name);
   }
 }
+
+/** Turns an action into a button's handler: it starts at once, and a refusal becomes a toast. */
+export const orToast =
+  <Args extends unknown[]>(action: (...args: Args) => unknown) =>
+  async (...args: Args): Promise<void> => {
+    try {
+      await action(...args);
+    } catch (error) {
+      showFailure(error);
+    }
+  };

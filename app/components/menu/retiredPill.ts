@@ -1,3 +1,0 @@
-import type { PillProps } from "@/components/common/Pill";
-
-export const RETIRED: PillProps = { label: "Retired", tone: "warning" };
