@@ -1,18 +1,19 @@
-import type { Page } from "@playwright/test";
 import { deviceOptions, SIZES } from "./support/browser";
+import { navTab } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
 import { SETUP_CODE } from "./support/serverProcess";
 import { signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
-import { button, lineButton, pickTable, ring, send, sentLine, totals } from "./support/till";
-
-const tab = (page: Page, name: string) => page.getByRole("tab", { name });
-
-async function handOver(page: Page, pin: string) {
-  await button(page, /^Lock/).click();
-  await expect(page.getByText("Enter your PIN")).toBeVisible();
-  await page.keyboard.type(pin);
-}
+import {
+  button,
+  handOver,
+  lineButton,
+  pickTable,
+  ring,
+  send,
+  sentLine,
+  totals,
+} from "./support/till";
 
 test("a new owner sets up a venue from the link, and is told what is wrong on the way", async ({
   page,
@@ -48,7 +49,7 @@ test("a new owner sets up a venue from the link, and is told what is wrong on th
   const { venue } = await (await reply).json();
   expect(venue).toMatchObject({ name: "The Red Lion", vatRate: 12.5, trial: true });
   expect(venue.openingHours).toHaveLength(6);
-  await expect(tab(page, "Till")).toHaveAttribute("aria-selected", "true");
+  await expect(navTab(page, "Till")).toHaveAttribute("aria-selected", "true");
   await expect(page).toHaveURL("/");
   await expect(page.getByText("Trial", { exact: true })).toBeVisible();
   await page.goto("/manage/tables");
@@ -94,7 +95,7 @@ test("a locked till takes each person's PIN, and shows them only their own work"
   await expect(page.getByRole("heading", { name: "This device" })).toBeVisible();
   await expect(button(page, "Staff")).toHaveCount(0);
 
-  await tab(page, "Till").click();
+  await navTab(page, "Till").click();
   await handOver(page, "2222");
   await expect(page).toHaveURL("/kitchen");
   await expect(page.getByRole("navigation", { name: "Main" }).getByRole("tab")).toHaveCount(2);
@@ -105,9 +106,9 @@ test("a device locks itself when it is left alone", async ({ page, venue }) => {
   await signIn(page, venue.owner, "/manage/this-device");
   await page.getByLabel("Lock when idle").selectOption("After 30 seconds");
   await page.clock.fastForward(20_000);
-  await tab(page, "Till").click();
+  await navTab(page, "Till").click();
   await page.clock.fastForward(20_000);
-  await expect(tab(page, "Till")).toBeVisible();
+  await expect(navTab(page, "Till")).toBeVisible();
   await page.clock.fastForward(11_000);
   await expect(page.getByText("Enter your PIN")).toBeVisible();
 
@@ -118,12 +119,12 @@ test("a device locks itself when it is left alone", async ({ page, venue }) => {
 
 test("every screen has an address, and Back retraces the way", async ({ till }) => {
   const way = [
-    [tab(till, "Tabs"), "/tabs"],
-    [tab(till, "Till"), "/"],
-    [tab(till, "Manage"), "/manage"],
+    [navTab(till, "Tabs"), "/tabs"],
+    [navTab(till, "Till"), "/"],
+    [navTab(till, "Manage"), "/manage"],
     [button(till, "Audit log"), "/manage/audit"],
     [button(till, "This device"), "/manage/this-device"],
-    [tab(till, "Tabs"), "/tabs"],
+    [navTab(till, "Tabs"), "/tabs"],
   ] as const;
   for (const [control, address] of way) {
     await control.click();
@@ -137,7 +138,7 @@ test("every screen has an address, and Back retraces the way", async ({ till }) 
   await expect(till.getByRole("heading", { name: "Audit log" })).toBeVisible();
 
   await till.goto("/no/such/page");
-  await expect(tab(till, "Till")).toHaveAttribute("aria-selected", "true");
+  await expect(navTab(till, "Till")).toHaveAttribute("aria-selected", "true");
 });
 
 test.describe("in service", () => {
@@ -146,15 +147,15 @@ test.describe("in service", () => {
   test("a till set to lock after each sale keeps the change in view, and Back skips the sale", async ({
     till,
   }) => {
-    await tab(till, "Manage").click();
+    await navTab(till, "Manage").click();
     await button(till, "This device").click();
     await till.getByRole("switch", { name: "Lock after each sale" }).click();
     await screenshots(till, "switch");
-    await tab(till, "Till").click();
+    await navTab(till, "Till").click();
     await ring(till, "Cola");
     await button(till, /^Pay/).click();
     await expect(till).toHaveURL(/\/pay\//);
-    await expect(tab(till, "Till")).toHaveAttribute("aria-selected", "true");
+    await expect(navTab(till, "Till")).toHaveAttribute("aria-selected", "true");
     await till.getByRole("radio", { name: "Cash" }).click();
     await till.keyboard.type("500");
     await button(till, /^Take/).click();
@@ -169,8 +170,8 @@ test.describe("in service", () => {
     await expect(till).toHaveURL("/manage/this-device");
 
     await till.setViewportSize(SIZES.phone);
-    await expect(tab(till, "More")).toBeVisible();
-    await tab(till, "Till").click();
+    await expect(navTab(till, "More")).toBeVisible();
+    await navTab(till, "Till").click();
     await expect(till.getByRole("heading", { name: "Pick a table" })).toBeVisible();
   });
 
@@ -206,7 +207,7 @@ test.describe("on a phone", () => {
   test.use({ ...deviceOptions("phone"), venueSettings: { trial: true } });
 
   test("More leads to the back office and the lock", async ({ till }) => {
-    await tab(till, "More").click();
+    await navTab(till, "More").click();
     await expect(button(till, "Staff")).toBeVisible();
     await expectAccessible(till);
     await screenshots(till, "more");

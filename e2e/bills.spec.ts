@@ -3,6 +3,7 @@ import type { Bill } from "@tillhouse/core/bills/types";
 import { startMailServer, startPrinter } from "../server/test/support/equipment";
 import type { Api } from "./support/api";
 import { deviceOptions } from "./support/browser";
+import { navTab } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
 import { approve, deviceIds, expectBill, expectTakings, keyIn, openTab } from "./support/paying";
 import { signIn } from "./support/signIn";
@@ -87,7 +88,7 @@ test("refunding one line takes six taps and the PIN", async ({ api, page, venue 
   const billId = await paidTab(api, "Birthday", DINNER);
   await signIn(page, venue.owner);
   const taps = await countTaps(page, async () => {
-    await page.getByRole("tab", { name: "Tabs" }).click();
+    await navTab(page, "Tabs").click();
     await page.getByRole("button", { name: /^Closed today/ }).click();
     await page.getByRole("button", { name: /^Birthday/ }).click();
     await page.getByRole("checkbox", { name: /Cola/ }).click();

@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
+import { group, navTab } from "./support/controls";
 import { NETWORK_ERRORS } from "./support/guard";
 import { expectAccessible, screenshots } from "./support/looks";
 import { cutNetwork } from "./support/outage";
+import { approve } from "./support/paying";
 import { expect, test } from "./support/test";
 import { button, sentLine, totals } from "./support/till";
 
@@ -11,7 +13,7 @@ test.use({ sampleMenu: true, startTime: "2026-07-10T17:10:00Z" });
 const at = (time: string): string => `2026-07-10T${time}:00+01:00`;
 const sheet = (page: Page, name: string) => page.getByRole("dialog", { name, exact: true });
 const bar = (page: Page, table: string, name: string) =>
-  page.getByRole("group", { name: table, exact: true }).getByRole("button", { name });
+  group(page, table).getByRole("button", { name });
 
 async function fillBooking(page: Page, name: string, time: string, table: string) {
   await button(page, "New booking").click();
@@ -24,7 +26,7 @@ async function fillBooking(page: Page, name: string, time: string, table: string
 
 test("acceptance 9: Booking clash @acceptance", async ({ api, guard, till }) => {
   guard.allow(/status of 409/);
-  await till.getByRole("tab", { name: "Bookings" }).click();
+  await navTab(till, "Bookings").click();
   await button(await fillBooking(till, "Priya Shah", "19:00", "4"), "Save booking").click();
   await expect(bar(till, "Table 4", "Priya Shah, 2 guests, 19:00–21:00")).toBeVisible();
 
@@ -49,13 +51,12 @@ test("acceptance 9: Booking clash @acceptance", async ({ api, guard, till }) => 
   await button(till, "Cancel booking").click();
   await button(till, "Cancel the booking").click();
   await button(till, "Refund the deposit").click();
-  await button(till, "Booking cancelled").click();
-  await till.keyboard.type("1234");
+  await approve(till, "Booking cancelled");
   await expect(sheet(till, "Tom Reed").getByText("£20.00 deposit refunded")).toBeVisible();
 });
 
 test("a booking with a deposit and a pre-order is seated onto its tab", async ({ api, till }) => {
-  await till.getByRole("tab", { name: "Bookings" }).click();
+  await navTab(till, "Bookings").click();
   const form = await fillBooking(till, "Grace Okafor", "18:30", "5");
   await form.getByLabel("Deposit").fill("10");
   await form.getByLabel("Card hold").fill("40");
@@ -107,10 +108,10 @@ test("the day shows as a timeline, a list and a map, offline too", async ({ api,
   await book("Lucas Silva", 2, "13:00", 120, ["7"], { status: "no_show" });
   await book("Hannah Berg", 2, "19:00", 120, ["7"], { start: "2026-07-24T18:00:00Z" });
 
-  await till.getByRole("tab", { name: "Tabs" }).click();
+  await navTab(till, "Tabs").click();
   await expect(till.getByRole("button", { name: /^Table 5, (?=.*Booked).*19:30/ })).toBeVisible();
   await screenshots(till, "tabs-booked");
-  await till.getByRole("tab", { name: "Bookings" }).click();
+  await navTab(till, "Bookings").click();
   await expect(till.getByText("Fri 10 Jul · 5 bookings · 26 guests")).toBeVisible();
   const [short, long] = await Promise.all([
     bar(till, "Table 3", "Jack").boundingBox(),

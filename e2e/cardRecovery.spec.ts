@@ -9,6 +9,7 @@ import {
   type TerminalSimulator,
 } from "../server/src/infrastructure/terminal/simulator";
 import { type Api, signUpVenue } from "./support/api";
+import { linkTerminal } from "./support/paying";
 import { ServerProcess } from "./support/serverProcess";
 
 let server: ServerProcess;
@@ -20,8 +21,7 @@ test.beforeEach(async () => {
   simulator = await startTerminalSimulator();
   server = await new ServerProcess().start();
   ({ api, id: venueId } = await signUpVenue(server.url, { trial: true }));
-  const deviceIds = (await api.list("/devices")).map(({ id }) => id);
-  await api.post("/terminals", { name: "Bar", url: simulator.url, deviceIds });
+  await linkTerminal(api, simulator.url);
 });
 
 test.afterEach(() => Promise.all([server.dispose(), simulator.close()]));

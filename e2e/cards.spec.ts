@@ -5,15 +5,9 @@ import {
   type TerminalSimulator,
 } from "../server/src/infrastructure/terminal/simulator";
 import type { Api } from "./support/api";
+import { group } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
-import {
-  approve,
-  expectBill,
-  expectTakings,
-  linkTerminal,
-  openTab,
-  region,
-} from "./support/paying";
+import { approve, expectBill, expectTakings, linkTerminal, openTab } from "./support/paying";
 import { signIn } from "./support/signIn";
 import { countTaps } from "./support/taps";
 import { expect, test as base } from "./support/test";
@@ -55,7 +49,7 @@ test("a declined counter sale keeps its lines from the kitchen, and a tip is rea
   await till.getByLabel("Total on the machine").fill("22");
   await screenshots(till, "pay-machine-tip");
   await button(till, "Approved").click();
-  await expect(region(till, "Last sale")).toContainText("£19.70 + £2.30 tip");
+  await expect(group(till, "Last sale")).toContainText("£19.70 + £2.30 tip");
   await expectTakings(api, { card: 2200 });
   expect(await tickets(api)).toMatchObject([
     { lines: [{ name: "Fish & Chips" }, { name: "Cola" }] },
@@ -92,7 +86,7 @@ test("a linked terminal approves, declines, is aborted and part-approves", async
   await ring(till, "Cola");
   const taps = await countTaps(till, async () => {
     await button(till, "Card").click();
-    await expect(region(till, "Last sale")).toContainText("Paid by card");
+    await expect(group(till, "Last sale")).toContainText("Paid by card");
   });
   expect(taps).toBe(1);
 
@@ -133,7 +127,7 @@ test("a manager records what a silent terminal shows", async ({ api, server, til
   await screenshots(till, "pay-unknown");
   await button(till, "Approved").click();
   await approve(till, "The terminal shows it");
-  await expect(region(till, "Last sale")).toContainText("Paid by card");
+  await expect(group(till, "Last sale")).toContainText("Paid by card");
   await expectTakings(api, { card: 320 });
 });
 

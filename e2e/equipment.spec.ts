@@ -1,5 +1,6 @@
 import { startTerminalSimulator } from "../server/src/infrastructure/terminal/simulator";
 import { startMailServer, startPrinter } from "../server/test/support/equipment";
+import { field } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
 import { expect, test } from "./support/test";
 
@@ -12,7 +13,7 @@ test("an owner sets up and tests a terminal, a printer and email", async ({ till
     startMailServer(),
   ]);
   const press = (name: string | RegExp) => till.getByRole("button", { name }).click();
-  const fill = (label: string, text: string) => till.getByLabel(label, { exact: true }).fill(text);
+  const fill = (label: string, text: string) => field(till, label).fill(text);
   guard.allow(/status of 422/);
 
   await till.goto("/manage/terminals");
@@ -55,7 +56,7 @@ test("an owner sets up and tests a terminal, a printer and email", async ({ till
   await press(/^Save/);
   await press("Send a test email");
   await expect(till.getByText(`A test email was sent to ${mail.settings.from}.`)).toBeVisible();
-  await expect(till.getByLabel("Password", { exact: true })).toHaveValue("");
+  await expect(field(till, "Password")).toHaveValue("");
   expect(mail.letters).toHaveLength(1);
   await expectAccessible(till);
   await screenshots(till, "email");

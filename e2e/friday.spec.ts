@@ -1,9 +1,10 @@
 import type { Page } from "@playwright/test";
-import { Api, type Person } from "./support/api";
+import { Api, credentials, hire } from "./support/api";
+import { group } from "./support/controls";
 import { NETWORK_ERRORS } from "./support/guard";
 import { screenshots } from "./support/looks";
 import { offlineBanner } from "./support/outage";
-import { approve, region } from "./support/paying";
+import { approve } from "./support/paying";
 import { SETUP_CODE } from "./support/serverProcess";
 import { expect, test } from "./support/test";
 import {
@@ -20,11 +21,6 @@ import {
 
 // Happy hour takes 20% off Pale Ale and Best Bitter until 19:00.
 test.use({ startTime: "2027-01-08T18:12:00Z" });
-
-const account = () => ({
-  email: `${crypto.randomUUID()}@example.test`,
-  password: "a long test password",
-});
 
 async function takeOrder(phone: Page, table: string, drinks: string[], mains: string[] = []) {
   await tableTile(phone, table).click();
@@ -43,7 +39,7 @@ test("a whole Friday, from set-up to Z-report, with the server dying in the midd
 }) => {
   test.slow();
   guard.allow(NETWORK_ERRORS);
-  const owner = account();
+  const owner = credentials();
   await test.step("set up the sample pub", async () => {
     await till.goto(`/setup?code=${SETUP_CODE}`);
     await till.getByLabel("Venue name").fill("The Test Arms");
@@ -58,13 +54,15 @@ test("a whole Friday, from set-up to Z-report, with the server dying in the midd
 
   const { token } = await new Api(server.url).post<{ token: string }>("/auth/login", owner);
   const api = new Api(server.url, token);
-  const hire = async (name: string, role: string, pin: string): Promise<Person> => {
-    const person = { name, pin, ...account() };
-    return { ...person, id: (await api.post("/staff", { ...person, role })).id };
-  };
-  const inside = await openDevice({ size: "phone", as: await hire("Inside", "staff", "2222") });
-  const garden = await openDevice({ size: "phone", as: await hire("Garden", "staff", "3333") });
-  const kitchen = await openDevice({ as: await hire("Kitchen", "kitchen", "4444") });
+  const inside = await openDevice({
+    size: "phone",
+    as: await hire(api, "Inside", "staff", "2222"),
+  });
+  const garden = await openDevice({
+    size: "phone",
+    as: await hire(api, "Garden", "staff", "3333"),
+  });
+  const kitchen = await openDevice({ as: await hire(api, "Kitchen", "kitchen", "4444") });
   const tickets = kitchen.getByTestId("ticket");
   await button(kitchen, "Food").click();
 
@@ -125,7 +123,7 @@ test("a whole Friday, from set-up to Z-report, with the server dying in the midd
     await button(till, "Move to Guest B").click();
     await button(till, "Card, Guest B").click();
     await button(till, "Approved").click();
-    await expect(region(till, "Guest B")).toContainText("£29.70");
+    await expect(group(till, "Guest B")).toContainText("£29.70");
     await screenshots(till, "friday-split");
     await button(till, "Cash, Guest A").click();
     await button(till, "Exact cash").click();
@@ -143,7 +141,7 @@ test("a whole Friday, from set-up to Z-report, with the server dying in the midd
 
   await test.step("close the day", async () => {
     await till.goto("/manage/reports");
-    await expect(region(till, "Gross sales")).toContainText("£134.92");
+    await expect(group(till, "Gross sales")).toContainText("£134.92");
     await screenshots(till, "friday-reports");
     await button(till, "Cash-up").click();
     await button(till, "Close the day").click();

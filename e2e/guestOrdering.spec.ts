@@ -3,6 +3,7 @@ import type { Page, Response } from "@playwright/test";
 import { sumBy } from "@tillhouse/core/collections";
 import type { TableCode } from "@tillhouse/core/guest/types";
 import { WEEK } from "@tillhouse/core/time/weekdays";
+import { field, navTab } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
 import { approve, expectBill, productId } from "./support/paying";
 import { expect, test } from "./support/test";
@@ -101,7 +102,7 @@ test("a manager turns delivery on; it is refused outside the radius, and refunde
   await till.getByRole("switch", { name: "Delivery" }).click();
   await till.getByLabel("Venue’s latitude").fill(`${BRISTOL.latitude}`);
   await till.getByLabel("Venue’s longitude").fill(`${BRISTOL.longitude}`);
-  await till.getByLabel("Radius", { exact: true }).fill("2");
+  await field(till, "Radius").fill("2");
   await till.getByLabel("Delivery fee").fill("2.50");
   await button(till, "Save").click();
   await expect(till.getByText("Saved")).toBeVisible();
@@ -119,9 +120,9 @@ test("a manager turns delivery on; it is refused outside the radius, and refunde
   await viewOrder(phone);
   await phone.getByRole("radio", { name: "Delivery" }).click();
   await phone.getByLabel("Your name").fill("Sam Patel");
-  await phone.getByLabel("Phone number", { exact: true }).fill("07700 900123");
+  await field(phone, "Phone number").fill("07700 900123");
   await phone.getByLabel("Delivery address").fill("12 Quay Street");
-  await phone.getByLabel("Location", { exact: true }).fill("51.3811, -2.3590");
+  await field(phone, "Location").fill("51.3811, -2.3590");
   await button(phone, "Pay £17.50").click();
   await expect(phone.getByText("17.9 km away, and we deliver within 2 km")).toBeInViewport();
   await screenshots(phone, "guest-too-far");
@@ -130,12 +131,12 @@ test("a manager turns delivery on; it is refused outside the radius, and refunde
   await phone.context().grantPermissions(["geolocation"]);
   await phone.context().setGeolocation({ latitude: 51.46, longitude: -2.6 });
   await button(phone, "Use my location").click();
-  await expect(phone.getByLabel("Location", { exact: true })).toHaveValue("51.46000, -2.60000");
+  await expect(field(phone, "Location")).toHaveValue("51.46000, -2.60000");
   await button(phone, "Pay £17.50").click();
   await answerGateway(phone, "Pay £17.50");
   await expect(heading(phone, "Received")).toBeVisible();
 
-  await till.getByRole("tab", { name: "Kitchen" }).click();
+  await navTab(till, "Kitchen").click();
   await expect(till.getByTestId("ticket")).toContainText(
     /Sam Patel.*12 Quay Street\s07700 900123/s,
   );
@@ -198,7 +199,7 @@ test.describe("a live venue", () => {
     await till.getByRole("switch", { name: "Collection" }).click();
 
     await button(till, "Online payments").click();
-    await till.getByLabel("Address", { exact: true }).fill("https://gateway.example.com/tillhouse");
+    await field(till, "Address").fill("https://gateway.example.com/tillhouse");
     await till.getByLabel("API key").fill("test-key");
     await till.getByLabel("Webhook secret").fill(`whsec_${btoa("a secret of twenty-four!")}`);
     await button(till, "Save").click();

@@ -3,8 +3,9 @@ import type { Customer } from "@tillhouse/core/loyalty/types";
 import { toDataURL } from "qrcode";
 import type { Api } from "./support/api";
 import { deviceOptions } from "./support/browser";
+import { group } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
-import { linesOf, openTab, region } from "./support/paying";
+import { linesOf, openTab } from "./support/paying";
 import { signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
 import { button, ring } from "./support/till";
@@ -52,7 +53,7 @@ test("acceptance 5: Stamp card @acceptance", async ({ api, till }) => {
   await till.getByRole("radio", { name: "Cash" }).click();
   await button(till, "Exact cash").click();
 
-  const lastSale = region(till, "Last sale");
+  const lastSale = group(till, "Last sale");
   await expect(lastSale).toContainText("Free Flat White earned");
   await expect(lastSale).toContainText("0 of 5 stamps");
   await expectAccount(api, priya, { stamps: 0, rewards: 1 });
@@ -110,7 +111,7 @@ test.describe("phone", () => {
     await button(page, "Done").click();
     await page.getByRole("button", { name: /^Charge/ }).click();
     await button(page, "Approved").click();
-    await expect(region(page, "Last sale")).toContainText("Tom Reed · 1 of 5 stamps");
+    await expect(group(page, "Last sale")).toContainText("Tom Reed · 1 of 5 stamps");
     await expectAccount(api, priya, { stamps: 2 });
   });
 });

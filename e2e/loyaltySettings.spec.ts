@@ -1,6 +1,7 @@
 import type { Bill } from "@tillhouse/core/bills/types";
 import type { Customer } from "@tillhouse/core/loyalty/types";
 import { receiptPath } from "@tillhouse/core/receipts/address";
+import { field } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
 import { expect, test } from "./support/test";
 
@@ -31,8 +32,8 @@ test("a manager sets up loyalty, a guest sees their card on their receipt, and i
   await expect(till.getByText("2 points per £1 · a free Latte every 5 stamps")).toBeVisible();
 
   await press("New customer");
-  await till.getByLabel("Name", { exact: true }).fill("Ann Lee");
-  await till.getByLabel("Phone", { exact: true }).fill("07700 900123");
+  await field(till, "Name").fill("Ann Lee");
+  await field(till, "Phone").fill("07700 900123");
   await press(/^Save/);
   await expect(till.getByRole("button", { name: /Ann Lee/ })).toBeVisible();
 

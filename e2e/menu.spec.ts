@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { Product } from "@tillhouse/core/menu/types";
 import { deviceOptions } from "./support/browser";
+import { field, navTab } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
 import { signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
@@ -8,7 +9,6 @@ import { button, ring, tile, totals } from "./support/till";
 
 const row = (page: Page, name: string) =>
   page.getByRole("button", { name: new RegExp(`^${name}`) });
-const field = (page: Page, name: string) => page.getByLabel(name, { exact: true });
 
 async function choose(page: Page, label: string, name: RegExp) {
   await row(page, label).last().click();
@@ -129,7 +129,7 @@ test.describe("on a Monday evening", () => {
     await save(page);
     await expect(row(page, "Early doors")).toContainText("20% off Golden Ale, Mon 17:00–19:00");
 
-    await page.getByRole("tab", { name: "Till" }).click();
+    await navTab(page, "Till").click();
     await ring(page, "Golden Ale");
     await row(page, "Half").click();
     await expect(totals(page)).toContainText("£2.00");

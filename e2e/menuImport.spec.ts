@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 import type { Locator, Page } from "@playwright/test";
 import { ROOT } from "../scripts/paths";
+import { field, navTab } from "./support/controls";
 import { NETWORK_ERRORS } from "./support/guard";
 import { expectAccessible, screenshots } from "./support/looks";
 import { SETUP_CODE } from "./support/serverProcess";
@@ -42,7 +43,7 @@ test("a file is previewed, its columns corrected, and its unreadable rows listed
   );
   await expect(page.getByText("No heading says which is the “Price” column")).toBeVisible();
   await expect(button(page, "Import 0 products")).toBeDisabled();
-  await page.getByLabel("Price", { exact: true }).selectOption("Eat in");
+  await field(page, "Price").selectOption("Eat in");
   await expect(page.getByText("Row 3. “Bagel”: Price “6/7” is not one amount")).toBeVisible();
   await expectAccessible(page);
   await screenshots(page, "import");
@@ -80,7 +81,7 @@ test("from set-up to a first sale on a real menu, which survives the server bein
   await button(page, "£5 cash").click();
   await expect(page.getByText("£1.75").first()).toBeVisible();
 
-  await page.getByRole("tab", { name: "Manage" }).click();
+  await navTab(page, "Manage").click();
   await button(page, "Reports").click();
   const grossSales = page.getByRole("group", { name: "Gross sales" });
   await expect(grossSales).toContainText("£3.25");

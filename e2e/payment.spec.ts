@@ -1,7 +1,8 @@
 import { deviceOptions } from "./support/browser";
+import { group } from "./support/controls";
 import { NETWORK_ERRORS } from "./support/guard";
 import { expectAccessible, screenshots } from "./support/looks";
-import { approve, expectBill, expectTakings, keyIn, openTab, region } from "./support/paying";
+import { approve, expectBill, expectTakings, keyIn, openTab } from "./support/paying";
 import { signIn } from "./support/signIn";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
@@ -15,7 +16,7 @@ test("three pints for exact cash take four taps, and a double tap pays once", as
   api,
   till,
 }) => {
-  const lastSale = region(till, "Last sale");
+  const lastSale = group(till, "Last sale");
   const taps = await countTaps(till, async () => {
     await ring(till, "Pilsner", "Pilsner", "Dry Stout");
     await button(till, "Exact cash").click();
@@ -34,7 +35,7 @@ test("change stays in view through the next sale, and can be kept or undone", as
   api,
   till,
 }) => {
-  const lastSale = region(till, "Last sale");
+  const lastSale = group(till, "Last sale");
   await ring(till, "Pilsner", "Pilsner", "Dry Stout");
   await button(till, "£20 cash").click();
   await ring(till, "Cola");
@@ -71,7 +72,7 @@ test("offline, cash works and cards say why they do not", async ({ api, guard, t
   await expect(till.getByRole("button", { name: /^Charge/ })).toBeDisabled();
   await till.getByRole("radio", { name: "Cash" }).click();
   await button(till, "£5 cash").click();
-  await expect(region(till, "Last sale")).toContainText("£1.80 change");
+  await expect(group(till, "Last sale")).toContainText("£1.80 change");
   await till.context().setOffline(false);
   await expectTakings(api, { cash: 320 });
 });
@@ -87,7 +88,7 @@ for (const size of ["tablet", "phone"] as const) {
     }) => {
       const billId = await openTab(api, { name: "Table 4", servicePercent: 12.5 }, DINNER);
       await signIn(page, venue.owner, `/pay/${billId}`);
-      const left = region(page, "Left to pay");
+      const left = group(page, "Left to pay");
       await expect(left).toContainText("£54.00");
       await button(page, "Remove service").click();
       await expect(left).toContainText("£48.00");
@@ -107,12 +108,12 @@ for (const size of ["tablet", "phone"] as const) {
 
       await page.getByRole("radio", { name: "Cash" }).click();
       await keyIn(page, "2000");
-      await expect(region(page, "Change")).toContainText("£2.00");
+      await expect(group(page, "Change")).toContainText("£2.00");
       await expect(button(page, "Exact cash")).toBeEnabled();
       await expectAccessible(page);
       await screenshots(page, "pay-cash");
       await button(page, "Take £20.00, give £2.00 change").click();
-      await expect(region(page, "Last sale")).toContainText("£2.00 change");
+      await expect(group(page, "Last sale")).toContainText("£2.00 change");
       await expectBill(api, billId, {
         status: "closed",
         payments: [
@@ -130,13 +131,13 @@ test("a part payment is undone, and a paid tab can stay open", async ({ api, pag
   await page.getByRole("radio", { name: "Cash" }).click();
   await keyIn(page, "1000");
   await button(page, "Take £10.00 cash").dblclick({ delay: 60 });
-  await expect(region(page, "Left to pay")).toContainText("£38.00");
+  await expect(group(page, "Left to pay")).toContainText("£38.00");
   await button(page, "Undo £10.00 cash").click();
-  await expect(region(page, "Left to pay")).toContainText("£48.00");
+  await expect(group(page, "Left to pay")).toContainText("£48.00");
 
   await page.getByRole("switch", { name: /Keep the tab open/ }).click();
   await button(page, "Exact cash").click();
-  await expect(region(page, "Last sale")).toContainText("£48.00");
+  await expect(group(page, "Last sale")).toContainText("£48.00");
   await expectBill(api, billId, { status: "open", payments: [{ amount: 1000 }, { amount: 4800 }] });
 });
 
@@ -148,7 +149,7 @@ test("a guest's share is paid on its own, without its service, and leads back to
   const billId = await openTab(api, { name: "Table 4", servicePercent: 12.5 }, DINNER);
   await api.put(`/tabs/${billId}/split`, { mode: "equal", ways: 2 });
   await signIn(page, venue.owner, `/pay/${billId}?part=2`);
-  await expect(region(page, "Left to pay")).toContainText("£27.00");
+  await expect(group(page, "Left to pay")).toContainText("£27.00");
   await button(page, "Remove service").click();
   await button(page, "Other").click();
   await page.getByLabel("Tip amount").fill("2");
@@ -210,7 +211,7 @@ test.describe("handheld", () => {
     await expect(unsentLine(till, "1 Pilsner")).toBeVisible();
     await button(till, "£10 cash").click();
     await button(till, "Tip: keep the change").click();
-    await expect(region(till, "Last sale")).toContainText("£5.90 + £4.10 tip");
+    await expect(group(till, "Last sale")).toContainText("£5.90 + £4.10 tip");
     await expectTakings(api, { cash: 1000, card: 0 });
   });
 });

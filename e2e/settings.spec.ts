@@ -1,7 +1,8 @@
+import { field, navTab } from "./support/controls";
 import { expectAccessible, inEveryLook, screenshots } from "./support/looks";
 import { signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
-import { button } from "./support/till";
+import { button, handOver } from "./support/till";
 
 test("a form explains a bad value beside its field, and never loses what was typed", async ({
   page,
@@ -11,7 +12,7 @@ test("a form explains a bad value beside its field, and never loses what was typ
   guard.allow(/status of 409/);
   await signIn(page, venue.owner, "/manage/staff");
   await button(page, "New person").click();
-  const name = page.getByLabel("Name", { exact: true });
+  const name = field(page, "Name");
   await name.fill("Sam Reed");
   await page.getByLabel("Role").selectOption("Manager");
   await page.getByLabel("PIN").fill(venue.owner.pin);
@@ -27,7 +28,7 @@ test("a form explains a bad value beside its field, and never loses what was typ
 
   await button(page, "Venue").click();
   await button(page, "Keep editing").click();
-  await page.getByRole("tab", { name: "Till" }).click();
+  await navTab(page, "Till").click();
   await expect(page).toHaveURL("/");
   await page.goBack();
   await expect(name).toHaveValue("Sam Reed");
@@ -103,10 +104,10 @@ test("tables are added, and arranged by dragging", async ({ page, venue, api }) 
   await page.mouse.move(plan.x + plan.width * 0.7, plan.y + plan.height * 0.6, { steps: 8 });
   await page.mouse.up();
   await expect.poll(() => api.get(`/tables/${id}`)).toMatchObject({ x: 70, y: 60 });
-  await expect(page.getByLabel("Seats", { exact: true })).toHaveCount(0);
+  await expect(field(page, "Seats")).toHaveCount(0);
 
   await button(page, "New table").click();
-  await page.getByLabel("Seats", { exact: true }).fill("6");
+  await field(page, "Seats").fill("6");
   await button(page, "Save").click();
   await button(page, "Table 8, 6 seats").click();
   await expect(page.getByRole("region", { name: "Table 8" })).toBeVisible();
@@ -126,9 +127,7 @@ test("an owner who came in by PIN gives their password to sign another device ou
     as: await venue.addStaff("Sam Reed", "staff", "1111"),
   });
   await signIn(page, venue.owner, "/manage/devices");
-  await button(page, /^Lock/).click();
-  await expect(page.getByText("Enter your PIN")).toBeVisible();
-  await page.keyboard.type(venue.owner.pin);
+  await handOver(page, venue.owner.pin);
 
   await button(page, /Sam Reed/).click();
   await page.getByLabel("Device name").fill("Garden handheld");

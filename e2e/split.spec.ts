@@ -1,8 +1,9 @@
 import type { Locator, Page } from "@playwright/test";
 import { startTerminalSimulator } from "../server/src/infrastructure/terminal/simulator";
 import { deviceOptions } from "./support/browser";
+import { group } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
-import { expectBill, linkTerminal, openTab, region } from "./support/paying";
+import { expectBill, linkTerminal, openTab } from "./support/paying";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
 import { button, ring, tabButton, totals } from "./support/till";
@@ -60,7 +61,7 @@ test("acceptance 2: equal split @acceptance", async ({ api, till }) => {
   await screenshots(till, "split-start");
   await button(till, "3 ways").click();
   for (const [index, amount] of ["£33.33", "£33.33", "£33.34"].entries()) {
-    await expect(region(till, `Share ${index + 1}`)).toContainText(amount);
+    await expect(group(till, `Share ${index + 1}`)).toContainText(amount);
   }
   await payByCard(till, "Share 1");
   await expectAccessible(till);
@@ -78,11 +79,11 @@ for (const [size, by] of [
       const id = await openTab(api, { name: "Party" }, MEAL);
       await till.goto(`/split/${id}`);
       await byItem(till);
-      const guestB = size === "phone" ? button(till, "Move to Guest B") : region(till, "Guest B");
+      const guestB = size === "phone" ? button(till, "Move to Guest B") : group(till, "Guest B");
       await drag(till, "Mushroom Risotto", guestB, by);
-      await expect(region(till, "Guest B")).toContainText("£15.00");
+      await expect(group(till, "Guest B")).toContainText("£15.00");
       await drag(till, "Cola", guestB, by);
-      await expect(region(till, "Guest B")).toContainText("£18.20");
+      await expect(group(till, "Guest B")).toContainText("£18.20");
       await payByCard(till, "Guest B");
       await expect(till.getByText("£22.40 left")).toBeVisible();
       expect(await api.get(`/tabs/${id}`)).toMatchObject({ balance: 1650 + 590 });
@@ -142,19 +143,19 @@ test("guests share a bottle, change their minds and pay on two devices", async (
   await pick(till, "Prosecco");
   await button(till, "Share between…").click();
   await button(till, "Share 3 ways").click();
-  await expect(region(till, "Guest B")).toContainText("£28.01");
+  await expect(group(till, "Guest B")).toContainText("£28.01");
   await button(till, "Undo").click();
-  await expect(region(till, "Guest B")).toContainText("£25.20");
+  await expect(group(till, "Guest B")).toContainText("£25.20");
   await pick(till, "Prosecco");
   await button(till, "Share between…").click();
   await button(till, "Share 3 ways").click();
 
   const phone = await openDevice({ size: "phone", path: `/split/${id}` });
   await button(phone, "Card, Guest B").click();
-  await expect(region(till, "Guest B")).toContainText("Card waiting");
+  await expect(group(till, "Guest B")).toContainText("Card waiting");
   await expect(button(till, "Cash, Guest B")).toBeHidden();
   await button(phone, "Approved").click();
-  await expect(region(till, "Guest B")).toContainText("Paid by card");
+  await expect(group(till, "Guest B")).toContainText("Paid by card");
   await screenshots(till, "split-items");
   await pick(till, "Pilsner");
   await screenshots(till, "split-picked");
@@ -164,13 +165,13 @@ test("guests share a bottle, change their minds and pay on two devices", async (
 
   await button(till, "More, Guest C").click();
   await till.getByRole("button", { name: /^Remove £2.19 service/ }).click();
-  await expect(region(phone, "Guest C")).toContainText("£17.50");
+  await expect(group(phone, "Guest C")).toContainText("£17.50");
   await till.getByRole("radio", { name: "Equal" }).click();
-  await expect(region(phone, "Guest B")).toContainText("£28.01");
-  await expect(region(phone, "Share 1")).toContainText("£17.89");
+  await expect(group(phone, "Guest B")).toContainText("£28.01");
+  await expect(group(phone, "Share 1")).toContainText("£17.89");
   await button(till, "Cash, Share 1").click();
   await button(till, "£20 cash").click();
-  await expect(region(till, "Share 1")).toContainText("£2.11 change");
+  await expect(group(till, "Share 1")).toContainText("£2.11 change");
 });
 
 test("a counter sale splits between eight, and goes back whole if nobody pays", async ({
@@ -182,13 +183,13 @@ test("a counter sale splits between eight, and goes back whole if nobody pays", 
   for (let guests = 2; guests < 8; guests++) await button(till, "Add guest").click();
   await pick(till, "Cola");
   await button(till, "Move to Guest H").click();
-  await drag(till, "Chips", region(till, "Guest D"), "mouse");
-  await expect(region(till, "Guest H")).toContainText("£3.20");
-  await expect(region(till, "Guest D")).toContainText("£4.50");
+  await drag(till, "Chips", group(till, "Guest D"), "mouse");
+  await expect(group(till, "Guest H")).toContainText("£3.20");
+  await expect(group(till, "Guest D")).toContainText("£4.50");
   await expectAccessible(till);
   await screenshots(till, "split-eight");
   await button(till, "Unsplit").click();
   await button(till, "Back").click();
-  await expect(region(till, "Not sent yet")).toContainText("Pilsner");
+  await expect(group(till, "Not sent yet")).toContainText("Pilsner");
   await expect(totals(till)).toContainText("£25.30");
 });

@@ -1,3 +1,4 @@
+import { field, navTab } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
 import { expect, test } from "./support/test";
 import { button, ring } from "./support/till";
@@ -7,8 +8,8 @@ test.use({ venueSettings: { trial: true } });
 test("acceptance 8: stock deduction @acceptance", async ({ api, till }) => {
   await till.goto("/manage/stock");
   await button(till, "New item").click();
-  await till.getByLabel("Name", { exact: true }).fill("House gin");
-  await till.getByLabel("Unit", { exact: true }).fill("bottles");
+  await field(till, "Name").fill("House gin");
+  await field(till, "Unit").fill("bottles");
   await till.getByLabel("In stock now").fill("1");
   await button(till, "Save").click();
   const row = till.getByRole("button", { name: /^House gin/ });
@@ -22,7 +23,7 @@ test("acceptance 8: stock deduction @acceptance", async ({ api, till }) => {
     price: 400,
     stockItemLinks: [{ stockItemId, qty: 0.2 }],
   });
-  await till.getByRole("tab", { name: "Till" }).click();
+  await navTab(till, "Till").click();
   await ring(till, ...Array(6).fill("Gin"));
   await button(till, "Exact cash").click();
   await expect(till.getByText("Synced")).toBeVisible();

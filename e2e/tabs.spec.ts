@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
+import { field, group } from "./support/controls";
 import { expectAccessible, inEveryLook, screenshots } from "./support/looks";
-import { expectBill, openTab, region } from "./support/paying";
+import { expectBill, openTab } from "./support/paying";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
 import { button, orderPane, tabButton, tableTile, totals } from "./support/till";
@@ -51,7 +52,7 @@ test("the list and the floor show what each tab needs", async ({ api, venue, ope
   await button(page, "All open").click();
   await page.getByRole("searchbox", { name: "Name, table or receipt" }).fill("table 12");
   await expect(rows(page)).toHaveText([/Bartholomew/]);
-  await region(page, "Floor plan")
+  await group(page, "Floor plan")
     .getByRole("button", { name: /^Table 4,/ })
     .click();
   await expect(orderPane(page)).toContainText("Table 4");
@@ -78,19 +79,19 @@ test("a tab moves table, gives up items, merges and closes", async ({ api, till 
   await more(till, "Move items");
   await button(till, "Pilsner: more").click();
   await button(till, "Move 1 to…").click();
-  await region(till, "Named tabs")
+  await group(till, "Named tabs")
     .getByRole("button", { name: /^Darts team/ })
     .click();
   await expect(tabButton(till, "Darts team")).toContainText("£9.10");
 
   await more(till, "Name and guests");
-  await till.getByLabel("Name", { exact: true }).fill("Quiz table");
+  await field(till, "Name").fill("Quiz table");
   await button(till, "Guests: more").click();
   await button(till, "Save").click();
   await expectBill(api, id, { name: "Quiz table", guests: 1 });
 
   await more(till, "Merge tabs");
-  await region(till, "Named tabs")
+  await group(till, "Named tabs")
     .getByRole("button", { name: /^Darts team/ })
     .click();
   await button(till, "Merge tabs").click();

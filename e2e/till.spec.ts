@@ -1,4 +1,6 @@
+import { navTab } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
+import { approve } from "./support/paying";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
 import {
@@ -158,9 +160,8 @@ test("a void, a discount and a comp each need a manager and a reason", async ({
   openDevice,
 }) => {
   const till = await openDevice({ as: await venue.addStaff("Sam Reed", "staff", "1111") });
-  const approve = async (reason: string) => {
-    await button(till, reason).click();
-    await till.keyboard.type(venue.owner.pin);
+  const approveAndWait = async (reason: string) => {
+    await approve(till, reason);
     await till.getByRole("dialog").waitFor({ state: "detached" });
   };
   await pickTable(till, "4");
@@ -172,7 +173,7 @@ test("a void, a discount and a comp each need a manager and a reason", async ({
   await button(till, "To void: more").click();
   await button(till, "Void 2").click();
   await expect(till.getByText("The total goes from £52.70 to £19.70.")).toBeVisible();
-  await approve("Sent back");
+  await approveAndWait("Sent back");
   await expect(orderPane(till)).toContainText("Voided: Sent back");
 
   await sentLine(till, "1 Cola").click();
@@ -180,12 +181,12 @@ test("a void, a discount and a comp each need a manager and a reason", async ({
   await till.keyboard.press("Escape");
   await expect(totals(till)).toHaveText("Total£19.70");
   await lineButton(till, "Comp").click();
-  await approve("Long wait");
+  await approveAndWait("Long wait");
   await button(orderPane(till), "More").click();
   await button(till, "Discount").click();
   await expectAccessible(till);
   await button(till, "10%").click();
-  await approve("Regular");
+  await approveAndWait("Regular");
   await expect(totals(till)).toContainText("Total£14.85");
   await screenshots(till, "till-corrected");
 
@@ -233,7 +234,7 @@ test("a split counter sale can be changed again, or become part of a tab", async
     await button(till, "Split").click();
     await till.getByRole("radio", { name: "Equal" }).click();
     await button(till, "3 ways").click();
-    await till.getByRole("tab", { name: "Till" }).click();
+    await navTab(till, "Till").click();
     await expect(orderPane(till)).toContainText("Sent once paid");
   };
   await ring(till, "Chips");

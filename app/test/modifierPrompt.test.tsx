@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ModifierPrompt } from "@/components/till/prompts/ModifierPrompt";
-import { group, option, product } from "../../core/test/drafts/menu";
+import { group, option, product } from "../../core/test/support/menu";
 
 jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
 

@@ -1,31 +1,15 @@
 import { expect, test } from "vitest";
 import { ringLine } from "../src/menu/ringLine";
+import { group, option } from "./support/menu";
 import { NOON } from "./support/till";
 
-const option = (name, rest = {}) => ({
-  name,
-  priceDelta: 0,
-  isDefault: false,
-  allergens: [],
-  portion: 1,
-  ...rest,
-});
-const group = (id, required, max, options) => ({
-  id,
-  name: id,
-  required,
-  min: required ? 1 : 0,
-  max,
-  options,
-  active: true,
-});
 const groups = {
-  size: group("size", true, 1, [
+  size: group("size", 1, 1, [
     option("Pint", { isDefault: true }),
     option("Half", { priceDelta: -270, portion: 0.5 }),
   ]),
-  cooked: group("cooked", true, 1, [option("Rare"), option("Medium")]),
-  sauce: group("sauce", false, 1, [option("Stilton", { allergens: ["milk"] }), option("Gravy")]),
+  cooked: group("cooked", 1, 1, [option("Rare"), option("Medium")]),
+  sauce: group("sauce", 0, 1, [option("Stilton", { allergens: ["milk"] }), option("Gravy")]),
 };
 
 function ring(product, request = {}) {

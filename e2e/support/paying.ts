@@ -1,10 +1,8 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import type { Bill } from "@tillhouse/core/bills/types";
-import type { Api } from "./api";
+import { type Api, OWNER_PIN } from "./api";
+import { group } from "./controls";
 import { button } from "./till";
-
-export const region = (page: Page, name: string): Locator =>
-  page.getByRole("group", { name, exact: true });
 
 export async function productId(api: Api, name: string): Promise<string> {
   const products = await api.list("/products");
@@ -27,13 +25,13 @@ export async function openTab(api: Api, tab: object, items: Record<string, numbe
 }
 
 export async function keyIn(page: Page, digits: string): Promise<void> {
-  for (const digit of digits) await button(region(page, "Keypad").last(), digit).click();
+  for (const digit of digits) await button(group(page, "Keypad").last(), digit).click();
 }
 
 /** Gives the reason, then the owner's PIN from the keyboard. */
 export async function approve(page: Page, reason: string): Promise<void> {
   await button(page, reason).click();
-  await page.keyboard.type("1234");
+  await page.keyboard.type(OWNER_PIN);
 }
 
 /** Waits for the server's copy of a bill, since a till shows cash as done before sending it. */

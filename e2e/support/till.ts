@@ -1,12 +1,11 @@
 import type { Locator, Page } from "@playwright/test";
+import { group } from "./controls";
 
 const startingWith = (text: string): RegExp =>
   new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&")}(,|$)`);
 
-const within = (page: Page, group: string, name: string): Locator =>
-  page
-    .getByRole("group", { name: group, exact: true })
-    .getByRole("button", { name: startingWith(name) });
+const within = (page: Page, groupName: string, name: string): Locator =>
+  group(page, groupName).getByRole("button", { name: startingWith(name) });
 
 export const button = (scope: Page | Locator, name: string): Locator =>
   scope.getByRole("button", { name, exact: true });

@@ -13,8 +13,8 @@ import {
 import { lineView } from "../../src/drafts/lineView";
 import { handyTabs } from "../../src/drafts/tables";
 import { lastDrinks, latestRounds, roundsOf, roundStatus } from "../../src/drafts/rounds";
+import { AFTER_IT, HALF, HAPPY_HOUR, testMenu } from "../support/menu";
 import { line, refusalOf, testTill } from "../support/till";
-import { AFTER_IT, HALF, HAPPY_HOUR, testMenu } from "./menu";
 
 const added = (...lines) => lines.reduce((all, each) => addLine(all, each).lines, []);
 

@@ -4,8 +4,8 @@ import { menuPages, searchMenu } from "../../src/drafts/menuPages";
 import { describeGroup, firstProblem, promptFor, toggleChoice } from "../../src/drafts/prompts";
 import { tableName } from "../../src/drafts/sale";
 import { noteText } from "../../src/kitchen/notes";
+import { group, option, product, size } from "../support/menu";
 import { NOON } from "../support/till";
-import { group, option, product, size } from "./menu";
 
 const abc = ["a", "b", "c"].map((name) => option(name));
 const [cooked, sauce, scoops] = [

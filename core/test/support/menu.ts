@@ -1,5 +1,5 @@
 import { ringLine } from "../../src/menu/ringLine";
-import { NOON, offer } from "../support/till";
+import { NOON, offer } from "./till";
 
 /** A Monday, in British Summer Time. */
 export const HAPPY_HOUR = "2026-07-06T17:00:00.000Z";
