@@ -1,5 +1,8 @@
+import { once } from "node:events";
 import { existsSync, statSync } from "node:fs";
 import { copyFile, rename, rm } from "node:fs/promises";
+import { createRequire } from "node:module";
+import { Worker } from "node:worker_threads";
 import Sqlite from "better-sqlite3";
 import { renewEpoch } from "../database/identity";
 import { withDatabase } from "./withDatabase";
@@ -18,13 +21,24 @@ async function withFile<T>(
   }
 }
 
+/** A worker's whole program. It is text because the server ships as one bundle. */
+const COPY_PROGRAM = `
+  const { driver, database, file } = require("node:worker_threads").workerData;
+  const source = new (require(driver))(database, { fileMustExist: true });
+  try {
+    source.pragma("synchronous = FULL");
+    source.prepare("vacuum into ?").run(file);
+  } catch (error) {
+    throw new Error(error.message);
+  } finally {
+    source.close();
+  }`;
+
+/** Copies one moment of the database on another thread: flushing it would hold up sales for seconds. */
 async function dump(database: string, file: string): Promise<void> {
-  await withFile(database, (source) => {
-    // Inside a read transaction the copy sees one moment. Outside, each sale would restart it.
-    source.exec("begin; select count(*) from sqlite_master");
-    return source.backup(file);
-  });
-  await withFile(file, (copy) => copy.pragma("journal_mode = DELETE"));
+  const driver = createRequire(import.meta.url).resolve("better-sqlite3");
+  const workerData = { driver, database, file };
+  await once(new Worker(COPY_PROGRAM, { eval: true, execArgv: [], workerData }), "exit");
 }
 
 /** An open WAL database is never free of locks, and a killed server's locks die with it. */
@@ -65,6 +79,7 @@ async function replace(database: string, file: string): Promise<void> {
   const staged = `${database}.restoring`;
   try {
     await removeLog(staged);
+    await rm(staged, { force: true });
     await dump(file, staged);
     await withDatabase({ database: staged }, renewEpoch);
     await removeLog(database);
