@@ -28,7 +28,7 @@ export class ApiError extends Error implements Problem {
   }
 }
 
-export const unreachable = (): ApiError =>
+const unreachable = (): ApiError =>
   new ApiError(0, {
     code: "unreachable",
     message: "The server can't be reached. Check the connection and try again.",

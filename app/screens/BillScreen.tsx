@@ -1,5 +1,5 @@
-import { billTitle } from "@tillhouse/core/commands/workbench";
 import { useEffect, useState, type ReactElement } from "react";
+import { billTitle } from "@tillhouse/core/bills/titles";
 import { ActionButton } from "@/components/common/ActionButton";
 import { EmptyState } from "@/components/common/EmptyState";
 import { LoadingRows } from "@/components/common/LoadingRows";
@@ -9,8 +9,8 @@ import { PageHeader } from "@/components/common/PageHeader";
 
 import { BillView } from "@/components/pay/bill/BillView";
 import { HeaderAction } from "@/components/pay/HeaderAction";
-import { sayWhen } from "@/components/pay/paymentWords";
 import { showReceipt } from "@/components/pay/receipt/showReceipt";
+import { sayWhen } from "@/context/venueWords";
 import { useBill } from "@/hooks/useBill";
 import type { ScreenProps } from "@/navigation/routes";
 import { borrowBill } from "@/sync/copy";

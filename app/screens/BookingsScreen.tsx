@@ -3,7 +3,6 @@ import { awaitsDepositDecision, isCalledOff } from "@tillhouse/core/bookings/sta
 import type { Booking } from "@tillhouse/core/bookings/types";
 import { sumBy } from "@tillhouse/core/collections";
 import { countOf } from "@tillhouse/core/countOf";
-import { tablesInOrder } from "@tillhouse/core/drafts/tables";
 import {
   businessDate,
   type CalendarDate,
@@ -12,6 +11,7 @@ import {
   toInstant,
 } from "@tillhouse/core/time/venueTime";
 import { useState, type ReactElement } from "react";
+import { tablesInOrder } from "@tillhouse/core/venue/tables";
 import { withQuery } from "@/api/resources";
 import { BookingForm } from "@/components/bookings/BookingForm";
 import { BookingList } from "@/components/bookings/BookingList";
@@ -20,7 +20,7 @@ import { DayPicker } from "@/components/bookings/DayPicker";
 import type { BookingSlot } from "@/components/bookings/dayView";
 import { TableMap } from "@/components/bookings/TableMap";
 import { Timeline } from "@/components/bookings/Timeline";
-import { useDayBookings, useListedBookings, useToday } from "@/components/bookings/useBookings";
+import { useDayBookings, useListedBookings } from "@/components/bookings/useBookings";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Column, Row } from "@/components/common/Flex";
 import { Notice } from "@/components/common/Notice";
@@ -33,6 +33,7 @@ import { Loaded } from "@/components/office/Loaded";
 import { showChoice } from "@/components/till/ringing/saleActions";
 import { useDebounced } from "@/hooks/useDebounced";
 import { useLayout } from "@/hooks/useLayout";
+import { useToday } from "@/hooks/useToday";
 import type { ScreenProps } from "@/navigation/routes";
 import { useCopy, useVenue } from "@/sync/copy";
 import { serverNow } from "@/sync/time";

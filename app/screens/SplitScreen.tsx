@@ -1,8 +1,8 @@
 import { openParts } from "@tillhouse/core/bills/parts";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill, SplitMode } from "@tillhouse/core/bills/types";
-import { saleTitle } from "@tillhouse/core/drafts/sale";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
+import { saleTitle } from "@tillhouse/core/bills/titles";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { EmptyState } from "@/components/common/EmptyState";

@@ -36,3 +36,8 @@ export const toggled = <T>(chosen: readonly T[], value: T): T[] =>
   chosen.includes(value) ? chosen.filter((each) => each !== value) : [...chosen, value];
 
 export type ById<T> = Readonly<Record<string, T>>;
+
+export const givenFields = <T extends object>(input: T): Partial<T> =>
+  Object.fromEntries(
+    Object.entries(input).filter(([, value]) => value !== undefined),
+  ) as Partial<T>;

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
+import { DAY_MS } from "@tillhouse/core/time/durations";
 import { resetPassword } from "../src/services/access/signIn";
 import { tabWith } from "./support/selling";
 import { SETUP_CODE, useServer } from "./support/server";
 import type { Client } from "./support/venue";
 
 const server = useServer();
-const DAY = 86_400_000;
 
 const statusOf = async (client: Client, method, path: string, body?: unknown) =>
   (await client.send(method, path, body)).status;
@@ -89,9 +89,9 @@ describe("signing up and in", () => {
     const [idle, leaving] = [await venue.hire("staff"), await venue.hire("staff")];
     await leaving.post("/auth/logout");
     expect(await statusOf(leaving, "GET", "/sync")).toBe(401);
-    server.now += 29 * DAY;
+    server.now += 29 * DAY_MS;
     await venue.get("/sync");
-    server.now += 2 * DAY;
+    server.now += 2 * DAY_MS;
     expect([await statusOf(idle, "GET", "/sync"), await statusOf(venue, "GET", "/sync")]).toEqual([
       401, 200,
     ]);

@@ -1,11 +1,12 @@
 import { join } from "node:path";
 import { sumBy } from "@tillhouse/core/collections";
 import { describe, expect, it } from "vitest";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { backUpTo } from "../src/infrastructure/backups/backUp";
 import { restore } from "../src/infrastructure/backups/restore";
 import { APP } from "./support/accounting/oauth";
 import { consent, linkAccounts } from "./support/accounting/standIn";
-import { HOUR, ownServer, sale, zReports } from "./support/closing";
+import { ownServer, sale, zReports } from "./support/closing";
 import { cashSale } from "./support/selling";
 import { onPostgres } from "./support/server";
 
@@ -71,7 +72,7 @@ describe.each(["xero", "quickbooks"] as const)("the link to %s", (provider) => {
     books.rejecting = true;
     books.calls = 0;
     const report = await close();
-    await server.advance(HOUR - 1000);
+    await server.advance(HOUR_MS - 1000);
     expect(books.calls).toBe(1);
     await whileOff(() => (server.now += 1000));
     for (let retries = 1; retries < 24; retries++) {
@@ -79,9 +80,9 @@ describe.each(["xero", "quickbooks"] as const)("the link to %s", (provider) => {
         syncStatus: "pending",
         syncFailures: retries + 1,
       });
-      await server.advance(HOUR);
+      await server.advance(HOUR_MS);
     }
-    await server.advance(5 * HOUR);
+    await server.advance(5 * HOUR_MS);
     expect(books.calls).toBe(25);
     expect(await settled(report)).toMatchObject({
       syncStatus: "failed",
@@ -102,7 +103,7 @@ describe.each(["xero", "quickbooks"] as const)("the link to %s", (provider) => {
       syncProblem: expect.stringContaining("The period is locked."),
     });
     expect((await resend(report)).syncProblem).toContain("did not answer");
-    await server.advance(HOUR);
+    await server.advance(HOUR_MS);
     expect((await settled(report)).syncStatus).toBe("sent");
     expect(books.journals).toHaveLength(1);
   });
@@ -112,7 +113,7 @@ describe.each(["xero", "quickbooks"] as const)("the link to %s", (provider) => {
     await sale(venue, 1000);
     books.mishaps.push("rateLimit");
     const report = await close();
-    await server.advance((provider === "xero" ? 3 : 1) * HOUR - 1000);
+    await server.advance((provider === "xero" ? 3 : 1) * HOUR_MS - 1000);
     expect(books.journals).toEqual([]);
     await server.advance(1000);
     expect((await settled(report)).syncStatus).toBe("sent");
@@ -120,13 +121,13 @@ describe.each(["xero", "quickbooks"] as const)("the link to %s", (provider) => {
 
   it("refreshes a token once for many callers, and again if it is refused early", async () => {
     const { server, venue, books } = await linked();
-    server.now += 2 * HOUR;
+    server.now += 2 * HOUR_MS;
     await Promise.all([1, 2, 3].map(() => venue.get("/accounting/chart")));
     expect(books.refreshes).toBe(1);
     books.expireAccess();
     await venue.get("/accounting/chart");
     // By now the earlier refresh tokens have lapsed, so this shows that the newest was kept.
-    server.now += 48 * HOUR;
+    server.now += 48 * HOUR_MS;
     await venue.get("/accounting/chart");
     expect(books.refreshes).toBe(3);
   });
@@ -134,7 +135,7 @@ describe.each(["xero", "quickbooks"] as const)("the link to %s", (provider) => {
   it("asks for a new sign-in when the last has lapsed, and keeps the owner's choices", async () => {
     const { server, venue, books, close, resend } = await linked();
     for (let visits = 0; visits < 5; visits++) {
-      server.now += 21 * 24 * HOUR;
+      server.now += 21 * 24 * HOUR_MS;
       await venue.get("/venue");
     }
     await sale(venue, 1000);
@@ -187,13 +188,13 @@ describe.each(["xero", "quickbooks"] as const)("the link to %s", (provider) => {
 
     it("finds the journal of a day that it closes again", async () => {
       const { server, venue, books, goBack } = await backedUp();
-      await server.advance(16 * HOUR);
+      await server.advance(16 * HOUR_MS);
       const [first] = await zReports(venue);
       await goBack();
       const [again] = await zReports(venue);
       await linkAccounts(venue, provider);
       await venue.post(`/zreports/${again.id}/resend`);
-      await server.advance(HOUR);
+      await server.advance(HOUR_MS);
       expect(again.id).not.toBe(first.id);
       expect(await zReports(venue)).toMatchObject([
         { syncStatus: "sent", journalId: first.journalId },
@@ -206,7 +207,7 @@ describe.each(["xero", "quickbooks"] as const)("the link to %s", (provider) => {
       const product = await venue.addProduct(500);
       const afterBackup = venue.command(cashSale(venue, product), { committed: true });
       await venue.post("/commands", { commands: [afterBackup] });
-      await server.advance(16 * HOUR);
+      await server.advance(16 * HOUR_MS);
       await goBack();
       await linkAccounts(venue, provider);
       await venue.post("/commands", { commands: [afterBackup] });

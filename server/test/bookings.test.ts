@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { coversOn } from "../src/services/bookings/covers";
-import { bookableVenue, HOUR } from "./support/bookings";
+import { bookableVenue } from "./support/bookings";
 import { linkedVenue } from "./support/cards";
 import { allSales } from "./support/selling";
 import { useServer } from "./support/server";
@@ -71,7 +72,7 @@ describe("clashes", () => {
 
 it("lists and counts by business day, and gives devices only the near ones", async () => {
   const { venue, book, mark, at, date, two } = await bookableVenue(server);
-  const later = (time, hours) => new Date(Date.parse(at(time)) + hours * HOUR).toISOString();
+  const later = (time, hours) => new Date(Date.parse(at(time)) + hours * HOUR_MS).toISOString();
   const lunch = await book("12:00");
   const small = await book("00:00", {
     start: later("01:00", 24),
@@ -88,7 +89,7 @@ it("lists and counts by business day, and gives devices only the near ones", asy
   const kept = async () => (await venue.get("/sync")).records.booking.map(({ id }) => id);
   expect(await kept()).toContain(lunch.id);
   expect(await kept()).not.toContain(far.id);
-  await server.advance(240 * HOUR);
+  await server.advance(240 * HOUR_MS);
   expect(await kept()).toEqual([far.id]);
 });
 
@@ -102,7 +103,7 @@ describe("seating", () => {
     await venue.patch(`/products/${pie.id}`, { price: 1800 });
     expect((await venue.get("/sync")).records.ticket).toBeUndefined();
 
-    await server.advance(HOUR);
+    await server.advance(HOUR_MS);
     const { billId, preOrderId, depositState } = await mark(booking, "seated");
     expect(depositState).toBe("on_tab");
     expect(await venue.get(`/tabs/${billId}`)).toMatchObject({
@@ -172,7 +173,7 @@ describe("deposits and holds", () => {
       await venue.post("/preauth", { bookingId: id, amount: 4000 });
     expect((await mark(cancelled, "cancelled")).holdStatus).toBe("released");
     await venue.post(`/tabs/${(await mark(came, "seated")).billId}/close`);
-    await server.advance(24 * HOUR - 1);
+    await server.advance(24 * HOUR_MS - 1);
     expect(await read(came)).toMatchObject({ status: "completed", holdStatus: "held" });
     await server.advance(1);
     expect((await read(came)).holdStatus).toBe("released");

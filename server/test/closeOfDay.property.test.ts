@@ -9,10 +9,11 @@ import { sendingOf } from "@tillhouse/core/reports/zReport";
 import { addDays, businessDate } from "@tillhouse/core/time/venueTime";
 import fc from "fast-check";
 import { expect, it } from "vitest";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { BILLS } from "../src/services/kinds";
 import { issue } from "../src/services/sales/runCommand";
 import { linkAccounts } from "./support/accounting/standIn";
-import { HOUR, ownServer, zReports } from "./support/closing";
+import { ownServer, zReports } from "./support/closing";
 import { allSales, cashSale, opening, round } from "./support/selling";
 
 const MOVES = [
@@ -75,10 +76,10 @@ async function play(server, venue, steps) {
     const order = () => round(venue, ...menu.slice(n % 3));
     server.now += 1000;
 
-    if (move === "wait") await server.advance((1 + (n % 23)) * HOUR);
+    if (move === "wait") await server.advance((1 + (n % 23)) * HOUR_MS);
     else if (move === "closeDay") await venue.send("POST", "/zreports");
     else if (move === "late") {
-      const at = new Date(Math.max(began, server.now - (n % 40) * HOUR)).toISOString();
+      const at = new Date(Math.max(began, server.now - (n % 40) * HOUR_MS)).toISOString();
       await act(cashSale(venue, menu[n % 3]), { at, offline: true, committed: true });
     } else if (move === "tab" || !bill) {
       await act({
@@ -111,7 +112,7 @@ async function play(server, venue, steps) {
       await act({ ...action, billId: bill.id }, { committed: move === "overpay" });
     }
   }
-  await server.advance(26 * HOUR);
+  await server.advance(26 * HOUR_MS);
   return (await records.all(BILLS)).filter(({ status }) => status !== "merged");
 }
 
@@ -172,7 +173,7 @@ it.each([
             bill.status === "closed" ? -figuresOf(bill).balance : figuresOf(bill).paid,
           ),
         );
-        const day = businessDate(Date.parse(start) + 36 * HOUR, venue.signedIn.venue);
+        const day = businessDate(Date.parse(start) + 36 * HOUR_MS, venue.signedIn.venue);
         expect((await venue.get(`/reports/sales?to=${day}`)).grossSales).toBe(
           sumBy(closed, (bill) =>
             businessDate(bill.closedAt, venue.signedIn.venue) === day ? figuresOf(bill).goods : 0,

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { zHtml } from "@tillhouse/core/reports/zHtml";
 import { describe, expect, it, onTestFinished } from "vitest";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { startServer } from "../src/server";
-import { HOUR, ownServer, sale, zReports } from "./support/closing";
+import { ownServer, sale, zReports } from "./support/closing";
 import { startPrinter } from "./support/equipment";
 import { cashSale, sealedBy, tabWith } from "./support/selling";
 
@@ -74,7 +75,7 @@ describe("cash-up", () => {
     const venue = await server.signUp();
     const away = await venue.hire("staff");
     await tabWith(venue, 1200);
-    server.now += HOUR;
+    server.now += HOUR_MS;
     expect(await venue.get("/cash-up")).toMatchObject({
       openTabs: [{ name: "Sam", balance: 1200 }],
       silentDevices: [{ id: away.signedIn.device.id }],
@@ -103,7 +104,7 @@ describe("the Z-report", () => {
     const venue = await server.signUp();
     await sale(venue, 900);
     await whileOff(async () => {
-      server.now += 72 * HOUR;
+      server.now += 72 * HOUR_MS;
       if (!server.config.databaseUrl) return;
       const start = () => startServer(server.config, { clock: () => server.now });
       const others = await Promise.all([start(), start()]);
@@ -124,7 +125,7 @@ describe("the Z-report", () => {
     const [friday] = await zReports(venue);
     await sale(venue, 250, {}, { offline: true, createdAt: "2026-07-03T21:00:00Z" });
     await sale(venue, 600);
-    await server.advance(24 * HOUR);
+    await server.advance(24 * HOUR_MS);
     expect(await zReports(venue)).toMatchObject([
       friday,
       {
@@ -175,7 +176,7 @@ describe("the Z-report", () => {
     await venue.post("/venue/go-live", { keepStock: true, keepLoyalty: true });
     await sale(venue, 700);
     await venue.post("/commands", { commands: [queued] });
-    await server.advance(48 * HOUR);
+    await server.advance(48 * HOUR_MS);
     expect(await zReports(venue)).toMatchObject([
       { number: 1, trial: false, grossSales: 700 },
       { number: 2, trial: false, grossSales: 0 },

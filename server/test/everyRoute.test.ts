@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { atLeast } from "@tillhouse/core/access/roles";
 import { beforeAll, expect, it, vi } from "vitest";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { BAD_VALUES, exampleOf, type IdSource, spoiled } from "./support/examples";
 import { cashSale } from "./support/selling";
 import { useServer } from "./support/server";
@@ -194,7 +195,7 @@ it("never gives a 500, or an error without words, for bad input", async () => {
   const check = async (route, source: IdSource, parts) => {
     // Wrong PINs and passwords must not lock the rest of the walk out of what lies behind them.
     const { status, body } = await call(venue, route, source, parts);
-    if (status === 429) server.now += 3_600_000;
+    if (status === 429) server.now += HOUR_MS;
     const worded =
       status < 400 ||
       (typeof body === "string"

@@ -4,6 +4,7 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
 import { afterAll, beforeAll, beforeEach, expect, it, vi } from "vitest";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { signedDelivery } from "../src/infrastructure/gateway/simulator";
 import { checkoutUrl, startCheckout } from "../src/services/gateway/checkout";
 import { orderingVenue } from "./support/gateway";
@@ -11,7 +12,6 @@ import { useServer } from "./support/server";
 
 const server = useServer({ localDevices: "all" });
 const SECRET = "whsec_MDEyMzQ1Njc4OWFiY2RlZjAxMjM0NTY3ODlhYmNkZWY=";
-const HOUR = 3_600_000;
 
 /** A gateway written from the documented contract. */
 let calls: Record<string, unknown>[];
@@ -67,7 +67,7 @@ it("opens a payment, and tickets it once however often the webhook comes", async
   const repeats = [1, 2, 3].map(() => report("payment.succeeded", call));
   expect(await Promise.all(repeats)).toEqual([200, 200, 200]);
   expect(await report("payment.failed", call)).toBe(200);
-  await server.advance(HOUR);
+  await server.advance(HOUR_MS);
   expect(await tickets()).toHaveLength(1);
   expect(await bill(code)).toMatchObject({
     status: "closed",
@@ -109,7 +109,7 @@ it("records a success that comes after the order was given up, and sends it back
   const { order, report, status, bill, tickets, flags } = await linkedVenue();
   const { code } = await order();
   const [call] = calls;
-  await server.advance(HOUR);
+  await server.advance(HOUR_MS);
   await report("payment.succeeded", call);
   await report("payment.succeeded", call);
   await server.advance(0);
@@ -149,10 +149,10 @@ it("repeats a refund under one id until it is answered, and tells a manager mean
 
   answer = { status: 500 };
   await refund(500);
-  for (const wait of [0, HOUR, HOUR, HOUR]) await server.advance(wait);
+  for (const wait of [0, HOUR_MS, HOUR_MS, HOUR_MS]) await server.advance(wait);
   expect(await flags()).toMatchObject([{ code: "gateway_silent" }]);
   answer = undefined;
-  await server.advance(HOUR);
+  await server.advance(HOUR_MS);
   expect([calls.length, new Set(calls.map(({ id }) => id)).size]).toEqual([5, 1]);
   expect(await flags()).toEqual([]);
 
@@ -177,17 +177,22 @@ it("holds a card, then captures it, releases it or lets it lapse", async () => {
     );
     await checkoutUrl(context, venue.id, id, { protocol: "https", host: "example.com" });
     await server.advance(lateByMs);
-    const expiresAt = new Date(server.now + 5 * HOUR).toISOString();
+    const expiresAt = new Date(server.now + 5 * HOUR_MS).toISOString();
     await report("hold.succeeded", calls.at(-1), { expiresAt });
     await server.advance(0);
     return id;
   };
-  const [captured, released, , late] = [await hold(), await hold(), await hold(), await hold(HOUR)];
+  const [captured, released, , late] = [
+    await hold(),
+    await hold(),
+    await hold(),
+    await hold(HOUR_MS),
+  ];
   await venue.post(`/preauth/${captured}/capture`, { paymentId: randomUUID() });
   await server.advance(0);
   await venue.post(`/preauth/${released}/release`);
   await server.advance(0);
-  await server.advance(5 * HOUR);
+  await server.advance(5 * HOUR_MS);
 
   expect(calls.slice(4)).toMatchObject([
     { type: "release", of: late },

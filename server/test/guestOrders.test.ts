@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { quoteBasket } from "@tillhouse/core/guest/basket";
 import { afterEach, expect, it, vi } from "vitest";
+import { DAY_MS } from "@tillhouse/core/time/durations";
 import { BILL_HOOKS } from "../src/services/sales/hooks";
 import { ALWAYS_OPEN, answerSimulator, orderingVenue } from "./support/gateway";
 import { useServer } from "./support/server";
@@ -103,7 +104,7 @@ it("charges a delivery its fee and takeaway VAT, and keeps the address for 30 da
   expect(JSON.stringify(await status(code))).not.toMatch(/Sam|Quay|900123/);
   expect(await venue.get("/customers")).toEqual({ items: [] });
 
-  await server.advance(30 * 86_400_000);
+  await server.advance(30 * DAY_MS);
   expect(JSON.stringify([await bill(code), await tickets()])).not.toMatch(/Quay|900123/);
 });
 

@@ -1,13 +1,13 @@
 import { createHash } from "node:crypto";
 import { receiptPath } from "@tillhouse/core/receipts/address";
 import { describe, expect, onTestFinished, test } from "vitest";
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import { BILLS } from "../src/services/kinds";
 import { startMailServer, startPrinter } from "./support/equipment";
 import { cashSale, tabWith } from "./support/selling";
 import { useServer } from "./support/server";
 
 const server = useServer({ localDevices: "all" });
-const MINUTE = 60_000;
 
 const billOf = (venue, id) => server.app.context.readVenue(venue.id).need(BILLS, id);
 const logOf = async (venue, action) =>
@@ -102,8 +102,8 @@ describe("email", () => {
     expect((await email()).status).toBe(202);
     await server.advance(0);
     mail.state.refuseWith = 0;
-    await server.advance(MINUTE);
-    await server.advance(60 * MINUTE);
+    await server.advance(MINUTE_MS);
+    await server.advance(60 * MINUTE_MS);
     expect(mail.letters).toMatchObject([{ to: ["ann@example.test"] }]);
     const [headers] = mail.letters[0].source.split("\r\n\r\n");
     expect(headers).not.toMatch(/^Bcc:/m);
@@ -115,7 +115,7 @@ describe("email", () => {
     mail.state.refuseWith = 550;
     await email();
     await server.advance(0);
-    await server.advance(60 * MINUTE);
+    await server.advance(60 * MINUTE_MS);
     expect([mail.state.tries, (await logOf(venue, "receipt.undelivered")).length]).toEqual([1, 1]);
   });
 });
@@ -182,7 +182,7 @@ describe("a network printer", () => {
     await print((await paidSale(venue)).billId);
     await printer.switchOn();
     const minuteAgo = new Date(server.now).toISOString();
-    await server.advance(MINUTE);
+    await server.advance(MINUTE_MS);
     await paidSale(venue, {}, { at: minuteAgo, committed: true });
     await server.advance(0);
     await received(1);

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { allSales, attentionOf, linesAt, tabWith } from "./support/selling";
 import { useServer } from "./support/server";
 import type { TestVenue } from "./support/venue";
 
 const server = useServer();
-const HOUR = 3_600_000;
 
 const pay = (venue: TestVenue, tabId: string, amount: number, rest = {}) =>
   venue.post("/payments", { tabId, method: "cash", amount, ...rest });
@@ -316,7 +316,7 @@ describe("corrections", () => {
     await venue.put(`/tabs/${tab.id}/discount`, { amount: 400, ...because(venue) });
     const refund = await paidTab(venue, tab, 3600);
     expect((await refund(tab.lines[1]!)).body.amount).toBe(900);
-    server.now += 24 * HOUR;
+    server.now += 24 * HOUR_MS;
     expect((await refund(tab.lines[0]!)).body.amount).toBe(2700);
     expect(await venue.get("/reports/sales")).toMatchObject({ grossSales: 0, refunds: 2700 });
     expect((await venue.get(`/payments?tabId=${tab.id}`)).items).toMatchObject([

@@ -1,6 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { SHELVES } from "@tillhouse/core/sync/workingSet";
 import { describe, expect, it, onTestFinished } from "vitest";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { startServer } from "../src/server";
 import { follow } from "./support/events";
 import { cashSale, tabWith } from "./support/selling";
@@ -47,7 +48,7 @@ describe("GET /sync", () => {
       SHELVES.closedSales.most + 1,
       SHELVES.waitingDrinks.most,
     ]);
-    server.now += 25 * 3_600_000;
+    server.now += 25 * HOUR_MS;
     expect((await venue.get("/sync")).records.bill).toMatchObject([{ id: tab.id }]);
   });
 

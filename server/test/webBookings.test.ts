@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
-import { bookableVenue, HOUR } from "./support/bookings";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
+import { bookableVenue } from "./support/bookings";
 import { answerSimulator } from "./support/gateway";
 import { allSales } from "./support/selling";
 import { useServer } from "./support/server";
@@ -129,7 +130,7 @@ it("gives the table up when the card is declined or time runs out, and may be tr
   expect((await see(booked)).status).toBe("cancelled");
   expect((await retry()).payUrl).not.toBe(booked.payUrl);
 
-  await server.advance(HOUR / 4 - 1);
+  await server.advance(HOUR_MS / 4 - 1);
   expect(await times(4)).toEqual([]);
   await server.advance(1);
   await server.advance(0);
@@ -173,7 +174,7 @@ it("captures an online hold on a no-show, unless it has lapsed", async () => {
     depositPaid: 0,
   });
   const soon = await latest();
-  const start = new Date(Date.parse(at("19:00")) + 60 * 24 * HOUR).toISOString();
+  const start = new Date(Date.parse(at("19:00")) + 60 * 24 * HOUR_MS).toISOString();
   await answerSimulator(server, (await ask("19:00", { start })).payUrl, "pay");
   const far = await latest();
 

@@ -8,11 +8,10 @@ import { api } from "@/api/client";
 import { written } from "@/api/resources";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
-import { askToConfirm } from "@/components/common/askToConfirm";
 import { Column } from "@/components/common/Flex";
-import { showFailure } from "@/components/common/toast";
-import { NEW_PASSWORD_INPUT } from "@/components/form/commonFields";
+import { KEEP_SECRET_HINT, NEW_PASSWORD_INPUT } from "@/components/form/commonFields";
 import { RecordForm } from "@/components/form/RecordForm";
+import { askToDelete } from "@/components/office/askToDelete";
 
 interface Values {
   provider: ProviderId;
@@ -26,14 +25,12 @@ const PORTALS: Record<ProviderId, string> = {
   quickbooks: "developer.intuit.com",
 };
 
-async function disconnect(): Promise<void> {
-  const sure = await askToConfirm({
+const disconnect = (): Promise<void> =>
+  askToDelete("/accounting", {
     title: "Disconnect the accounts?",
     message: "The sign-in and your choice of accounts are forgotten, and no more days are sent.",
     action: "Disconnect",
   });
-  if (sure) await written(api.delete("/accounting")).catch(showFailure);
-}
 
 export function LinkForm({ link, redirectUri }: AccountingSettings): ReactElement {
   return (
@@ -78,7 +75,7 @@ export function LinkForm({ link, redirectUri }: AccountingSettings): ReactElemen
           kind: "text",
           name: "clientSecret",
           label: "Client secret",
-          hint: link ? "Leave empty to keep it." : undefined,
+          hint: link ? KEEP_SECRET_HINT : undefined,
           input: NEW_PASSWORD_INPUT,
         },
         provider === "quickbooks" && {

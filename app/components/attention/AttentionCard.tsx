@@ -1,5 +1,5 @@
 import type { Attention } from "@tillhouse/core/sync/attention";
-import { formatDate, wallClock } from "@tillhouse/core/time/venueTime";
+import { formatInstant } from "@tillhouse/core/time/venueTime";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import { billIn } from "@tillhouse/core/bills/merges";
@@ -42,8 +42,8 @@ export function AttentionCard({ attention }: { attention: Attention }): ReactEle
     money,
     newTab: (name, tableId) => newOpening("tab", name, { tableId }),
   });
-  const { date, time } = wallClock(command?.at ?? attention.createdAt, timezone);
-  const when = [staffName, `${formatDate(date, "ddd D MMM")}, ${time}`].filter(Boolean).join(" · ");
+  const moment = formatInstant(command?.at ?? attention.createdAt, timezone, "ddd D MMM");
+  const when = [staffName, moment].filter(Boolean).join(" · ");
 
   // An old bill has left the copy. Until it is fetched, the card offers to open it.
   const wantedId = kind === "overpaid" && !bill && online ? billId : null;

@@ -7,11 +7,11 @@ import {
   USUAL_MINUTES,
 } from "@tillhouse/core/bookings/types";
 import { requestFor } from "@tillhouse/core/drafts/lines";
-import { tablesInOrder } from "@tillhouse/core/drafts/tables";
 import { LIMITS } from "@tillhouse/core/limits";
 import { invalid } from "@tillhouse/core/refusal";
 import { type Instant, instantAt, wallClock, type WallClock } from "@tillhouse/core/time/venueTime";
 import type { ReactElement } from "react";
+import { tablesInOrder } from "@tillhouse/core/venue/tables";
 import { saveTo } from "@/api/resources";
 import type { Field } from "@/components/form/fields";
 import { RecordForm } from "@/components/form/RecordForm";

@@ -14,12 +14,12 @@ import { Notice } from "@/components/common/Notice";
 import { Pill } from "@/components/common/Pill";
 import { Sheet } from "@/components/common/Sheet";
 import { useBill } from "@/hooks/useBill";
+import { useToday } from "@/hooks/useToday";
 import { useOnline } from "@/sync/connection";
 import { useCopy, useVenue } from "@/sync/copy";
 import { seat, setBookingStatus } from "./bookingActions";
 import { BookingMoney } from "./BookingMoney";
 import { CHANNEL_NAMES, lineDetail, statusPill, tablesOf, TYPE_NAMES } from "./bookingWords";
-import { useToday } from "./useBookings";
 
 const NEXT_STATUSES: Record<BookingStatus, Partial<Record<BookingStatus, string>>> = {
   pending: { confirmed: "Confirm", no_show: "No-show", cancelled: "Cancel booking" },

@@ -2,22 +2,22 @@ import { takesTables } from "@tillhouse/core/bookings/status";
 import { hoursOf, overlaps } from "@tillhouse/core/bookings/tables";
 import { type Booking, USUAL_MINUTES } from "@tillhouse/core/bookings/types";
 import { countOf } from "@tillhouse/core/countOf";
-import { tableName } from "@tillhouse/core/drafts/sale";
-import { tablesInOrder, tabsByTable } from "@tillhouse/core/drafts/tables";
 import { addDays, instantAt, type TimeOfDay, wallClock } from "@tillhouse/core/time/venueTime";
 import type { Table } from "@tillhouse/core/venue/types";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { tabsByTable } from "@tillhouse/core/tabs/openTabs";
+import { tableName, tablesInOrder } from "@tillhouse/core/venue/tables";
 import { AppText } from "@/components/common/AppText";
 import { Column, Row } from "@/components/common/Flex";
 import { TimeField } from "@/components/common/TimeField";
 import { FloorPlan } from "@/components/tabs/FloorPlan";
 import { TableTile, type TableTileProps } from "@/components/till/tables/TableTile";
+import { useToday } from "@/hooks/useToday";
 import { useCopy, useVenue } from "@/sync/copy";
 import { useNow } from "@/sync/time";
 import type { DayViewProps } from "./dayView";
 import { styles } from "./TableMap.styles";
-import { useToday } from "./useBookings";
 
 const ROOM_FOR_A_NAME = 80;
 

@@ -1,11 +1,10 @@
 import { takesTables } from "@tillhouse/core/bookings/status";
 import { freeTables, seatsAt, type Span } from "@tillhouse/core/bookings/tables";
 import { countOf } from "@tillhouse/core/countOf";
-import { tableName } from "@tillhouse/core/drafts/sale";
-import { tablesInOrder } from "@tillhouse/core/drafts/tables";
 import { businessDate } from "@tillhouse/core/time/venueTime";
 import type { ReactElement } from "react";
 import { toggled } from "@tillhouse/core/collections";
+import { tableName, tablesInOrder } from "@tillhouse/core/venue/tables";
 import { Chip } from "@/components/common/Chip";
 import { Column, Row } from "@/components/common/Flex";
 import { Notice } from "@/components/common/Notice";

@@ -8,7 +8,7 @@ import { askApproval } from "@/components/access/askApproval";
 import { askToConfirm } from "@/components/common/askToConfirm";
 import { attempt } from "@/components/common/attempt";
 import { refund } from "@/components/pay/corrections/refund";
-import { sayMoney } from "@/components/pay/paymentWords";
+import { sayMoney } from "@/context/venueWords";
 import { readCopy } from "@/sync/copy";
 
 const change = ({ id }: Booking, body: object): Promise<Booking> =>

@@ -6,12 +6,11 @@ import type {
   BookingStatus,
   BookingType,
 } from "@tillhouse/core/bookings/types";
-import { tableName } from "@tillhouse/core/drafts/sale";
-import { tablesInOrder } from "@tillhouse/core/drafts/tables";
 import { noteText } from "@tillhouse/core/kitchen/notes";
+import { tableName, tablesInOrder } from "@tillhouse/core/venue/tables";
 import type { Table } from "@tillhouse/core/venue/types";
 import type { PillProps } from "@/components/common/Pill";
-import { sayMoney } from "@/components/pay/paymentWords";
+import { sayMoney } from "@/context/venueWords";
 import type { ById } from "@/sync/copy";
 import type { StatusTone } from "@/theme/tokens";
 

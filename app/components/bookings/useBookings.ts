@@ -3,10 +3,8 @@ import type { Booking } from "@tillhouse/core/bookings/types";
 import { businessDate, type CalendarDate } from "@tillhouse/core/time/venueTime";
 import { useEffect, useEffectEvent } from "react";
 import { type Fetched, usePagedList } from "@/api/resources";
+import { useToday } from "@/hooks/useToday";
 import { useCopy, useVenue } from "@/sync/copy";
-import { useNow } from "@/sync/time";
-
-export const useToday = (): CalendarDate => businessDate(useNow(60_000), useVenue());
 
 /** A list from the server, asked for again whenever any booking changes. */
 export function useListedBookings(path: string | null, all = false): Fetched<Booking[]> {

@@ -12,6 +12,9 @@ export const NEW_PASSWORD_INPUT = {
   autoCapitalize: "none",
   autoComplete: "new-password",
 } as const;
+/** A saved password, PIN or key is never shown, so its field starts empty. */
+export const KEEP_SECRET_HINT = "Leave empty to keep it.";
+
 export const PIN_INPUT = { inputMode: "numeric", maxLength: 4 } as const;
 
 export const DAY_CHOICES: Choice<number>[] = WEEK.map((day) => ({

@@ -1,9 +1,9 @@
 import { may } from "@tillhouse/core/access/roles";
-import { tableName } from "@tillhouse/core/drafts/sale";
 import { readyLines } from "@tillhouse/core/kitchen/board";
 import type { Ticket } from "@tillhouse/core/kitchen/types";
 import { useEffect } from "react";
 import { listOf } from "@tillhouse/core/drafts/rounds";
+import { tableName } from "@tillhouse/core/venue/tables";
 import { showToast } from "@/components/common/toast";
 import { feelTap } from "@/platform/haptics";
 import { push } from "@/platform/push";

@@ -1,8 +1,8 @@
-import { tableName } from "@tillhouse/core/drafts/sale";
 import { tableSheet } from "@tillhouse/core/guest/tableSheet";
 import type { TableCode } from "@tillhouse/core/guest/types";
 import type { ReactElement } from "react";
 import { Image } from "react-native";
+import { tableName } from "@tillhouse/core/venue/tables";
 import { usePagedList } from "@/api/resources";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";

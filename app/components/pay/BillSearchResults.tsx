@@ -1,7 +1,7 @@
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
-import { billTitle } from "@tillhouse/core/commands/workbench";
 import { useEffect, useState, type ReactElement } from "react";
+import { billTitle } from "@tillhouse/core/bills/titles";
 import { api } from "@/api/client";
 
 import { ActionButton } from "@/components/common/ActionButton";
@@ -12,10 +12,10 @@ import { LoadingRows } from "@/components/common/LoadingRows";
 import { messageOf } from "@/components/common/messageOf";
 import { Notice } from "@/components/common/Notice";
 import { Pill } from "@/components/common/Pill";
+import { sayWhen } from "@/context/venueWords";
 import { useAppNavigation } from "@/navigation/routes";
 import { useOnline } from "@/sync/connection";
 import { billStatus } from "./bill/billStatus";
-import { sayWhen } from "./paymentWords";
 
 const SHOWN = 20;
 

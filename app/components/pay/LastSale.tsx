@@ -3,6 +3,7 @@ import type { Bill, Payment } from "@tillhouse/core/bills/types";
 import { formatMoneyShort } from "@tillhouse/core/money/format";
 import type { ReactElement } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
+import { partPaidBy } from "@tillhouse/core/bills/parts";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { Row } from "@/components/common/Flex";
@@ -12,7 +13,7 @@ import { useAppNavigation } from "@/navigation/routes";
 import { useLastPayment } from "./lastPayment";
 import { useStyles } from "./LastSale.styles";
 import { RewardOffer } from "./loyalty/RewardOffer";
-import { paidByLabel, partPaidBy } from "./paymentWords";
+import { paidByLabel } from "./paymentWords";
 import { showReceipt } from "./receipt/showReceipt";
 import { keepChange, undoPayment } from "./undoPayment";
 

@@ -1,11 +1,11 @@
 import type { Bill, Payment } from "@tillhouse/core/bills/types";
 import type { ReactElement } from "react";
+import { partPaidBy } from "@tillhouse/core/bills/parts";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Notice } from "@/components/common/Notice";
 import { useMoney } from "@/context/currency";
 import { answerCard } from "./answerCard";
 import { useIsUnknown } from "./card/TerminalWait";
-import { partPaidBy } from "./paymentWords";
 
 interface PendingCardsProps {
   bill: Bill;

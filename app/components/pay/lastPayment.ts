@@ -2,9 +2,9 @@ import { changeFor, standingPayment } from "@tillhouse/core/bills/payments";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill, Payment } from "@tillhouse/core/bills/types";
 import { saleFinished } from "@/components/access/autoLock";
+import { sayMoney } from "@/context/venueWords";
 import { readBill, useBill } from "@/hooks/useBill";
 import { usePreference, writePreference } from "@/sync/preferences";
-import { sayMoney } from "./paymentWords";
 
 const KEY = "lastPayment";
 const NONE = { billId: "", paymentId: "" };

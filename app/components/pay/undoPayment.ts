@@ -3,11 +3,12 @@ import { canUndoAlone } from "@tillhouse/core/commands/approval";
 import { askApproval } from "@/components/access/askApproval";
 import { attempt } from "@/components/common/attempt";
 import { showToast } from "@/components/common/toast";
+import { sayMoney } from "@/context/venueWords";
 import { readBill } from "@/hooks/useBill";
 import { CASH_WAIT_MS, dispatch, dispatchAndWait, newId, preview } from "@/sync/commands";
 import { readSession } from "@/sync/session";
 import { serverNow } from "@/sync/time";
-import { paymentName, sayMoney } from "./paymentWords";
+import { paymentName } from "./paymentWords";
 
 const MISTAP = "Tapped by mistake";
 

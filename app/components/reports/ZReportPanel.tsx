@@ -12,7 +12,7 @@ import { Column } from "@/components/common/Flex";
 import { Notice } from "@/components/common/Notice";
 import { showFailure } from "@/components/common/toast";
 import { FormPanel } from "@/components/form/FormPanel";
-import { sayWhen } from "@/components/pay/paymentWords";
+import { sayWhen } from "@/context/venueWords";
 import { useAttempt } from "@/hooks/useAttempt";
 import { printPage } from "@/platform/printing";
 import { useCopy, useVenue } from "@/sync/copy";

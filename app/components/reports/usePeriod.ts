@@ -1,8 +1,8 @@
 import type { Period } from "@tillhouse/core/reports/salesReport";
-import { addDays, businessDate, type CalendarDate } from "@tillhouse/core/time/venueTime";
+import { addDays, type CalendarDate } from "@tillhouse/core/time/venueTime";
 import { useState } from "react";
+import { useToday } from "@/hooks/useToday";
 import { useVenue } from "@/sync/copy";
-import { useNow } from "@/sync/time";
 
 /** How often figures on show are read again. */
 export const LIVE_MS = 3000;
@@ -38,7 +38,7 @@ function errorsIn({ from, to }: Days): Partial<Days> | null {
 /** A preset moves on with the business day. */
 export function usePeriod(initial: Preset): PeriodChoice {
   const venue = useVenue();
-  const today = businessDate(useNow(60_000), venue);
+  const today = useToday();
   const [chosen, choose] = useState<Preset | Days>(initial);
   const [trial, showTrial] = useState(false);
   const days = typeof chosen === "string" ? PRESETS[chosen](today) : chosen;

@@ -1,7 +1,7 @@
 import type { Bill } from "@tillhouse/core/bills/types";
-import { saleTitle } from "@tillhouse/core/drafts/sale";
 import type { Table } from "@tillhouse/core/venue/types";
 import type { ReactElement } from "react";
+import { saleTitle } from "@tillhouse/core/bills/titles";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Sheet } from "@/components/common/Sheet";
 import { TableGrid } from "@/components/till/tables/TableGrid";

@@ -1,11 +1,11 @@
 import { livePayments } from "@tillhouse/core/bills/payments";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
-import { saleTitle } from "@tillhouse/core/drafts/sale";
 import { readyLines } from "@tillhouse/core/kitchen/board";
 import { ticketsOf } from "@tillhouse/core/tabs/standing";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { saleTitle } from "@tillhouse/core/bills/titles";
 import { ActionButton } from "@/components/common/ActionButton";
 import { ChoiceGrid } from "@/components/common/ChoiceGrid";
 import type { GlyphName } from "@/components/common/Glyph";

@@ -1,12 +1,13 @@
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
-import { saleTitle, tableName } from "@tillhouse/core/drafts/sale";
 import { flagFor, ticketsOf } from "@tillhouse/core/tabs/standing";
 import { formatMinutes, minutesSince, wallClock } from "@tillhouse/core/time/venueTime";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useShallow } from "zustand/shallow";
+import { saleTitle } from "@tillhouse/core/bills/titles";
 import { countOf } from "@tillhouse/core/countOf";
+import { tableName } from "@tillhouse/core/venue/tables";
 import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
 import { ListRow } from "@/components/common/ListRow";

@@ -1,8 +1,9 @@
+import { saleTitle } from "@tillhouse/core/bills/titles";
 import type { Bill, LineQty } from "@tillhouse/core/bills/types";
 import type { BillDetails, BillOpening } from "@tillhouse/core/commands/types";
-import { saleTitle, tableName } from "@tillhouse/core/drafts/sale";
 import { readyLines, setStatus } from "@tillhouse/core/kitchen/board";
 import { ticketsOf } from "@tillhouse/core/tabs/standing";
+import { tableName } from "@tillhouse/core/venue/tables";
 import type { Table } from "@tillhouse/core/venue/types";
 import { askToConfirm } from "@/components/common/askToConfirm";
 import { orToast } from "@/components/common/attempt";

@@ -1,7 +1,7 @@
-import { tableName } from "@tillhouse/core/drafts/sale";
 import type { GuestVenue, OrderMode } from "@tillhouse/core/guest/types";
 import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
+import { tableName } from "@tillhouse/core/venue/tables";
 import { Notice } from "@/components/common/Notice";
 import { Titles } from "@/components/common/Titles";
 import { useLayout } from "@/hooks/useLayout";

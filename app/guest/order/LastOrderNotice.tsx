@@ -1,12 +1,13 @@
 import { guestPath } from "@tillhouse/core/guest/addresses";
 import { useState, type ReactElement } from "react";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Notice } from "@/components/common/Notice";
 import { goTo, VENUE_ID } from "../browser";
 import { useLastOrder, useOrder } from "./lastOrder";
 import { STAGES } from "./stageWords";
 
-const SHOWN_FOR_MS = 3 * 3_600_000;
+const SHOWN_FOR_MS = 3 * HOUR_MS;
 
 /** The way back to an order's status, which has no other. */
 export function LastOrderNotice(): ReactElement | null {

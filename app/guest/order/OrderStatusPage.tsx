@@ -1,7 +1,7 @@
-import { tableName } from "@tillhouse/core/drafts/sale";
 import type { GuestOrder, OrderStage } from "@tillhouse/core/guest/types";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { tableName } from "@tillhouse/core/venue/tables";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";

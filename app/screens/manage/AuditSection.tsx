@@ -2,8 +2,8 @@ import type { AuditRecord } from "@tillhouse/core/access/types";
 import type { ReactElement } from "react";
 import { RecordList } from "@/components/office/RecordList";
 import type { ManageSection } from "@/components/office/sections";
-import { sayWhen } from "@/components/pay/paymentWords";
 import { useMoney } from "@/context/currency";
+import { sayWhen } from "@/context/venueWords";
 import { useCopy } from "@/sync/copy";
 
 function AuditLog(): ReactElement {

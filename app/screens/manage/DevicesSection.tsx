@@ -10,7 +10,7 @@ import { RecordForm } from "@/components/form/RecordForm";
 import { askForOwnerAccess } from "@/components/office/PasswordGate";
 import { RecordList } from "@/components/office/RecordList";
 import type { ManageSection } from "@/components/office/sections";
-import { sayWhen } from "@/components/pay/paymentWords";
+import { sayWhen } from "@/context/venueWords";
 import { refreshSession, useSession } from "@/sync/session";
 
 function DeviceForm({ device, close }: { device: Device; close: () => void }): ReactElement {

@@ -4,12 +4,15 @@ import { api } from "@/api/client";
 import { useResource, written } from "@/api/resources";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
-import { askToConfirm } from "@/components/common/askToConfirm";
 import { FieldFrame } from "@/components/common/FieldFrame";
 import { Notice } from "@/components/common/Notice";
-import { showFailure } from "@/components/common/toast";
-import { ADDRESS_INPUT, NEW_PASSWORD_INPUT } from "@/components/form/commonFields";
+import {
+  ADDRESS_INPUT,
+  KEEP_SECRET_HINT,
+  NEW_PASSWORD_INPUT,
+} from "@/components/form/commonFields";
 import { RecordForm } from "@/components/form/RecordForm";
+import { askToDelete } from "@/components/office/askToDelete";
 import { Loaded } from "@/components/office/Loaded";
 import { SectionPage } from "@/components/office/SectionPage";
 import type { ManageSection } from "@/components/office/sections";
@@ -29,14 +32,12 @@ const STANDING: Record<GatewayKind, { tone: StatusTone; message: string }> = {
   },
 };
 
-async function unlink(): Promise<void> {
-  const sure = await askToConfirm({
+const unlink = (): Promise<void> =>
+  askToDelete("/gateway", {
     title: "Unlink the gateway?",
     message: "It takes no new payments. Refunds of earlier ones still go through it.",
     action: "Unlink the gateway",
   });
-  if (sure) await written(api.delete("/gateway")).catch(showFailure);
-}
 
 function GatewayForm({ kind, url, webhookUrl }: GatewaySettings): ReactElement {
   const isLinked = kind === "linked";
@@ -44,7 +45,7 @@ function GatewayForm({ kind, url, webhookUrl }: GatewaySettings): ReactElement {
     kind: "text",
     half: true,
     input: NEW_PASSWORD_INPUT,
-    hint: isLinked ? "Leave empty to keep it." : undefined,
+    hint: isLinked ? KEEP_SECRET_HINT : undefined,
   } as const;
   return (
     <RecordForm

@@ -3,12 +3,16 @@ import type { ReactElement } from "react";
 import { api } from "@/api/client";
 import { useResource, written } from "@/api/resources";
 import { ActionButton } from "@/components/common/ActionButton";
-import { askToConfirm } from "@/components/common/askToConfirm";
-import { showFailure } from "@/components/common/toast";
 import { TestButton } from "@/components/equipment/TestButton";
-import { ADDRESS_INPUT, EMAIL_INPUT, NEW_PASSWORD_INPUT } from "@/components/form/commonFields";
+import {
+  ADDRESS_INPUT,
+  EMAIL_INPUT,
+  KEEP_SECRET_HINT,
+  NEW_PASSWORD_INPUT,
+} from "@/components/form/commonFields";
 import { FormPanel } from "@/components/form/FormPanel";
 import { RecordForm } from "@/components/form/RecordForm";
+import { askToDelete } from "@/components/office/askToDelete";
 import { Loaded } from "@/components/office/Loaded";
 import { SectionPage } from "@/components/office/SectionPage";
 import type { ManageSection } from "@/components/office/sections";
@@ -21,14 +25,12 @@ const SECURITY_NAMES: Record<MailSettings["security"], string> = {
   none: "None (only on your own network)",
 };
 
-async function turnOff(): Promise<void> {
-  const sure = await askToConfirm({
+const turnOff = (): Promise<void> =>
+  askToDelete("/mail", {
     title: "Turn email off?",
     message: "These settings are forgotten, and receipts still waiting are not sent.",
     action: "Turn email off",
   });
-  if (sure) await written(api.delete("/mail")).catch(showFailure);
-}
 
 function MailForm({ mail }: { mail: MailSettings | null }): ReactElement {
   return (
@@ -66,7 +68,7 @@ function MailForm({ mail }: { mail: MailSettings | null }): ReactElement {
           kind: "text",
           name: "password",
           label: "Password",
-          hint: mail?.hasPassword ? "Leave empty to keep it." : undefined,
+          hint: mail?.hasPassword ? KEEP_SECRET_HINT : undefined,
           half: true,
           input: NEW_PASSWORD_INPUT,
         },

@@ -4,7 +4,12 @@ import { ROLES, type Role, type Staff } from "@tillhouse/core/venue/types";
 import type { ReactElement } from "react";
 import { saveTo, usePagedList } from "@/api/resources";
 import { AppText } from "@/components/common/AppText";
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT, PIN_INPUT } from "@/components/form/commonFields";
+import {
+  EMAIL_INPUT,
+  KEEP_SECRET_HINT,
+  NEW_PASSWORD_INPUT,
+  PIN_INPUT,
+} from "@/components/form/commonFields";
 import { FormPanel } from "@/components/form/FormPanel";
 import { RecordForm } from "@/components/form/RecordForm";
 import { PasswordGate } from "@/components/office/PasswordGate";
@@ -46,7 +51,7 @@ function StaffForm({ person }: { person: Staff | null }): ReactElement {
       </FormPanel>
     );
   }
-  const unchanged = person ? "Leave empty to keep it." : undefined;
+  const unchanged = person ? KEEP_SECRET_HINT : undefined;
   return (
     <RecordForm<StaffValues>
       title={person?.name ?? "New person"}

@@ -3,7 +3,11 @@ import type { ReactElement } from "react";
 import { saveTo } from "@/api/resources";
 import { usagePills, useDeviceChoices } from "@/components/equipment/devices";
 import { TestButton } from "@/components/equipment/TestButton";
-import { ADDRESS_INPUT, NEW_PASSWORD_INPUT } from "@/components/form/commonFields";
+import {
+  ADDRESS_INPUT,
+  KEEP_SECRET_HINT,
+  NEW_PASSWORD_INPUT,
+} from "@/components/form/commonFields";
 import { RecordForm } from "@/components/form/RecordForm";
 import { RecordList } from "@/components/office/RecordList";
 import { RetireButton } from "@/components/office/RetireButton";
@@ -43,7 +47,7 @@ function TerminalForm({ terminal }: { terminal: Listed | null }): ReactElement {
           kind: "text",
           name: "apiKey",
           label: "API key",
-          hint: terminal?.hasApiKey ? "Leave empty to keep it." : "If it needs one.",
+          hint: terminal?.hasApiKey ? KEEP_SECRET_HINT : "If it needs one.",
           half: true,
           input: NEW_PASSWORD_INPUT,
         },

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from "../time/durations";
+
 /** Wrong tries since the last right one, and when entry opens again (epoch milliseconds). */
 export interface Lockout {
   failures: number;
@@ -8,7 +10,7 @@ export const NO_LOCKOUT: Lockout = { failures: 0, lockedUntil: 0 };
 export const FREE_TRIES = 5;
 
 const FIRST_LOCK_MS = 30_000;
-const LONGEST_LOCK_MS = 60 * 60_000;
+const LONGEST_LOCK_MS = 60 * MINUTE_MS;
 
 /** The fifth wrong try locks for 30 s, and each one after it for twice as long, up to an hour. */
 export function afterWrongTry(lockout: Lockout, now: number, freeTries = FREE_TRIES): Lockout {

@@ -8,7 +8,7 @@ export const atLeast = (role: Role, needed: Role): boolean => RANK[role] >= RANK
 export const lesserRole = (a: Role, b: Role): Role => (atLeast(a, b) ? b : a);
 
 /** The lowest role that may do each kind of work. */
-export const PERMISSIONS = {
+const PERMISSIONS = {
   seeTickets: "kitchen",
   sell: "staff",
   takeBookings: "staff",

@@ -40,3 +40,6 @@ export const guestName = (part: number): string => `Guest ${guestLetter(part)}`;
 
 export const partName = (part: number, mode: SplitMode): string =>
   mode === "items" ? guestName(part) : `Share ${part}`;
+
+export const partPaidBy = (bill: Bill, paymentId: string): number | undefined =>
+  bill.parts.find(({ paymentIds }) => paymentIds.includes(paymentId))?.part;

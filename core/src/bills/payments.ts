@@ -65,3 +65,5 @@ export function requirePayment(bill: Bill, paymentId: string): Payment {
   if (!payment) throw notFound("payment");
   return payment;
 }
+
+export const standaloneRef = (paymentId: string): string => `standalone:${paymentId}`;

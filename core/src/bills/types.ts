@@ -260,8 +260,7 @@ export interface Part {
 }
 
 /** A tab stays open until closed. Counter and web bills close when paid. A booking's holds its deposit. */
-export const BILL_KINDS = ["tab", "counter", "web", "booking"] as const;
-export type BillKind = (typeof BILL_KINDS)[number];
+export type BillKind = "tab" | "counter" | "web" | "booking";
 
 /** One bill with all that happened to it. Immutable: commands make new ones. */
 export interface Bill {

@@ -1,5 +1,6 @@
 import { clamp } from "../clamp";
 import { cachedPerObject } from "../collections";
+import { MINUTE_MS } from "../time/durations";
 import {
   addDays,
   businessDayStart,
@@ -11,7 +12,7 @@ import {
 } from "../time/venueTime";
 import { type OpeningTimes, openingsOn } from "../venue/openingHours";
 import { isExpected } from "./status";
-import { endOf, MINUTE_MS, overlaps, type Span } from "./tables";
+import { endOf, overlaps, type Span } from "./tables";
 import type { Booking } from "./types";
 
 export const byStart = cachedPerObject((bookings: Readonly<Record<string, Booking>>): Booking[] =>

@@ -1,6 +1,6 @@
+import { MINUTE_MS } from "../time/durations";
 import { type CalendarDate, type Instant, toInstant } from "../time/venueTime";
 import { type OpeningTimes, openingsOn } from "../venue/openingHours";
-import { MINUTE_MS } from "./tables";
 
 export const WEB_BOOKING = {
   stepMinutes: 30,

@@ -1,12 +1,11 @@
 import { sumBy } from "../collections";
+import { MINUTE_MS } from "../time/durations";
 import { type Instant, toInstant, wallClock } from "../time/venueTime";
 import type { Table } from "../venue/types";
 import { takesTables } from "./status";
 import type { Booking, Sitting } from "./types";
 
 export type Span = Pick<Sitting, "start" | "durationMin">;
-
-export const MINUTE_MS = 60_000;
 
 export const endOf = ({ start, durationMin }: Span): Instant =>
   toInstant(Date.parse(start) + durationMin * MINUTE_MS);

@@ -1,7 +1,7 @@
 import type { Bill } from "../bills/types";
 import { LIMITS } from "../limits";
-import { clash, forbidden, notFound } from "../refusal";
-import { needsApproval } from "./approval";
+import { clash, notFound } from "../refusal";
+import { approvalNeeded, needsApproval } from "./approval";
 import * as charges from "./handlers/charges";
 import * as orders from "./handlers/orders";
 import * as payments from "./handlers/payments";
@@ -69,7 +69,7 @@ function applyToBill(action: BillAction, bench: Workbench): void {
   const existing = bench.findBill(action.billId);
   if (existing?.commandIds.includes(command.id)) return;
   if (command.approvedBy === null && needsApproval(books, command)) {
-    throw forbidden("A manager has to approve that.", "approval_needed");
+    throw approvalNeeded();
   }
   if (existing && action.type === "openBill") throw clash("duplicate", "That tab already exists.");
   if (!existing && (action.type === "openBill" || action.type === "addOrder") && action.opening) {

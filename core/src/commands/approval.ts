@@ -1,8 +1,9 @@
 import type { Bill, Payment } from "../bills/types";
+import { forbidden, type Refusal } from "../refusal";
 import type { Action, Books, Command, Tender } from "./types";
 import { currentBill } from "./workbench";
 
-export const UNDO_WINDOW_MS = 30_000;
+const UNDO_WINDOW_MS = 30_000;
 
 function firstTaken(bill: Bill, payment: Payment): Payment {
   const replacedId = bill.reversals.find(({ replacedBy }) => replacedBy === payment.id)?.paymentId;
@@ -18,6 +19,9 @@ export const canUndoAlone = (
   now: number,
 ): boolean =>
   payment.staffId === staffId && now - Date.parse(firstTaken(bill, payment).at) <= UNDO_WINDOW_MS;
+
+export const approvalNeeded = (): Refusal =>
+  forbidden("A manager has to approve that.", "approval_needed");
 
 export function needsApproval(
   books: Pick<Books, "bill">,

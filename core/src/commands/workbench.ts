@@ -1,3 +1,4 @@
+import { billTitle } from "../bills/titles";
 import type { Approved, Bill, BillLine, Stamp } from "../bills/types";
 import type { Ticket, TicketLine } from "../kitchen/types";
 import type { Product } from "../menu/types";
@@ -92,8 +93,6 @@ export type Handler<T extends keyof BillActions> = (
   action: BillActionOf<T>,
   bench: Workbench,
 ) => Bill;
-
-export const billTitle = (bill: Bill): string => bill.name || `Sale ${bill.number}`;
 
 export function requireOpen(bill: Bill): void {
   if (bill.status !== "open") throw clash("tab_closed", `${billTitle(bill)} is already closed.`);

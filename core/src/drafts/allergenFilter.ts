@@ -19,6 +19,3 @@ export function whyUnsuitable(
   if (found.length > 0) return allergenList(found);
   return record === null ? NOT_RECORDED : null;
 }
-
-export const soundsLikeAllergy = (note: string): boolean =>
-  /allerg|intoleran|co?eliac|anaphyla/i.test(note);

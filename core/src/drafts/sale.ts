@@ -104,13 +104,6 @@ export const canTakeBack = (bill: Bill): boolean =>
   bill.orders.every(({ sentAt }) => sentAt === null) &&
   livePayments(bill).length === 0;
 
-export const saleTitle = ({ kind, name }: Pick<Bill, "kind" | "name">): string =>
-  name || (kind === "counter" ? "Counter sale" : "Tab");
-
-/** "Table 4", but "Snug" for a table that has a name. */
-export const tableName = (label: string): string =>
-  /^\p{L}?\d/u.test(label) ? `Table ${label}` : label;
-
 /** Taking a sale back starts a new bill, which would lose its split or a manager's discount. */
 export const isUntouchedSale = (bill: Bill): boolean =>
   bill.kind === "counter" &&

@@ -1,5 +1,5 @@
-import { tableName } from "../drafts/sale";
 import { markup } from "../receipts/html";
+import { tableName } from "../venue/tables";
 import type { TableCode } from "./types";
 
 /** A page of cards to cut out, six to a sheet of A4. */

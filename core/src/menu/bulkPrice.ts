@@ -6,7 +6,7 @@ import type { Product } from "./types";
 /** Negative for a cut. */
 export type PriceChange = { percent: number } | { amount: Pence };
 
-export const MOST_PERCENT_RISE = 1000;
+const MOST_PERCENT_RISE = 1000;
 
 function changedPrice(price: Pence, change: PriceChange): Pence {
   if ("amount" in change) return price + change.amount;

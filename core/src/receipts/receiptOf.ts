@@ -2,15 +2,16 @@ import type { BillFigures, PartFigures } from "../bills/figures";
 import { partName } from "../bills/parts";
 import { changeFor, livePayments } from "../bills/payments";
 import { figuresOf, figuresOfPart } from "../bills/totals";
-import type { Bill, Payment, PaymentMethod, Refund, VatRow } from "../bills/types";
+import type { Bill, Payment, Refund, VatRow } from "../bills/types";
 import { sumBy } from "../collections";
 import { formatMoney } from "../money/format";
 import type { Pence } from "../money/rounding";
 import { notFound } from "../refusal";
-import { formatDate, type Instant, wallClock } from "../time/venueTime";
+import { formatInstant } from "../time/venueTime";
 import type { Venue } from "../venue/types";
 import { billItems, type ItemStyle, nameOfLine, partItems } from "./items";
 import type { Receipt, ReceiptOptions, ReceiptRefund, ReceiptRow, ReceiptVat } from "./types";
+import { METHOD_NAMES } from "./wording";
 
 export type ReceiptVenue = Pick<Venue, "name" | "address" | "vatNumber" | "currency" | "timezone">;
 
@@ -22,11 +23,6 @@ type Charges = Pick<Receipt, "items" | "adjustments" | "total" | "balance"> & {
   credits: ReceiptRow[];
 };
 
-export const METHOD_NAMES: Record<PaymentMethod, string> = {
-  cash: "Cash",
-  card: "Card",
-  online: "Online",
-};
 const SERVICE = "Optional service";
 
 const rowUnlessZero = (label: string, amount: Pence): ReceiptRow[] =>
@@ -34,11 +30,6 @@ const rowUnlessZero = (label: string, amount: Pence): ReceiptRow[] =>
 
 const linesIn = (text: string): string[] =>
   text.split(/[\r\n]+/).flatMap((line) => line.trim() || []);
-
-function timeAt(at: Instant, venue: ReceiptVenue): string {
-  const { date, time } = wallClock(at, venue.timezone);
-  return `${formatDate(date)}, ${time}`;
-}
 
 function billCharges(bill: Bill, figures: BillFigures, style: ItemStyle): Charges {
   const items = billItems(figures.lines, style);
@@ -98,7 +89,7 @@ const refundEntry = (bill: Bill, refund: Refund, venue: ReceiptVenue): ReceiptRe
     label: `Refund (${METHOD_NAMES[refund.method].toLowerCase()})`,
     amount: -refund.amount,
     notes: [
-      timeAt(refund.at, venue),
+      formatInstant(refund.at, venue.timezone),
       ...refund.lines.map(({ lineId, qty }) => `${qty} × ${nameOfLine(bill, lineId)}`),
     ],
   },
@@ -142,7 +133,7 @@ export function receiptOf(bill: Bill, venue: ReceiptVenue, options: ReceiptOptio
     venueLines: [...linesIn(venue.address), ...(vatNumber ? [`VAT number ${vatNumber}`] : [])],
     currency,
     number: part ? `${bill.number}/${part.part}` : bill.number,
-    time: timeAt(paidAt ?? bill.orders.at(-1)?.createdAt ?? bill.openedAt, venue),
+    time: formatInstant(paidAt ?? bill.orders.at(-1)?.createdAt ?? bill.openedAt, venue.timezone),
     subject: [bill.name, part && partName(part.part, part.mode)].filter(Boolean).join(" · "),
     invoiceTo,
     vat: vatTable(vat, venue),

@@ -1,3 +1,4 @@
+import type { PaymentMethod } from "../bills/types";
 import type { Receipt, ReceiptRow } from "./types";
 
 /** What is still owed either way, once it differs from the total. */
@@ -11,3 +12,9 @@ export const headingOf = (receipt: Receipt): string => `${receipt.title} ${recei
 
 /** Above this, a business needs its name and address on the receipt to reclaim the VAT. */
 export const SIMPLIFIED_INVOICE_LIMIT = 25_000;
+
+export const METHOD_NAMES: Record<PaymentMethod, string> = {
+  cash: "Cash",
+  card: "Card",
+  online: "Online",
+};

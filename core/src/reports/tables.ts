@@ -2,7 +2,7 @@ import { PAYMENT_METHODS } from "../bills/types";
 import { formatGrossProfit } from "../menu/grossProfit";
 import { formatMoney } from "../money/format";
 import type { Pence } from "../money/rounding";
-import { METHOD_NAMES } from "../receipts/receiptOf";
+import { METHOD_NAMES } from "../receipts/wording";
 import { wallClock } from "../time/venueTime";
 import type { SalesFigures, TipRecord } from "./salesReport";
 import type { SalesTotals } from "./salesTotals";

@@ -1,6 +1,6 @@
 import { type Html, markup } from "../receipts/html";
 import { sheetPage } from "../receipts/receiptHtml";
-import { formatDate, wallClock } from "../time/venueTime";
+import { formatDate, formatInstant } from "../time/venueTime";
 import type { Venue } from "../venue/types";
 import { formatCell, type ReportTable } from "./tables";
 import { type ZReport, zTitle } from "./zReport";
@@ -25,8 +25,8 @@ export function sayClosed(
   timezone: string,
   closerName: string | undefined,
 ): string {
-  const { date, time } = wallClock(report.createdAt, timezone);
-  return `Closed ${report.closedBy ? `by ${closerName ?? "a manager"}` : "automatically"}, ${formatDate(date)}, ${time}`;
+  const closer = report.closedBy ? `by ${closerName ?? "a manager"}` : "automatically";
+  return `Closed ${closer}, ${formatInstant(report.createdAt, timezone)}`;
 }
 
 /** A Z-report for a print dialog, in the receipt's style. */

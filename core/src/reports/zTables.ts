@@ -1,7 +1,7 @@
 import { PAYMENT_METHODS } from "../bills/types";
 import { sumBy } from "../collections";
 import type { Pence } from "../money/rounding";
-import { METHOD_NAMES } from "../receipts/receiptOf";
+import { METHOD_NAMES } from "../receipts/wording";
 import { formatDate } from "../time/venueTime";
 import type { DrawerFigures, Reconciled } from "./cashUp";
 import { takingsOf } from "./salesTotals";

@@ -1,5 +1,6 @@
 import { range, sumBy } from "../collections";
 import { halfUp, type Pence } from "../money/rounding";
+import { DAY_MS } from "../time/durations";
 import { addDays, type CalendarDate } from "../time/venueTime";
 import { paidMinutes } from "./shifts";
 import type { DayForecast, Shift, WageFigures, WeekForecast } from "./types";
@@ -17,7 +18,7 @@ export function daysToAverage(
   today: CalendarDate,
   firstSale: CalendarDate | null,
 ): CalendarDate[] {
-  const weeksAhead = Math.floor((Date.parse(date) - Date.parse(today)) / (7 * 86_400_000));
+  const weeksAhead = Math.floor((Date.parse(date) - Date.parse(today)) / (7 * DAY_MS));
   return range(WEEKS, Math.max(0, weeksAhead) + 1)
     .map((weeks) => addDays(date, -7 * weeks))
     .filter((day) => firstSale !== null && day >= firstSale);

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "../time/durations";
 import {
   addDays,
   instantAt,
@@ -28,7 +29,7 @@ export const spanOn = (
 
 /** Time that really passes, so a night when the clocks change is an hour longer or shorter. */
 export const minutesOf = ({ start, end }: Span): number =>
-  Math.round((Date.parse(end) - Date.parse(start)) / 60_000);
+  Math.round((Date.parse(end) - Date.parse(start)) / MINUTE_MS);
 
 export const paidMinutes = (shift: Shift): number => minutesOf(shift) - shift.breakMin;
 

@@ -3,6 +3,7 @@ import { awaitsDepositDecision } from "../bookings/status";
 import type { Booking } from "../bookings/types";
 import { groupBy } from "../collections";
 import type { Ticket } from "../kitchen/types";
+import { HOUR_MS } from "../time/durations";
 import { type Instant, toInstant } from "../time/venueTime";
 import type { Attention } from "./attention";
 import type { SyncedKind, SyncedRecords } from "./records";
@@ -73,7 +74,7 @@ export const shelvingOf = <K extends SyncedKind>(
 
 /** Records shelved before this have left the working set. */
 export const shelfStart = (shelf: Shelf, now: number): Instant =>
-  toInstant(now - SHELVES[shelf].hours * 3_600_000);
+  toInstant(now - SHELVES[shelf].hours * HOUR_MS);
 
 /** The ids, among all of a device's records of one kind, that it should now drop. */
 export function staleIds<K extends SyncedKind>(

@@ -1,3 +1,5 @@
+import { DAY_MS, MINUTE_MS } from "./durations";
+
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
 
@@ -19,9 +21,6 @@ export interface TradingDay {
   timezone: string;
   dayCutOff: TimeOfDay;
 }
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 export const toInstant = (moment: number | string): Instant => new Date(moment).toISOString();
 
@@ -75,6 +74,12 @@ export const weekdayOf = (date: CalendarDate): number => dayjs.utc(date).day();
 
 export const formatDate = (date: CalendarDate, pattern = "ddd D MMM YYYY"): string =>
   dayjs.utc(date).format(pattern);
+
+/** "Fri 3 Jul 2026, 23:40", on the venue's clocks. */
+export function formatInstant(at: Instant, timeZone: string, datePattern?: string): string {
+  const { date, time } = wallClock(at, timeZone);
+  return `${formatDate(date, datePattern)}, ${time}`;
+}
 
 export function businessDate(at: Instant | number, venue: TradingDay): CalendarDate {
   const { date, time } = wallClock(at, venue.timezone);

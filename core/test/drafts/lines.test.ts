@@ -11,8 +11,8 @@ import {
   withVatFor,
 } from "../../src/drafts/lines";
 import { lineView } from "../../src/drafts/lineView";
-import { handyTabs } from "../../src/drafts/tables";
 import { lastDrinks, latestRounds, roundsOf, roundStatus } from "../../src/drafts/rounds";
+import { handyTabs } from "../../src/tabs/openTabs";
 import { AFTER_IT, HALF, HAPPY_HOUR, testMenu } from "../support/menu";
 import { line, refusalOf, testTill } from "../support/till";
 

@@ -1,9 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { soundsLikeAllergy, whyUnsuitable } from "../../src/drafts/allergenFilter";
+import { whyUnsuitable } from "../../src/drafts/allergenFilter";
 import { menuPages, searchMenu } from "../../src/drafts/menuPages";
 import { describeGroup, firstProblem, promptFor, toggleChoice } from "../../src/drafts/prompts";
-import { tableName } from "../../src/drafts/sale";
-import { noteText } from "../../src/kitchen/notes";
+import { noteText, soundsLikeAllergy } from "../../src/kitchen/notes";
+import { tableName } from "../../src/venue/tables";
 import { group, option, product, size } from "../support/menu";
 import { NOON } from "../support/till";
 

@@ -19,7 +19,7 @@ import {
 } from "../services/accounting/settings";
 import * as field from "../services/fields";
 import type { Api, Call } from "./api";
-import { PAGE_HEADERS } from "./receipts";
+import { PAGE_HEADERS } from "./pageHeaders";
 
 const originOf = ({ request }: Call): string => `${request.protocol}://${request.host}`;
 

@@ -1,5 +1,4 @@
-import { may } from "@tillhouse/core/access/roles";
-import { forbidden } from "@tillhouse/core/refusal";
+import { needApprover } from "../services/access/approver";
 import {
   decideDeposit,
   decisionSchema,
@@ -67,8 +66,7 @@ export function bookingRoutes(api: Api): void {
     "POST /bookings/:id/deposit/decision",
     { role, summary: "Refund or keep a deposit, with a manager's say-so", body: decisionSchema },
     async (tx, { params, body, session, approvedBy }) => {
-      const managerId = approvedBy ?? (may(session.access, "approve") && session.actingStaffId);
-      if (!managerId) throw forbidden("A manager has to approve that.", "approval_needed");
+      const managerId = needApprover({ session, approvedBy });
       return decideDeposit(tx, params.id, body, managerId);
     },
   );

@@ -1,7 +1,7 @@
-import { may } from "@tillhouse/core/access/roles";
-import { clash, forbidden, invalid } from "@tillhouse/core/refusal";
+import { clash, invalid } from "@tillhouse/core/refusal";
 import { z } from "zod";
 import type { VenueReader } from "../infrastructure/store/VenueReader";
+import { needApprover } from "../services/access/approver";
 import { holdCard } from "../services/bookings/deposits";
 import { abortRequest } from "../services/cards/askTerminal";
 import { captureHold, placeHold, releaseHold } from "../services/cards/holds";
@@ -112,8 +112,7 @@ export function cardRoutes(api: Api): void {
     },
     async (tx, { params, body: { approval: _approval, ...outcome }, session, approvedBy }) => {
       await tx.need(CARD_REQUESTS, params.id);
-      const managerId = approvedBy ?? (may(session.access, "approve") && session.actingStaffId);
-      if (!managerId) throw forbidden("A manager has to approve that.", "approval_needed");
+      const managerId = needApprover({ session, approvedBy });
       await recordOutcome(tx, params.id, outcome, managerId);
       return { status: outcome.status };
     },

@@ -5,7 +5,7 @@ import {
   gatewayKindOf,
   linkGateway,
   linkInput,
-  linkOf,
+  gatewayLinkOf,
   unlinkGateway,
 } from "../services/gateway/link";
 import { type Caller, publicOrigin } from "../services/guest/publicOrigin";
@@ -29,7 +29,7 @@ export function onlineOrderingRoutes(api: Api): void {
   });
 
   async function gateway(records: VenueReader, caller: Caller): Promise<GatewaySettings> {
-    const link = await linkOf(records);
+    const link = await gatewayLinkOf(records);
     return {
       kind: await gatewayKindOf(records),
       url: link?.active ? link.url : "",

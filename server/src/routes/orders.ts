@@ -4,7 +4,8 @@ import { awaitAnswer } from "../services/cards/overRest";
 import * as field from "../services/fields";
 import { billsWith, needPart } from "../services/sales/findBills";
 import { type OrderReply, orderReply } from "../services/sales/replies";
-import { orderSchema, placeOrder, replayed, sell } from "../services/sales/sell";
+import { orderSchema, placeOrder } from "../services/sales/restOrders";
+import { correction, sell } from "../services/sales/sell";
 import { viewOrders } from "../services/sales/views";
 import type { Api } from "./api";
 import { billsFor, byBillQuery } from "./bills";
@@ -16,11 +17,7 @@ async function viewOrder(records: VenueReader, id: string): Promise<OrderReply> 
   return reply;
 }
 
-const voiding = replayed.extend({
-  reason: field.reason,
-  approval: field.approval,
-  qty: field.quantity.optional(),
-});
+const voiding = correction.extend({ qty: field.quantity.optional() });
 
 export function orderRoutes(api: Api): void {
   api.route(

@@ -1,7 +1,7 @@
-import { may } from "@tillhouse/core/access/roles";
 import { ATTENTION_DECISIONS } from "@tillhouse/core/sync/attention";
 import { z } from "zod";
 import { LIVE } from "../infrastructure/store/kind";
+import { approverOf } from "../services/access/approver";
 import { auditQuery, readAuditLog } from "../services/auditLog";
 import * as field from "../services/fields";
 import { ATTENTION } from "../services/kinds";
@@ -34,12 +34,6 @@ export function oversightRoutes(api: Api): void {
       summary: "Take something off the list, with a logged decision",
       body: decision,
     },
-    (tx, { params, body, session, approvedBy }) =>
-      decideAttention(
-        tx,
-        params.id,
-        body,
-        approvedBy ?? (may(session.access, "approve") ? session.actingStaffId : null),
-      ),
+    (tx, call) => decideAttention(tx, call.params.id, call.body, approverOf(call)),
   );
 }

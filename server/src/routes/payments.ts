@@ -11,7 +11,8 @@ import {
   type RefundReply,
   refundReply,
 } from "../services/sales/replies";
-import { paymentSchema, replayed, sell, takePayment } from "../services/sales/sell";
+import { paymentSchema, takePayment } from "../services/sales/restPayments";
+import { correction, sell } from "../services/sales/sell";
 import { viewPayment, viewRefund } from "../services/sales/views";
 import type { Api } from "./api";
 import { billsFor, byBillQuery } from "./bills";
@@ -21,8 +22,6 @@ const readPayment = async (records: VenueReader, id: string): Promise<PaymentRep
 
 const readRefund = async (records: VenueReader, id: string): Promise<RefundReply> =>
   viewRefund(...(await needPart(records, "refunds", id)));
-
-const correction = replayed.extend({ reason: field.reason, approval: field.approval });
 
 const refunding = correction.extend({
   id: field.ownId.optional(),

@@ -1,5 +1,3 @@
-import { createHash } from "node:crypto";
-import { RECEIPT_CSS } from "@tillhouse/core/receipts/styles";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import type { VenueTx } from "../infrastructure/store/VenueTx";
@@ -9,6 +7,7 @@ import { queueEmail } from "../services/receipts/email";
 import { queuePrint } from "../services/receipts/print";
 import { NOT_HERE_YET, publicReceiptPage } from "../services/receipts/publicPage";
 import type { Api, Call } from "./api";
+import { PAGE_HEADERS } from "./pageHeaders";
 
 const part = z.int().min(1).max(1000).optional().describe("One guest's part of a split.");
 
@@ -19,21 +18,6 @@ async function queued(
   await write(work);
   return reply.code(202).send({ queued: true });
 }
-
-export const PAGE_HEADERS = {
-  "content-type": "text/html; charset=utf-8",
-  "content-security-policy": [
-    "default-src 'none'",
-    `style-src 'sha256-${createHash("sha256").update(RECEIPT_CSS).digest("base64")}'`,
-    "img-src data:",
-    "base-uri 'none'",
-    "form-action 'none'",
-    "frame-ancestors 'none'",
-  ].join("; "),
-  "cache-control": "no-store",
-  "referrer-policy": "no-referrer",
-  "x-robots-tag": "noindex",
-};
 
 /** Enough for a full room on one Wi-Fi address. */
 const PAGES_A_MINUTE = 240;

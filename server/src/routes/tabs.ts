@@ -5,13 +5,11 @@ import * as field from "../services/fields";
 import { forEachLine, lineQty, parts } from "../services/sales/commandSchema";
 import { listTabs, needBill } from "../services/sales/findBills";
 import { tabReply, wholeTabReply } from "../services/sales/replies";
-import { openTab, replayed, sell, tabSchema } from "../services/sales/sell";
+import { correction, openTab, replayed, sell, tabSchema } from "../services/sales/sell";
 import { viewTab, viewWholeTab } from "../services/sales/views";
 import type { Api, Endpoint } from "./api";
 
-const approved = replayed.extend({ reason: field.reason, approval: field.approval });
-
-const discount = approved
+const discount = correction
   .extend({
     percent: field.percent.optional(),
     amount: field.pence.optional(),
@@ -135,7 +133,7 @@ export function tabRoutes(api: Api): void {
     }),
   );
 
-  onTab("POST /tabs/:id/write-off", "Write off a walk-out", approved, (billId, { reason }) => ({
+  onTab("POST /tabs/:id/write-off", "Write off a walk-out", correction, (billId, { reason }) => ({
     type: "writeOff",
     billId,
     reason,

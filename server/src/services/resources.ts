@@ -1,6 +1,7 @@
 import { clash, invalid } from "@tillhouse/core/refusal";
 import type { Stored } from "@tillhouse/core/venue/types";
 import type { z } from "zod";
+import { givenFields } from "@tillhouse/core/collections";
 import { type Identified, inWords, type Kind } from "../infrastructure/store/kind";
 import type { VenueReader } from "../infrastructure/store/VenueReader";
 import type { VenueTx } from "../infrastructure/store/VenueTx";
@@ -29,11 +30,6 @@ export interface Resource<T extends Stored, Schema extends z.ZodObject> {
 export const defineResource = <T extends Stored, Schema extends z.ZodObject>(
   resource: Resource<T, Schema>,
 ): Resource<T, Schema> => resource;
-
-export const givenFields = <T extends object>(input: T): Partial<T> =>
-  Object.fromEntries(
-    Object.entries(input).filter(([, value]) => value !== undefined),
-  ) as Partial<T>;
 
 /** Refuses with 422 unless every id is one of this venue's records. */
 export async function checkReferences<T extends Identified>(

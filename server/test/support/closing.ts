@@ -7,8 +7,6 @@ import { startAccountingStandIn } from "./accounting/standIn";
 import { TestServer } from "./server";
 import type { Client, TestVenue } from "./venue";
 
-export const HOUR = 3_600_000;
-
 /** A server for one test, since moving the clock closes the days of every venue on it. */
 export async function ownServer(now: string, { onDisk = false } = {}) {
   const server = new TestServer();

@@ -2,8 +2,8 @@ import type { Bill, Payment } from "@tillhouse/core/bills/types";
 import { askApproval } from "@/components/access/askApproval";
 import { attempt } from "@/components/common/attempt";
 import { showToast } from "@/components/common/toast";
+import { sayMoney } from "@/context/venueWords";
 import { dispatchAndWait, newId } from "@/sync/commands";
-import { sayMoney } from "../paymentWords";
 
 export const otherMethod = ({ method }: Payment): string => (method === "cash" ? "card" : "cash");
 

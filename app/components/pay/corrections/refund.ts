@@ -6,9 +6,9 @@ import type { BillActionOf } from "@tillhouse/core/commands/types";
 import { askApproval } from "@/components/access/askApproval";
 import { attempt } from "@/components/common/attempt";
 import { showToast } from "@/components/common/toast";
+import { sayMoney } from "@/context/venueWords";
 import { readBill } from "@/hooks/useBill";
 import { dispatchAndWait, newId, preview } from "@/sync/commands";
-import { sayMoney } from "../paymentWords";
 
 type RefundAction = BillActionOf<"refund">;
 export type RefundRequest = Pick<RefundAction, "amount" | "lines" | "restock" | "paymentId">;

@@ -1,10 +1,10 @@
-import { billTitle } from "@tillhouse/core/commands/workbench";
+import { billTitle } from "@tillhouse/core/bills/titles";
 import { askApproval } from "@/components/access/askApproval";
 import { attempt } from "@/components/common/attempt";
 import { showToast } from "@/components/common/toast";
+import { sayMoney } from "@/context/venueWords";
 import { readBill } from "@/hooks/useBill";
 import { dispatch, preview } from "@/sync/commands";
-import { sayMoney } from "../paymentWords";
 
 export const writeOffBill = (billId: string): Promise<boolean> =>
   attempt(`write off ${billId}`, async () => {

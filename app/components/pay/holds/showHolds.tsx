@@ -1,6 +1,6 @@
-import { billTitle } from "@tillhouse/core/commands/workbench";
 import type { ReactElement } from "react";
 import { activeHolds } from "@tillhouse/core/bills/payments";
+import { billTitle } from "@tillhouse/core/bills/titles";
 import { present } from "@/components/common/layers";
 import { Notice } from "@/components/common/Notice";
 import { Sheet } from "@/components/common/Sheet";

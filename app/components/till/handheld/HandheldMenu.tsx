@@ -1,7 +1,7 @@
 import { qtyOf } from "@tillhouse/core/drafts/lines";
-import { saleTitle } from "@tillhouse/core/drafts/sale";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { saleTitle } from "@tillhouse/core/bills/titles";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { Row } from "@/components/common/Flex";

@@ -1,7 +1,7 @@
 import { counterDraft } from "@tillhouse/core/drafts/pad";
-import { tablesInOrder } from "@tillhouse/core/drafts/tables";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
+import { tablesInOrder } from "@tillhouse/core/venue/tables";
 import { lockDevice } from "@/components/access/autoLock";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";

@@ -1,8 +1,8 @@
 import { lastDrinks } from "@tillhouse/core/drafts/rounds";
-import { saleTitle } from "@tillhouse/core/drafts/sale";
 import { formatMinutes, minutesSince } from "@tillhouse/core/time/venueTime";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { saleTitle } from "@tillhouse/core/bills/titles";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { GlyphButton } from "@/components/common/GlyphButton";

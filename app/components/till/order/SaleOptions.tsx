@@ -1,6 +1,7 @@
 import type { Bill } from "@tillhouse/core/bills/types";
-import { canTakeBack, saleTitle } from "@tillhouse/core/drafts/sale";
+import { canTakeBack } from "@tillhouse/core/drafts/sale";
 import type { ReactElement } from "react";
+import { saleTitle } from "@tillhouse/core/bills/titles";
 import { ActionButton } from "@/components/common/ActionButton";
 import { askToConfirm } from "@/components/common/askToConfirm";
 import { AppText } from "@/components/common/AppText";

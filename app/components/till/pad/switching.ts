@@ -1,6 +1,6 @@
 import { blankDraft, counterDraft, withDraft } from "@tillhouse/core/drafts/pad";
-import { tableName } from "@tillhouse/core/drafts/sale";
 import { COUNTER, type OpeningDetails } from "@tillhouse/core/drafts/types";
+import { tableName } from "@tillhouse/core/venue/tables";
 import type { Table } from "@tillhouse/core/venue/types";
 import { readBooks } from "@/sync/copy";
 import { editPad, mint, usePad } from "./store";

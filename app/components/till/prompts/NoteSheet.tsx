@@ -2,7 +2,7 @@ import type { RungLine } from "@tillhouse/core/bills/types";
 import type { LineChange } from "@tillhouse/core/drafts/lines";
 import { LIMITS } from "@tillhouse/core/limits";
 import { useState, type ReactElement } from "react";
-import { soundsLikeAllergy } from "@tillhouse/core/drafts/allergenFilter";
+import { soundsLikeAllergy } from "@tillhouse/core/kitchen/notes";
 import { allergenList } from "@tillhouse/core/menu/allergens";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Sheet } from "@/components/common/Sheet";

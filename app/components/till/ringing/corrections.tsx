@@ -1,7 +1,8 @@
+import { saleTitle } from "@tillhouse/core/bills/titles";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { BillLine, DiscountSize } from "@tillhouse/core/bills/types";
 import type { BillActionOf } from "@tillhouse/core/commands/types";
-import { billAfter, saleTitle } from "@tillhouse/core/drafts/sale";
+import { billAfter } from "@tillhouse/core/drafts/sale";
 import { formatMoney } from "@tillhouse/core/money/format";
 import { askApproval } from "@/components/access/askApproval";
 import { orToast } from "@/components/common/attempt";

@@ -1,5 +1,6 @@
+import { saleTitle } from "@tillhouse/core/bills/titles";
 import { withDraft } from "@tillhouse/core/drafts/pad";
-import { saleTitle, tableName } from "@tillhouse/core/drafts/sale";
+import { tableName } from "@tillhouse/core/venue/tables";
 import { saleFinished } from "@/components/access/autoLock";
 import { orToast } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";

@@ -1,7 +1,7 @@
-import { tabsByTable } from "@tillhouse/core/drafts/tables";
 import type { TabFlag } from "@tillhouse/core/tabs/standing";
 import type { Table } from "@tillhouse/core/venue/types";
 import type { ReactElement } from "react";
+import { tabsByTable } from "@tillhouse/core/tabs/openTabs";
 import { useBookedAt } from "@/components/bookings/useBookedAt";
 import { useMoney } from "@/context/currency";
 import { useCopy } from "@/sync/copy";

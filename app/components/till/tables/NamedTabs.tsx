@@ -1,7 +1,7 @@
-import { tabsByTable } from "@tillhouse/core/drafts/tables";
 import { searchIn } from "@tillhouse/core/search";
 import type { ReactElement } from "react";
 import { useShallow } from "zustand/shallow";
+import { tabsByTable } from "@tillhouse/core/tabs/openTabs";
 import { AppText } from "@/components/common/AppText";
 import { Column, Row } from "@/components/common/Flex";
 import { useCopy } from "@/sync/copy";

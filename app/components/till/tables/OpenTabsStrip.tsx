@@ -1,7 +1,7 @@
 import { counterDraft } from "@tillhouse/core/drafts/pad";
-import { handyTabs, openBills } from "@tillhouse/core/drafts/tables";
 import { useEffect, useRef, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
+import { handyTabs, openBills } from "@tillhouse/core/tabs/openTabs";
 import { ActionButton } from "@/components/common/ActionButton";
 import { GlyphButton } from "@/components/common/GlyphButton";
 import { useAppNavigation } from "@/navigation/routes";

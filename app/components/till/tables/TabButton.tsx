@@ -1,6 +1,5 @@
-import { billTitle } from "@tillhouse/core/commands/workbench";
-import { saleTitle } from "@tillhouse/core/drafts/sale";
 import { memo, type ReactElement } from "react";
+import { billTitle, saleTitle } from "@tillhouse/core/bills/titles";
 import { AppText } from "@/components/common/AppText";
 import { Pill } from "@/components/common/Pill";
 import { Touch } from "@/components/common/Touch";

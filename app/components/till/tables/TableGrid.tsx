@@ -1,6 +1,6 @@
-import { tablesInOrder } from "@tillhouse/core/drafts/tables";
 import type { Table } from "@tillhouse/core/venue/types";
 import type { ReactElement } from "react";
+import { tablesInOrder } from "@tillhouse/core/venue/tables";
 import { ChoiceGrid } from "@/components/common/ChoiceGrid";
 import { useCopy } from "@/sync/copy";
 import { LiveTable } from "./LiveTable";

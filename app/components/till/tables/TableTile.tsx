@@ -1,5 +1,5 @@
-import { tableName } from "@tillhouse/core/drafts/sale";
 import type { ReactElement } from "react";
+import { tableName } from "@tillhouse/core/venue/tables";
 import { AppText } from "@/components/common/AppText";
 import { Touch, type TouchProps } from "@/components/common/Touch";
 import type { InkTone } from "@/theme/tokens";

@@ -1,8 +1,8 @@
 import type { Bill } from "@tillhouse/core/bills/types";
 import type { Sale } from "@tillhouse/core/drafts/sale";
-import { openBills } from "@tillhouse/core/drafts/tables";
 import { flagFor, ticketsOf, type TabFlag } from "@tillhouse/core/tabs/standing";
 import { useShallow } from "zustand/shallow";
+import { openBills } from "@tillhouse/core/tabs/openTabs";
 import { useCurrency } from "@/context/currency";
 import { useCopy } from "@/sync/copy";
 import { usePad } from "../pad/store";

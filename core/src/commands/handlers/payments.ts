@@ -5,14 +5,16 @@ import {
   isReversed,
   liveRefunds,
   requirePayment,
+  standaloneRef,
 } from "../../bills/payments";
+import { billTitle } from "../../bills/titles";
 import { figuresOf, leftToPay } from "../../bills/totals";
 import type { Bill, Payment, PaymentMethod, PaymentRoute, Reversal } from "../../bills/types";
 import { replaceById, sumBy } from "../../collections";
 import { LIMITS } from "../../limits";
 import { clash, invalid } from "../../refusal";
 import type { Tender } from "../types";
-import { billTitle, requireOpen, requireWhole, type Handler, type Workbench } from "../workbench";
+import { type Handler, requireOpen, requireWhole, type Workbench } from "../workbench";
 import { requireOpenPart } from "./splits";
 import { closed, requireNoPendingCard } from "./tabs";
 
@@ -21,8 +23,6 @@ const ROUTES: Record<PaymentMethod, PaymentRoute[]> = {
   card: ["standalone", "terminal", "hold"],
   online: ["gateway", "hold"],
 };
-
-const standaloneRef = (paymentId: string): string => `standalone:${paymentId}`;
 
 function checkTender(tender: Tender, bench: Workbench): void {
   const { amount, tip = 0, tendered, method } = tender;

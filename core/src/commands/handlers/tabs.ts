@@ -1,11 +1,12 @@
 import { liveRefunds } from "../../bills/payments";
+import { billTitle } from "../../bills/titles";
 import { figuresOf } from "../../bills/totals";
 import type { Bill } from "../../bills/types";
-import { replaceById } from "../../collections";
+import { givenFields, replaceById } from "../../collections";
 import { labelFor } from "../../kitchen/tickets";
 import { clash } from "../../refusal";
 import type { BillOpening, Command } from "../types";
-import { billTitle, requireOpen, type Handler, type Workbench } from "../workbench";
+import { type Handler, requireOpen, type Workbench } from "../workbench";
 
 type Contents = Omit<
   Bill,
@@ -72,8 +73,7 @@ export function relabelTickets(bill: Bill, orderIds: readonly string[], bench: W
 }
 
 export const editBill: Handler<"editBill"> = (bill, { details, asTab }, bench) => {
-  const given = Object.entries(details).filter(([, value]) => value !== undefined);
-  const edited: Bill = { ...bill, ...Object.fromEntries(given), kind: asTab ? "tab" : bill.kind };
+  const edited: Bill = { ...bill, ...givenFields(details), kind: asTab ? "tab" : bill.kind };
   const isNewSeat = edited.tableId !== bill.tableId || edited.kind !== bill.kind;
   if (!isNewSeat && edited.name === bill.name) return edited;
 

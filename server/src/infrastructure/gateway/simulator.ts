@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { formatMoney } from "@tillhouse/core/money/format";
 import { markup } from "@tillhouse/core/receipts/html";
 import { Webhook } from "standardwebhooks";
+import { DAY_MS } from "@tillhouse/core/time/durations";
 import type { CheckoutCall, Gateway, GatewayResult } from "./contract";
 
 /** Its webhooks never leave this process, so neither does their secret. */
@@ -10,7 +11,7 @@ export const SIMULATOR_PATH = "/guest/test-payment";
 export const SIMULATOR_CHOICES = ["pay", "decline", "cancel"] as const;
 export type SimulatorChoice = (typeof SIMULATOR_CHOICES)[number];
 
-const HOLD_LASTS_MS = 7 * 86_400_000;
+const HOLD_LASTS_MS = 7 * DAY_MS;
 
 export const simulatedGateway = (pageCode: string): Gateway => ({
   open: async () => `${SIMULATOR_PATH}/${pageCode}`,

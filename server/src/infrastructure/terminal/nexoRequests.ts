@@ -6,7 +6,7 @@ export type Category = "Payment" | "Reversal" | "Abort" | "TransactionStatus" | 
 
 /** Sent for trial venues only. The simulator moves no money without it. */
 export const TRIAL_HEADER = "x-tillhouse-trial";
-export const SALE_ID = "tillhouse";
+const SALE_ID = "tillhouse";
 
 /**
  * Ten letters and digits, the most that nexo allows. Being worked out from our own id, it can be

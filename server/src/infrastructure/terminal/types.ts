@@ -7,8 +7,7 @@ export interface TerminalReference {
   at: string;
 }
 
-export const CARD_ACTIONS = ["payment", "hold", "capture", "refund", "release"] as const;
-export type CardAction = (typeof CARD_ACTIONS)[number];
+export type CardAction = "payment" | "hold" | "capture" | "refund" | "release";
 
 export interface TerminalRequest {
   action: CardAction;

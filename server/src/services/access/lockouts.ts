@@ -7,6 +7,7 @@ import {
   secondsLocked,
 } from "@tillhouse/core/access/lockout";
 import { Refusal } from "@tillhouse/core/refusal";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { digest } from "../../infrastructure/secrets";
 import type { Context } from "../context";
 
@@ -19,7 +20,7 @@ export interface Guard {
 }
 
 /** A count is forgotten after this long without a wrong try. It outlasts the longest lock. */
-const MEMORY_MS = 2 * 3_600_000;
+const MEMORY_MS = 2 * HOUR_MS;
 
 function refuseIfLocked(lockouts: readonly Lockout[], now: number): void {
   const seconds = Math.max(0, ...lockouts.map((lockout) => secondsLocked(lockout, now)));

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { may } from "@tillhouse/core/access/roles";
 import { Refusal } from "@tillhouse/core/refusal";
 import type { DeviceProfile, SessionView, SignedIn } from "@tillhouse/core/sync/protocol";
+import { DAY_MS, MINUTE_MS } from "@tillhouse/core/time/durations";
 import { toInstant } from "@tillhouse/core/time/venueTime";
 import type { Staff } from "@tillhouse/core/venue/types";
 import { prepared } from "../../infrastructure/database/prepared";
@@ -16,8 +17,8 @@ import { STAFF, venueOf } from "../kinds";
 /** A signed-in device. `id` is the device's id, and `access` what its token may do now. */
 export type Session = SessionRow;
 
-export const UNUSED_LIMIT_MS = 30 * 86_400_000;
-const SEEN_EVERY_MS = 5 * 60_000;
+export const UNUSED_LIMIT_MS = 30 * DAY_MS;
+const SEEN_EVERY_MS = 5 * MINUTE_MS;
 
 /** A locked device writes under its sign-in: no staff id at all would mean the server itself. */
 export const actorOf = (session: Session): Actor => ({

@@ -1,6 +1,7 @@
 import { journalOf } from "@tillhouse/core/accounting/journal";
 import { clash } from "@tillhouse/core/refusal";
 import { zTitle } from "@tillhouse/core/reports/zReport";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { toInstant } from "@tillhouse/core/time/venueTime";
 import { ProviderRefused } from "../../infrastructure/accounting/http";
 import { logFailure } from "../../infrastructure/log";
@@ -11,7 +12,7 @@ import type { Context, Job } from "../context";
 import { venueOf } from "../kinds";
 import { postJournal } from "./postJournal";
 
-const RETRY_MS = 3_600_000;
+const RETRY_MS = HOUR_MS;
 const MOST_RETRIES = 24;
 const LONGEST_WAIT_MS = 24 * RETRY_MS;
 

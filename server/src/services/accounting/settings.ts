@@ -10,6 +10,7 @@ import {
 import { clash, invalid } from "@tillhouse/core/refusal";
 import type { Venue } from "@tillhouse/core/venue/types";
 import { z } from "zod";
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import { callApi } from "../../infrastructure/accounting/http";
 import { obtainTokens, signInUrl } from "../../infrastructure/accounting/oauth";
 import { PROVIDERS } from "../../infrastructure/accounting/providers";
@@ -24,7 +25,7 @@ import { PRODUCTS, venueOf, VENUES } from "../kinds";
 import { connect, type Link, linkOf, LINKS, outletFor, putLink } from "./connection";
 
 export const CALLBACK_PATH = "/public/accounting/callback";
-const SIGN_IN_MS = 30 * 60_000;
+const SIGN_IN_MS = 30 * MINUTE_MS;
 const NO_CHOICES: Mapping = { accounts: {}, taxCodes: [] };
 
 const credential = z

@@ -1,8 +1,9 @@
 import { startsOn, WEB_BOOKING } from "@tillhouse/core/bookings/slots";
 import { takesTables } from "@tillhouse/core/bookings/status";
-import { bestTable, freeTables, MINUTE_MS } from "@tillhouse/core/bookings/tables";
+import { bestTable, freeTables } from "@tillhouse/core/bookings/tables";
 import type { BookingOffer, BookingTerms, Sitting } from "@tillhouse/core/bookings/types";
 import { clash } from "@tillhouse/core/refusal";
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import {
   addDays,
   type CalendarDate,

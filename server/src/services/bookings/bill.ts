@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { billTitle } from "@tillhouse/core/bills/titles";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { NO_MONEY } from "@tillhouse/core/bookings/money";
 import type { Booking } from "@tillhouse/core/bookings/types";
 import { sumBy } from "@tillhouse/core/collections";
 import type { BillOpening } from "@tillhouse/core/commands/types";
-import { billTitle } from "@tillhouse/core/commands/workbench";
 import { ringCharge } from "@tillhouse/core/menu/ringLine";
 import { clash } from "@tillhouse/core/refusal";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";

@@ -11,11 +11,11 @@ import {
 } from "@tillhouse/core/bookings/tables";
 import type { Booking } from "@tillhouse/core/bookings/types";
 import { countOf } from "@tillhouse/core/countOf";
-import { tableName } from "@tillhouse/core/drafts/sale";
 import { ringLine } from "@tillhouse/core/menu/ringLine";
 import { offersOn, runningPromotions } from "@tillhouse/core/pricing/schedule";
 import { clash, invalid, Refusal } from "@tillhouse/core/refusal";
 import type { Instant } from "@tillhouse/core/time/venueTime";
+import { tableName } from "@tillhouse/core/venue/tables";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import { loadMenu } from "../catalogue/loadMenu";
 import { PROMOTIONS, TABLES, venueOf } from "../kinds";

@@ -3,11 +3,12 @@ import { checkoutOn, moneyOf } from "@tillhouse/core/bookings/money";
 import { takesTables } from "@tillhouse/core/bookings/status";
 import type { Booking, BookingStatus } from "@tillhouse/core/bookings/types";
 import type { BillChange } from "@tillhouse/core/reports/ledger";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { needBill } from "../sales/findBills";
 import { BOOKINGS, RELEASE_JOB, WIND_UP_JOB } from "./kinds";
 
-const RELEASE_AFTER_MS = 24 * 3_600_000;
+const RELEASE_AFTER_MS = 24 * HOUR_MS;
 
 /** A card hold outlasts the end of its booking by a day. */
 export const releaseTomorrow = (tx: VenueTx, booking: Booking): Promise<void> =>

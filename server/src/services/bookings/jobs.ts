@@ -1,10 +1,11 @@
+import { activeHolds } from "@tillhouse/core/bills/payments";
 import { takesTables } from "@tillhouse/core/bookings/status";
 import type { Booking } from "@tillhouse/core/bookings/types";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Job } from "../context";
 import { billOf } from "./bill";
 import { BOOKINGS, NEARING_JOB, RELEASE_JOB, WIND_UP_JOB } from "./kinds";
-import { heldOn, letGo, windUp } from "./statuses";
+import { letGo, windUp } from "./statuses";
 
 const RETRY_MS = 60_000;
 
@@ -26,7 +27,7 @@ async function releaseHolds(tx: VenueTx, booking: Booking): Promise<void> {
   const isOver = bill.status === "closed" || bill.kind === "booking";
   await letGo(
     tx,
-    heldOn(bill).filter(({ id }) => isOver || id === booking.preAuthId),
+    activeHolds(bill).filter(({ id }) => isOver || id === booking.preAuthId),
   );
 }
 

@@ -1,5 +1,6 @@
-import { endOf, MINUTE_MS, overlaps, type Span } from "@tillhouse/core/bookings/tables";
+import { endOf, overlaps, type Span } from "@tillhouse/core/bookings/tables";
 import { type Booking, BOOKING_LIMITS } from "@tillhouse/core/bookings/types";
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import {
   addDays,
   businessDayStart,

@@ -1,20 +1,22 @@
 import { NO_MONEY } from "@tillhouse/core/bookings/money";
 import { STATUS_NAMES } from "@tillhouse/core/bookings/status";
 import { type Booking, USUAL_MINUTES } from "@tillhouse/core/bookings/types";
+import { givenFields } from "@tillhouse/core/collections";
 import { clash } from "@tillhouse/core/refusal";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { formatDate, wallClock } from "@tillhouse/core/time/venueTime";
 import { randomToken } from "../../infrastructure/secrets";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { venueOf } from "../kinds";
 import { CUSTOMERS, findCustomer } from "../loyalty/customers";
-import { checkReferences, givenFields, idTaken } from "../resources";
+import { checkReferences, idTaken } from "../resources";
 import { checkTables, pickTable, retimePreOrder, ringPreOrder } from "./checks";
 import { BOOKINGS, NEARING_JOB } from "./kinds";
 import type { BookingChange, NewBooking } from "./schema";
 import { enterStatus } from "./statuses";
 
 /** Devices keep a booking from this long before it, so tonight's are there if the network goes. */
-const IMMINENT_MS = 30 * 3_600_000;
+const IMMINENT_MS = 30 * HOUR_MS;
 
 async function store(tx: VenueTx, draft: Booking, before?: Booking): Promise<Booking> {
   const nearsAt = Date.parse(draft.start) - IMMINENT_MS;

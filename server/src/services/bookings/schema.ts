@@ -12,7 +12,7 @@ export const partySize = z.int().min(1).max(BOOKING_LIMITS.partySize);
 export const durationMin = z.int().min(1).max(BOOKING_LIMITS.minutes);
 export const phone = field.text(40);
 
-export const preOrder = z
+const preOrder = z
   .array(
     z.object({
       productId: field.id,

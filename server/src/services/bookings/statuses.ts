@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { activeHolds } from "@tillhouse/core/bills/payments";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill, CardHold } from "@tillhouse/core/bills/types";
 import { checkoutOn } from "@tillhouse/core/bookings/money";
@@ -13,9 +14,6 @@ import { issue } from "../sales/runCommand";
 import { closeAsKept, openTabFor, waitingBillOf } from "./bill";
 import { releaseTomorrow } from "./followBills";
 import { BOOKINGS } from "./kinds";
-
-export const heldOn = (bill: Bill): CardHold[] =>
-  bill.holds.filter(({ status }) => status === "held");
 
 /** A hold that is already on its way to being captured or released is left to that. */
 export async function letGo(tx: VenueTx, holds: readonly CardHold[]): Promise<void> {
@@ -42,7 +40,7 @@ async function seat(tx: VenueTx, booking: Booking, joinTab: boolean): Promise<vo
 }
 
 async function chargeNoShow(tx: VenueTx, booking: Booking, bill: Bill): Promise<void> {
-  const [hold] = heldOn(bill);
+  const [hold] = activeHolds(bill);
   if (tx.now < booking.start && (hold || booking.depositState === "paid")) {
     throw clash("too_early", "It is not their time yet, so they cannot be charged as a no-show.");
   }
@@ -59,7 +57,7 @@ export async function windUp(tx: VenueTx, id: string): Promise<void> {
   const bill = await waitingBillOf(tx, booking);
   if (!bill || !(isCalledOff(booking) || booking.status === "completed")) return;
   if (awaitsCard(bill) || bill.holds.some(({ status }) => status === "pending")) return;
-  if (booking.status === "cancelled") await letGo(tx, heldOn(bill));
+  if (booking.status === "cancelled") await letGo(tx, activeHolds(bill));
 
   // A cancelled booking's deposit waits for a manager.
   if (figuresOf(bill).balance === 0 || booking.status === "no_show")

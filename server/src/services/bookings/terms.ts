@@ -2,12 +2,12 @@ import { type BookingTerms, GUARANTEES, USUAL_MINUTES } from "@tillhouse/core/bo
 import { invalid } from "@tillhouse/core/refusal";
 import type { Stored } from "@tillhouse/core/venue/types";
 import { z } from "zod";
+import { givenFields } from "@tillhouse/core/collections";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import * as field from "../fields";
 import { canPayOnline } from "../gateway/checkout";
-import { givenFields } from "../resources";
 import { durationMin } from "./schema";
 
 const TERMS = privateKind<Stored & { terms: BookingTerms }>("bookingTerms", { cached: true });

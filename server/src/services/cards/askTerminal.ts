@@ -1,4 +1,5 @@
 import { clash } from "@tillhouse/core/refusal";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@tillhouse/core/time/durations";
 import { whenCallFails } from "../../infrastructure/outbound/guard";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { CardTerminal, TerminalAnswer } from "../../infrastructure/terminal/types";
@@ -9,17 +10,13 @@ import { needBill } from "../sales/findBills";
 import { outcomeOf, putToManager, settleAsRecorded, settleRequest } from "./outcomes";
 import { CARD_REQUESTS, type CardRequest, standingOf, TERMINAL_JOB } from "./requests";
 
-const SECOND = 1000;
-const MINUTE = 60 * SECOND;
-const HOUR = 60 * MINUTE;
-
 /** A request that waited out a restart is not sent: its guest has gone, or paid another way. */
-const SEND_WITHIN = 30 * SECOND;
+const SEND_WITHIN = 30 * SECOND_MS;
 /** Sooner, it could still be on its way to the terminal. Later, the terminal could have forgotten. */
-const NOT_FOUND_MEANS_FAILED = { from: SEND_WITHIN + 10 * SECOND, until: HOUR };
-const MANAGER_AFTER = { silence: 90 * SECOND, inAll: 10 * MINUTE };
-const ASK_EVERY = { waiting: 2 * SECOND, afterwards: 30 * SECOND };
-const STOP_ASKING_AFTER = 24 * HOUR;
+const NOT_FOUND_MEANS_FAILED = { from: SEND_WITHIN + 10 * SECOND_MS, until: HOUR_MS };
+const MANAGER_AFTER = { silence: 90 * SECOND_MS, inAll: 10 * MINUTE_MS };
+const ASK_EVERY = { waiting: 2 * SECOND_MS, afterwards: 30 * SECOND_MS };
+const STOP_ASKING_AFTER = 24 * HOUR_MS;
 
 const NEVER_ARRIVED = "It never reached the terminal. Try again.";
 
@@ -101,7 +98,7 @@ export const ASK_TERMINAL: Job<null> = {
     signal.throwIfAborted();
     return context.writeVenue(venueId, (tx) => conclude(tx, key, answer));
   },
-  retryInMs: (failures) => Math.min(failures * ASK_EVERY.waiting, MINUTE),
+  retryInMs: (failures) => Math.min(failures * ASK_EVERY.waiting, MINUTE_MS),
 };
 
 /** The outcome still comes as the request's own answer, which is an approval if this was too late. */

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { standaloneRef } from "@tillhouse/core/bills/payments";
 import { leftToPay } from "@tillhouse/core/bills/totals";
 import type { Bill, CardHold, PaymentRoute } from "@tillhouse/core/bills/types";
 import type { Tender } from "@tillhouse/core/commands/types";
@@ -9,10 +10,10 @@ import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Job } from "../context";
 import { terminalOfDevice } from "../equipment/terminals";
 import { GATEWAY_REQUESTS, queueFollowUp } from "../gateway/requests";
-import { BILLS, venueOf } from "../kinds";
+import { venueOf } from "../kinds";
 import { CUSTOMERS } from "../loyalty/customers";
-import { checkReferences, idTaken } from "../resources";
-import { needBill, needPart } from "../sales/findBills";
+import { checkReferences } from "../resources";
+import { needBill, needPart, unusedPartId } from "../sales/findBills";
 import { issue } from "../sales/runCommand";
 import { CARD_REQUESTS, HOLD_JOB, openRequest } from "./requests";
 import { followUpOf, RELEASE_AFTER_MS } from "./watchCards";
@@ -25,7 +26,7 @@ export interface HoldKeeper {
   release(tx: VenueTx, bill: Bill, hold: CardHold): Promise<void>;
 }
 
-export async function recordHold(tx: VenueTx, bill: Bill, hold: CardHold): Promise<void> {
+async function recordHold(tx: VenueTx, bill: Bill, hold: CardHold): Promise<void> {
   await issue(tx, { type: "recordHold", billId: bill.id, hold });
 }
 
@@ -73,11 +74,6 @@ const gateway: HoldKeeper = {
 /** By the route that the hold was taken through. */
 const KEEPERS: Partial<Record<PaymentRoute, HoldKeeper>> = { standalone, terminal, gateway };
 
-async function unusedId(tx: VenueTx, id: string = randomUUID()): Promise<string> {
-  if ((await tx.byKey(BILLS, `part:${id}`)).length > 0) throw idTaken();
-  return id;
-}
-
 /** On the writing device's linked terminal; otherwise it records one taken on a standalone machine. */
 export async function placeHold(
   tx: VenueTx,
@@ -86,7 +82,7 @@ export async function placeHold(
 ): Promise<string> {
   const bill = await needBill(tx, billId, "tab");
   const { amount, providerRef } = asked;
-  const id = await unusedId(tx, asked.id);
+  const id = await unusedPartId(tx, asked.id ?? randomUUID());
   const linked = providerRef ? null : await terminalOfDevice(tx, tx.actor.deviceId);
   const hold = { id, at: tx.now, staffId: tx.actor.staffId, amount, expiresAt: null };
   if (linked) {
@@ -98,7 +94,7 @@ export async function placeHold(
     });
     await openRequest(tx, bill, { id, action: "hold", amount, holdId: id, terminalId: linked.id });
   } else {
-    const reference = providerRef ?? `standalone:${id}`;
+    const reference = providerRef ?? standaloneRef(id);
     await recordHold(tx, bill, {
       ...hold,
       route: "standalone",
@@ -139,7 +135,7 @@ export async function captureHold(
   }
   if (amount + tip === 0) throw clash("balance", "Nothing is left to pay.");
   await checkReferences(tx, CUSTOMERS, "customerId", [customerId]);
-  const id = await unusedId(tx, asked.id);
+  const id = await unusedPartId(tx, asked.id ?? randomUUID());
   await keeper.capture(tx, bill, hold, { ...asked, id, amount });
   return id;
 }

@@ -1,6 +1,6 @@
-import type { Bill, CardHold } from "@tillhouse/core/bills/types";
+import { billTitle } from "@tillhouse/core/bills/titles";
+import type { Bill } from "@tillhouse/core/bills/types";
 import type { BillAction } from "@tillhouse/core/commands/types";
-import { billTitle } from "@tillhouse/core/commands/workbench";
 import { formatMoney } from "@tillhouse/core/money/format";
 import type { Pence } from "@tillhouse/core/money/rounding";
 import { clash } from "@tillhouse/core/refusal";
@@ -11,6 +11,7 @@ import { ATTENTION } from "../kinds";
 import { closeAttention, fileAttention } from "../sales/attention";
 import { needBill } from "../sales/findBills";
 import { issue } from "../sales/runCommand";
+import { holdAs } from "./holdAs";
 import { CARD_REQUESTS, type CardRequest, HOLD_JOB, isSettled, standingOf } from "./requests";
 
 export interface CardOutcome {
@@ -48,28 +49,26 @@ const describe = ({ action, amount, tip, currency }: CardRequest, bill: Bill): s
   `the ${NOUNS[action]} of ${formatMoney(amount + tip, currency)} on ${billTitle(bill)}`;
 
 function actionsFor(request: CardRequest, bill: Bill, outcome: CardOutcome): BillAction[] {
-  const { id, action } = request;
+  const { id, action, holdId } = request;
   const { status, amount, tip, providerRef, failure } = outcome;
   const billId = bill.id;
   const succeeded = status === "succeeded";
-  const holdAs = (change: Partial<CardHold>): BillAction[] =>
-    bill.holds
-      .filter((hold) => hold.id === request.holdId)
-      .map((hold) => ({ type: "recordHold", billId, hold: { ...hold, ...change } }));
 
   if (action === "refund") {
     return [{ type: "resolveRefund", billId, refundId: id, status, providerRef, failure }];
   }
-  if (action === "release") return succeeded ? holdAs({ status: "released" }) : [];
+  if (action === "release") return succeeded ? holdAs(bill, holdId, { status: "released" }) : [];
   if (action === "hold") {
     const held = { amount: amount ?? request.amount, expiresAt: outcome.expiresAt ?? null };
     return holdAs(
+      bill,
+      holdId,
       succeeded ? { status: "held", providerRef: providerRef ?? null, ...held } : { status },
     );
   }
   return [
     { type: "resolvePayment", billId, paymentId: id, status, amount, tip, providerRef, failure },
-    ...(succeeded ? holdAs({ status: "captured" }) : []),
+    ...(succeeded ? holdAs(bill, holdId, { status: "captured" }) : []),
   ];
 }
 

@@ -1,12 +1,11 @@
 import type { Payment } from "@tillhouse/core/bills/types";
 import type { Tender } from "@tillhouse/core/commands/types";
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Context } from "../context";
 import { terminalOfDevice } from "../equipment/terminals";
 import { CARD_REQUESTS } from "./requests";
-
-const MINUTE = 60_000;
 
 /** A card goes to the device's linked terminal, unless it has already been through a machine. */
 export async function routeCard(tx: VenueTx, tender: Tender, offline = false): Promise<Tender> {
@@ -20,7 +19,7 @@ export function awaitAnswer(
   context: Context,
   venueId: string,
   id: string,
-  mostMs = 3 * MINUTE,
+  mostMs = 3 * MINUTE_MS,
 ): Promise<void> {
   return new Promise((resolve) => {
     const finish = (): void => {

@@ -1,6 +1,7 @@
 import type { Bill, Payment, Refund } from "@tillhouse/core/bills/types";
 import { clash } from "@tillhouse/core/refusal";
 import { added, type BillChange } from "@tillhouse/core/reports/ledger";
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { TERMINALS } from "../equipment/kinds";
 import { terminalOfDevice } from "../equipment/terminals";
@@ -8,9 +9,9 @@ import type { ServerCommand } from "../sales/runCommand";
 import { CARD_REQUESTS, type CardRequest, HOLD_JOB, openRequest, TERMINAL_JOB } from "./requests";
 
 /** A command this old was held up on its way, and nobody is waiting at the terminal for it. */
-const STALE_MS = 2 * 60_000;
+const STALE_MS = 2 * MINUTE_MS;
 /** Time to undo the payment that closed a tab, and settle from its hold after all. */
-export const RELEASE_AFTER_MS = 15 * 60_000;
+export const RELEASE_AFTER_MS = 15 * MINUTE_MS;
 
 /** Whatever comes from a queue or a restore may have been through the terminal already. */
 const isRecord = (tx: VenueTx, { resent, offline, committed, at }: ServerCommand): boolean =>

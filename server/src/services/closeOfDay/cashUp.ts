@@ -1,11 +1,13 @@
 import { figuresOf } from "@tillhouse/core/bills/totals";
-import { billTitle } from "@tillhouse/core/commands/workbench";
 import { invalid } from "@tillhouse/core/refusal";
 import { drawerOfDevice, MAIN_DRAWER } from "@tillhouse/core/reports/cashUp";
 import { CASH_UP_STEPS, type CashUpEntry } from "@tillhouse/core/reports/ledger";
 import type { OpenDay } from "@tillhouse/core/reports/zReport";
 import { businessDate } from "@tillhouse/core/time/venueTime";
 import { z } from "zod";
+import { billTitle } from "@tillhouse/core/bills/titles";
+import { isListedOpen } from "@tillhouse/core/tabs/standing";
+import { DAY_MS, MINUTE_MS } from "@tillhouse/core/time/durations";
 import { LIVE } from "../../infrastructure/store/kind";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { listDevices } from "../access/devices";
@@ -19,9 +21,9 @@ import { closeDueDays } from "./closeDays";
 import { type Draft, readDay } from "./readDay";
 
 /** A visit is noted only every five minutes, so a shorter silence proves nothing. */
-const SILENT_AFTER_MS = 6 * 60_000;
+const SILENT_AFTER_MS = 6 * MINUTE_MS;
 /** A device that has been away longer is out of use, not behind. */
-const FORGOTTEN_AFTER_MS = 7 * 86_400_000;
+const FORGOTTEN_AFTER_MS = 7 * DAY_MS;
 
 export const drawers = defineResource({
   kind: DRAWERS,
@@ -104,9 +106,7 @@ export async function viewOpenDay(context: Context, venueId: string): Promise<Op
   return {
     ...figures,
     openTabs: open
-      .filter(
-        ({ kind, trial }) => (kind === "tab" || kind === "counter") && trial === figures.trial,
-      )
+      .filter((bill) => isListedOpen(bill) && bill.trial === figures.trial)
       .map((bill) => ({ id: bill.id, name: billTitle(bill), balance: figuresOf(bill).balance })),
     silentDevices: (await listDevices(records, now)).flatMap(({ id, name, lastSeenAt }) => {
       const silence = now - Date.parse(lastSeenAt);

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { journalOf } from "@tillhouse/core/accounting/journal";
 import { clash } from "@tillhouse/core/refusal";
 import { type ZReport, zTitle } from "@tillhouse/core/reports/zReport";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import {
   addDays,
   businessDate,
@@ -23,7 +24,7 @@ import { type Book, bookId, BOOKS, dayKey, emptyBook, Z_REPORTS } from "./books"
 import { type Draft, readDay } from "./readDay";
 
 /** The cut-off is a setting, so the job never sleeps longer than this on the strength of it. */
-const LOOK_EVERY_MS = 3_600_000;
+const LOOK_EVERY_MS = HOUR_MS;
 const RETRY_MS = 60_000;
 
 const cutOffOf = (date: CalendarDate, venue: TradingDay): Instant =>

@@ -3,6 +3,7 @@ import type { CardHold } from "@tillhouse/core/bills/types";
 import type { Tender } from "@tillhouse/core/commands/types";
 import type { Pence } from "@tillhouse/core/money/rounding";
 import { clash } from "@tillhouse/core/refusal";
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import { toInstant } from "@tillhouse/core/time/venueTime";
 import { logFailure } from "../../infrastructure/log";
 import { CallFailed } from "../../infrastructure/outbound/guard";
@@ -18,7 +19,7 @@ import { gatewayKindOf } from "./link";
 import { GATEWAY_REQUESTS, gatewayFor, isAwaited, isCheckout } from "./requests";
 import { resolveOnBill } from "./results";
 
-const TIME_TO_PAY_MS = 14 * 60_000;
+const TIME_TO_PAY_MS = 14 * MINUTE_MS;
 /** For the webhook of a payment made in the page's last moments. */
 const GRACE_MS = 60_000;
 

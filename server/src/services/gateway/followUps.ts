@@ -1,4 +1,5 @@
 import { added } from "@tillhouse/core/reports/ledger";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@tillhouse/core/time/durations";
 import { CallFailed } from "../../infrastructure/outbound/guard";
 import type { Job } from "../context";
 import { ATTENTION } from "../kinds";
@@ -7,8 +8,7 @@ import type { BillHook } from "../sales/runCommand";
 import { FOLLOW_UP_JOB, GATEWAY_REQUESTS, gatewayFor, isCheckout, queueFollowUp } from "./requests";
 import { flagRequest, recordResult } from "./results";
 
-const [SECOND, MINUTE, HOUR] = [1000, 60_000, 3_600_000];
-const FIRST_WAITS = [5 * SECOND, MINUTE, 5 * MINUTE];
+const FIRST_WAITS = [5 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS];
 
 /** Money may have moved, so it never gives up: it tells a manager, and goes on asking hourly. */
 export const ASK_GATEWAY: Job<null> = {
@@ -23,7 +23,7 @@ export const ASK_GATEWAY: Job<null> = {
       try {
         const gateway = await gatewayFor(context, request, signal);
         const answer = await gateway.followUp({ type, id, amount, currency, of, reference });
-        if (answer.status === "pending") return { againInMs: HOUR };
+        if (answer.status === "pending") return { againInMs: HOUR_MS };
         await context.writeVenue(venueId, (tx) => recordResult(tx, id, answer));
       } catch (error) {
         if (error instanceof CallFailed && failures === FIRST_WAITS.length) {
@@ -41,7 +41,7 @@ export const ASK_GATEWAY: Job<null> = {
       if (item) await closeAttention(tx, item, "dismissed", "The gateway has answered.");
     });
   },
-  retryInMs: (failures) => FIRST_WAITS[failures - 1] ?? HOUR,
+  retryInMs: (failures) => FIRST_WAITS[failures - 1] ?? HOUR_MS,
 };
 
 /** Sends each new online refund. One resent after a restore keeps its id, so it is paid once. */

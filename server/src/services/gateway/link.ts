@@ -40,17 +40,17 @@ export const linkInput = z.object({
     .describe("Left out, the saved one is kept."),
 });
 
-export const linkOf = (
+export const gatewayLinkOf = (
   records: VenueReader,
 ): Promise<(GatewayLink & { active: boolean }) | undefined> => records.get(LINKS, records.venueId);
 
 export async function gatewayKindOf(records: VenueReader): Promise<GatewayKind> {
-  if ((await linkOf(records))?.active) return "linked";
+  if ((await gatewayLinkOf(records))?.active) return "linked";
   return (await venueOf(records)).trial ? "simulator" : "none";
 }
 
 export async function linkGateway(tx: VenueTx, input: z.output<typeof linkInput>): Promise<void> {
-  const saved = await linkOf(tx);
+  const saved = await gatewayLinkOf(tx);
   // A saved key is never sent on to another address.
   const kept = saved?.url === input.url ? saved : undefined;
   const apiKey = input.apiKey || kept?.apiKey;

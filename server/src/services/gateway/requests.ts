@@ -14,7 +14,7 @@ import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Context } from "../context";
 import { reachOf } from "../equipment/reach";
 import { venueOf } from "../kinds";
-import { linkOf } from "./link";
+import { gatewayLinkOf } from "./link";
 
 interface Request extends Stored {
   billId: string;
@@ -84,7 +84,7 @@ export async function gatewayFor(
   signal?: AbortSignal,
 ): Promise<Gateway> {
   if (simulatorCode) return simulatedGateway(simulatorCode);
-  const link = await linkOf(context.readVenue(venueId));
+  const link = await gatewayLinkOf(context.readVenue(venueId));
   if (!link) throw new CallFailed("No payment gateway is linked.");
   return httpGateway({ ...link, reach: await reachOf(context, venueId), signal });
 }

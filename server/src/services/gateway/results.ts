@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
-import type { Bill, CardHold } from "@tillhouse/core/bills/types";
+import { billTitle } from "@tillhouse/core/bills/titles";
+import type { Bill } from "@tillhouse/core/bills/types";
 import type { BillAction } from "@tillhouse/core/commands/types";
-import { billTitle } from "@tillhouse/core/commands/workbench";
 import { formatMoney } from "@tillhouse/core/money/format";
 import { toInstant } from "@tillhouse/core/time/venueTime";
 import type { GatewayResult } from "../../infrastructure/gateway/contract";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { holdAs } from "../cards/holdAs";
 import { HOLD_JOB } from "../cards/requests";
 import { fileAttention } from "../sales/attention";
 import { needBill } from "../sales/findBills";
@@ -37,11 +38,6 @@ export async function flagRequest(
     message,
   });
 }
-
-const holdAs = (bill: Bill, holdId: string, change: Partial<CardHold>): BillAction[] =>
-  bill.holds
-    .filter(({ id }) => id === holdId)
-    .map((hold) => ({ type: "recordHold", billId: bill.id, hold: { ...hold, ...change } }));
 
 function actionsFor(request: GatewayRequest, bill: Bill, result: GatewayResult): BillAction[] {
   const { status } = result;

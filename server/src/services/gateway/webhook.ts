@@ -17,7 +17,7 @@ import { venueOf } from "../kinds";
 import { fileAttention } from "../sales/attention";
 import { needBill } from "../sales/findBills";
 import { parseInput } from "../validation";
-import { linkOf } from "./link";
+import { gatewayLinkOf } from "./link";
 import { type Checkout, GATEWAY_REQUESTS, isAwaited, isCheckout } from "./requests";
 import { flagRequest, recordResult } from "./results";
 
@@ -60,7 +60,7 @@ export async function receiveWebhook(
   delivery: Delivery,
   simulated = false,
 ): Promise<void> {
-  const link = await linkOf(context.readVenue(venueId));
+  const link = await gatewayLinkOf(context.readVenue(venueId));
   const event = verified(simulated ? SIMULATOR_SECRET : link?.webhookSecret, delivery);
   const [, type, outcome] =
     EVENT_TYPE.exec(parseInput(z.object({ type: z.string() }), event).type) ?? [];

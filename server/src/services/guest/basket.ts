@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { RungLine } from "@tillhouse/core/bills/types";
-import { soundsLikeAllergy } from "@tillhouse/core/drafts/allergenFilter";
 import { BASKET_LIMITS, type BasketLine } from "@tillhouse/core/guest/basket";
 import { ringLine } from "@tillhouse/core/menu/ringLine";
 import { invalid } from "@tillhouse/core/refusal";
 import { z } from "zod";
+import { soundsLikeAllergy } from "@tillhouse/core/kitchen/notes";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { loadMenu } from "../catalogue/loadMenu";
 import * as field from "../fields";

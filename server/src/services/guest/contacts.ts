@@ -1,10 +1,10 @@
+import { DAY_MS } from "@tillhouse/core/time/durations";
 import type { Stored } from "@tillhouse/core/venue/types";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Job } from "../context";
 import { BILLS, TICKETS } from "../kinds";
 
-const DAY_MS = 86_400_000;
 /** Long enough to settle a complaint about an order. */
 const KEPT_FOR_MS = 30 * DAY_MS;
 

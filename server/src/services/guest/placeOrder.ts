@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { figuresOf } from "@tillhouse/core/bills/totals";
-import { tableName } from "@tillhouse/core/drafts/sale";
 import { guestPath } from "@tillhouse/core/guest/addresses";
 import { distanceKm } from "@tillhouse/core/guest/ordering";
 import { ORDER_MODES, type OrderingSettings } from "@tillhouse/core/guest/types";
@@ -8,6 +7,7 @@ import { ringCharge } from "@tillhouse/core/menu/ringLine";
 import { formatMoney } from "@tillhouse/core/money/format";
 import { clash, invalid, Refusal } from "@tillhouse/core/refusal";
 import { z } from "zod";
+import { tableName } from "@tillhouse/core/venue/tables";
 import { digest } from "../../infrastructure/secrets";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import * as field from "../fields";

@@ -4,6 +4,7 @@ import { clash, invalid } from "@tillhouse/core/refusal";
 import type { Stored } from "@tillhouse/core/venue/types";
 import { toDataURL } from "qrcode";
 import { z } from "zod";
+import { byLabel } from "@tillhouse/core/venue/tables";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
@@ -65,9 +66,7 @@ export async function saveOrderingSettings(
 }
 
 export async function tableCodes(records: VenueReader, origin: string): Promise<TableCode[]> {
-  const tables = (await records.all(TABLES))
-    .filter(({ active }) => active)
-    .sort((a, b) => a.label.localeCompare(b.label, "en", { numeric: true }));
+  const tables = (await records.all(TABLES)).filter(({ active }) => active).sort(byLabel);
   const codes: TableCode[] = [];
   // One at a time, so that sales are served between them.
   for (const { id, label, qrCode } of tables) {

@@ -1,4 +1,4 @@
-import { billTitle } from "@tillhouse/core/commands/workbench";
+import { billTitle } from "@tillhouse/core/bills/titles";
 import { currentStampCard, withEarning } from "@tillhouse/core/loyalty/account";
 import {
   type EarningChange,

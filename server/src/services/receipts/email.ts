@@ -1,6 +1,7 @@
 import { formatMoney } from "@tillhouse/core/money/format";
 import { receiptHtml } from "@tillhouse/core/receipts/receiptHtml";
 import { headingOf } from "@tillhouse/core/receipts/wording";
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import { type Letter, MailRefused, sendMail } from "../../infrastructure/mail/sendMail";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Job } from "../context";
@@ -41,7 +42,7 @@ export const EMAIL_RECEIPT: Job<Email> = {
   },
   retryInMs(failures) {
     const minutes = RETRY_MINUTES[failures - 1];
-    return minutes === undefined ? null : minutes * 60_000;
+    return minutes === undefined ? null : minutes * MINUTE_MS;
   },
   giveUp: (context, { venueId, payload }, error) =>
     logUndelivered(context, venueId, payload, "emailed", error),

@@ -1,4 +1,5 @@
 import { clash } from "@tillhouse/core/refusal";
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import { receiptBytes } from "../../infrastructure/printers/escPos";
 import { sendToPrinter } from "../../infrastructure/printers/sendToPrinter";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
@@ -10,7 +11,7 @@ import { logUndelivered, type Outgoing, outgoingReceipt, type ReceiptChoice } fr
 
 const RETRY_MS = 10_000;
 /** Long enough to change the paper. After that the guest has gone. */
-const WANTED_FOR_MS = 5 * 60_000;
+const WANTED_FOR_MS = 5 * MINUTE_MS;
 
 /** It never opens the drawer, because it may run long after the sale. */
 export const PRINT_RECEIPT: Job<Outgoing & { printerId: string; until: number }> = {

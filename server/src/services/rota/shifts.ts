@@ -10,6 +10,7 @@ import {
   type CalendarDate,
 } from "@tillhouse/core/time/venueTime";
 import { z } from "zod";
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { ListQuery, Page, VenueReader } from "../../infrastructure/store/VenueReader";
 import * as field from "../fields";
@@ -38,7 +39,7 @@ export const shifts = defineResource({
     if (shift.breakMin >= minutes)
       throw invalid("breakMin", "The break must be shorter than the shift.");
     const { items } = await tx.list(SHIFTS, {
-      from: toInstant(Date.parse(shift.start) - LONGEST_SHIFT_MINUTES * 60_000),
+      from: toInstant(Date.parse(shift.start) - LONGEST_SHIFT_MINUTES * MINUTE_MS),
       before: shift.end,
       where: (other) =>
         other.active &&

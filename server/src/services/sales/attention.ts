@@ -1,6 +1,6 @@
 import { refundDue } from "@tillhouse/core/bills/refunds";
+import { billTitle } from "@tillhouse/core/bills/titles";
 import type { Bill } from "@tillhouse/core/bills/types";
-import { billTitle } from "@tillhouse/core/commands/workbench";
 import { formatMoney } from "@tillhouse/core/money/format";
 import { clash, forbidden } from "@tillhouse/core/refusal";
 import type { BillChange } from "@tillhouse/core/reports/ledger";

@@ -1,7 +1,7 @@
+import { billTitle } from "@tillhouse/core/bills/titles";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
 import type { Command } from "@tillhouse/core/commands/types";
-import { billTitle } from "@tillhouse/core/commands/workbench";
 import { sumBy } from "@tillhouse/core/collections";
 import type { Pence } from "@tillhouse/core/money/rounding";
 import { added, type BillChange } from "@tillhouse/core/reports/ledger";

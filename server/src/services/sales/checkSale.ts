@@ -1,27 +1,28 @@
+import { billTitle } from "@tillhouse/core/bills/titles";
 import type { RungLine } from "@tillhouse/core/bills/types";
 import { tendersOf } from "@tillhouse/core/commands/approval";
 import type { Action, Command, NewOrder } from "@tillhouse/core/commands/types";
-import { billTitle } from "@tillhouse/core/commands/workbench";
 import { LIMITS } from "@tillhouse/core/limits";
 import { type Menu, ringLine } from "@tillhouse/core/menu/ringLine";
 import { formatMoney } from "@tillhouse/core/money/format";
 import { unitPriceOf } from "@tillhouse/core/pricing/promotions";
 import { invalid, Refusal } from "@tillhouse/core/refusal";
+import { HOUR_MS, MINUTE_MS } from "@tillhouse/core/time/durations";
 import { type Instant, wallClock } from "@tillhouse/core/time/venueTime";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Session } from "../access/sessions";
 import { loadMenu, withRetired } from "../catalogue/loadMenu";
-import { BILLS, TABLES, TICKETS, venueOf } from "../kinds";
+import { TABLES, TICKETS, venueOf } from "../kinds";
 import { CUSTOMERS } from "../loyalty/customers";
 import { checkReferences, idTaken } from "../resources";
 import { fileAttention } from "./attention";
-import { needBill } from "./findBills";
+import { needBill, unusedPartId } from "./findBills";
 import { runCommand, type ServerCommand } from "./runCommand";
 
 /** A line keeps the offers it was rung under while it waits to be sent, but not for ever. */
-const LONGEST_UNSENT_MS = 3 * 3_600_000;
+const LONGEST_UNSENT_MS = 3 * HOUR_MS;
 /** Devices keep the server's time only roughly. */
-const CLOCK_SLACK_MS = 5 * 60_000;
+const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
 const termsOf = ({ offers }: RungLine): string =>
   offers.map(({ id, type, value, buyQty }) => [id, type, value, buyQty]).join();
@@ -90,13 +91,12 @@ async function checkOrder(
   return [{ ...order, lines }, [...differences]];
 }
 
-/** An id that is already on another bill would leave two records answering to it. */
 async function checkNewIds(tx: VenueTx, action: Action): Promise<void> {
   if (action.type === "addOrder" && (await tx.get(TICKETS, action.order.id))) throw idTaken();
   const ids = tendersOf(action).map(({ id }) => id);
   if ("newPaymentId" in action) ids.push(action.newPaymentId);
   if (action.type === "refund") ids.push(action.refundId);
-  for (const id of ids) if ((await tx.byKey(BILLS, `part:${id}`)).length > 0) throw idTaken();
+  for (const id of ids) await unusedPartId(tx, id);
 }
 
 async function checkLinks(tx: VenueTx, action: Action): Promise<void> {

@@ -5,6 +5,7 @@ import { notFound } from "@tillhouse/core/refusal";
 import { LIVE } from "../../infrastructure/store/kind";
 import type { ListQuery, Page, VenueReader } from "../../infrastructure/store/VenueReader";
 import { BILLS } from "../kinds";
+import { idTaken } from "../resources";
 
 /** The bill that now holds this one's orders, following any merges. */
 export async function needBill(records: VenueReader, id: string, noun = "bill"): Promise<Bill> {
@@ -40,6 +41,12 @@ export async function needPart<P extends Parts>(
   const part = bill?.[parts].find((each) => each.id === id);
   if (!bill || !part) throw notFound(parts.slice(0, -1));
   return [part, bill];
+}
+
+/** An id that is already on another bill would leave two records answering to it. */
+export async function unusedPartId(records: VenueReader, id: string): Promise<string> {
+  if ((await records.byKey(BILLS, `part:${id}`)).length > 0) throw idTaken();
+  return id;
 }
 
 type Paging = Pick<ListQuery<Bill>, "search" | "cursor" | "limit">;

@@ -1,5 +1,5 @@
 import type { LineFigures } from "@tillhouse/core/bills/figures";
-import { changeFor, isReversed, refundableOf } from "@tillhouse/core/bills/payments";
+import { activeHolds, changeFor, isReversed, refundableOf } from "@tillhouse/core/bills/payments";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill, Order, Payment, Refund } from "@tillhouse/core/bills/types";
 import { groupBy, sumBy } from "@tillhouse/core/collections";
@@ -125,7 +125,7 @@ export function viewTab(bill: Bill): TabReply {
     ...pick(bill, "id", "venueId", "name", "number", "status", "tableId", "guests", "customerId"),
     ...pick(bill, "openedAt", "closedAt", "servicePercent"),
     ...figures,
-    preAuthId: bill.holds.findLast((hold) => hold.status === "held")?.id ?? null,
+    preAuthId: activeHolds(bill).at(-1)?.id ?? null,
     orderIds: bill.orders.map((order) => order.id),
     split: parts[0] && {
       mode: bill.splitMode ?? parts[0].mode,

@@ -3,7 +3,6 @@ import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { StandInBooks } from "./books";
 
 export const APP = { clientId: "stand-in-client", clientSecret: "stand_in-secret" };
-export const DAY_MS = 86_400_000;
 
 interface Terms {
   authorizePath: string;

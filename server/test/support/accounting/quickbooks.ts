@@ -1,7 +1,8 @@
 import { sumBy } from "@tillhouse/core/collections";
 import type { FastifyInstance } from "fastify";
+import { DAY_MS } from "@tillhouse/core/time/durations";
 import { dropConnection, pence, type StandInBooks } from "./books";
-import { DAY_MS, serveOAuth } from "./oauth";
+import { serveOAuth } from "./oauth";
 
 const REALM = "9130350000000001";
 const BASE = `/quickbooks.api.intuit.com/v3/company/${REALM}`;

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { sumBy } from "@tillhouse/core/collections";
 import type { FastifyInstance } from "fastify";
+import { DAY_MS } from "@tillhouse/core/time/durations";
 import { dropConnection, pence, type PostedJournal, type StandInBooks } from "./books";
-import { DAY_MS, serveOAuth } from "./oauth";
+import { serveOAuth } from "./oauth";
 
 const BASE = "/api.xero.com/api.xro/2.0";
 const TENANT = "5d1f7c1e-0000-4000-8000-000000000001";

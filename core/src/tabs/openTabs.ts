@@ -1,17 +1,7 @@
 import type { Bill } from "../bills/types";
 import { type ById, cachedPerObject } from "../collections";
-import type { Table } from "../venue/types";
 
 const openedMs = cachedPerObject((bill: Bill) => Date.parse(bill.openedAt));
-
-const byLabel = new Intl.Collator("en-GB", { numeric: true });
-
-/** Tables in use, with 2 before 10. */
-export const tablesInOrder = cachedPerObject((tables: ById<Table>): Table[] =>
-  Object.values(tables)
-    .filter(({ active }) => active)
-    .sort((a, b) => byLabel.compare(a.label, b.label)),
-);
 
 /** Oldest first. */
 export const openBills = cachedPerObject((bills: ById<Bill>): Bill[] =>

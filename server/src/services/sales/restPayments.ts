@@ -1,0 +1,67 @@
+import { randomUUID } from "node:crypto";
+import { z } from "zod";
+import { PAYMENT_METHODS } from "@tillhouse/core/bills/types";
+import type { Tender } from "@tillhouse/core/commands/types";
+import { invalid } from "@tillhouse/core/refusal";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { routeCard } from "../cards/overRest";
+import * as field from "../fields";
+import { part } from "./commandSchema";
+import { needBill, needPart } from "./findBills";
+import { replayed, sell, type Seller } from "./sell";
+
+export const tenderSchema = z.object({
+  id: field.ownId.optional(),
+  method: z.enum(PAYMENT_METHODS),
+  amount: field.pence,
+  tendered: field.pence.nullish(),
+  tip: field.pence.nullish(),
+  splitPart: part.nullish(),
+  customerId: field.id.nullish(),
+  providerRef: field.name.optional().describe("What a standalone card machine printed."),
+});
+
+/** A card starts as one put through a standalone machine, until `routeCard` finds a linked terminal. */
+export function tenderFor({
+  id = randomUUID(),
+  method,
+  amount,
+  providerRef,
+  ...rest
+}: z.output<typeof tenderSchema>): Tender {
+  if (method === "online")
+    throw invalid("method", "Online payments are taken on the customer's own page.");
+  return {
+    id,
+    method,
+    route: method === "cash" ? "drawer" : "standalone",
+    amount,
+    tendered: rest.tendered ?? undefined,
+    tip: rest.tip ?? undefined,
+    splitPart: rest.splitPart ?? undefined,
+    customerId: rest.customerId ?? undefined,
+    providerRef,
+  };
+}
+
+export const paymentSchema = tenderSchema
+  .extend({ ...replayed.shape, tabId: field.id.nullish(), orderId: field.id.nullish() })
+  .refine(({ tabId, orderId }) => tabId || orderId, {
+    error: "Say which tab or order is being paid.",
+    path: ["tabId"],
+  });
+
+/** Gives the payment's id. */
+export async function takePayment(
+  tx: VenueTx,
+  seller: Seller<z.output<typeof paymentSchema>>,
+): Promise<string> {
+  const { tabId, orderId } = seller.body;
+  const ofTab = tabId ? await needBill(tx, tabId, "tab") : undefined;
+  const ofOrder = orderId ? (await needPart(tx, "orders", orderId))[1] : undefined;
+  if (ofTab && ofOrder && ofTab.id !== ofOrder.id)
+    throw invalid("orderId", "That order is not on that tab.");
+  const tender = await routeCard(tx, tenderFor(seller.body), seller.body.offline);
+  await sell(tx, seller, { type: "pay", billId: (ofTab ?? ofOrder)?.id ?? "", tender });
+  return tender.id;
+}
