@@ -1,4 +1,5 @@
 import { openParts } from "@tillhouse/core/bills/parts";
+import { changeFor } from "@tillhouse/core/bills/payments";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill, SplitMode } from "@tillhouse/core/bills/types";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
@@ -13,6 +14,8 @@ import { Page } from "@/components/common/Page";
 import { PageHeader } from "@/components/common/PageHeader";
 import { Segments } from "@/components/common/Segments";
 import { showFailure } from "@/components/common/toast";
+import { useLastPayment } from "@/components/pay/lastPayment";
+import { LastSale } from "@/components/pay/LastSale";
 import { printBill } from "@/components/pay/receipt/printBill";
 import { useReturnWhenPaid } from "@/components/pay/useReturnWhenPaid";
 import { EqualShares } from "@/components/split/EqualShares";
@@ -44,6 +47,8 @@ function Splitter({ bill, goBack }: { bill: Bill; goBack: () => void }): ReactEl
   const balanceWords = useBalanceWords();
   const cardBlock = useCardBlock();
   const { edit, undo } = useSplitEditor(bill);
+  const last = useLastPayment();
+  const showsChange = !!last && changeFor(last.payment) > 0;
   const figures = figuresOf(bill);
   const billId = bill.id;
   const mode = bill.splitMode ?? "equal";
@@ -115,6 +120,7 @@ function Splitter({ bill, goBack }: { bill: Bill; goBack: () => void }): ReactEl
         {!phone && switcher}
       </PageHeader>
       {phone ? switcher : <SplitProgress figures={figures} />}
+      {showsChange && <LastSale billId={billId} compact={phone} />}
       {cardBlock !== null && <Notice tone="warning" message={cardBlock} />}
       {mode === "items" ? (
         <ItemBoard bill={bill} edit={edit}>

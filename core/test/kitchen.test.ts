@@ -52,3 +52,12 @@ test("recall holds the last twenty, newest first", () => {
   const { recall } = boardOf(done);
   expect([recall.length, recall[0].n]).toEqual([20, 20]);
 });
+
+test("drinks rung at the counter reach only a drinks screen", () => {
+  const till = testTill();
+  const id = till.open({ kind: "counter" }).order([line("ale", 500, 1, { course: "drink" })]);
+  const stages = ["both", "drinks"].map(
+    (station) => docketFor(till.tickets.get(id), station)?.stage,
+  );
+  expect(stages).toEqual([undefined, "new"]);
+});

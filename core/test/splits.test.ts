@@ -161,3 +161,15 @@ test("a guest's units count as paid when they settle, and a shared one when all 
   tab.act("reversePayment", { paymentId, reason: "Wrong guest" });
   expect(tab.bill().lines.map((each) => each.paidQty)).toEqual([0, 0]);
 });
+
+test("a round that was paid off is not split again", () => {
+  const tab = testTill().open({ servicePercent: 10 });
+  tab.order([line("pilsner", 590)]);
+  tab.cash(649);
+  tab.order([line("ale", 560), line("cola", 320)]);
+  tab.act("splitByItem", { moves: [{ lineId: "cola", qty: 1, parts: [2] }] });
+  expect(tab.figures().parts).toMatchObject([
+    { amount: 616, credit: 0, items: [{ lineId: "ale" }] },
+    { amount: 352, credit: 0, items: [{ lineId: "cola" }] },
+  ]);
+});

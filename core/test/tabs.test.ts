@@ -139,3 +139,16 @@ test("a tab is flagged with the most pressing thing about it", () => {
   tab.act("voidLine", { lineId: "pie", qty: 1, reason: "Cold" });
   expect(flag()).toBe("£10 refund due");
 });
+
+test("a comp covers what was on the bill, and pays for nothing until the bill closes", () => {
+  const tab = testTill().open();
+  const paidUnits = () => tab.bill().lines.map(({ paidQty }) => paidQty);
+  tab.order([line("pie", 1200)]);
+  tab.act("setDiscount", { size: { percent: 100 }, reason: "Cold" });
+  expect(paidUnits()).toEqual([0]);
+  tab.order([line("ale", 500)]);
+  expect(tab.figures().total).toBe(500);
+  tab.act("voidLine", { lineId: "ale", qty: 1, reason: "Left" });
+  tab.act("closeBill");
+  expect(paidUnits()).toEqual([1, 0]);
+});

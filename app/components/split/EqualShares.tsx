@@ -24,6 +24,7 @@ export function EqualShares({ bill, edit }: { bill: Bill; edit: EditSplit }): Re
   const [showsAll, setShowsAll] = useState(false);
   const { parts } = figuresOf(bill);
   const unpaid = parts.filter((part) => !part.frozen);
+  const earlier = parts.filter((part) => part.mode === "items");
   const due = leftToPay(bill);
   const most = phone && !showsAll ? USUAL_WAYS : LIMITS.splitParts;
   const width = phone
@@ -69,11 +70,11 @@ export function EqualShares({ bill, edit }: { bill: Bill; edit: EditSplit }): Re
         <EmptyState
           icon="people-outline"
           title="How many are sharing?"
-          message={`Two ways is ${money(equalShares(due, 2)[0] ?? 0)} each.`}
+          message={`Two ways is about ${money(equalShares(due, 2)[0] ?? 0)} each.`}
         />
       )}
       <View style={styles.shares}>
-        {parts.map((part) => (
+        {[...earlier, ...parts.filter((part) => !earlier.includes(part))].map((part) => (
           <View key={part.part} style={[styles.cell, { width }]}>
             <PartRow
               billId={bill.id}

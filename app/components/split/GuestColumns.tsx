@@ -10,23 +10,11 @@ import { AppText } from "@/components/common/AppText";
 import { Row } from "@/components/common/Flex";
 import { Glyph } from "@/components/common/Glyph";
 import { Touch } from "@/components/common/Touch";
-import { canReceive, useDraggedOver, type BoardProps } from "./board";
+import { canReceive, extrasOf, useDraggedOver, type BoardProps } from "./board";
 import { useStyles } from "./GuestColumns.styles";
 import { ItemRow } from "./ItemRow";
 import { PartActions, PartStatus } from "./PartActions";
 import { useTargetStyles } from "./targets.styles";
-
-function Extra({ label, value }: { label: string; value: number }): ReactElement | null {
-  if (value === 0) return null;
-  return (
-    <Row spread>
-      <AppText variant="small" tone="muted">
-        {label}
-      </AppText>
-      <Amount variant="small" tone="muted" value={value} />
-    </Row>
-  );
-}
 
 function GuestColumn({ part, board }: { part: PartFigures; board: BoardProps }): ReactElement {
   const styles = useStyles();
@@ -73,8 +61,14 @@ function GuestColumn({ part, board }: { part: PartFigures; board: BoardProps }):
         />
       )}
       <View>
-        <Extra label="Optional service" value={part.service} />
-        <Extra label={part.credit > 0 ? "Already covered" : "Carried over"} value={-part.credit} />
+        {extrasOf(part).map(([label, amount]) => (
+          <Row key={label} spread>
+            <AppText variant="small" tone="muted">
+              {label}
+            </AppText>
+            <Amount variant="small" tone="muted" value={amount} />
+          </Row>
+        ))}
         <Row spread>
           <AppText variant="total">Total</AppText>
           <Amount variant="total" value={part.amount} />

@@ -4,6 +4,8 @@ import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
 import { Row } from "@/components/common/Flex";
+import { useMoney } from "@/context/currency";
+import { extrasOf } from "./board";
 import { PartActions, PartStatus, type PartProps } from "./PartActions";
 import { useStyles } from "./PartRow.styles";
 
@@ -21,6 +23,10 @@ export function PartRow({ children, style, ...props }: PartRowProps): ReactEleme
   const styles = useStyles();
   const { part } = props;
   const name = partName(part.part, part.mode);
+  const money = useMoney();
+  const extras = (part.mode === "items" && !part.settled ? extrasOf(part) : [])
+    .map(([label, amount]) => `${label} ${money(amount)}`)
+    .join(" · ");
   const title = part.waived > 0 ? `${name} · no service` : name;
   if (props.large) {
     return (
@@ -41,6 +47,11 @@ export function PartRow({ children, style, ...props }: PartRowProps): ReactEleme
           {title}
         </AppText>
         <Amount variant="total" value={part.amount} style={styles.amount} />
+        {extras !== "" && (
+          <AppText variant="small" tone="muted">
+            {extras}
+          </AppText>
+        )}
         <PartStatus part={part} />
       </View>
       {children ?? <PartActions {...props} />}

@@ -23,7 +23,9 @@ export function costOpenParts(bill: Bill): Bill {
   const weights = byItem
     ? open.map((part) => sumBy(part.items, (item) => item.amount))
     : equalShares(left(figures.goods, "goods") + service, open.length);
-  const services = spread(service, weights);
+  // Rounds that were paid off are in no part, and took their service with them.
+  const paidOff = byItem ? left(figures.goods, "goods") - sumBy(weights, (goods) => goods) : 0;
+  const services = spread(service, [...weights, Math.max(0, paidOff)]);
 
   return withOpenShares(bill, ({ noService }, index) => {
     const [weight = 0, own = 0] = [weights[index], services[index]];

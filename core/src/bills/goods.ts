@@ -47,7 +47,7 @@ function rowsOf(units: readonly UnitFigures[]): RowFigures[] {
 export function lineFigures(bill: Pick<Bill, "lines" | "discount">): LineFigures[] {
   const priced = bill.lines.map((line) => ({ line, units: unitsBeforeBillDiscount(line) }));
   if (bill.discount) {
-    const covered = priced.flatMap(({ line, units }) => (line.broughtIn ? [] : units));
+    const covered = priced.flatMap(({ line, units }) => (line.outsideDiscount ? [] : units));
     takeOff(bill.discount, covered, "billDiscount");
   }
   return priced.map(({ line, units }) => ({

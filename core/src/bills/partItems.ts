@@ -1,7 +1,8 @@
 import { groupBy, range, sumBy } from "../collections";
 import { equalShares } from "../money/rounding";
 import type { LineFigures } from "./figures";
-import type { PartItem } from "./types";
+import { liveRefunds } from "./payments";
+import type { Bill, BillLine, PartItem } from "./types";
 
 function itemsOfLine({ line, units }: LineFigures): [part: number, item: PartItem][] {
   const item = (positions: number[], sharedBy: number[]): PartItem => ({
@@ -39,8 +40,17 @@ function itemsOfLine({ line, units }: LineFigures): [part: number, item: PartIte
   return [...wholeItems, ...shared];
 }
 
+/** Rounds that were paid off before the tab went on. A deposit, or money handed back, pays off none. */
+const isPaidOff = (bill: Bill, line: BillLine): boolean =>
+  line.paidQty >= line.qty &&
+  liveRefunds(bill).length === 0 &&
+  !bill.payments.some(({ deposit }) => deposit);
+
 /** Each part's items on a split by item, in the order they were rung. */
-export function itemsByPart(lines: readonly LineFigures[]): Map<number, PartItem[]> {
-  const grouped = groupBy(lines.flatMap(itemsOfLine), ([part]) => part);
+export function itemsByPart(bill: Bill, lines: readonly LineFigures[]): Map<number, PartItem[]> {
+  const grouped = groupBy(
+    lines.filter(({ line }) => !isPaidOff(bill, line)).flatMap(itemsOfLine),
+    ([part]) => part,
+  );
   return new Map([...grouped].map(([part, pairs]) => [part, pairs.map(([, item]) => item)]));
 }

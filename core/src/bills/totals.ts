@@ -22,7 +22,7 @@ function serviceOn(bill: Bill, goods: Pence): Pence {
 }
 
 function partFigures(bill: Bill, lines: readonly LineFigures[], billVat: VatRow[]): PartFigures[] {
-  const byPart = bill.splitMode === "items" ? itemsByPart(lines) : undefined;
+  const byPart = bill.splitMode === "items" ? itemsByPart(bill, lines) : undefined;
   return bill.parts.map((part) => {
     const { share, frozen } = part;
     const payments = paymentsOfPart(bill, part);

@@ -99,8 +99,8 @@ export interface BillLine extends RungLine {
   prices: PriceRun[];
   shares: ShareRun[];
   discount: Discount | null;
-  /** It came from another tab, so this bill's standing discount passes it by. */
-  broughtIn: boolean;
+  /** The bill's discount passes it by: it came from another tab, or after the bill was comped. */
+  outsideDiscount: boolean;
   /** Units that have been paid for, and so have left stock and earned loyalty. */
   paidQty: number;
   /** How many payments the bill had when `paidQty` last rose. */

@@ -36,8 +36,8 @@ export function settle(before: Bill | undefined, after: Bill, bench: Workbench):
   if (after.status === "merged") return after;
   const staysClosed = before?.status === "closed" && after.status === "closed";
   let bill = staysClosed ? after : settleParts(before ?? after, after);
-  if (bill.kind !== "booking" || bill.status === "closed") bill = markPaidUnits(bill);
   if (closesItself(bill, bench)) bill = closed(bill, bench.command);
+  if (bill.kind !== "booking" || bill.status === "closed") bill = markPaidUnits(bill);
   const isOutdated = before?.printedAt && figuresOf(before).total !== figuresOf(bill).total;
   return {
     ...sendOrders(bill, bench),

@@ -112,6 +112,12 @@ export function asRung(line: BillLine): RungLine {
     shares: _shares,
     ...rest
   } = line;
-  const { discount: _discount, broughtIn: _in, paidQty: _paid, paidAfter: _after, ...rung } = rest;
+  const {
+    discount: _discount,
+    outsideDiscount: _in,
+    paidQty: _paid,
+    paidAfter: _after,
+    ...rung
+  } = rest;
   return rung;
 }

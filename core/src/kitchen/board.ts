@@ -46,7 +46,12 @@ export function docketFor(ticket: Ticket, station: Station): Docket | undefined 
   const lines = ticket.lines.filter(
     ({ course }) => station === "both" || (course === "drink") === (station === "drinks"),
   );
-  if (lines.length === 0) return undefined;
+  // Whoever rings drinks at the counter pours them, so only a drinks screen is told of those.
+  const isPouredAtTill =
+    ticket.billKind === "counter" &&
+    ticket.channel === "till" &&
+    lines.every(({ course }) => course === "drink");
+  if (lines.length === 0 || (isPouredAtTill && station === "both")) return undefined;
   const stage = stageOf(lines);
   const since =
     stage === "done"

@@ -8,7 +8,7 @@ function requirePercent(percent: number): void {
   if (!(percent >= 0 && percent <= 100)) throw invalid("percent", "Give a percentage up to 100.");
 }
 
-/** A discount on the bill stands until it is changed, so it also covers later rounds. */
+/** A discount on the bill stands until it is changed, so it also covers later rounds. A comp does not. */
 export const setDiscount: Handler<"setDiscount"> = (bill, { lineId, size, reason }, bench) => {
   requireOpen(bill);
   if (size && "percent" in size) requirePercent(size.percent);
@@ -18,7 +18,11 @@ export const setDiscount: Handler<"setDiscount"> = (bill, { lineId, size, reason
   if (lineId !== undefined) {
     return { ...bill, lines: replaceById(bill.lines, { ...requireLine(bill, lineId), discount }) };
   }
-  return { ...bill, discount, lines: bill.lines.map((line) => ({ ...line, broughtIn: false })) };
+  return {
+    ...bill,
+    discount,
+    lines: bill.lines.map((line) => ({ ...line, outsideDiscount: false })),
+  };
 };
 
 export const useReward: Handler<"useReward"> = (bill, { lineId, customerId }) => {

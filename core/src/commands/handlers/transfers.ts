@@ -24,7 +24,13 @@ function packed(
     saving: unit.saving,
     carried: carriedBy(unit),
   }));
-  return { ...line, prices: toPriceRuns(prices), discount: null, broughtIn: true, guest: null };
+  return {
+    ...line,
+    prices: toPriceRuns(prices),
+    discount: null,
+    outsideDiscount: true,
+    guest: null,
+  };
 }
 
 const lessWhatLeft = (discount: Discount | null, gone: Pence): Discount | null =>
