@@ -1,5 +1,6 @@
 import {
   afterWrongTry,
+  clearsCount,
   type Lockout,
   lockoutMessage,
   NO_LOCKOUT,
@@ -154,7 +155,8 @@ export class Standing {
     const people = this.parts.staff();
     const holder = people.find((each) => each.active && each.pinHash === hash && qualifies(each));
     if (holder) {
-      if (lockout.failures > 0) await this.set({ lockout: NO_LOCKOUT });
+      if (lockout.failures > 0 && clearsCount(lockout, holder.role, now))
+        await this.set({ lockout: NO_LOCKOUT });
       return holder;
     }
     const knowsEveryone = people.length > 0 && people.every((each) => each.pinHash !== undefined);

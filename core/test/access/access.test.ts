@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { afterWrongTry, NO_LOCKOUT, secondsLocked } from "../../src/access/lockout";
+import { afterWrongTry, clearsCount, NO_LOCKOUT, secondsLocked } from "../../src/access/lockout";
 import { hashPin } from "../../src/access/pin";
 import { accessByPin, accessWhenLocked, may } from "../../src/access/roles";
 import { makeSealKeys, openPin, sealPin } from "../../src/access/sealedPin";
@@ -38,4 +38,14 @@ it("gives a PIN or a locked device less than a password", () => {
   expect(may(accessWhenLocked("owner"), "sell")).toBe(true);
   expect(may(accessWhenLocked("owner"), "approve")).toBe(false);
   expect(may(accessWhenLocked("kitchen"), "sell")).toBe(false);
+});
+
+it("lets staff's own PIN clear a shared till's wrong tries only after two quiet minutes", () => {
+  const count = afterWrongTry(NO_LOCKOUT, 1000);
+  const clears = (role, now) => clearsCount(count, role, now);
+  expect([clears("staff", 120_999), clears("staff", 121_000), clears("manager", 1001)]).toEqual([
+    false,
+    true,
+    true,
+  ]);
 });

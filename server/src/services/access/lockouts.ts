@@ -15,8 +15,8 @@ import type { Context } from "../context";
 export interface Guard {
   key: string;
   freeTries?: number;
-  /** A right try leaves its count alone: the right secret says nothing of who made the wrong ones. */
-  keepsCount?: boolean;
+  /** Whether a right try leaves the count alone: the right secret says nothing of who made the wrong ones. */
+  keepsCount?: (lockout: Lockout, now: number) => boolean;
 }
 
 /** A count is forgotten after this long without a wrong try. It outlasts the longest lock. */
@@ -65,12 +65,8 @@ export async function countTry(
           now,
           freeTries,
         );
-        await tx
-          .updateTable("lockouts")
-          .set({ ...next, triedAt: now })
-          .where("key", "=", key)
-          .execute();
-      } else if (!keepsCount || row.failures === 0) {
+        await tx.updateTable("lockouts").set(next).where("key", "=", key).execute();
+      } else if (!keepsCount?.(row, now) || row.failures === 0) {
         await tx.deleteFrom("lockouts").where("key", "=", key).execute();
       }
     }

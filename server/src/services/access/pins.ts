@@ -1,3 +1,4 @@
+import { clearsCount } from "@tillhouse/core/access/lockout";
 import { hashPin } from "@tillhouse/core/access/pin";
 import { accessByPin, accessWhenLocked, atLeast, may } from "@tillhouse/core/access/roles";
 import { forbidden } from "@tillhouse/core/refusal";
@@ -5,7 +6,7 @@ import type { Role, Staff } from "@tillhouse/core/venue/types";
 import { passwordMatches } from "../../infrastructure/secrets";
 import type { Context } from "../context";
 import { STAFF } from "../kinds";
-import { countTry, refuseWhileLocked } from "./lockouts";
+import { countTry, type Guard, refuseWhileLocked } from "./lockouts";
 import { pinSaltOf, type Session, signedOut } from "./sessions";
 
 /** A PIN as it was offered. It is `null` when its seal would not open, which is a wrong try too. */
@@ -30,13 +31,18 @@ async function checkPin(
   );
   // Personal devices count by account, or signing in again would buy five more tries. There, only
   // a manager's PIN clears the count, or its holder could guess four times between their own.
-  const guard = session.shared
-    ? { key: `pin:${session.id}` }
+  const role = member?.role ?? "staff";
+  const guard: Guard = session.shared
+    ? { key: `pin:${session.id}`, keepsCount: (count, now) => !clearsCount(count, role, now) }
     : {
         key: `pin:${session.venueId}:${session.staffId}`,
-        keepsCount: !member || !may(member.role, "approve"),
+        keepsCount: () => !may(role, "approve"),
       };
-  const ofHistory = { key: `resent:${session.venueId}`, freeTries: 50, keepsCount: true };
+  const ofHistory: Guard = {
+    key: `resent:${session.venueId}`,
+    freeTries: 50,
+    keepsCount: () => true,
+  };
   await countTry(context, [resent ? ofHistory : guard], member !== undefined);
   return member;
 }

@@ -96,7 +96,7 @@ export async function logIn(
   // The wider guards are slow to trip, so that one person's mistakes do not shut out a venue.
   const guards: Guard[] = [
     { key: `login:${address}:${email}`, freeTries: 10 },
-    { key: `address:${address}`, freeTries: 100, keepsCount: true },
+    { key: `address:${address}`, freeTries: 100, keepsCount: () => true },
     { key: `account:${email}`, freeTries: 100 },
   ];
   await refuseWhileLocked(context, guards);
