@@ -222,7 +222,7 @@ test("clashes from an outage are listed with their fixes, on any device", async 
   await expect(sentLine(till, "2 Pilsner")).toBeVisible();
   await expect(tabButton(till, "The Patels")).toContainText("£10.40");
 
-  await button(card("A bill was paid twice"), "Refund £3.20").click();
+  await button(card("A bill was paid twice"), "Hand back £3.20 cash").click();
   await manager.getByRole("dialog").waitFor();
   await manager.keyboard.type("1234");
   await expect(manager.getByText("Nothing needs attention")).toBeVisible();

@@ -227,3 +227,35 @@ test("after thirty seconds, undo needs a manager", async ({ api, server, till })
   await approve(till, "Wrong bill");
   await expectTakings(api, { cash: 0 });
 });
+
+test("a slip on the card keypad is not charged as a tip unasked", async ({ api, page, venue }) => {
+  const billId = await openTab(api, { name: "Table 4" }, { Pilsner: 2 });
+  await signIn(page, venue.owner, `/pay/${billId}`);
+  await keyIn(page, "9999");
+  await button(page, "Charge £99.99, with £88.19 tip").click();
+  await expect(page.getByRole("dialog")).toContainText("Add a tip of £88.19?");
+  await screenshots(page, "pay-large-tip");
+  await button(page, "Cancel").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expectBill(api, billId, { payments: [] });
+});
+
+test("a share's cash sheet says so when another device takes it", async ({ api, page, venue }) => {
+  const billId = await openTab(api, { name: "Table 4" }, { Pilsner: 2 });
+  await signIn(page, venue.owner, `/split/${billId}`);
+  await button(page, "2 ways").click();
+  await button(page, "Cash, Share 1").click();
+  await expect(page.getByRole("dialog")).toContainText("£5.90 in cash");
+  await api.post("/payments", { tabId: billId, method: "cash", amount: 590, splitPart: 1 });
+  await expect(page.getByRole("dialog")).toContainText("just paid or changed on another device");
+  await screenshots(page, "pay-cash-taken");
+});
+
+test("a phone on its side still shows the lines being rung", async ({ till }) => {
+  await till.setViewportSize({ width: 844, height: 390 });
+  await ring(till, "Pilsner");
+  await button(till, "£10 cash").click();
+  await ring(till, "Cola");
+  await unsentLine(till, "1 Cola").scrollIntoViewIfNeeded();
+  await expect(unsentLine(till, "1 Cola")).toBeInViewport({ ratio: 0.9 });
+});

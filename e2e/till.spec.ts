@@ -84,6 +84,10 @@ test("a named tab with two items takes four taps, and the same again two", async
   expect({ opening, again }).toEqual({ opening: 4, again: 2 });
   await expect.poll(() => api.list("/tabs")).toMatchObject([{ name: "Darts team", balance: 2820 }]);
   await expect(tabButton(till, "Counter")).toHaveText("Counter");
+
+  await till.reload();
+  await button(till, "Same again").dblclick();
+  await expect(button(till, "Send 2")).toBeVisible();
 });
 
 test("a line is changed in place, and what it does not need costs no tap", async ({ till }) => {
@@ -149,6 +153,8 @@ test("allergens are a long press away, and the filter never passes the unrecorde
   await expect(tile(till, "Cloudy Cider")).toHaveAccessibleName("Cloudy Cider, £5.40");
   await expectAccessible(till);
   await screenshots(till, "till-filter");
+  await ring(till, "Pilsner");
+  await expect(till.getByRole("alert")).toHaveText("Pilsner contains gluten.");
   await tile(till, "Guest Ale").click({ button: "right" });
   await expect(info.getByRole("listitem", { name: "Gluten: not recorded" })).toBeVisible();
   await expect(info).not.toContainText("none");

@@ -107,8 +107,14 @@ test("every device shows how many are left, and what is sold out", async ({ till
 
   await ring(other, "Chips", "Chips", "Chips");
   await expect(other.getByText("Chips has only 2 left.")).toBeVisible();
+  await ring(till, "Cola");
+  await button(till, "Exact cash").click();
+  await ring(till, "Chips");
   await button(other, "Exact cash").click();
   await expect(tile(till, "Chips")).toContainText("Sold out");
+  await expect(orderPane(till).getByRole("alert")).toContainText("Chips is sold out.");
+  await expect(orderPane(till)).not.toContainText("Paid by cash");
+  await screenshots(till, "till-sold-out");
   await tile(till, "Chips").click({ button: "right" });
   await button(till, "Back on sale").click();
   await expect(tile(other, "Chips")).toHaveAccessibleName("Chips, £4.50");

@@ -13,4 +13,11 @@ function subscribe(onChange: () => void): () => void {
 export const useNarrowerThan = (width: number): boolean =>
   useSyncExternalStore(subscribe, () => Dimensions.get("window").width < width);
 
+/** A phone on its side: too short for any screen. An upright one with its keyboard up is narrower. */
+export const useSideways = (): boolean =>
+  useSyncExternalStore(subscribe, () => {
+    const { width, height } = Dimensions.get("window");
+    return height < 480 && width > 560;
+  });
+
 export const useLayout = (): { phone: boolean } => ({ phone: useNarrowerThan(TABLET_WIDTH) });

@@ -55,7 +55,7 @@ function refundExcess({ id }: Attention, bill: Bill, { money }: RemedyContext): 
   if (amount === 0 || !paid) return null;
   const refund = { refundId: id, paymentId: paid.id, amount, reason: "Paid twice" };
   const action: Action = { type: "refund", billId: bill.id, ...refund };
-  return { label: `Refund ${money(amount)}`, choice: "refunded", action };
+  return { label: `Hand back ${money(amount)} cash`, choice: "refunded", action };
 }
 
 export function remedyFor(attention: Attention, context: RemedyContext): Remedy | null {

@@ -2,5 +2,6 @@ import { StyleSheet } from "react-native";
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
+  sideways: { minHeight: 640 },
   hidden: { display: "none" },
 });

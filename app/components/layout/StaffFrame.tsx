@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useAutoLock } from "@/components/access/autoLock";
 import { LayerOutlet } from "@/components/common/LayerOutlet";
 import { dismissPresented } from "@/components/common/layers";
@@ -7,7 +7,7 @@ import { hideToast } from "@/components/common/toast";
 import { useReadyNotices } from "@/components/kitchen/useReadyNotices";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { CurrencyContext } from "@/context/currency";
-import { useLayout } from "@/hooks/useLayout";
+import { useLayout, useSideways } from "@/hooks/useLayout";
 import { StaffNavigator } from "@/navigation/StaffNavigator";
 import { LockScreen } from "@/screens/LockScreen";
 import { useVenue } from "@/sync/copy";
@@ -17,6 +17,7 @@ import { TrialStrip } from "./TrialMark";
 /** A signed-in device. Locking only hides the app, so that unlocking is instant. */
 export function StaffFrame({ locked }: { locked: boolean }): ReactElement {
   const { phone } = useLayout();
+  const sideways = useSideways();
   const { currency } = useVenue();
   const activity = useAutoLock(!locked);
   useReadyNotices();
@@ -34,12 +35,21 @@ export function StaffFrame({ locked }: { locked: boolean }): ReactElement {
     <CurrencyContext value={currency}>
       <View style={styles.fill} {...activity}>
         <OfflineBanner />
-        {(phone || locked) && <TrialStrip />}
-        <View style={locked ? styles.hidden : styles.fill}>
-          <StaffNavigator />
+        {/* Toasts are placed in here, so that they never cover the banner. */}
+        <View style={styles.fill}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="always"
+            contentContainerStyle={[styles.fill, sideways && styles.sideways]}
+          >
+            {(phone || locked) && <TrialStrip />}
+            <View style={locked ? styles.hidden : styles.fill}>
+              <StaffNavigator />
+            </View>
+            {locked && <LockScreen />}
+          </ScrollView>
+          <LayerOutlet />
         </View>
-        {locked && <LockScreen />}
-        <LayerOutlet />
       </View>
     </CurrencyContext>
   );

@@ -65,7 +65,7 @@ export function BillSearchResults({ search }: { search: string }): ReactElement 
         <ListRow
           key={bill.id}
           title={billTitle(bill)}
-          detail={[bill.name && bill.number, sayWhen(bill.closedAt ?? bill.openedAt)]
+          detail={[bill.name && `Receipt ${bill.number}`, sayWhen(bill.closedAt ?? bill.openedAt)]
             .filter(Boolean)
             .join(" · ")}
           last={index === bills.length - 1}

@@ -38,7 +38,7 @@ function Summary({ bill, payment }: { bill: Bill; payment: Payment }): ReactElem
   ];
   return (
     <View role="status" style={styles.summary}>
-      <AppText variant="small" tone="muted" numberOfLines={1}>
+      <AppText variant="small" tone="muted" numberOfLines={2}>
         {facts.filter(Boolean).join(" ")}
       </AppText>
       <AppText variant={change > 0 ? "total" : "heading"} tone="good" tabular>

@@ -83,6 +83,7 @@ export function PaymentDesk({ bill: live, part, onPaid }: PaymentDeskProps): Rea
               label="Hold a card"
               icon="card-outline"
               grow
+              disabled={!!cardBlock}
               onPress={() => showHolds(bill.id)}
             />
           )}

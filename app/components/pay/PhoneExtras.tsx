@@ -42,7 +42,8 @@ export function PhoneExtras({ bill, part, tip, keepOpen, extras }: PhoneExtrasPr
           key={title}
           label={states[title] || (title === "Tab" ? "Tab options" : title)}
           tone={states[title] ? "accent" : "neutral"}
-          style={styles.even} onPress={() => setOpenTitle(title)}
+          style={styles.even}
+          onPress={() => setOpenTitle(title)}
         />
       ))}
       {open && (

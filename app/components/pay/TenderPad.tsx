@@ -69,11 +69,12 @@ export function TenderPad({ tender }: { tender: Tendering }): ReactElement {
 
 export function TakeButton({ tender, grow }: { tender: Tendering; grow?: boolean }): ReactElement {
   const money = useMoney();
-  const { handed, change } = tender.plan;
+  const { handed, change, tip } = tender.plan;
   const cashLabel = `Take ${money(handed)}${change > 0 ? `, give ${money(change)} change` : " cash"}`;
+  const cardLabel = `Charge ${money(handed)}${tender.typed > tender.left ? `, with ${money(tip)} tip` : " to a card"}`;
   return (
     <ActionButton
-      label={tender.method === "cash" ? cashLabel : `Charge ${money(handed)} to a card`}
+      label={tender.method === "cash" ? cashLabel : cardLabel}
       weight="filled"
       size="large"
       grow={grow}

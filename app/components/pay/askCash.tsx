@@ -1,9 +1,11 @@
+import { figuresOf, figuresOfPart } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { NO_TIP } from "@tillhouse/core/money/tendering";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { attempt } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
+import { Notice } from "@/components/common/Notice";
 import { Sheet } from "@/components/common/Sheet";
 import { useMoney } from "@/context/currency";
 import { readBill, useBill } from "@/hooks/useBill";
@@ -32,6 +34,18 @@ function CashSheet({ opened, part, onMore, onDone }: CashSheetProps): ReactEleme
     onDone(false);
     onMore?.();
   };
+  if (tender.left === 0) {
+    const { pending } = figuresOfPart(bill, part) ?? figuresOf(bill);
+    const reason =
+      pending > 0
+        ? "A card payment is under way for this on another device."
+        : "This was just paid or changed on another device.";
+    return (
+      <Sheet title="Take no cash" subtitle={payerName(bill, part)} onClose={() => onDone(false)}>
+        <Notice tone="warning" message={reason} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={`${money(tender.left)} in cash`}

@@ -1,7 +1,9 @@
 import type { Bill } from "@tillhouse/core/bills/types";
+import { countOf } from "@tillhouse/core/countOf";
 import { isUntouchedSale } from "@tillhouse/core/drafts/sale";
 import { notFound } from "@tillhouse/core/refusal";
 import { attempt } from "@/components/common/attempt";
+import { showToast } from "@/components/common/toast";
 import { sendUnsent, takeBack } from "@/components/till/pad/sending";
 import { readActiveBillId, readSale } from "@/components/till/pad/useSale";
 import type { AppNavigation } from "@/navigation/routes";
@@ -16,7 +18,10 @@ export function readShownBill(billId: string): Bill {
 
 export const openSplit = (billId: string, navigation: AppNavigation): Promise<boolean> =>
   attempt(`split ${billId}`, async () => {
+    const sale = readSale(billId);
     await sendUnsent(billId);
+    if (sale?.bill.kind === "tab" && sale.unsentQty > 0)
+      showToast(`Sent ${countOf(sale.unsentQty, "item")}.`);
     navigation.navigate("Split", { billId });
   });
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import type { ViewStyle } from "react-native";
 import { styles } from "./Buttons.styles";
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /**
  * The second half of a double tap must not press whatever appears under the finger. This gives a

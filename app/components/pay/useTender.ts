@@ -10,6 +10,8 @@ import {
 } from "@tillhouse/core/money/tendering";
 import { useState } from "react";
 import type { ViewStyle } from "react-native";
+import { askToConfirm } from "@/components/common/askToConfirm";
+import { sayMoney } from "@/context/venueWords";
 import { useCardBlock } from "@/hooks/useHardware";
 import { takeCard, takeCash } from "./takeMoney";
 import { useDoubleTapGuard } from "./useDoubleTapGuard";
@@ -44,6 +46,19 @@ export interface Tendering {
   take: (handed?: Pence) => Promise<void>;
 }
 
+const UNREMARKABLE_TIP: Pence = 500;
+
+/** Typing more than is left makes a tip, so one digit too many would make a huge one. */
+async function isTipMeant({ handed, amount, tip }: PaymentPlan): Promise<boolean> {
+  if (tip <= Math.max(UNREMARKABLE_TIP, amount / 2)) return true;
+  return askToConfirm({
+    title: `Add a tip of ${sayMoney(tip)}?`,
+    message: `Only ${sayMoney(amount)} is left to pay.`,
+    action: `Charge ${sayMoney(handed)}`,
+    tone: "accent",
+  });
+}
+
 /** A keypad's worth of payment. With nothing typed it is all that is left; less makes a mixed payment. */
 export function useTender({
   bill: live,
@@ -69,9 +84,10 @@ export function useTender({
     if (held || blocked || chosen.amount === 0) return;
     const request = { billId: bill.id, part, keepOpen, amount: chosen.amount, tip: chosen.tip };
     hold(bill);
-    const taken = await (method === "cash"
-      ? takeCash({ ...request, tendered: chosen.handed })
-      : takeCard(request));
+    const taken =
+      method === "cash"
+        ? await takeCash({ ...request, tendered: chosen.handed })
+        : (handed <= left || (await isTipMeant(chosen))) && (await takeCard(request));
     hold(undefined);
     setTries(tries + 1);
     if (!taken) return;

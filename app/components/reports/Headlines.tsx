@@ -11,11 +11,12 @@ import { styles } from "./cards.styles";
 
 export function Headlines({ sales }: { sales: SalesFigures }): ReactElement {
   const money = useMoney();
-  const { uncostedNet } = sales;
+  const { uncostedNet, heldChange } = sales;
+  const held = heldChange > 0 ? ` and ${money(heldChange)} on bills still open` : "";
   const headlines = [
     ["Gross sales", money(sales.grossSales), countOf(sales.billCount, "bill")],
     ["Net sales", money(sales.net), `${money(sales.vat)} VAT`],
-    ["Takings", money(takingsOf(sales)), `With ${money(sales.tips)} in tips`],
+    ["Takings", money(takingsOf(sales)), `With ${money(sales.tips)} in tips${held}`],
     [
       "Gross profit",
       formatGrossProfit(sales.grossProfitPercent),

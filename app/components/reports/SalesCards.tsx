@@ -1,5 +1,6 @@
 import type { Period, SalesReport, TipRecord } from "@tillhouse/core/reports/salesReport";
 import { SALES_TABLES, tipsTable, type SalesTableName } from "@tillhouse/core/reports/tables";
+import { formatDate } from "@tillhouse/core/time/venueTime";
 import type { ReactElement, ReactNode } from "react";
 import { useResource, withQuery } from "@/api/resources";
 import { AppText } from "@/components/common/AppText";
@@ -15,6 +16,12 @@ import { HourChart } from "./HourChart";
 import { ReportCard } from "./ReportCard";
 import { LIVE_MS } from "./usePeriod";
 
+/** The file keeps dates that a spreadsheet can sort. */
+const withSpokenDay = (tip: TipRecord): TipRecord => ({
+  ...tip,
+  businessDate: formatDate(tip.businessDate, "ddd D MMM"),
+});
+
 function TipRecords({ period }: { period: Period }): ReactElement {
   const { timezone } = useVenue();
   const { phone } = useLayout();
@@ -28,7 +35,10 @@ function TipRecords({ period }: { period: Period }): ReactElement {
       <Loaded from={tips}>
         {({ items, next }) => (
           <>
-            <FigureTable table={tipsTable(items, timezone)} without={phone ? ["Time"] : []} />
+            <FigureTable
+              table={tipsTable(items.map(withSpokenDay), timezone)}
+              without={phone ? ["Time"] : []}
+            />
             {next && <AppText tone="muted">The CSV file has the rest.</AppText>}
           </>
         )}

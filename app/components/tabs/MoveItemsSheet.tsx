@@ -2,11 +2,14 @@ import { FlashList } from "@shopify/flash-list";
 import { unpaidUnits } from "@tillhouse/core/bills/parts";
 import type { Bill, LineQty } from "@tillhouse/core/bills/types";
 import { sumBy } from "@tillhouse/core/collections";
-import { useState, type ReactElement } from "react";
+import { Fragment, useState, type ReactElement } from "react";
+import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { ListRow } from "@/components/common/ListRow";
 import { Sheet } from "@/components/common/Sheet";
 import { Stepper } from "@/components/common/Stepper";
+
+const SHORT_LIST = 12;
 
 interface MoveItemsSheetProps {
   bill: Bill;
@@ -22,9 +25,25 @@ export function MoveItemsSheet({ bill, onDone }: MoveItemsSheetProps): ReactElem
     qty > 0 ? { lineId, qty } : [],
   );
   const count = sumBy(chosen, ({ qty }) => qty);
+  const isLong = movable.length > SHORT_LIST;
+  const rowFor = ({ line, most }: (typeof movable)[number]): ReactElement => (
+    <ListRow
+      title={`${most} ${line.name}`}
+      detail={line.modifiers.map(({ name }) => name).join(" · ")}
+      selected={(counts[line.id] ?? 0) > 0}
+      trailing={
+        <Stepper
+          label={line.name}
+          value={counts[line.id] ?? 0}
+          max={most}
+          onChange={(qty) => setCounts({ ...counts, [line.id]: qty })}
+        />
+      }
+    />
+  );
   return (
     <Sheet
-      tall
+      tall={isLong}
       title="Move items"
       subtitle="They keep their prices and discounts"
       onClose={() => onDone(null)}
@@ -39,26 +58,20 @@ export function MoveItemsSheet({ bill, onDone }: MoveItemsSheetProps): ReactElem
         />
       }
     >
-      <FlashList
-        data={movable}
-        extraData={counts}
-        keyExtractor={({ line }) => line.id}
-        renderItem={({ item: { line, most } }) => (
-          <ListRow
-            title={`${most} ${line.name}`}
-            detail={line.modifiers.map(({ name }) => name).join(" · ")}
-            selected={(counts[line.id] ?? 0) > 0}
-            trailing={
-              <Stepper
-                label={line.name}
-                value={counts[line.id] ?? 0}
-                max={most}
-                onChange={(qty) => setCounts({ ...counts, [line.id]: qty })}
-              />
-            }
-          />
-        )}
-      />
+      {isLong ? (
+        <FlashList
+          data={movable}
+          extraData={counts}
+          keyExtractor={({ line }) => line.id}
+          renderItem={({ item }) => rowFor(item)}
+        />
+      ) : (
+        <View>
+          {movable.map((each) => (
+            <Fragment key={each.line.id}>{rowFor(each)}</Fragment>
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -38,13 +38,13 @@ export function TabRow({ bill, now, narrow, onOpen }: TabRowProps): ReactElement
   const { total, balance } = figuresOf(bill);
   const title = saleTitle(bill);
   const table = label && tableName(label);
-  const when = bill.closedAt
-    ? wallClock(bill.closedAt, timezone).time
-    : formatMinutes(minutesSince(bill.openedAt, now));
+  const minutes = minutesSince(bill.openedAt, now);
+  const age = minutes > 0 ? formatMinutes(minutes) : "just now";
+  const when = bill.closedAt ? wallClock(bill.closedAt, timezone).time : age;
   const details = [
     table !== title && table,
     bill.guests && countOf(bill.guests, "guest"),
-    bill.closedAt && bill.number,
+    bill.closedAt && bill.number && `Receipt ${bill.number}`,
     opener,
     narrow && when.replaceAll(" ", "\u00a0"),
   ];

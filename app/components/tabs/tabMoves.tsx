@@ -1,4 +1,5 @@
 import { saleTitle } from "@tillhouse/core/bills/titles";
+import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill, LineQty } from "@tillhouse/core/bills/types";
 import type { BillDetails, BillOpening } from "@tillhouse/core/commands/types";
 import { readyLines, setStatus } from "@tillhouse/core/kitchen/board";
@@ -12,8 +13,10 @@ import { showToast } from "@/components/common/toast";
 import { ensureOpened } from "@/components/till/pad/sending";
 import { readSale } from "@/components/till/pad/useSale";
 import { TabPicker, type TabChoice } from "@/components/till/tables/TabPicker";
-import { dispatch, newId, newOpening } from "@/sync/commands";
+import { sayMoney } from "@/context/venueWords";
+import { dispatch, newId, newOpening, preview } from "@/sync/commands";
 import { readBooks, readCopy } from "@/sync/copy";
+import { MergeSheet } from "./MergeSheet";
 import { MoveItemsSheet } from "./MoveItemsSheet";
 import { MoveTableSheet } from "./MoveTableSheet";
 import { TabDetailsSheet } from "./TabDetailsSheet";
@@ -30,14 +33,15 @@ export const editDetails = orToast(async (bill: Bill) => {
 
 async function merge(bill: Bill, intoBillId: string): Promise<void> {
   await ensureOpened(intoBillId);
-  const into = saleTitle(readSale(intoBillId)?.bill ?? bill);
+  const action = { type: "mergeBill", billId: bill.id, intoBillId } as const;
+  const merged = preview(action).bills.find(({ mergedInto }) => !mergedInto) ?? bill;
   const confirmed = await askToConfirm({
-    title: `Merge ${saleTitle(bill)} into ${into}?`,
-    message: "They become one bill, with every payment kept.",
+    title: `Merge ${saleTitle(bill)} into ${saleTitle(merged)}?`,
+    message: `They become one bill of ${sayMoney(figuresOf(merged).total)}, with every payment kept. This cannot be undone.`,
     action: "Merge tabs",
     tone: "accent",
   });
-  if (confirmed) await dispatch({ type: "mergeBill", billId: bill.id, intoBillId });
+  if (confirmed) await dispatch(action);
 }
 
 /** A tab named after its table takes the new table's name. */
@@ -64,15 +68,9 @@ export const moveTable = orToast(async (bill: Bill) => {
   else if (choice) await seatAt(bill, choice);
 });
 
-const askForTab = (title: string, action: string): Promise<TabChoice | null> =>
-  present<TabChoice>((done) => <TabPicker title={title} action={action} onDone={done} />);
-
 export const mergeTab = orToast(async (bill: Bill) => {
-  const choice = await askForTab(`Merge ${saleTitle(bill)} into`, "Rename this tab instead");
-  if (!choice) return;
-  if ("billId" in choice) await merge(bill, choice.billId);
-  else if ("table" in choice) await seatAt(bill, choice.table);
-  else await edit(bill.id, { name: choice.name });
+  const intoBillId = await present<string>((done) => <MergeSheet bill={bill} onDone={done} />);
+  if (intoBillId) await merge(bill, intoBillId);
 });
 
 function destinationOf(choice: TabChoice): { toBillId: string; opening?: BillOpening } {
@@ -90,7 +88,10 @@ function destinationOf(choice: TabChoice): { toBillId: string; opening?: BillOpe
 
 export const moveItems = orToast(async (bill: Bill) => {
   const chosen = await present<LineQty[]>((done) => <MoveItemsSheet bill={bill} onDone={done} />);
-  const choice = chosen && (await askForTab("Move them to", "Move to a new tab"));
+  if (!chosen) return;
+  const choice = await present<TabChoice>((done) => (
+    <TabPicker title="Move them to" action="Move to a new tab" picksFirst onDone={done} />
+  ));
   if (!choice) return;
   const destination = destinationOf(choice);
   const lines = chosen.map((line) => ({ ...line, newLineId: newId() }));

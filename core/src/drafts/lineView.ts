@@ -25,7 +25,11 @@ export function discountName(discount: Discount): string {
   return `${size} · ${discount.reason}`;
 }
 
-export function lineView({ line, rows, units, subtotal }: LineFigures, currency: string): LineView {
+export function lineView(
+  { line, rows, units, subtotal }: LineFigures,
+  currency: string,
+  { unsent = false } = {},
+): LineView {
   const money = (amount: number): string => formatMoney(amount, currency);
   const details = [
     ...line.modifiers.map(({ name, priceDelta }) =>
@@ -33,7 +37,7 @@ export function lineView({ line, rows, units, subtotal }: LineFigures, currency:
     ),
     line.guest !== null && guestName(line.guest),
     line.held && "On hold",
-    line.paidQty > 0 && (line.paidQty === line.qty ? "Paid" : `${line.paidQty} paid`),
+    !unsent && line.paidQty > 0 && (line.paidQty === line.qty ? "Paid" : `${line.paidQty} paid`),
   ];
   const savings = rows
     .filter(({ saving }) => saving > 0)

@@ -65,6 +65,16 @@ export function requireLeft(product: Product, lines: readonly RungLine[], qty: n
   if (leftToRing(product, lines) < qty) throw soldOut(product);
 }
 
+/** A product that has run short since these lines were rung. */
+export function shortProduct(
+  productOf: (id: string) => Product | undefined,
+  lines: readonly RungLine[],
+): Product | undefined {
+  return lines
+    .map(({ productId }) => productOf(productId ?? ""))
+    .find((product) => product && leftToRing(product, lines) < 0);
+}
+
 /** What to ask the menu for, to have the same again. */
 export const requestFor = (line: RungLine): Omit<LineRequest, "id"> => ({
   productId: line.productId ?? "",

@@ -50,7 +50,7 @@ export const SUMMARY_LINES: [title: string, amountOf: (totals: SalesTotals) => P
   ["Deposits taken", (totals) => totals.deposits.taken],
   ["Deposits used", (totals) => totals.deposits.used],
   ["Deposits returned", (totals) => totals.deposits.returned],
-  ["Change in money held", (totals) => totals.heldChange],
+  ["Movement in money held", (totals) => totals.heldChange],
 ];
 
 /** The tables that a Z-report has too. */

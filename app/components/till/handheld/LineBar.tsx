@@ -21,7 +21,7 @@ export function LineBar(): ReactElement | null {
 
   if (!line) {
     if (sale?.bill.kind === "counter") return <LastSale compact style={styles.inset} />;
-    const drinks = sale?.stored && sale.unsentQty === 0 ? lastDrinks(sale.stored) : [];
+    const drinks = sale?.stored ? lastDrinks(sale.stored) : [];
     if (drinks.length === 0) return null;
     return (
       <ActionButton

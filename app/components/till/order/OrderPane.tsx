@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { LastSale } from "@/components/pay/LastSale";
 import { QuickPay } from "@/components/pay/QuickPay";
 import { useActiveBillId, useSale, useTrailing } from "../pad/useSale";
 import { KitchenOutage } from "./KitchenOutage";
@@ -8,6 +7,7 @@ import { useStyles } from "./Order.styles";
 import { OrderLines } from "./OrderLines";
 import { RoundSwitches } from "./RoundSwitches";
 import { SaleHeader } from "./SaleHeader";
+import { SaleNews } from "./SaleNews";
 import { SendButton } from "./SendButton";
 import { Totals } from "./Totals";
 
@@ -31,7 +31,7 @@ export function OrderPane({ compact, children }: OrderPaneProps): ReactElement |
       <SaleHeader sale={trailing} compact={compact} />
       <OrderLines sale={sale} />
       <KitchenOutage style={styles.aboveFoot} />
-      {isCounter && <LastSale compact={compact} style={styles.aboveFoot} />}
+      <SaleNews sale={trailing} compact={compact} />
       <RoundSwitches sale={sale} />
       <View style={styles.foot}>
         <Totals sale={sale} />

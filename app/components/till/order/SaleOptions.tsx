@@ -8,11 +8,11 @@ import { AppText } from "@/components/common/AppText";
 import { orToast } from "@/components/common/attempt";
 import { ChoiceGrid } from "@/components/common/ChoiceGrid";
 import { Row } from "@/components/common/Flex";
-import type { GlyphName } from "@/components/common/Glyph";
 import { Sheet } from "@/components/common/Sheet";
 import { Stepper } from "@/components/common/Stepper";
 import { openDrawer } from "@/components/pay/openDrawer";
-import { TabActions } from "@/components/tabs/TabActions";
+import { useTabActions, type SaleAction } from "@/components/tabs/useTabActions";
+import { useMoney } from "@/context/currency";
 import { useHardware } from "@/hooks/useHardware";
 import { useVenue } from "@/sync/copy";
 import { editDraft, ensureOpened, takeBack } from "../pad/sending";
@@ -44,15 +44,22 @@ function SaleRows({ sale, onClose }: SaleOptionsProps): ReactElement {
   const takeaway = draft?.takeaway ?? false;
   const hasLines = bill.lines.length > 0;
   const isCounter = bill.kind === "counter";
+  const tabActions = useTabActions(stored);
 
-  const rows: (false | { title: string; icon: GlyphName; run: () => unknown })[] = [
+  const rows: (false | SaleAction)[] = [
+    ...tabActions,
     {
       title: takeaway ? "Eat in" : "Take away",
       icon: takeaway ? "restaurant-outline" : "bag-handle-outline",
       run: () => setTakeaway(!takeaway),
     },
     hasLines && { title: "Discount", icon: "pricetag-outline", run: () => askDiscount(billId) },
-    hasLines && { title: "Comp the bill", icon: "gift-outline", run: () => comp(billId) },
+    hasLines && {
+      title: "Comp the bill",
+      icon: "gift-outline",
+      run: () => comp(billId),
+      costly: true,
+    },
     servicePercent > 0 &&
       bill.servicePercent === 0 && {
         title: `Add ${servicePercent}% service`,
@@ -73,53 +80,48 @@ function SaleRows({ sale, onClose }: SaleOptionsProps): ReactElement {
       run: clearUnsent,
     },
   ];
+  const actions = rows.filter((row) => row !== false);
+  const inOrder = [
+    ...actions.filter(({ costly }) => !costly),
+    ...actions.filter(({ costly }) => costly),
+  ];
   return (
     <ChoiceGrid columns={2}>
-      {rows.flatMap((row) =>
-        row ? (
-          <ActionButton
-            key={row.title}
-            label={row.title}
-            icon={row.icon}
-            size="medium"
-            grow
-            onPress={() => {
-              onClose();
-              row.run();
-            }}
-          />
-        ) : (
-          []
-        ),
-      )}
+      {inOrder.map(({ title, icon, run, costly }) => (
+        <ActionButton
+          key={title}
+          label={title}
+          icon={icon}
+          tone={costly ? "danger" : undefined}
+          size="medium"
+          grow
+          onPress={() => {
+            onClose();
+            run();
+          }}
+        />
+      ))}
     </ChoiceGrid>
   );
 }
 
-/** The "More" sheet. A tab that exists also gets all that the tabs list can do to it. */
+/** The "More" sheet. */
 export function SaleOptions({ sale, onClose }: SaleOptionsProps): ReactElement {
-  const { billId, bill, stored } = sale;
-  const rows = <SaleRows sale={sale} onClose={onClose} />;
-  if (stored?.kind === "tab") {
-    return (
-      <TabActions billId={billId} onClose={onClose}>
-        {rows}
-      </TabActions>
-    );
-  }
-
+  const money = useMoney();
+  const { billId, bill, stored, figures } = sale;
+  const balance = stored?.kind === "tab" ? `Balance ${money(figures.balance)}` : undefined;
   const isNewTab = bill.kind === "tab" && !stored;
   const setGuests = (guests: number): void =>
     editDraft(billId, ({ opening }) => ({ opening: { ...opening, guests: guests || null } }));
   return (
-    <Sheet title={saleTitle(bill)} onClose={onClose}>
+    <Sheet title={saleTitle(bill)} subtitle={balance} onClose={onClose}>
       {isNewTab && (
         <Row spread>
           <AppText>Guests</AppText>
           <Stepper label="Guests" value={bill.guests ?? 0} onChange={setGuests} />
         </Row>
       )}
-      {rows}
+      <SaleRows sale={sale} onClose={onClose} />
       {isNewTab && (
         <ActionButton
           label="Open the tab now"

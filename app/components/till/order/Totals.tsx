@@ -22,7 +22,11 @@ export function Totals({ sale: { bill, figures } }: { sale: Sale }): ReactElemen
     <Column gap="xs" role="group" aria-label="Totals" aria-live="polite">
       {subtotal !== total && <FigureRow {...SMALL} label="Subtotal" value={subtotal} />}
       {discountTotal > 0 && <FigureRow {...SMALL} label={discounts} value={-discountTotal} />}
-      {serviceCharge > 0 && (
+      {/* Service that paid guests gave stays on the bill after its rate is removed. */}
+      {serviceCharge > 0 && bill.servicePercent === 0 && (
+        <FigureRow {...SMALL} label="Service" value={serviceCharge} />
+      )}
+      {serviceCharge > 0 && bill.servicePercent > 0 && (
         <Row gap="none">
           <AppText {...SMALL}>Optional service {bill.servicePercent}%</AppText>
           <Touch aria-label="Remove service" onPress={removeService} style={styles.service}>

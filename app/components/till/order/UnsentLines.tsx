@@ -21,7 +21,8 @@ export function UnsentLines({ sale }: { sale: Sale }): ReactElement | null {
   const rows = figures.lines.slice(-unsent.length).flatMap((priced, index) => {
     const [line, { id }] = [unsent[index], priced.line];
     const selected = id === selectedId;
-    const row = <LineRow key={id} view={lineView(priced, currency)} selected={selected} />;
+    const view = lineView(priced, currency, { unsent: true });
+    const row = <LineRow key={id} view={view} selected={selected} />;
     return selected && line ? [row, <LineEditor key="editor" line={line} />] : row;
   });
   return (

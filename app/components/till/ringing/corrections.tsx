@@ -1,6 +1,7 @@
 import { saleTitle } from "@tillhouse/core/bills/titles";
+import { unpaidUnits } from "@tillhouse/core/bills/parts";
 import { figuresOf } from "@tillhouse/core/bills/totals";
-import type { BillLine, DiscountSize } from "@tillhouse/core/bills/types";
+import type { Bill, BillLine, DiscountSize } from "@tillhouse/core/bills/types";
 import type { BillActionOf } from "@tillhouse/core/commands/types";
 import { billAfter } from "@tillhouse/core/drafts/sale";
 import { formatMoney } from "@tillhouse/core/money/format";
@@ -23,18 +24,32 @@ const COMP: DiscountSize = { percent: 100 };
 
 type Correction = BillActionOf<"voidLine"> | BillActionOf<"setDiscount">;
 
+function touchesPaidUnits(bill: Bill, action: Correction): boolean {
+  const line = bill.lines.find(({ id }) => id === action.lineId);
+  if (!line) return false;
+  const unpaid = Math.min(line.qty - line.paidQty, unpaidUnits(bill, line).length);
+  return unpaid < ((action.type === "voidLine" && action.qty) || line.qty);
+}
+
 /** The manager sees the new total before giving their PIN. */
 async function approve(title: string, reasons: string[], action: Correction): Promise<void> {
   const sale = readSale(action.billId);
   if (!sale) return;
   const venue = readVenue();
   const money = (amount: number): string => formatMoney(amount, venue.currency);
-  const after = figuresOf(billAfter(venue, sale.bill, action)).total;
+  const after = figuresOf(billAfter(venue, sale.bill, action));
   const sendsFirst = sale.unsent.some(({ id }) => id === action.lineId);
   const detail = [
-    `The total goes from ${money(sale.figures.total)} to ${money(after)}.`,
-    ...(sendsFirst && sale.bill.kind === "tab" ? ["This also sends the round."] : []),
-  ].join(" ");
+    `The total goes from ${money(sale.figures.total)} to ${money(after.total)}.`,
+    after.balance < 0 && `${money(-after.balance)} will be due back.`,
+    after.balance >= 0 &&
+      !!sale.stored &&
+      touchesPaidUnits(sale.stored, action) &&
+      "This has been paid for. That money comes off what is still owed, and does not go back to whoever paid.",
+    sendsFirst && sale.bill.kind === "tab" && "This also sends the round.",
+  ]
+    .filter(Boolean)
+    .join(" ");
   const approved = await askApproval({ title, detail, reasons });
   if (!approved) return;
   await (sendsFirst ? sendUnsent : ensureOpened)(action.billId);

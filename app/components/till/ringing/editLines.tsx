@@ -11,11 +11,12 @@ import { groupsOf } from "@tillhouse/core/menu/ringLine";
 import type { Course } from "@tillhouse/core/menu/types";
 import { orToast } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
-import { showToast } from "@/components/common/toast";
+import { hideToast, showToast, useToast } from "@/components/common/toast";
 import { dispatch, newId } from "@/sync/commands";
 import { readMenu } from "@/sync/copy";
 import { useMenuView } from "../menu/menuView";
 import { editDraft } from "../pad/sending";
+import { usePad } from "../pad/store";
 import { readActiveBillId, readSale } from "../pad/useSale";
 import { GuestSheet } from "../prompts/GuestSheet";
 import { ModifierPrompt, type PromptAnswer } from "../prompts/ModifierPrompt";
@@ -32,7 +33,7 @@ const onSelected = <Args extends unknown[]>(
     return line && action(line, ...args);
   });
 
-/** The undo is for this sale alone, and lapses once it is paid. */
+/** The undo is for this sale alone, and goes when the till moves on from it. */
 function offerUndo(message: string, restore: (lines: RungLine[]) => RungLine[]): void {
   const billId = readActiveBillId();
   const undo = orToast(() => {
@@ -41,6 +42,11 @@ function offerUndo(message: string, restore: (lines: RungLine[]) => RungLine[]):
     else showToast("That sale has finished.");
   });
   showToast(message, { undo });
+  const unwatchSale = usePad.subscribe(() => readActiveBillId() === billId || hideToast());
+  const unwatchToast = useToast.subscribe(() => {
+    unwatchSale();
+    unwatchToast();
+  });
 }
 
 function takeOff(line: RungLine, qty: number): void {

@@ -1,6 +1,7 @@
 import type { RungLine } from "@tillhouse/core/bills/types";
+import { NOT_RECORDED, whyUnsuitable } from "@tillhouse/core/drafts/allergenFilter";
 import { addLine, requestFor, requireLeft } from "@tillhouse/core/drafts/lines";
-import { promptFor, upsellsOf } from "@tillhouse/core/drafts/prompts";
+import { optionsChosen, promptFor, upsellsOf } from "@tillhouse/core/drafts/prompts";
 import { lastDrinks } from "@tillhouse/core/drafts/rounds";
 import { defaultChoices, type ModifierChoice } from "@tillhouse/core/menu/modifiers";
 import { groupsOf, ringLine, type LineRequest } from "@tillhouse/core/menu/ringLine";
@@ -12,6 +13,7 @@ import { orToast } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
 import { messageOf } from "@/components/common/messageOf";
 import { showToast } from "@/components/common/toast";
+import { DOUBLE_TAP_MS } from "@/components/pay/useDoubleTapGuard";
 import { newId } from "@/sync/commands";
 import { readMenu } from "@/sync/copy";
 import { serverNow } from "@/sync/time";
@@ -63,6 +65,20 @@ function askModifiers(
   ));
 }
 
+/** A dimmed tile still rings, since it may be for someone else at the table. */
+function warnOfAllergens(product: Product, modifiers: readonly ModifierChoice[]): void {
+  const { avoided } = useMenuView.getState();
+  if (avoided.length === 0) return;
+  const options = optionsChosen(groupsOf(readMenu(), product), modifiers);
+  const found = whyUnsuitable(product.allergens, options, avoided);
+  if (found === null) return;
+  const warning =
+    found === NOT_RECORDED
+      ? "may not be safe: its allergens are not recorded"
+      : `contains ${found.toLowerCase()}`;
+  showToast(`${product.name} ${warning}.`, { tone: "bad" });
+}
+
 async function runPrompts(product: Product, offerUpsells: boolean): Promise<void> {
   const menu = readMenu();
   requireLeft(product, draftOf(readActiveBillId()).lines, 1);
@@ -81,6 +97,7 @@ async function runPrompts(product: Product, offerUpsells: boolean): Promise<void
     ({ modifiers, upsells } = answer);
   }
   ring({ productId: product.id, qty: 1, modifiers, unitPrice });
+  warnOfAllergens(product, modifiers);
   for (const upsell of upsells) await runPrompts(upsell, false);
 }
 
@@ -89,8 +106,12 @@ export const ringProduct = orToast((product: Product) => runPrompts(product, tru
 
 export const ringAnother = orToast((line: RungLine) => ring({ ...requestFor(line), qty: 1 }));
 
-/** Rings what it can, and says what it could not. */
+let lastAgainAt = -Infinity;
+
+/** Rings what it can, and says what it could not. A double tap rings one round. */
 export function sameAgain(): void {
+  if (performance.now() - lastAgainAt < DOUBLE_TAP_MS) return;
+  lastAgainAt = performance.now();
   const stored = readSale()?.stored;
   const problems = new Set<string>();
   for (const line of stored ? lastDrinks(stored) : []) {

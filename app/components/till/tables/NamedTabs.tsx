@@ -14,11 +14,13 @@ const MOST_TABS = 24;
 interface NamedTabsProps {
   /** Looks among every tab, on a table or not. */
   search?: string;
+  /** Lists every tab but this one. */
+  otherThan?: string;
   onPick: (billId: string) => void;
 }
 
 /** The tabs that no table leads to, newest first. */
-export function NamedTabs({ search = "", onPick }: NamedTabsProps): ReactElement | null {
+export function NamedTabs({ search = "", otherThan, onPick }: NamedTabsProps): ReactElement | null {
   const tabs = useOpenTabs();
   const seated = useCopy((copy) => tabsByTable(copy.bill));
   const unopened = useUnopenedBillIds();
@@ -26,17 +28,20 @@ export function NamedTabs({ search = "", onPick }: NamedTabsProps): ReactElement
     useShallow(({ pad }) => pad.drafts.filter(({ billId }) => unopened.includes(billId))),
   );
   const isSearching = search.trim() !== "";
+  const listsAll = isSearching || otherThan !== undefined;
   const all = [
-    ...tabs.filter((tab) => isSearching || seated.get(tab.tableId ?? "") !== tab),
+    ...tabs.filter((tab) => listsAll || seated.get(tab.tableId ?? "") !== tab),
     ...drafts
-      .filter(({ opening }) => isSearching || !opening.tableId)
+      .filter(({ opening }) => listsAll || !opening.tableId)
       .map(({ billId, opening }) => ({ id: billId, name: opening.name })),
-  ].reverse();
+  ]
+    .filter(({ id }) => id !== otherThan)
+    .reverse();
   const found = searchIn(all, search, ({ name }) => name);
   if (found.length === 0) return null;
   return (
     <Column role="group" aria-label="Named tabs">
-      <AppText variant="caption">{isSearching ? "Already open" : "Named tabs"}</AppText>
+      <AppText variant="caption">{listsAll ? "Already open" : "Named tabs"}</AppText>
       <Row wrap>
         {found.slice(0, MOST_TABS).map(({ id }) => (
           <TabButton key={id} billId={id} onPick={onPick} />

@@ -21,11 +21,19 @@ interface TabPickerProps {
   /** The button that starts a tab under the name typed. */
   action: string;
   namesOnly?: boolean;
+  /** Keeps the keyboard down, where a tab that is open is the likely answer. */
+  picksFirst?: boolean;
   onDone: (choice: TabChoice | null) => void;
 }
 
 /** A new name, a table or an open tab. The name also searches, so nobody gets two tabs by mistake. */
-export function TabPicker({ title, action, namesOnly, onDone }: TabPickerProps): ReactElement {
+export function TabPicker({
+  title,
+  action,
+  namesOnly,
+  picksFirst,
+  onDone,
+}: TabPickerProps): ReactElement {
   const { phone } = useLayout();
   const [typed, setTyped] = useState("");
   const [count, setCount] = useState(0);
@@ -62,7 +70,7 @@ export function TabPicker({ title, action, namesOnly, onDone }: TabPickerProps):
       <Row gap="lg">
         <SearchBox
           grow
-          autoFocus={!phone || namesOnly}
+          autoFocus={namesOnly || !(phone || picksFirst)}
           icon="person-outline"
           placeholder="Name for the tab"
           autoCapitalize="words"
