@@ -92,7 +92,7 @@ test("a locked till takes each person's PIN, and shows them only their own work"
   await page.reload();
   for (const digit of "1111") await button(page, digit).click();
   await expect(button(page, "Lock: Sam Reed is on")).toBeVisible();
-  await expect(page.getByRole("heading", { name: "This device" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "My shifts" })).toBeVisible();
   await expect(button(page, "Staff")).toHaveCount(0);
 
   await navTab(page, "Till").click();
