@@ -68,3 +68,10 @@ export function sealedBy(manager: TestDevice, pin = manager.account.pin) {
   const sealedPin = sealPin(pin, id, manager.signedIn.sealKey, randomBytes);
   return { id, approval: { staffId: manager.signedIn.staff.id, sealedPin } };
 }
+
+export const payCash = (venue: TestVenue, tabId: string, amount: number, rest = {}) =>
+  venue.post("/payments", { tabId, method: "cash", amount, ...rest });
+
+export const offlineAt = (createdAt: string) => ({ offline: true, createdAt });
+
+export const ticketsOf = async (venue: TestVenue) => (await venue.get("/sync")).records.ticket;

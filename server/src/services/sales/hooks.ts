@@ -6,10 +6,10 @@ import { keepClosedPayments } from "../closeOfDay/closedPayments";
 import { updateAccounts } from "../loyalty/updateAccounts";
 import { openDrawerForCash } from "../receipts/drawer";
 import { deductStock } from "../stock/stockItems";
-import { watchBills } from "./attention";
 import { auditBills } from "./auditBills";
 import { writeLedger } from "./ledger";
 import type { BillHook } from "./runCommand";
+import { watchBills } from "./watchBills";
 
 /** All that follows on the server from a change to a bill, in order. */
 export const BILL_HOOKS: BillHook[] = [

@@ -1,0 +1,69 @@
+import { refundDue } from "@tillhouse/core/bills/refunds";
+import { billTitle } from "@tillhouse/core/bills/titles";
+import type { Bill } from "@tillhouse/core/bills/types";
+import { formatMoney } from "@tillhouse/core/money/format";
+import type { BillChange } from "@tillhouse/core/reports/ledger";
+import type { Attention, AttentionKind } from "@tillhouse/core/sync/attention";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { ATTENTION, TABLES, venueOf } from "../kinds";
+import { closeAttention, fileAttention } from "./attention";
+import { openTabsAt } from "./findBills";
+
+const waitingOn = async (tx: VenueTx, billId: string, kind: AttentionKind): Promise<Attention[]> =>
+  (await tx.byKey(ATTENTION, `bill:${billId}`)).filter((item) => item.kind === kind);
+
+async function watchBalance(tx: VenueTx, { before, after }: BillChange): Promise<void> {
+  const due = refundDue(after);
+  if (due === 0 && before && refundDue(before) > 0) {
+    const refunded = after.refunds.length > before.refunds.length;
+    for (const item of await waitingOn(tx, after.id, "overpaid")) {
+      await closeAttention(
+        tx,
+        item,
+        after.mergedInto ? "merged" : refunded ? "refunded" : "dismissed",
+        "The bill is no longer overpaid.",
+      );
+    }
+  }
+  const paidMore = after.payments.slice(before?.payments.length).some(({ deposit }) => !deposit);
+  if (due === 0 || !paidMore) return;
+  const amount = formatMoney(due, (await venueOf(tx)).currency);
+  const message = `${billTitle(after)} was paid more than it came to. A refund of ${amount} is due.`;
+  const [filed] = await waitingOn(tx, after.id, "overpaid");
+  if (filed) await tx.put(ATTENTION, { ...filed, message });
+  else await fileAttention(tx, { kind: "overpaid", billId: after.id, message });
+}
+
+const seatOf = (bill: Bill | undefined): string | null =>
+  bill?.status === "open" && bill.kind === "tab" ? bill.tableId : null;
+
+async function watchTable(tx: VenueTx, { before, after }: BillChange): Promise<void> {
+  const tableId = seatOf(after);
+  if (tableId === seatOf(before)) return;
+  for (const item of seatOf(before) ? await waitingOn(tx, after.id, "table_shared") : []) {
+    await closeAttention(
+      tx,
+      item,
+      after.mergedInto ? "merged" : "dismissed",
+      "The tabs no longer share a table.",
+    );
+  }
+  const other = tableId && (await openTabsAt(tx, tableId)).find(({ id }) => id !== after.id);
+  if (!other) return;
+  const label = (await tx.get(TABLES, tableId))?.label ?? "";
+  const message = `Two tabs are open on table ${label}: ${billTitle(other)} and ${billTitle(after)}.`;
+  await fileAttention(tx, {
+    kind: "table_shared",
+    billId: after.id,
+    otherBillId: other.id,
+    message,
+  });
+}
+
+/** Files overpaid bills and shared tables, and clears them once they are put right. */
+export async function watchBills(tx: VenueTx, changes: readonly BillChange[]): Promise<void> {
+  for (const change of changes) {
+    await watchBalance(tx, change);
+    await watchTable(tx, change);
+  }
+}
