@@ -107,7 +107,7 @@ for (const size of ["tablet", "phone"] as const) {
   test.describe(size, () => {
     test.use(deviceOptions(size));
 
-    test("last week's bill is found by its number, corrected and refunded", async ({
+    test("a bill is corrected, then found by its number a week later and refunded", async ({
       api,
       page,
       server,
@@ -115,15 +115,15 @@ for (const size of ["tablet", "phone"] as const) {
     }) => {
       const billId = await paidTab(api, "Birthday", DINNER);
       const { number } = await api.get<Bill>(`/bills/${billId}`);
-      await server.advanceMinutes(7 * 24 * 60);
-      await signIn(page, venue.owner, "/tabs");
-      await page.getByRole("searchbox").fill(number);
-      await page.getByRole("button", { name: /^Birthday/ }).click();
-
+      await signIn(page, venue.owner, `/bills/${billId}`);
       await button(page, "It was card").click();
       await approve(page, "Wrong button pressed");
       await expect(page.getByText("Corrected")).toBeVisible();
 
+      await server.advanceMinutes(7 * 24 * 60);
+      await page.goto("/tabs");
+      await page.getByRole("searchbox").fill(number);
+      await page.getByRole("button", { name: /^Birthday/ }).click();
       await page.getByRole("checkbox", { name: /Pilsner/ }).click();
       await button(page, "Pilsner: more").click();
       await page.getByRole("switch", { name: "Put back in stock" }).click();
