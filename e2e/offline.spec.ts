@@ -5,7 +5,7 @@ import type { Page } from "@playwright/test";
 import type { Bill } from "@tillhouse/core/bills/types";
 import type { Table } from "@tillhouse/core/venue/types";
 import { WEB_DIR } from "../scripts/paths";
-import { type Api, signUpVenue } from "./support/api";
+import { type Api, OWNER_PIN, signUpVenue } from "./support/api";
 import { NETWORK_ERRORS } from "./support/guard";
 import { expectAccessible, screenshots } from "./support/looks";
 import {
@@ -21,6 +21,7 @@ import { expect, test } from "./support/test";
 import { TestServer } from "./support/testServer";
 import {
   button,
+  handOver,
   lineButton,
   pickTable,
   ring,
@@ -68,9 +69,7 @@ test.describe("at lunchtime", () => {
       await expect(till.getByText("1 sale is saved here, waiting to be sent")).toBeVisible();
       await till.goto("/");
       await till.reload();
-      await till.getByRole("button", { name: /^Lock/ }).click();
-      await till.getByText("Enter your PIN").waitFor();
-      await till.keyboard.type("1234");
+      await handOver(till, OWNER_PIN);
       await expect(tabButton(till, "Table 4")).toContainText("£7.20");
       await sellForCash(till, "Cola");
       await expect(offlineBanner(till)).toContainText("2 sales are saved here");

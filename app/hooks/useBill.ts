@@ -1,6 +1,5 @@
-import { billIn } from "@tillhouse/core/bills/merges";
+import { billIn, currentBill } from "@tillhouse/core/bills/merges";
 import type { Bill } from "@tillhouse/core/bills/types";
-import { currentBill } from "@tillhouse/core/commands/apply";
 import { notFound } from "@tillhouse/core/refusal";
 import { readBooks, useCopy } from "@/sync/copy";
 

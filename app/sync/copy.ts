@@ -4,10 +4,10 @@ import type { Menu } from "@tillhouse/core/menu/ringLine";
 import type { Venue } from "@tillhouse/core/venue/types";
 import { useLiveStore } from "../hooks/useLiveStore";
 import { device } from "./device";
-import type { ById, Copy } from "./engine/copy";
+import type { Copy } from "./engine/copy";
 import { notSignedIn } from "./engine/refusals";
 
-export type { ById, Copy };
+export type { Copy };
 
 /**
  * The server's records with this device's waiting commands on top. The selector must return part

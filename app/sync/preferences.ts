@@ -16,8 +16,3 @@ export function usePreference<T>(key: string, fallback: T): [T, (value: T) => vo
   const stored = useLiveStore(device.preferences.state, (values) => values[key] as T | undefined);
   return [stored === undefined ? fallback : stored, (value) => writePreference(key, value)];
 }
-
-/** Everything at once, for drafts that are listed by their keys. */
-export function usePreferences<T>(selector: (values: Readonly<Record<string, unknown>>) => T): T {
-  return useLiveStore(device.preferences.state, selector);
-}

@@ -7,7 +7,7 @@ export interface Problem {
   fields?: Record<string, string>;
 }
 
-/** A rule said no. The server maps `kind` to a status; a device shows the message. */
+/** A rule said no. The server sends its `kind` as a status; a device shows the message. */
 export class Refusal extends Error implements Problem {
   constructor(
     readonly kind: RefusalKind,
@@ -30,3 +30,18 @@ export const notFound = (thing: string): Refusal =>
 
 export const forbidden = (message: string, code = "forbidden"): Refusal =>
   new Refusal("forbidden", code, message);
+
+export const STATUS_OF: Record<RefusalKind, number> = {
+  signed_out: 401,
+  forbidden: 403,
+  unknown: 404,
+  clash: 409,
+  invalid: 422,
+  too_many: 429,
+};
+
+const KINDS = Object.keys(STATUS_OF) as RefusalKind[];
+
+/** The refusal that the server sent as this status and body. */
+export const refusalFrom = (status: number, { code, message, fields }: Problem): Refusal =>
+  new Refusal(KINDS.find((kind) => STATUS_OF[kind] === status) ?? "invalid", code, message, fields);

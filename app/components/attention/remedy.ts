@@ -2,10 +2,10 @@ import { billIn } from "@tillhouse/core/bills/merges";
 import { refundableOf } from "@tillhouse/core/bills/payments";
 import { refundDue } from "@tillhouse/core/bills/refunds";
 import type { Bill } from "@tillhouse/core/bills/types";
+import type { ById } from "@tillhouse/core/collections";
 import type { Action, BillOpening } from "@tillhouse/core/commands/types";
 import type { Attention } from "@tillhouse/core/sync/attention";
 import type { MoneyFormat } from "@/context/currency";
-import type { ById } from "@/sync/copy";
 
 /** The command that puts a record right, and the decision that is logged for it. */
 export interface Remedy {

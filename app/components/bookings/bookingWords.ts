@@ -6,12 +6,12 @@ import type {
   BookingStatus,
   BookingType,
 } from "@tillhouse/core/bookings/types";
+import type { ById } from "@tillhouse/core/collections";
 import { noteText } from "@tillhouse/core/kitchen/notes";
 import { tableName, tablesInOrder } from "@tillhouse/core/venue/tables";
 import type { Table } from "@tillhouse/core/venue/types";
 import type { PillProps } from "@/components/common/Pill";
 import { sayMoney } from "@/context/venueWords";
-import type { ById } from "@/sync/copy";
 import type { StatusTone } from "@/theme/tokens";
 
 export const TYPE_NAMES: Record<BookingType, string> = {

@@ -9,10 +9,8 @@ import { feelTap } from "@/platform/haptics";
 import { push } from "@/platform/push";
 import { readCopy } from "@/sync/copy";
 import { device } from "@/sync/device";
+import { ignore } from "@/sync/engine/tasks";
 import { readSession } from "@/sync/session";
-
-// A notice is a courtesy: the tab and its round show "Ready" whatever becomes of it.
-const ignore = (): void => undefined;
 
 function announce(ticket: Ticket, earlier: Ticket | undefined): void {
   if (!earlier || ticket === earlier) return;
@@ -26,6 +24,7 @@ function announce(ticket: Ticket, earlier: Ticket | undefined): void {
   const table = ticket.channel === "table_qr" ? readCopy().table[ticket.tableId ?? ""] : undefined;
   const title = `Ready for ${table ? tableName(table.label) : ticket.billName || `order ${ticket.billNumber}`}`;
   const body = listOf(fresh);
+  // A notice is a courtesy: the tab and its round show "Ready" whatever becomes of it.
   push.send(person.id, { title, body }).catch(ignore);
 }
 

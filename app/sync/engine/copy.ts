@@ -1,6 +1,5 @@
+import type { ById } from "@tillhouse/core/collections";
 import type { SyncedKind, SyncedRecords } from "@tillhouse/core/sync/records";
-
-export type ById<T> = Readonly<Record<string, T>>;
 
 /** The device's records by kind and id. Whatever a change leaves alone keeps its identity. */
 export type Copy = { readonly [K in SyncedKind]: ById<SyncedRecords[K]> };

@@ -1,11 +1,12 @@
 import type { Payment } from "@tillhouse/core/bills/types";
 import type { Action, Tender } from "@tillhouse/core/commands/types";
 import type { ChangedRecords } from "@tillhouse/core/sync/records";
+import { DAY_MS } from "@tillhouse/core/time/durations";
 import { toInstant } from "@tillhouse/core/time/venueTime";
 import { billIdOf, type Entry, seqKey } from "./outbox";
 import type { DeviceStorage, Write } from "./ports";
 
-const KEEP_MS = 7 * 24 * 3_600_000;
+const KEEP_MS = 7 * DAY_MS;
 
 /** What came of a command afterwards: a terminal's answer, or a decision on its refusal. */
 type Sequel = { payment: Payment } | { decidedId: string };

@@ -1,9 +1,10 @@
 import type { Bill } from "@tillhouse/core/bills/types";
+import type { ById } from "@tillhouse/core/collections";
 import { applyCommand } from "@tillhouse/core/commands/apply";
 import type { Books, Command, Effects } from "@tillhouse/core/commands/types";
 import type { Ticket } from "@tillhouse/core/kitchen/types";
 import type { Product } from "@tillhouse/core/menu/types";
-import { type ById, type Copy, sameRecords, toCopy, withRecords } from "./copy";
+import { type Copy, sameRecords, toCopy, withRecords } from "./copy";
 
 type Lookup = Exclude<keyof Books, "venue">;
 

@@ -1,15 +1,4 @@
-import { clash, type Problem, Refusal, type RefusalKind } from "@tillhouse/core/refusal";
-
-const KINDS: Record<number, RefusalKind> = {
-  401: "signed_out",
-  403: "forbidden",
-  404: "unknown",
-  409: "clash",
-  429: "too_many",
-};
-
-export const refusalFrom = (status: number, { code, message, fields }: Problem): Refusal =>
-  new Refusal(KINDS[status] ?? "invalid", code, message, fields);
+import { clash, Refusal } from "@tillhouse/core/refusal";
 
 export const notSignedIn = (): Refusal =>
   new Refusal("signed_out", "signed_out", "Sign in to carry on.");

@@ -1,12 +1,13 @@
 import type { Bill } from "@tillhouse/core/bills/types";
+import { refusalFrom } from "@tillhouse/core/refusal";
 import type { BatchReply, Changes } from "@tillhouse/core/sync/protocol";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import type { ServerClock } from "./clock";
 import { Feed } from "./feed";
 import { History } from "./history";
 import type { Link } from "./link";
 import { billIdOf, type Entry, Outbox } from "./outbox";
 import type { Ports, Write } from "./ports";
-import { refusalFrom } from "./refusals";
 import { type Position, Replica } from "./replica";
 import { type Answer, Sender } from "./sender";
 import { Alarm, ignore, inTurn } from "./tasks";
@@ -30,7 +31,7 @@ export interface VenueSyncParts {
 /** While a queue this long drains, the changes that it causes are painted together. */
 const LONG_QUEUE = 50;
 const LONG_QUEUE_PAINT_MS = 100;
-const HISTORY_PRUNE_MS = 3_600_000;
+const HISTORY_PRUNE_MS = HOUR_MS;
 
 /** Keeps one venue's copy and queue in step with the server. */
 export class VenueSync {

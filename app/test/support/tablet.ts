@@ -5,7 +5,7 @@ import { MemoryDisk } from "./memoryStorage";
 import { Wire } from "./wire";
 
 /** The real waits, shortened so that an outage takes a moment. */
-export const QUICK_TIMINGS: Timings = {
+const QUICK_TIMINGS: Timings = {
   ...TIMINGS,
   pollMs: 100,
   streamLagMs: 100,

@@ -1,6 +1,13 @@
 import type { ById } from "../collections";
-import { currentBill } from "../commands/workbench";
+import type { Books } from "../commands/types";
 import type { Bill } from "./types";
+
+/** The bill that now holds this one's orders, following any merges. */
+export function currentBill(books: Pick<Books, "bill">, id: string): Bill | undefined {
+  let bill = books.bill(id);
+  while (bill?.mergedInto) bill = books.bill(bill.mergedInto);
+  return bill;
+}
 
 /** `currentBill`, for bills that are kept by id. */
 export const billIn = (bills: ById<Bill>, id: string): Bill | undefined =>

@@ -21,8 +21,6 @@ import type {
 } from "./types";
 import { requireWhole, Workbench, type Handler } from "./workbench";
 
-export { currentBill } from "./workbench";
-
 const HANDLERS: { [T in keyof BillActions]: Handler<T> } = {
   openBill: (bill) => bill,
   editBill: tabs.editBill,

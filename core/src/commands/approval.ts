@@ -1,7 +1,7 @@
+import { currentBill } from "../bills/merges";
 import type { Bill, Payment } from "../bills/types";
 import { forbidden, type Refusal } from "../refusal";
 import type { Action, Books, Command, Tender } from "./types";
-import { currentBill } from "./workbench";
 
 const UNDO_WINDOW_MS = 30_000;
 

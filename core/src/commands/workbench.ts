@@ -1,3 +1,4 @@
+import { currentBill } from "../bills/merges";
 import { billTitle } from "../bills/titles";
 import type { Approved, Bill, BillLine, Stamp } from "../bills/types";
 import type { Ticket, TicketLine } from "../kitchen/types";
@@ -6,13 +7,6 @@ import { formatMoney } from "../money/format";
 import type { Pence } from "../money/rounding";
 import { clash, invalid, notFound } from "../refusal";
 import type { BillActionOf, BillActions, Books, Command, Effects } from "./types";
-
-/** The bill that now holds this one's orders, following any merges. */
-export function currentBill(books: Pick<Books, "bill">, id: string): Bill | undefined {
-  let bill = books.bill(id);
-  while (bill?.mergedInto) bill = books.bill(bill.mergedInto);
-  return bill;
-}
 
 /** The books as one command sees them, with what it has changed so far on top. */
 export class Workbench {

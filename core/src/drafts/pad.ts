@@ -1,6 +1,6 @@
+import { currentBill } from "../bills/merges";
 import type { Bill } from "../bills/types";
 import { cachedPerObject, groupBy } from "../collections";
-import { currentBill } from "../commands/apply";
 import type { Books } from "../commands/types";
 import { COUNTER, type Draft, type Mint, type OpeningDetails, type OrderPad } from "./types";
 

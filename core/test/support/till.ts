@@ -1,5 +1,6 @@
+import { currentBill } from "../../src/bills/merges";
 import { figuresOf } from "../../src/bills/totals";
-import { applyCommand, currentBill } from "../../src/commands/apply";
+import { applyCommand } from "../../src/commands/apply";
 import { ringCharge } from "../../src/menu/ringLine";
 
 export const NOON = "2026-07-06T12:00:00.000Z";

@@ -1,8 +1,7 @@
-import { type Problem, Refusal } from "@tillhouse/core/refusal";
+import { type Problem, Refusal, STATUS_OF } from "@tillhouse/core/refusal";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { isDiskFull, isOutage, isUnstorableValue } from "../infrastructure/database/errors";
 import { logFailure } from "../infrastructure/log";
-import { STATUS_OF } from "../services/validation";
 
 const problem = (
   status: number,

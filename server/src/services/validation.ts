@@ -1,14 +1,5 @@
-import { Refusal, type RefusalKind } from "@tillhouse/core/refusal";
+import { Refusal } from "@tillhouse/core/refusal";
 import type { z } from "zod";
-
-export const STATUS_OF: Record<RefusalKind, number> = {
-  signed_out: 401,
-  forbidden: 403,
-  unknown: 404,
-  clash: 409,
-  invalid: 422,
-  too_many: 429,
-};
 
 const MOST_FIELDS = 20;
 
