@@ -5,7 +5,7 @@ import { expectAccessible, screenshots } from "./support/looks";
 import { cutNetwork } from "./support/outage";
 import { approve } from "./support/paying";
 import { expect, test } from "./support/test";
-import { button, sentLine, totals } from "./support/till";
+import { button, pickTable, ring, send, sentLine, totals } from "./support/till";
 
 // A Friday, at ten past six in London.
 test.use({ sampleMenu: true, startTime: "2026-07-10T17:10:00Z" });
@@ -148,4 +148,21 @@ test("the day shows as a timeline, a list and a map, offline too", async ({ api,
   await screenshots(till, "bookings-map");
   await till.getByLabel("Free at").fill("21:30");
   await expect(till.getByText("10 of 12 free for two hours")).toBeVisible();
+});
+
+test("a booked table offers to seat its party, whose deposit is no refund", async ({ till }) => {
+  await navTab(till, "Bookings").click();
+  const form = await fillBooking(till, "Asha Patel", "18:30", "7");
+  await form.getByLabel("Deposit").fill("30");
+  await button(form, "Save booking").click();
+  await button(sheet(till, "Take a deposit"), "Cash £30.00").click();
+  await navTab(till, "Till").click();
+  await ring(till, "Pilsner");
+  await pickTable(till, "7");
+  await expect(sheet(till, "Is this Asha Patel?")).toContainText("£30.00 deposit");
+  await screenshots(till, "booking-who");
+  await button(till, "Seat them").click();
+  await send(till);
+  await expect(totals(till)).toContainText("Deposit−£30.00Deposit left");
+  await screenshots(till, "booking-deposit-left");
 });

@@ -1,11 +1,13 @@
 import type { Page } from "@playwright/test";
 import { NETWORK_ERRORS } from "./support/guard";
 import { screenshots } from "./support/looks";
+import { approve, openTab } from "./support/paying";
 import { signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
 import {
   button,
   handOver,
+  lineButton,
   orderPane,
   pickTable,
   ring,
@@ -153,4 +155,30 @@ test("a course is held and fired, and in an outage staff tell the kitchen", asyn
   await expect
     .poll(() => api.list("/bills?search=Table"))
     .toMatchObject([{ orders: [{ toldKitchen: false }, { toldKitchen: true }] }]);
+});
+
+test("the next person to unlock is not left on another's payment", async ({ page, venue }) => {
+  await venue.addStaff("Sam Reed", "staff", "1111");
+  await signIn(page, venue.owner);
+  await ring(page, "Pilsner");
+  await button(page, "Pay…").click();
+  await handOver(page, venue.owner.pin);
+  await expect(button(page, "Charge £5.90 to a card")).toBeVisible();
+  await handOver(page, "1111");
+  await expect(page.getByText("Sam is on")).toBeVisible();
+  await expect(totals(page)).toHaveText("Total£0.00");
+  await handOver(page, venue.owner.pin);
+  await expect(unsentLine(page, "1 Pilsner")).toBeVisible();
+});
+
+test("one pint of three is comped, and then another", async ({ api, till }) => {
+  await openTab(api, { name: "Quiz" }, { Pilsner: 3 });
+  await tabButton(till, "Quiz").click();
+  for (const total of ["£11.80", "£5.90"]) {
+    await sentLine(till, "3 Pilsner").click();
+    await lineButton(till, "Comp").click();
+    await button(till, "Comp 1").click();
+    await approve(till, "Complaint");
+    await expect(totals(till)).toContainText(`Total${total}`);
+  }
 });

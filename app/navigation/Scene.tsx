@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Activity, useEffect, type ReactElement, type ReactNode } from "react";
+import { Activity, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { CrashGuard } from "@/components/common/CrashGuard";
 import { OffstageContext } from "@/components/common/layers";
@@ -7,6 +7,20 @@ import { useSession } from "@/sync/session";
 import { mayOpen } from "./destinations";
 import { useAppNavigation, type RouteName } from "./routes";
 import { styles } from "./Scene.styles";
+import { isPassing } from "./trail";
+
+/** Whoever unlocks the till next would take another person's sale for their own customer's. */
+function OpenersOnly({ children }: { children: ReactNode }): ReactNode {
+  const navigation = useAppNavigation();
+  const userId = useSession().user?.id;
+  const [openerId, setOpenerId] = useState(userId);
+  if (openerId === undefined && userId !== undefined) setOpenerId(userId);
+  const handedOver = !!openerId && !!userId && userId !== openerId;
+  useEffect(() => {
+    if (handedOver) navigation.navigate("Till", {});
+  }, [handedOver, navigation]);
+  return handedOver ? null : children;
+}
 
 /**
  * Only the screen in view does any work. The till is kept ready out of sight, as is whatever the
@@ -30,7 +44,7 @@ export function Scene({
 
   if (barred || (!focused && name !== "Till")) return null;
   const offstage = !focused || phase !== "ready";
-  return (
+  const scene = (
     <Activity mode={offstage ? "hidden" : "visible"}>
       <OffstageContext value={offstage}>
         <View role="main" style={styles.scene}>
@@ -39,4 +53,5 @@ export function Scene({
       </OffstageContext>
     </Activity>
   );
+  return isPassing(name) ? <OpenersOnly>{scene}</OpenersOnly> : scene;
 }

@@ -138,6 +138,7 @@ export function TabsScreen({ navigation }: ScreenProps<"Tabs">): ReactElement {
           table={table}
           style={[styles.table, width === height && styles.round]}
           onPick={() => toTill({ table, guests: null })}
+          onSeated={(billId) => toTill({ billId })}
         />
       )}
     />

@@ -83,7 +83,8 @@ export function RecordList<T extends object>({
       {actions}
       {addLabel !== undefined && (
         <ActionButton
-          label={addLabel}
+          label={phone ? addLabel.replace(/^New .*/, "New") : addLabel}
+          aria-label={addLabel}
           icon="add"
           weight="filled"
           size={phone ? "regular" : "medium"}

@@ -2,6 +2,7 @@ import { canUndo, changeFor, livePayments, takenBy } from "@tillhouse/core/bills
 import { refundDue } from "@tillhouse/core/bills/refunds";
 import { figuresOf, figuresOfPart } from "@tillhouse/core/bills/totals";
 import type { Bill, Payment } from "@tillhouse/core/bills/types";
+import { depositLeft } from "@tillhouse/core/tabs/standing";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
@@ -60,14 +61,15 @@ export function DueCard({ bill, part, children }: DueCardProps): ReactElement {
   const own = figuresOfPart(bill, part);
   const paid = (own?.payments ?? livePayments(bill)).filter(({ status }) => status === "succeeded");
   const owed = refundDue(bill);
-  const caption = owed > 0 ? "Refund due" : "Left to pay";
+  const isDeposit = depositLeft(bill) > 0;
+  const caption = isDeposit ? "Deposit left" : owed > 0 ? "Refund due" : "Left to pay";
   return (
     <Card style={phone && styles.snug}>
       <View role="group" aria-label={caption} style={phone && styles.inLine}>
         <AppText variant="caption">{caption}</AppText>
         <Amount
           variant={phone ? "figure" : "hero"}
-          tone={owed > 0 ? "bad" : "text"}
+          tone={owed > 0 && !isDeposit ? "bad" : "text"}
           value={owed || (own ?? figures).balance}
         />
       </View>

@@ -1,6 +1,7 @@
 import { refundDue } from "@tillhouse/core/bills/refunds";
 import { figuresOf, figuresOfPart } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
+import { depositLeft } from "@tillhouse/core/tabs/standing";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { EmptyState } from "@/components/common/EmptyState";
@@ -25,7 +26,14 @@ export function NothingToPay({ bill, part }: { bill: Bill; part?: number }): Rea
   }
   if (balance < 0) {
     return (
-      <EmptyState icon="return-down-back-outline" title="More was paid than the bill now comes to">
+      <EmptyState
+        icon="return-down-back-outline"
+        title={
+          depositLeft(bill) > 0
+            ? "Their deposit covers the bill"
+            : "More was paid than the bill now comes to"
+        }
+      >
         <ActionButton
           label={`Hand back ${money(refundDue(bill))}`}
           weight="filled"

@@ -6,6 +6,7 @@ import { clash } from "@tillhouse/core/refusal";
 import { api } from "@/api/client";
 import { saleFinished } from "@/components/access/autoLock";
 import { attempt } from "@/components/common/attempt";
+import { showToast } from "@/components/common/toast";
 import { sendUnsent, unsentRound } from "@/components/till/pad/sending";
 import { readBill } from "@/hooks/useBill";
 import { readHardware } from "@/hooks/useHardware";
@@ -100,5 +101,6 @@ export const closeSettled = (billId: string): Promise<boolean> =>
   attempt(attemptName({ billId }), async () => {
     await sendUnsent(billId);
     if (readBill(billId).status === "open") await dispatch({ type: "closeBill", billId });
+    showToast("Finished, with nothing to pay.");
     saleFinished();
   });

@@ -32,6 +32,9 @@ export function CloseDaySheet({ day, onClose, onClosed }: CloseDaySheetProps): R
   const { busy, problem, run } = useAttempt();
   const [id] = useState(newId);
   const { openTabs, silentDevices } = day;
+  const uncounted = day.cashUp.drawers.filter(
+    ({ counted, expected }) => counted === null && expected !== 0,
+  );
   const closeDay = async (): Promise<void> => {
     const report = await written(api.post<ZReport>("/zreports", { id }));
     showToast(`${zTitle(report)} made`);
@@ -58,6 +61,9 @@ export function CloseDaySheet({ day, onClose, onClosed }: CloseDaySheetProps): R
         A Z-report cannot be changed, and its payments can no longer be undone. Anything that comes
         after it goes on the next one.
       </AppText>
+      {uncounted.map(({ drawerId, name }) => (
+        <Notice key={drawerId} tone="warning" message={`${name} has not been counted.`} />
+      ))}
       {waiting > 0 && (
         <Notice
           tone="warning"

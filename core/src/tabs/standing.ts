@@ -1,4 +1,4 @@
-import { activeHolds } from "../bills/payments";
+import { activeHolds, livePayments, takenBy } from "../bills/payments";
 import { figuresOf } from "../bills/totals";
 import type { Bill } from "../bills/types";
 import { sumBy } from "../collections";
@@ -7,6 +7,7 @@ import { COURSE_NAMES, readyLines } from "../kitchen/board";
 import type { Ticket } from "../kitchen/types";
 import type { Course } from "../menu/types";
 import { formatMoneyShort } from "../money/format";
+import type { Pence } from "../money/rounding";
 import type { Instant } from "../time/venueTime";
 
 export interface TabFlag {
@@ -34,11 +35,25 @@ export const heldCourses = (bill: Bill): Course[] =>
 export const ticketsOf = (bill: Bill, ticket: (id: string) => Ticket | undefined): Ticket[] =>
   bill.orders.flatMap(({ id }) => ticket(id) ?? []);
 
+export const depositOn = (bill: Bill): Pence =>
+  takenBy(
+    bill,
+    livePayments(bill).filter(({ deposit }) => deposit),
+  ).paid;
+
+/** What a party has yet to spend of its deposit. Any other excess is a refund that is due. */
+export function depositLeft(bill: Bill): Pence {
+  const excess = -figuresOf(bill).balance;
+  return excess > 0 && excess <= depositOn(bill) ? excess : 0;
+}
+
+export const heldOnCard = (bill: Bill): Pence => sumBy(activeHolds(bill), ({ amount }) => amount);
+
 /** The most pressing thing about an open tab. */
 export function flagFor(bill: Bill, tickets: readonly Ticket[], currency: string): TabFlag | null {
   const { balance, pending, paid, parts } = figuresOf(bill);
   const money = (amount: number): string => formatMoneyShort(amount, currency);
-  if (balance < 0 && !bill.payments.some(({ deposit }) => deposit)) {
+  if (balance < 0 && depositLeft(bill) === 0) {
     return { label: `${money(-balance)} refund due`, tone: "bad" };
   }
   if (pending > 0) return { label: "Card waiting", tone: "warning" };
@@ -56,11 +71,12 @@ export function flagFor(bill: Bill, tickets: readonly Ticket[], currency: string
     return { label: `${settled} of ${payers} paid`, tone: "accent" };
   }
   if (bill.printedAt) return { label: "Bill printed", tone: "warning" };
-  const onCard = sumBy(activeHolds(bill), ({ amount }) => amount);
+  const onCard = heldOnCard(bill);
   if (onCard > 0) {
     const isOver = balance > onCard;
     const label = isOver ? `Over its ${money(onCard)} hold` : `${money(onCard)} held on card`;
     return { label, tone: isOver ? "warning" : "neutral" };
   }
+  if (balance < 0) return { label: "Deposit left", tone: "accent" };
   return paid > 0 ? { label: `${money(paid)} paid`, tone: "accent" } : null;
 }

@@ -46,7 +46,12 @@ export function TablePicker(): ReactElement {
         />
       </View>
       <ScrollView contentContainerStyle={styles.tables}>
-        <TableGrid columns={3} height={100} onPick={(table) => showTable(table)} />
+        <TableGrid
+          columns={3}
+          height={100}
+          onPick={(table) => showTable(table)}
+          onSeated={showSale}
+        />
         <NamedTabs onPick={showSale} />
         {!hasTables && (
           <EmptyState

@@ -17,7 +17,7 @@ import { useHardware } from "@/hooks/useHardware";
 import { useVenue } from "@/sync/copy";
 import { editDraft, ensureOpened, takeBack } from "../pad/sending";
 import type { Sale } from "../pad/useSale";
-import { askDiscount, comp } from "../ringing/corrections";
+import { askDiscount, compBill } from "../ringing/corrections";
 import { clearUnsent, setTakeaway } from "../ringing/editLines";
 import { setService } from "../ringing/saleActions";
 
@@ -57,7 +57,7 @@ function SaleRows({ sale, onClose }: SaleOptionsProps): ReactElement {
     hasLines && {
       title: "Comp the bill",
       icon: "gift-outline",
-      run: () => comp(billId),
+      run: () => compBill(billId),
       costly: true,
     },
     servicePercent > 0 &&

@@ -1,4 +1,5 @@
-import type { Bill, BillLine } from "@tillhouse/core/bills/types";
+import type { LineFigures } from "@tillhouse/core/bills/figures";
+import type { Bill } from "@tillhouse/core/bills/types";
 import { sumBy } from "@tillhouse/core/collections";
 import { lineView } from "@tillhouse/core/drafts/lineView";
 import { latestRounds, roundsOf, type Round } from "@tillhouse/core/drafts/rounds";
@@ -7,7 +8,7 @@ import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Row } from "@/components/common/Flex";
 import { useCurrency } from "@/context/currency";
-import { askDiscount, comp, voidLine } from "../ringing/corrections";
+import { askDiscount, compLine, voidLine } from "../ringing/corrections";
 import { ringAnother } from "../ringing/ring";
 import { useSelection } from "../ringing/selection";
 import { useKeptInView } from "./keepInView";
@@ -18,7 +19,14 @@ import { RoundHeading } from "./RoundHeading";
 /** A long night's tab opens as quickly as a short one. */
 const LINES_AT_FIRST = 30;
 
-function SentLineActions({ billId, line }: { billId: string; line: BillLine }): ReactElement {
+function SentLineActions({
+  billId,
+  priced,
+}: {
+  billId: string;
+  priced: LineFigures;
+}): ReactElement {
+  const { line } = priced;
   const styles = useStyles();
   const ref = useKeptInView(line);
   return (
@@ -28,7 +36,7 @@ function SentLineActions({ billId, line }: { billId: string; line: BillLine }): 
           <ActionButton label="Another" grow onPress={() => ringAnother(line)} />
         )}
         <ActionButton label="Discount" grow onPress={() => askDiscount(billId, line.id)} />
-        <ActionButton label="Comp" grow onPress={() => comp(billId, line.id)} />
+        <ActionButton label="Comp" grow onPress={() => compLine(billId, priced)} />
         <ActionButton label="Void" tone="danger" grow onPress={() => voidLine(billId, line)} />
       </Row>
     </View>
@@ -46,7 +54,7 @@ function SentRound({ billId, round }: { billId: string; round: Round }): ReactEl
       {round.lines.map((priced) => (
         <Fragment key={priced.line.id}>
           <LineRow view={lineView(priced, currency)} selected={priced.line.id === selectedId} />
-          {priced.line.id === selectedId && <SentLineActions billId={billId} line={priced.line} />}
+          {priced.line.id === selectedId && <SentLineActions billId={billId} priced={priced} />}
         </Fragment>
       ))}
       {round.voids.map((voided) => (

@@ -1,10 +1,12 @@
 import { discountName } from "@tillhouse/core/drafts/lineView";
+import { depositLeft, depositOn, heldOnCard } from "@tillhouse/core/tabs/standing";
 import type { ReactElement } from "react";
 import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
 import { FigureRow } from "@/components/common/FigureRow";
 import { Column, Row } from "@/components/common/Flex";
 import { Touch } from "@/components/common/Touch";
+import { useMoney } from "@/context/currency";
 import type { Sale } from "../pad/useSale";
 import { setService } from "../ringing/saleActions";
 import { useStyles } from "./Order.styles";
@@ -15,8 +17,12 @@ const removeService = (): Promise<void> => setService(0);
 
 export function Totals({ sale: { bill, figures } }: { sale: Sale }): ReactElement {
   const styles = useStyles();
+  const money = useMoney();
   const { subtotal, discountTotal, serviceCharge, total, paid, balance } = figures;
   const isPartPaid = balance !== total;
+  const deposit = paid > 0 ? depositOn(bill) : 0;
+  const onCard = heldOnCard(bill);
+  const excess = depositLeft(bill) > 0 ? "Deposit left" : "Refund due";
   const discounts = bill.discount ? `Discounts (${discountName(bill.discount)})` : "Discounts";
   return (
     <Column gap="xs" role="group" aria-label="Totals" aria-live="polite">
@@ -38,10 +44,22 @@ export function Totals({ sale: { bill, figures } }: { sale: Sale }): ReactElemen
         </Row>
       )}
       {isPartPaid && <FigureRow {...SMALL} label="Total" value={total} />}
-      {paid > 0 && <FigureRow {...SMALL} label="Paid" value={-paid} />}
+      {deposit > 0 && <FigureRow {...SMALL} label="Deposit" value={-deposit} />}
+      {paid > deposit && <FigureRow {...SMALL} label="Paid" value={deposit - paid} />}
+      {onCard > 0 &&
+        (balance > onCard ? (
+          <FigureRow
+            variant="small"
+            tone="warning"
+            label={`Over its ${money(onCard)} card hold by`}
+            value={balance - onCard}
+          />
+        ) : (
+          <FigureRow {...SMALL} label="Held on a card" value={onCard} />
+        ))}
       <FigureRow
         variant="total"
-        label={balance < 0 ? "Refund due" : isPartPaid ? "Left to pay" : "Total"}
+        label={balance < 0 ? excess : isPartPaid ? "Left to pay" : "Total"}
         value={Math.abs(balance)}
       />
     </Column>

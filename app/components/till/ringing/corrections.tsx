@@ -1,10 +1,13 @@
 import { saleTitle } from "@tillhouse/core/bills/titles";
+import type { LineFigures } from "@tillhouse/core/bills/figures";
 import { unpaidUnits } from "@tillhouse/core/bills/parts";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill, BillLine, DiscountSize } from "@tillhouse/core/bills/types";
+import { sumBy } from "@tillhouse/core/collections";
 import type { BillActionOf } from "@tillhouse/core/commands/types";
 import { billAfter } from "@tillhouse/core/drafts/sale";
 import { formatMoney } from "@tillhouse/core/money/format";
+import { depositLeft, depositOn } from "@tillhouse/core/tabs/standing";
 import { askApproval } from "@/components/access/askApproval";
 import { orToast } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
@@ -12,8 +15,8 @@ import { dispatch } from "@/sync/commands";
 import { readVenue } from "@/sync/copy";
 import { ensureOpened, sendUnsent } from "../pad/sending";
 import { readSale } from "../pad/useSale";
+import { CountSheet } from "../prompts/CountSheet";
 import { DiscountSheet, type DiscountChoice } from "../prompts/DiscountSheet";
-import { VoidCountSheet } from "../prompts/VoidCountSheet";
 import { selectLine } from "./selection";
 
 const VOID_REASONS = ["Rung by mistake", "Guest changed their mind", "Sent back", "Not available"];
@@ -26,7 +29,7 @@ type Correction = BillActionOf<"voidLine"> | BillActionOf<"setDiscount">;
 
 function touchesPaidUnits(bill: Bill, action: Correction): boolean {
   const line = bill.lines.find(({ id }) => id === action.lineId);
-  if (!line) return false;
+  if (!line || figuresOf(bill).paid <= depositOn(bill)) return false;
   const unpaid = Math.min(line.qty - line.paidQty, unpaidUnits(bill, line).length);
   return unpaid < ((action.type === "voidLine" && action.qty) || line.qty);
 }
@@ -37,11 +40,14 @@ async function approve(title: string, reasons: string[], action: Correction): Pr
   if (!sale) return;
   const venue = readVenue();
   const money = (amount: number): string => formatMoney(amount, venue.currency);
-  const after = figuresOf(billAfter(venue, sale.bill, action));
+  const corrected = billAfter(venue, sale.bill, action);
+  const after = figuresOf(corrected);
   const sendsFirst = sale.unsent.some(({ id }) => id === action.lineId);
   const detail = [
     `The total goes from ${money(sale.figures.total)} to ${money(after.total)}.`,
-    after.balance < 0 && `${money(-after.balance)} will be due back.`,
+    after.balance < 0 &&
+      depositLeft(corrected) === 0 &&
+      `${money(-after.balance)} will be due back.`,
     after.balance >= 0 &&
       !!sale.stored &&
       touchesPaidUnits(sale.stored, action) &&
@@ -57,11 +63,13 @@ async function approve(title: string, reasons: string[], action: Correction): Pr
   selectLine(null);
 }
 
+const askHowMany = async (verb: "Void" | "Comp", line: BillLine): Promise<number | null> =>
+  line.qty === 1
+    ? 1
+    : present<number>((done) => <CountSheet verb={verb} line={line} onDone={done} />);
+
 export const voidLine = orToast(async (billId: string, line: BillLine) => {
-  const qty =
-    line.qty === 1
-      ? 1
-      : await present<number>((done) => <VoidCountSheet line={line} onDone={done} />);
+  const qty = await askHowMany("Void", line);
   if (qty === null) return;
   const action: Correction = { type: "voidLine", billId, lineId: line.id, qty, reason: "" };
   await approve(`Void ${qty} ${line.name}`, VOID_REASONS, action);
@@ -90,6 +98,22 @@ export const askDiscount = orToast(async (billId: string, lineId?: string) => {
   if (choice) await discount(billId, choice);
 });
 
-export const comp = orToast((billId: string, lineId?: string) =>
-  discount(billId, { lineId, size: COMP }),
-);
+export const compBill = orToast((billId: string) => discount(billId, { size: COMP }));
+
+/** Some of a line's units are comped by taking their price off it, on top of any amount so far. */
+export const compLine = orToast(async (billId: string, { line, units }: LineFigures) => {
+  const before = line.discount ?? { amount: 0 };
+  const qty = "amount" in before ? await askHowMany("Comp", line) : line.qty;
+  if (qty === null) return;
+  const lineId = line.id;
+  if (qty === line.qty || "percent" in before) return discount(billId, { lineId, size: COMP });
+  const price = sumBy(units.slice(0, qty), (unit) => unit.price - unit.saving - unit.carried);
+  const size = { amount: before.amount + price };
+  await approve(`Comp ${qty} ${line.name}`, COMP_REASONS, {
+    type: "setDiscount",
+    billId,
+    lineId,
+    size,
+    reason: "",
+  });
+});

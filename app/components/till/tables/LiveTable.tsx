@@ -1,10 +1,13 @@
 import type { TabFlag } from "@tillhouse/core/tabs/standing";
+import { wallClock } from "@tillhouse/core/time/venueTime";
 import type { Table } from "@tillhouse/core/venue/types";
 import type { ReactElement } from "react";
 import { tabsByTable } from "@tillhouse/core/tabs/openTabs";
-import { useBookedAt } from "@/components/bookings/useBookedAt";
+import { useNextBooking } from "@/components/bookings/useNextBooking";
+import { WhoIsSitting, type Sitter } from "@/components/bookings/WhoIsSitting";
+import { present } from "@/components/common/layers";
 import { useMoney } from "@/context/currency";
-import { useCopy } from "@/sync/copy";
+import { useCopy, useVenue } from "@/sync/copy";
 import { usePad } from "../pad/store";
 import { useSale } from "../pad/useSale";
 import { TableTile, type TableLook, type TableTileProps } from "./TableTile";
@@ -21,12 +24,16 @@ const LOOKS: Record<TabFlag["tone"], TableLook> = {
 interface LiveTableProps extends Pick<TableTileProps, "style"> {
   table: Table;
   onPick: (table: Table) => void;
+  /** With this, a booked table offers to seat its party, and passes on their tab. */
+  onSeated?: (billId: string) => void;
 }
 
 /** A table with its total and what needs doing, if it has a tab. */
-export function LiveTable({ table, onPick, style }: LiveTableProps): ReactElement {
+export function LiveTable({ table, onPick, onSeated, style }: LiveTableProps): ReactElement {
   const money = useMoney();
-  const bookedAt = useBookedAt(table.id);
+  const { timezone } = useVenue();
+  const booking = useNextBooking(table.id);
+  const bookedAt = booking && wallClock(booking.start, timezone).time;
   const unopened = useUnopenedBillIds();
   const seatedId = useCopy((copy) => tabsByTable(copy.bill).get(table.id)?.id);
   const draftedId = usePad(
@@ -39,13 +46,21 @@ export function LiveTable({ table, onPick, style }: LiveTableProps): ReactElemen
   const flag = useTabFlag(sale);
   const taken = sale && (sale.stored || sale.unsentQty > 0) ? sale : undefined;
   const seats = `${table.seats} ${table.seats === 1 ? "seat" : "seats"}`;
+  const pick = async (): Promise<void> => {
+    if (taken || !booking || !onSeated) return onPick(table);
+    const sitter = await present<Sitter>((done) => (
+      <WhoIsSitting booking={booking} onDone={done} />
+    ));
+    if (sitter?.billId) onSeated(sitter.billId);
+    else if (sitter) onPick(table);
+  };
   return (
     <TableTile
       label={table.label}
       detail={taken ? money(taken.figures.balance) : (bookedAt ?? seats)}
       flag={!taken && bookedAt ? "Booked" : flag?.label}
       look={taken ? LOOKS[flag?.tone ?? "accent"] : bookedAt ? "booked" : "free"}
-      onPress={() => onPick(table)}
+      onPress={pick}
       style={style}
     />
   );

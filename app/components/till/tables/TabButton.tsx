@@ -1,3 +1,4 @@
+import { depositLeft } from "@tillhouse/core/tabs/standing";
 import { memo, type ReactElement } from "react";
 import { billTitle, saleTitle } from "@tillhouse/core/bills/titles";
 import { AppText } from "@/components/common/AppText";
@@ -26,7 +27,10 @@ function TabFace({
   const money = useMoney();
   const flag = useTabFlag(sale);
   const name = label ?? (sale.stored ? billTitle(sale.stored) : saleTitle(sale.bill));
-  const amount = sale.bill.lines.length > 0 && money(sale.figures.balance);
+  const credit = depositLeft(sale.bill);
+  const amount =
+    sale.bill.lines.length > 0 &&
+    (credit > 0 ? `${money(credit)} in credit` : money(sale.figures.balance));
   const isPressing =
     !selected && !label && flag && flag.tone !== "neutral" && flag.tone !== "accent";
   return (

@@ -88,6 +88,7 @@ export function TabPicker({
           columns={phone ? 4 : 6}
           height={72}
           onPick={(table) => onDone({ table, guests })}
+          onSeated={(billId) => onDone({ billId })}
         />
       )}
       <NamedTabs search={name} onPick={(billId) => onDone({ billId })} />

@@ -57,7 +57,11 @@ function describe(
       return ["reward", `Used a reward on ${title}`, fall];
     case "setService":
     case "setPartService":
-      return ["service", `Changed the service charge on ${title}`, -fall];
+      return [
+        "service",
+        `${fall > 0 ? "Took service off" : "Changed the service on"} ${title}`,
+        fall,
+      ];
     case "moveLines":
     case "mergeBill": {
       const target = changes.find(

@@ -6,28 +6,29 @@ import { Row } from "@/components/common/Flex";
 import { Sheet } from "@/components/common/Sheet";
 import { Stepper } from "@/components/common/Stepper";
 
-interface VoidCountSheetProps {
+interface CountSheetProps {
+  verb: "Void" | "Comp";
   line: BillLine;
   onDone: (qty: number | null) => void;
 }
 
-export function VoidCountSheet({ line, onDone }: VoidCountSheetProps): ReactElement {
+export function CountSheet({ verb, line, onDone }: CountSheetProps): ReactElement {
   const [qty, setQty] = useState(1);
   return (
     <Sheet
-      title={`Void ${line.name}`}
-      subtitle="The kitchen will be told."
+      title={`${verb} ${line.name}`}
+      subtitle={verb === "Void" ? "The kitchen will be told." : undefined}
       onClose={() => onDone(null)}
       footer={
         <>
           <ActionButton
-            label={`Void all ${line.qty}`}
+            label={`${verb} all ${line.qty}`}
             size="large"
             grow
             onPress={() => onDone(line.qty)}
           />
           <ActionButton
-            label={`Void ${qty}`}
+            label={`${verb} ${qty}`}
             weight="filled"
             tone="danger"
             size="large"
@@ -39,7 +40,13 @@ export function VoidCountSheet({ line, onDone }: VoidCountSheetProps): ReactElem
     >
       <Row spread>
         <AppText>How many of the {line.qty}?</AppText>
-        <Stepper label="To void" value={qty} min={1} max={line.qty} onChange={setQty} />
+        <Stepper
+          label={`To ${verb.toLowerCase()}`}
+          value={qty}
+          min={1}
+          max={line.qty}
+          onChange={setQty}
+        />
       </Row>
     </Sheet>
   );
