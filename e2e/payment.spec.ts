@@ -219,6 +219,7 @@ test.describe("handheld", () => {
 test("after thirty seconds, undo needs a manager", async ({ api, server, till }) => {
   await ring(till, "Cola");
   await button(till, "Exact cash").click();
+  await expect(group(till, "Last sale")).toBeVisible();
   await expectTakings(api, { cash: 320 });
   await server.advanceMinutes(1);
   await till.reload();

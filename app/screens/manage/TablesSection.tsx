@@ -2,6 +2,7 @@ import { countOf } from "@tillhouse/core/countOf";
 import type { OrderingSettings } from "@tillhouse/core/guest/types";
 import { invalid } from "@tillhouse/core/refusal";
 import { freeSpot, type Spot } from "@tillhouse/core/venue/floorGrid";
+import { tableName } from "@tillhouse/core/venue/tables";
 import type { Table } from "@tillhouse/core/venue/types";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -47,7 +48,7 @@ function TableForm({
 }): ReactElement {
   return (
     <RecordForm<TableValues>
-      title={table ? `Table ${table.label}` : "New table"}
+      title={table ? tableName(table.label) : "New table"}
       initial={table ?? nextTable(others)}
       fields={[
         { kind: "text", name: "label", label: "Number or name", required: true, half: true },

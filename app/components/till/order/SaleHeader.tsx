@@ -1,3 +1,4 @@
+import { countOf } from "@tillhouse/core/countOf";
 import { lastDrinks } from "@tillhouse/core/drafts/rounds";
 import { formatMinutes, minutesSince } from "@tillhouse/core/time/venueTime";
 import { useState, type ReactElement } from "react";
@@ -24,7 +25,7 @@ export function SaleFacts({ sale }: { sale: Sale }): ReactElement {
   const minutes = stored ? minutesSince(stored.openedAt, now) : 0;
   const age = minutes > 0 ? `open ${formatMinutes(minutes)}` : stored ? "just opened" : "new tab";
   const text = [
-    isTab && !!bill.guests && `${bill.guests} ${bill.guests === 1 ? "guest" : "guests"}`,
+    isTab && !!bill.guests && countOf(bill.guests, "guest"),
     isTab && age,
     // A tablet's rail always shows who is on.
     (phone || !isTab) && user && `${user.name.split(" ")[0]} is on`,

@@ -1,3 +1,4 @@
+import { countOf } from "@tillhouse/core/countOf";
 import type { TabFlag } from "@tillhouse/core/tabs/standing";
 import { wallClock } from "@tillhouse/core/time/venueTime";
 import type { Table } from "@tillhouse/core/venue/types";
@@ -45,7 +46,7 @@ export function LiveTable({ table, onPick, onSeated, style }: LiveTableProps): R
   const sale = useSale(seatedId ?? draftedId ?? "");
   const flag = useTabFlag(sale);
   const taken = sale && (sale.stored || sale.unsentQty > 0) ? sale : undefined;
-  const seats = `${table.seats} ${table.seats === 1 ? "seat" : "seats"}`;
+  const seats = countOf(table.seats, "seat");
   const pick = async (): Promise<void> => {
     if (taken || !booking || !onSeated) return onPick(table);
     const sitter = await present<Sitter>((done) => (
