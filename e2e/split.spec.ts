@@ -171,7 +171,8 @@ test("guests share a bottle, change their minds and pay on two devices", async (
   await expect(group(phone, "Share 1")).toContainText("£17.89");
   await button(till, "Cash, Share 1").click();
   await button(till, "£20 cash").click();
-  await expect(group(till, "Share 1")).toContainText("£2.11 change");
+  await expect(group(till, "Last sale")).toContainText("£2.11 change");
+  await screenshots(till, "split-change");
 });
 
 test("a counter sale splits between eight, and goes back whole if nobody pays", async ({
@@ -182,6 +183,7 @@ test("a counter sale splits between eight, and goes back whole if nobody pays", 
   await byItem(till);
   for (let guests = 2; guests < 8; guests++) await button(till, "Add guest").click();
   await pick(till, "Cola");
+  await screenshots(till, "split-eight-picked");
   await button(till, "Move to Guest H").click();
   await drag(till, "Chips", group(till, "Guest D"), "mouse");
   await expect(group(till, "Guest H")).toContainText("£3.20");

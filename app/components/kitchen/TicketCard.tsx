@@ -14,6 +14,7 @@ import { formatMinutes, minutesSince } from "@tillhouse/core/time/venueTime";
 import { Fragment, type ReactElement } from "react";
 import { View } from "react-native";
 import { noteText } from "@tillhouse/core/kitchen/notes";
+import { tableName } from "@tillhouse/core/venue/tables";
 import { AppText } from "@/components/common/AppText";
 import { Pill } from "@/components/common/Pill";
 import { showFailure } from "@/components/common/toast";
@@ -106,7 +107,7 @@ export function TicketCard({ docket, now }: { docket: Docket; now: number }): Re
   const title = ticket.billName || `Order ${ticket.billNumber}`;
   const online = ONLINE[ticket.channel];
   const details = [
-    table && !title.endsWith(table) && `Table ${table}`,
+    table && !title.endsWith(table) && tableName(table),
     online ?? (ticket.takeaway && "Take away"),
     online && ticket.billName && `Order ${ticket.billNumber}`,
     waiter,

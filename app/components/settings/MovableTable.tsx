@@ -2,6 +2,7 @@ import { countOf } from "@tillhouse/core/countOf";
 import type { Size } from "@tillhouse/core/tabs/floorPlan";
 import { snapSpot, type Spot } from "@tillhouse/core/venue/floorGrid";
 import type { Table } from "@tillhouse/core/venue/types";
+import { tableName } from "@tillhouse/core/venue/tables";
 import { useRef, useState, type ReactElement } from "react";
 import { Platform, View, type GestureResponderEvent } from "react-native";
 import { AppText } from "@/components/common/AppText";
@@ -65,7 +66,7 @@ export function MovableTable({
       }}
     >
       <Touch
-        aria-label={`Table ${table.label}, ${seats}`}
+        aria-label={`${tableName(table.label)}, ${seats}`}
         selected={selected}
         onPress={() => {
           // A browser sends a click after every touch, a drag too.

@@ -16,6 +16,15 @@ export const useStyles = themedStyles((colors) => ({
   guests: { flexGrow: 0, width: 360 },
   guestRows: { gap: space.xs },
   guestRow: { minHeight: 60, paddingVertical: 6 },
+  cover: {
+    position: "absolute",
+    top: 2,
+    bottom: 2,
+    right: space.sm,
+    width: 196,
+    justifyContent: "center",
+    backgroundColor: colors.card,
+  },
   strip: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   chip: {
     ...outlined(colors, radius.control),

@@ -23,6 +23,20 @@ interface TargetProps extends PartProps {
   next: boolean;
 }
 
+type RowProps = PartProps & { next: boolean; hovered: boolean };
+
+function GuestRow({ hovered, ...row }: RowProps): ReactElement {
+  const styles = useStyles();
+  const targets = useTargetStyles();
+  return <PartRow {...row} style={[styles.guestRow, hovered && targets.hovered]} />;
+}
+
+const shown = ({ part, next, hovered }: RowProps): string =>
+  JSON.stringify([{ ...part, items: 0, vat: 0 }, next, hovered]);
+
+// With twenty guests, a move changes two of them. "Move here" covers the rest without redrawing them.
+const SteadyGuestRow = memo(GuestRow, (a, b) => a.edit === b.edit && shown(a) === shown(b));
+
 function GuestTarget({ hands, receives, ...row }: TargetProps): ReactElement {
   const styles = useStyles();
   const targets = useTargetStyles();
@@ -36,8 +50,9 @@ function GuestTarget({ hands, receives, ...row }: TargetProps): ReactElement {
       tabIndex={-1}
       onPress={give}
     >
-      <PartRow {...row} style={[styles.guestRow, hovered && targets.hovered]}>
-        {receives ? (
+      <SteadyGuestRow {...row} hovered={hovered} />
+      {receives && (
+        <View style={styles.cover}>
           <ActionButton
             label="Move here"
             aria-label={`Move to ${partName(part, mode)}`}
@@ -45,20 +60,11 @@ function GuestTarget({ hands, receives, ...row }: TargetProps): ReactElement {
             style={targets.inviting}
             onPress={give}
           />
-        ) : undefined}
-      </PartRow>
+        </View>
+      )}
     </Pressable>
   );
 }
-
-const shown = ({ part, receives, next }: TargetProps): string =>
-  JSON.stringify([{ ...part, items: 0, vat: 0 }, receives, next]);
-
-// With twenty guests, a move changes two of them.
-const SteadyGuestTarget = memo(
-  GuestTarget,
-  (a, b) => a.hands === b.hands && a.edit === b.edit && shown(a) === shown(b),
-);
 
 function GuestChip({ part, board }: { part: PartFigures; board: BoardProps }): ReactElement {
   const styles = useStyles();
@@ -149,7 +155,7 @@ export function GuestList(board: BoardProps): ReactElement {
       ) : (
         <ScrollView style={styles.guests} contentContainerStyle={styles.guestRows}>
           {parts.map((part) => (
-            <SteadyGuestTarget
+            <GuestTarget
               key={part.part}
               {...{ billId, part, edit, hands }}
               receives={canReceive(part, picked)}

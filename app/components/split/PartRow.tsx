@@ -1,5 +1,5 @@
 import { partName } from "@tillhouse/core/bills/parts";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
@@ -13,13 +13,11 @@ interface PartRowProps extends PartProps {
   next: boolean;
   /** A card that can be read across a table, where there is room. */
   large?: boolean;
-  /** Takes the place of the pay buttons. */
-  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A share or a guest on one line, paid in place. */
-export function PartRow({ children, style, ...props }: PartRowProps): ReactElement {
+export function PartRow({ style, ...props }: PartRowProps): ReactElement {
   const styles = useStyles();
   const { part } = props;
   const name = partName(part.part, part.mode);
@@ -54,7 +52,7 @@ export function PartRow({ children, style, ...props }: PartRowProps): ReactEleme
         )}
         <PartStatus part={part} />
       </View>
-      {children ?? <PartActions {...props} />}
+      <PartActions {...props} />
     </View>
   );
 }

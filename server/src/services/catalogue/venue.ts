@@ -1,6 +1,7 @@
 import { LIMITS } from "@tillhouse/core/limits";
 import { clash } from "@tillhouse/core/refusal";
 import { freeSpot } from "@tillhouse/core/venue/floorGrid";
+import { tableName } from "@tillhouse/core/venue/tables";
 import { z } from "zod";
 import { randomToken } from "../../infrastructure/secrets";
 import * as field from "../fields";
@@ -102,7 +103,10 @@ export const tables = defineResource({
       !table.active &&
       (await tx.byKey(BILLS, `table:${table.id}`)).length > 0
     ) {
-      throw clash("table_in_use", `Table ${table.label} has an open tab. Close or move it first.`);
+      throw clash(
+        "table_in_use",
+        `${tableName(table.label)} has an open tab. Close or move it first.`,
+      );
     }
   },
   titleOf: ({ label }) => label,
