@@ -36,6 +36,8 @@ export const lineButton = (page: Page, name: string): Locator =>
 /** One tap for each, from the page of the menu that is open. */
 export async function ring(page: Page, ...products: string[]): Promise<void> {
   for (const product of products) await tile(page, product).click();
+  // The pay buttons are drawn just after the line, and a note's button changes its value in place.
+  await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle, { timeout: 2000 })));
 }
 
 /** From a tablet's counter sale, whose lines go with it. */
