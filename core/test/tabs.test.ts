@@ -152,3 +152,16 @@ test("a comp covers what was on the bill, and pays for nothing until the bill cl
   tab.act("closeBill");
   expect(paidUnits()).toEqual([1, 0]);
 });
+
+test("a void keeps its order on the bill when the rest of the line moves away", () => {
+  const till = testTill();
+  const [from, to] = [till.open(), till.open({ name: "Darts team" })];
+  const orderId = from.order([line("ale", 500, 2)]);
+  from.act("voidLine", { lineId: "ale", qty: 1, reason: "Spilt" });
+  from.act("moveLines", {
+    toBillId: to.id,
+    lines: [{ lineId: "ale", qty: 1, newLineId: "moved" }],
+  });
+  expect(from.bill()).toMatchObject({ orders: [{ id: orderId }], lines: [], voids: [{ qty: 1 }] });
+  expect(till.tickets.get(orderId).billName).toBe("Darts team");
+});

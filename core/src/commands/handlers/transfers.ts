@@ -91,7 +91,8 @@ function without(bill: Bill, cuts: readonly Cut[]): Bill {
   const lines = bill.lines
     .map((line) => staying.get(line.id) ?? line)
     .filter((line) => line.qty > 0 || !staying.has(line.id));
-  const remaining = new Set(lines.map((line) => line.orderId));
+  // A void stays on the bill where it happened, and so must its order, or nothing would show it.
+  const remaining = new Set([...lines, ...bill.voids].map(({ orderId }) => orderId));
   const billDiscount = sumBy(cuts, (cut) => sumBy(cut.units, (unit) => unit.billDiscount));
   return {
     ...bill,
@@ -134,7 +135,9 @@ export const moveLines: Handler<"moveLines"> = (source, action, bench) => {
   }
   const arriving = source.orders.filter(({ id }) => cuts.some((c) => c.leaving.orderId === id));
   const received: Bill = { ...target, lines, orders: withOrders(target.orders, arriving) };
-  const wholly = arriving.filter((order) => !left.orders.includes(order)).map(({ id }) => id);
+  const wholly = arriving
+    .map(({ id }) => id)
+    .filter((id) => !left.lines.some((line) => line.orderId === id && line.qty > 0));
   relabelTickets(received, wholly, bench);
   bench.putBill(received);
   return left;
