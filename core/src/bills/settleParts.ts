@@ -53,10 +53,9 @@ function seatEveryUnit(bill: Bill): Bill {
 }
 
 function freeze(bill: Bill): Bill {
-  const { parts: figures } = figuresOf(bill);
   const parts = bill.parts.map((part, index) => {
-    const own = figures[index];
-    if (part.frozen || !own || !isCovered(bill, part)) return part;
+    const own = !part.frozen && isCovered(bill, part) && figuresOf(bill).parts[index];
+    if (!own) return part;
     const { mode, vat, items } = own;
     return { ...part, frozen: { mode, vat, items, servicePercent: bill.servicePercent } };
   });

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from "../collections";
+import { cachedPerObject, groupBy, sumBy } from "../collections";
 import type { BillAction, BillActionOf } from "../commands/types";
 import type { BillFigures } from "./figures";
 import { openParts } from "./parts";
@@ -18,7 +18,7 @@ export interface GuestItem extends PartItem {
 /** How many of an item's units are picked, by its key. */
 export type Picks = Readonly<Record<string, number>>;
 
-export function guestItems({ lines, parts }: BillFigures): GuestItem[] {
+export const guestItems = cachedPerObject(({ lines, parts }: BillFigures): GuestItem[] => {
   const byId = new Map(lines.map(({ line }) => [line.id, line]));
   const paid = new Set(parts.flatMap((p) => (p.frozen && p.mode === "items" ? p.part : [])));
   return parts.flatMap(({ part, items }) =>
@@ -31,7 +31,7 @@ export function guestItems({ lines, parts }: BillFigures): GuestItem[] {
       fixed: paid.has(part) || item.sharedBy.some((guest) => paid.has(guest)),
     })),
   );
-}
+});
 
 /** Each tap picks one more unit, and one past the last lets go. A shared item goes whole. */
 export function pickAnother(picks: Picks, item: GuestItem): Picks {
