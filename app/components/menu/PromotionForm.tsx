@@ -1,3 +1,4 @@
+import { promotionDefaults } from "@tillhouse/core/menu/promotionDefaults";
 import { describePromotion, type PromotionTerms } from "@tillhouse/core/menu/describePromotion";
 import { PROMOTION_TYPES, type Promotion, type PromotionType } from "@tillhouse/core/menu/types";
 import type { ReactElement } from "react";
@@ -22,14 +23,7 @@ const BLANK: PromotionValues = {
   name: "",
   type: "percent_off",
   productIds: [],
-  value: null,
-  buyQty: null,
-  days: [],
-  startTime: null,
-  endTime: null,
-  startDate: null,
-  endDate: null,
-  active: true,
+  ...promotionDefaults(),
 };
 
 function ruleFields(type: PromotionType): Field<PromotionValues>[] {

@@ -1,3 +1,4 @@
+import { promotionDefaults } from "@tillhouse/core/menu/promotionDefaults";
 import { LIMITS } from "@tillhouse/core/limits";
 import { type Promotion, PROMOTION_TYPES } from "@tillhouse/core/menu/types";
 import { invalid } from "@tillhouse/core/refusal";
@@ -51,16 +52,7 @@ export const promotions = defineResource({
     endDate: field.calendarDate.nullish(),
     active: z.boolean().optional(),
   }),
-  defaults: () => ({
-    value: null,
-    buyQty: null,
-    days: [],
-    startTime: null,
-    endTime: null,
-    startDate: null,
-    endDate: null,
-    active: true,
-  }),
+  defaults: promotionDefaults,
   async check(tx, promotion, before) {
     checkRule(promotion);
     checkSchedule(promotion);
