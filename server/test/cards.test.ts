@@ -222,7 +222,7 @@ describe("a terminal that falls silent", () => {
     await reconnect();
     await wait(30);
     expect(await attentionOf(venue)).toMatchObject([
-      { code: "card_differs", message: expect.stringContaining("approved, for £42.00") },
+      { kind: "card_differs", message: expect.stringContaining("approved, for £42.00") },
     ]);
   });
 });

@@ -83,8 +83,8 @@ describe("exactly once", () => {
     await venue.act(cashSale(venue, product), { ...QUEUED, ...sealedBy(venue) });
     const [item] = await attentionOf(venue);
     expect(item.message).toMatch(/£8\.90.*action\.order\.lines\.0\.name/);
-    expect(item.unreadable).toContain(product.id);
-    expect(item.unreadable).not.toContain("sealedPin");
+    expect(item.sent).toContain(product.id);
+    expect(item.sent).not.toContain("sealedPin");
   });
 
   it("applies nothing from a device that has not seen a restore", async () => {

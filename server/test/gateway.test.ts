@@ -102,7 +102,7 @@ it("believes only a fresh, signed webhook for this venue's payment and its amoun
   expect(await report("payment.succeeded", call, { amount: "12" })).toBe(422);
   expect(await report("payment.succeeded", call, { amount: 1 })).toBe(200);
   expect((await status(code)).stage).toBe("paying");
-  expect(await flags()).toMatchObject([{ code: "gateway_differs" }]);
+  expect(await flags()).toMatchObject([{ kind: "gateway_differs" }]);
 });
 
 it("records a success that comes after the order was given up, and sends it back once", async () => {
@@ -150,7 +150,7 @@ it("repeats a refund under one id until it is answered, and tells a manager mean
   answer = { status: 500 };
   await refund(500);
   for (const wait of [0, HOUR_MS, HOUR_MS, HOUR_MS]) await server.advance(wait);
-  expect(await flags()).toMatchObject([{ code: "gateway_silent" }]);
+  expect(await flags()).toMatchObject([{ kind: "gateway_silent" }]);
   answer = undefined;
   await server.advance(HOUR_MS);
   expect([calls.length, new Set(calls.map(({ id }) => id)).size]).toEqual([5, 1]);

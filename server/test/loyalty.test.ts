@@ -76,7 +76,7 @@ test("a reward that is not there is refused, or flagged once it has been handed 
   const { venue, account, freeCoffee } = await cafe();
   expect(await freeCoffee({}, null)).toMatchObject({ status: 409, problem: { code: "no_reward" } });
   expect(await freeCoffee({ committed: true, offline: true })).toMatchObject({ ok: true });
-  expect(await attentionOf(venue)).toMatchObject([{ code: "no_reward" }]);
+  expect(await attentionOf(venue)).toMatchObject([{ kind: "no_reward" }]);
   expect(await account()).toEqual([0, 0, 0]);
 });
 

@@ -4,7 +4,7 @@ import { describe, expect, onTestFinished, test } from "vitest";
 import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import { BILLS } from "../src/services/kinds";
 import { startMailServer, startPrinter } from "./support/equipment";
-import { cashSale, tabWith } from "./support/selling";
+import { attentionOf, cashSale, tabWith } from "./support/selling";
 import { useServer } from "./support/server";
 
 const server = useServer({ localDevices: "all" });
@@ -101,8 +101,10 @@ describe("email", () => {
     mail.state.refuseWith = 451;
     expect((await email()).status).toBe(202);
     await server.advance(0);
+    expect(await attentionOf(venue)).toMatchObject([{ kind: "undelivered" }]);
     mail.state.refuseWith = 0;
     await server.advance(MINUTE_MS);
+    expect(await attentionOf(venue)).toEqual([]);
     await server.advance(60 * MINUTE_MS);
     expect(mail.letters).toMatchObject([{ to: ["ann@example.test"] }]);
     const [headers] = mail.letters[0].source.split("\r\n\r\n");
@@ -117,6 +119,21 @@ describe("email", () => {
     await server.advance(0);
     await server.advance(60 * MINUTE_MS);
     expect([mail.state.tries, (await logOf(venue, "receipt.undelivered")).length]).toEqual([1, 1]);
+    const [{ message }] = await attentionOf(venue);
+    expect(message).toMatch(/could not be emailed.*refused the address/);
+    expect(message).not.toContain("ann@");
+  });
+
+  test("that is waiting when email is turned off is not lost in silence", async () => {
+    const { venue, mail, email } = await mailingVenue();
+    mail.state.refuseWith = 451;
+    await email();
+    await server.advance(0);
+    await venue.delete("/mail");
+    await server.advance(MINUTE_MS);
+    expect(await attentionOf(venue)).toMatchObject([
+      { message: expect.stringContaining("turned off") },
+    ]);
   });
 });
 
@@ -176,6 +193,29 @@ describe("a network printer", () => {
     ]);
   });
 
+  test("when dead tells the device at once, and any member of staff may dismiss that", async () => {
+    const { venue, printer, print } = await printingVenue();
+    await printer.switchOff();
+    const { billId } = await paidSale(venue);
+    await print(billId);
+    const deviceId = venue.signedIn.device.id;
+    expect(await attentionOf(venue)).toMatchObject([
+      {
+        kind: "undelivered",
+        billId,
+        deviceId,
+        message: expect.stringContaining("not been printed yet"),
+      },
+    ]);
+    await server.advance(6 * MINUTE_MS);
+    const items = await attentionOf(venue);
+    expect(items).toMatchObject([{ message: expect.stringContaining("could not be printed") }]);
+    await (
+      await venue.hire("staff")
+    ).post(`/attention/${items[0].id}/decide`, { choice: "dismissed" });
+    expect(await attentionOf(venue)).toEqual([]);
+  });
+
   test("when dead blocks no sale, and on its return prints without opening the drawer", async () => {
     const { venue, printer, print, received } = await printingVenue();
     await printer.switchOff();
@@ -187,5 +227,6 @@ describe("a network printer", () => {
     await server.advance(0);
     await received(1);
     expect([printer.jobs[0].includes("Total"), printer.kicks()]).toEqual([true, 0]);
+    expect(await attentionOf(venue)).toEqual([]);
   });
 });

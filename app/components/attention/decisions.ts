@@ -1,6 +1,11 @@
 import { needsApproval } from "@tillhouse/core/commands/approval";
 import { Refusal } from "@tillhouse/core/refusal";
-import type { Attention } from "@tillhouse/core/sync/attention";
+import {
+  type Attention,
+  type AttentionChoice,
+  type AttentionKind,
+  staffMayDecide,
+} from "@tillhouse/core/sync/attention";
 import { toInstant } from "@tillhouse/core/time/venueTime";
 import { api } from "@/api/client";
 import { askApproval } from "@/components/access/askApproval";
@@ -10,9 +15,12 @@ import { type Approval, readSession } from "@/sync/session";
 import { serverNow } from "@/sync/time";
 import type { Remedy } from "./remedy";
 
-type Choice = NonNullable<Attention["decision"]>["choice"];
-
-async function decide(id: string, choice: Choice, note = "", approval?: Approval): Promise<void> {
+async function decide(
+  id: string,
+  choice: AttentionChoice,
+  note = "",
+  approval?: Approval,
+): Promise<void> {
   await api.post(`/attention/${id}/decide`, { choice, note, approval });
   await refreshCopy();
 }
@@ -35,29 +43,27 @@ export async function applyRemedy({ id }: Attention, remedy: Remedy): Promise<vo
   await decide(id, choice, "", approval);
 }
 
-const REASONS: Record<Attention["kind"], string[]> = {
-  refused: ["Rung again", "Never served", "No longer needed"],
-  overpaid: ["Refunded", "The guest has left"],
-  table_shared: [],
-  price_differs: ["The price was right", "Spoke to staff"],
-  backdated: ["The sale was real", "Spoke to staff"],
-  card_unknown: [],
-};
-
 const GATEWAY_REASONS = ["Checked the gateway's records", "Put right with the guest"];
 
-const CODE_REASONS: Record<string, string[]> = {
+/** For a kind that staff may dismiss, the first is logged without asking. */
+const REASONS: Record<AttentionKind, string[]> = {
+  refused: ["Rung again", "Never served", "No longer needed"],
+  overpaid: ["Refunded", "The guest has left"],
+  table_shared: ["Both tabs are kept"],
+  price_differs: ["The price was right", "Spoke to staff"],
+  backdated: ["The sale was real", "Spoke to staff"],
+  no_reward: ["Given anyway", "Spoke to staff"],
+  card_unknown: [],
   card_differs: ["Checked the terminal's report", "Put right with the guest"],
   gateway_failed: GATEWAY_REASONS,
   gateway_silent: GATEWAY_REASONS,
   gateway_differs: GATEWAY_REASONS,
-  no_reward: ["Given anyway", "Spoke to staff"],
+  undelivered: ["Seen by staff"],
 };
 
-/** Letting money or a flag go with no fix needs a manager and a reason. */
-export async function dismiss({ id, kind, code }: Attention, title: string): Promise<void> {
-  if (kind === "table_shared") return decide(id, "dismissed", "Both tabs are kept.");
-  const reasons = CODE_REASONS[code ?? ""] ?? REASONS[kind];
+export async function dismiss({ id, kind }: Attention, title: string): Promise<void> {
+  const reasons = REASONS[kind];
+  if (staffMayDecide(kind, "dismissed")) return decide(id, "dismissed", reasons[0]);
   const approved = await askApproval({ title: "Dismiss", detail: title, reasons });
   if (approved) await decide(id, "dismissed", approved.reason, approved.approval);
 }

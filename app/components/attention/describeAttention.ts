@@ -16,7 +16,13 @@ const TITLES: Record<AttentionKind, string> = {
   table_shared: "Two tabs on one table",
   price_differs: "Sold at a different price",
   backdated: "A sale has an early date",
+  no_reward: "A reward was not earned",
   card_unknown: "A card has not answered",
+  card_differs: "A terminal disagrees with a bill",
+  gateway_failed: "The gateway refused a request",
+  gateway_silent: "The gateway has not answered",
+  gateway_differs: "The gateway disagrees with a bill",
+  undelivered: "A receipt did not go out",
 };
 
 const REFUSED_TITLES: Partial<Record<Action["type"], string>> = {
@@ -41,14 +47,6 @@ const REFUSED_TITLES: Partial<Record<Action["type"], string>> = {
   fireCourse: "A course was not fired",
 };
 
-const CODE_TITLES: Record<string, string> = {
-  card_differs: "A terminal disagrees with a bill",
-  gateway_failed: "The gateway refused a request",
-  gateway_silent: "The gateway has not answered",
-  gateway_differs: "The gateway disagrees with a bill",
-  no_reward: "A reward was not earned",
-};
-
 const lineText = ({ qty, name, modifiers }: RungLine): string =>
   [`${qty} × ${name}`, ...modifiers.map((modifier) => modifier.name)].join(", ");
 
@@ -63,12 +61,11 @@ function contentsOf(action: Action, bill: Bill | undefined, money: MoneyFormat):
 }
 
 export function describeAttention(
-  { kind, code, command }: Attention,
+  { kind, command }: Attention,
   bill: Bill | undefined,
   money: MoneyFormat,
 ): AttentionWords {
-  if (kind !== "refused" || !command)
-    return { title: CODE_TITLES[code ?? ""] ?? TITLES[kind], contents: [] };
+  if (kind !== "refused" || !command) return { title: TITLES[kind], contents: [] };
   const { action } = command;
   const isSale = action.type === "addOrder" && tendersOf(action).length > 0;
   const title = isSale ? "A sale was not recorded" : REFUSED_TITLES[action.type];

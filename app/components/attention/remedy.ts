@@ -4,13 +4,13 @@ import { refundDue } from "@tillhouse/core/bills/refunds";
 import type { Bill } from "@tillhouse/core/bills/types";
 import type { ById } from "@tillhouse/core/collections";
 import type { Action, BillOpening } from "@tillhouse/core/commands/types";
-import type { Attention } from "@tillhouse/core/sync/attention";
+import type { Attention, AttentionChoice } from "@tillhouse/core/sync/attention";
 import type { MoneyFormat } from "@/context/currency";
 
 /** The command that puts a record right, and the decision that is logged for it. */
 export interface Remedy {
   label: string;
-  choice: "moved" | "retried" | "merged" | "refunded";
+  choice: AttentionChoice;
   action: Action;
 }
 

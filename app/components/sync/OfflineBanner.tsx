@@ -7,7 +7,7 @@ import { useSession } from "@/sync/session";
 import { useColors } from "@/theme/scheme";
 import { outageMessage } from "./connectionWords";
 import { useStyles } from "./OfflineBanner.styles";
-import { useOwnRefusals } from "./useOwnRefusals";
+import { useOwnFailures } from "./useOwnFailures";
 
 /** Says when the server is away or slow. It never takes a tap, and the spinner moves nothing. */
 export function OfflineBanner(): ReactElement | null {
@@ -15,7 +15,7 @@ export function OfflineBanner(): ReactElement | null {
   const colors = useColors();
   const connection = useConnection();
   const { device, access, signedInAs } = useSession();
-  useOwnRefusals(device?.id);
+  useOwnFailures(device?.id);
   if (!device) return null;
 
   const message = outageMessage(connection, (access ?? signedInAs?.role) !== "kitchen");

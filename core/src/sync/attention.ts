@@ -3,7 +3,18 @@ import type { Instant } from "../time/venueTime";
 import type { Stored } from "../venue/types";
 
 export type AttentionKind =
-  "refused" | "overpaid" | "table_shared" | "price_differs" | "backdated" | "card_unknown";
+  | "refused"
+  | "overpaid"
+  | "table_shared"
+  | "price_differs"
+  | "backdated"
+  | "no_reward"
+  | "card_unknown"
+  | "card_differs"
+  | "gateway_failed"
+  | "gateway_silent"
+  | "gateway_differs"
+  | "undelivered";
 
 export const ATTENTION_DECISIONS = ["moved", "retried", "merged", "refunded", "dismissed"] as const;
 
@@ -18,15 +29,25 @@ export interface Attention extends Stored {
   otherBillId: string | null;
   /** The refused command, whole, so that nothing it recorded is lost. */
   command: Command | null;
-  /** In place of `command`, the text of one that the server could not read. */
-  unreadable?: string;
+  /** What was sent, as text, where `command` may not hold all of it. */
+  sent?: string;
+  /** The device that asked for the receipt, for `undelivered`. */
+  deviceId?: string | null;
   decision: {
-    choice: (typeof ATTENTION_DECISIONS)[number];
+    choice: AttentionChoice;
     note: string;
     staffId: string | null;
     at: Instant;
   } | null;
 }
+
+export type AttentionChoice = (typeof ATTENTION_DECISIONS)[number];
+
+/** Staff may say that they have put something right. Letting money or a flag go takes a manager. */
+export const staffMayDecide = (kind: AttentionKind, choice: AttentionChoice): boolean =>
+  kind === "table_shared" ||
+  kind === "undelivered" ||
+  (kind === "refused" && choice !== "dismissed");
 
 declare module "./records" {
   interface SyncedRecords {

@@ -1,6 +1,6 @@
 import { isIP } from "node:net";
 import type { MailSettings } from "@tillhouse/core/hardware/types";
-import { CallFailed, type Reach, vettedAddress } from "../outbound/guard";
+import { CallFailed, CallRefused, type Reach, vettedAddress } from "../outbound/guard";
 
 export type MailAccount = Omit<MailSettings, "hasPassword"> & { password: string };
 
@@ -12,9 +12,6 @@ export interface Letter {
   text: string;
 }
 
-/** Trying the same letter again would get the same answer. */
-export class MailRefused extends CallFailed {}
-
 const TIMEOUT_MS = 15_000;
 
 /** What the other end said is never repeated: it need not be a mail server. */
@@ -25,7 +22,7 @@ function explain(error: Error & { code?: string; responseCode?: number }): CallF
   if (error.code === "EENVELOPE" || error.code === "EMESSAGE") {
     const status = error.responseCode ?? 500;
     const why = `The mail server refused the address or the message (${status}).`;
-    return status >= 500 ? new MailRefused(why) : new CallFailed(why);
+    return status >= 500 ? new CallRefused(why) : new CallFailed(why);
   }
   return new CallFailed(
     `The mail server could not be reached (${error.code ?? "no answer"}). Check the host, the port and the security setting.`,

@@ -4,6 +4,9 @@ import ipaddr from "ipaddr.js";
 /** A call that failed, in words fit to show to the owner. */
 export class CallFailed extends Error {}
 
+/** Trying the same call again would get the same answer. */
+export class CallRefused extends CallFailed {}
+
 /** For `catch`: turns a failed call into a value, and lets any other error through. */
 export const whenCallFails =
   <const T>(instead: (why: string) => T) =>

@@ -98,8 +98,7 @@ export async function settleRequest(
     const said = outcome.status === "succeeded" ? `approved, for ${charged}` : "not approved";
     await fileAttention(tx, {
       id: `${request.id}:differs`,
-      kind: "price_differs",
-      code: "card_differs",
+      kind: "card_differs",
       billId: bill.id,
       message: `The terminal says that ${describe(request, bill)} was ${said}. The bill says otherwise. Check it against the terminal's own report.`,
     });

@@ -25,18 +25,12 @@ const NOUNS: Record<GatewayRequest["type"], string> = {
 export async function flagRequest(
   tx: VenueTx,
   { id, type, amount, currency, billId }: GatewayRequest,
-  code: "gateway_failed" | "gateway_silent" | "gateway_differs",
+  kind: "gateway_failed" | "gateway_silent" | "gateway_differs",
   trouble: string,
 ): Promise<void> {
   const bill = await needBill(tx, billId);
   const message = `The ${NOUNS[type]} of ${formatMoney(amount, currency)} on ${billTitle(bill)} ${trouble}`;
-  await fileAttention(tx, {
-    id: `${id}:${code}`,
-    kind: "price_differs",
-    code,
-    billId: bill.id,
-    message,
-  });
+  await fileAttention(tx, { id: `${id}:${kind}`, kind, billId: bill.id, message });
 }
 
 function actionsFor(request: GatewayRequest, bill: Bill, result: GatewayResult): BillAction[] {

@@ -47,8 +47,7 @@ function verified(secret: string | undefined, { body, headers }: Delivery): unkn
 async function flagStrayPayment(tx: VenueTx, id: string, sum: string): Promise<void> {
   await fileAttention(tx, {
     id: `${id}:stray`,
-    kind: "price_differs",
-    code: "gateway_differs",
+    kind: "gateway_differs",
     message: `The gateway took ${sum} for payment ${id}, which is on no bill here. Check it in the gateway's own records, and refund it there.`,
   });
 }

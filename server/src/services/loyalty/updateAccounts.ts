@@ -69,6 +69,6 @@ export async function updateAccounts(
     }
     // Staff have already handed it over, so the sale stands.
     const message = `${billTitle(bill)} gave a stamp card reward that its customer had not earned.`;
-    await fileAttention(tx, { kind: "price_differs", code: "no_reward", billId: bill.id, message });
+    await fileAttention(tx, { kind: "no_reward", billId: bill.id, message });
   }
 }

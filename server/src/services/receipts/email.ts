@@ -2,12 +2,14 @@ import { formatMoney } from "@tillhouse/core/money/format";
 import { receiptHtml } from "@tillhouse/core/receipts/receiptHtml";
 import { headingOf } from "@tillhouse/core/receipts/wording";
 import { MINUTE_MS } from "@tillhouse/core/time/durations";
-import { type Letter, MailRefused, sendMail } from "../../infrastructure/mail/sendMail";
+import { type Letter, sendMail } from "../../infrastructure/mail/sendMail";
+import { CallRefused } from "../../infrastructure/outbound/guard";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Job } from "../context";
 import { mailAccountOf, needMailAccount } from "../equipment/mail";
 import { reachOf } from "../equipment/reach";
-import { logUndelivered, type Outgoing, outgoingReceipt, type ReceiptChoice } from "./outgoing";
+import { giveUpDelivery, tryDelivery } from "./delivery";
+import { type Outgoing, outgoingReceipt, type ReceiptChoice } from "./outgoing";
 
 type Email = Outgoing & { to: string };
 
@@ -30,22 +32,17 @@ function letterFor({ receipt, link, to }: Email): Letter {
 
 export const EMAIL_RECEIPT: Job<Email> = {
   kind: "emailReceipt",
-  async run(context, { venueId, payload }) {
-    const account = await mailAccountOf(context.readVenue(venueId));
-    if (!account) return;
-    try {
-      await sendMail(account, await reachOf(context, venueId), letterFor(payload));
-    } catch (error) {
-      if (!(error instanceof MailRefused)) throw error;
-      await logUndelivered(context, venueId, payload, "emailed", error);
-    }
-  },
+  run: (context, job) =>
+    tryDelivery(context, job, "emailed", async () => {
+      const account = await mailAccountOf(context.readVenue(job.venueId));
+      if (!account) throw new CallRefused("Email has been turned off.");
+      await sendMail(account, await reachOf(context, job.venueId), letterFor(job.payload));
+    }),
   retryInMs(failures) {
     const minutes = RETRY_MINUTES[failures - 1];
     return minutes === undefined ? null : minutes * MINUTE_MS;
   },
-  giveUp: (context, { venueId, payload }, error) =>
-    logUndelivered(context, venueId, payload, "emailed", error),
+  giveUp: (context, job, error) => giveUpDelivery(context, job, "emailed", error),
 };
 
 export async function queueEmail(tx: VenueTx, choice: ReceiptChoice, to: string): Promise<void> {

@@ -7,7 +7,8 @@ import type { Job } from "../context";
 import { PRINTERS } from "../equipment/kinds";
 import { printerOfDevice } from "../equipment/printers";
 import { reachOf } from "../equipment/reach";
-import { logUndelivered, type Outgoing, outgoingReceipt, type ReceiptChoice } from "./outgoing";
+import { giveUpDelivery, tryDelivery } from "./delivery";
+import { type Outgoing, outgoingReceipt, type ReceiptChoice } from "./outgoing";
 
 const RETRY_MS = 10_000;
 /** Long enough to change the paper. After that the guest has gone. */
@@ -16,17 +17,17 @@ const WANTED_FOR_MS = 5 * MINUTE_MS;
 /** It never opens the drawer, because it may run long after the sale. */
 export const PRINT_RECEIPT: Job<Outgoing & { printerId: string; until: number }> = {
   kind: "printReceipt",
-  async run(context, { venueId, payload }) {
-    if (context.clock() > payload.until) {
-      return logUndelivered(context, venueId, payload, "printed", null);
-    }
-    const printer = await context.readVenue(venueId).need(PRINTERS, payload.printerId);
-    const bytes = receiptBytes(payload.receipt, printer.columns, payload.link);
-    await sendToPrinter(printer, await reachOf(context, venueId), bytes);
+  run(context, job) {
+    const { venueId, payload } = job;
+    if (context.clock() > payload.until) return giveUpDelivery(context, job, "printed");
+    return tryDelivery(context, job, "printed", async () => {
+      const printer = await context.readVenue(venueId).need(PRINTERS, payload.printerId);
+      const bytes = receiptBytes(payload.receipt, printer.columns, payload.link);
+      await sendToPrinter(printer, await reachOf(context, venueId), bytes);
+    });
   },
   retryInMs: (failures) => (failures * RETRY_MS < WANTED_FOR_MS ? RETRY_MS : null),
-  giveUp: (context, { venueId, payload }, error) =>
-    logUndelivered(context, venueId, payload, "printed", error),
+  giveUp: (context, job, error) => giveUpDelivery(context, job, "printed", error),
 };
 
 /** The same receipt printed again says "copy", whichever device asks. */

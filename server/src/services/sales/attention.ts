@@ -1,11 +1,13 @@
 import { clash, forbidden } from "@tillhouse/core/refusal";
-import type { Attention } from "@tillhouse/core/sync/attention";
+import {
+  type Attention,
+  type AttentionChoice,
+  staffMayDecide,
+} from "@tillhouse/core/sync/attention";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { ATTENTION } from "../kinds";
 
-type Choice = NonNullable<Attention["decision"]>["choice"];
-type Filing = Pick<Attention, "kind" | "message"> &
-  Partial<Pick<Attention, "id" | "code" | "billId" | "otherBillId" | "command" | "unreadable">>;
+type Filing = Pick<Attention, "kind" | "message"> & Partial<Omit<Attention, "decision">>;
 
 /** Puts something on the list. One whose id is already there, even decided, is left as it is. */
 export async function fileAttention(tx: VenueTx, filing: Filing): Promise<Attention> {
@@ -18,7 +20,7 @@ export async function fileAttention(tx: VenueTx, filing: Filing): Promise<Attent
 export async function closeAttention(
   tx: VenueTx,
   item: Attention,
-  choice: Choice,
+  choice: AttentionChoice,
   note = "",
   approvedBy: string | null = null,
 ): Promise<Attention> {
@@ -36,21 +38,17 @@ export async function closeAttention(
   });
 }
 
-/** Staff may say that they have put something right. Letting money or a flag go takes a manager. */
-const staffMayDecide = ({ kind }: Attention, choice: Choice): boolean =>
-  kind === "table_shared" || (kind === "refused" && choice !== "dismissed");
-
 export async function decideAttention(
   tx: VenueTx,
   id: string,
-  { choice, note }: { choice: Choice; note?: string },
+  { choice, note }: { choice: AttentionChoice; note?: string },
   managerId: string | null,
 ): Promise<Attention> {
   const item = await tx.need(ATTENTION, id);
   if (item.decision) return item;
   if (item.kind === "card_unknown")
     throw clash("card_unknown", "Record what the card terminal shows first.");
-  if (!managerId && !staffMayDecide(item, choice))
+  if (!managerId && !staffMayDecide(item.kind, choice))
     throw forbidden("That needs a manager.", "needs_manager");
   return closeAttention(tx, item, choice, note, managerId);
 }

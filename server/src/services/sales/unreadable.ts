@@ -62,6 +62,6 @@ export async function fileUnreadable(
     kind: "refused",
     code: refusal.code,
     message,
-    unreadable: sale.text,
+    sent: sale.text,
   });
 }
