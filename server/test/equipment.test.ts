@@ -62,6 +62,27 @@ describe("settings", () => {
     expect((await hardwareOf(venue)).terminals).toMatchObject([{ name: "Old", deviceIds: [] }]);
   });
 
+  test("a device that signs in again keeps its id and name by its key, until an owner signs it out", async () => {
+    const venue = await server.signUp();
+    const { account } = await venue.hire("staff");
+    const signIn = (deviceKey) => server.client().post("/auth/login", { ...account, deviceKey });
+    const key = "k".repeat(32);
+    const first = await signIn(key);
+    const { id, receiptPrefix } = first.device;
+    await venue.patch(`/devices/${id}`, { name: "Bar till" });
+    const { device } = await signIn(key);
+    expect(device).toMatchObject({ id, name: "Bar till", shared: false });
+    expect(device.receiptPrefix).not.toBe(receiptPrefix);
+    expect((await server.client(first.token).send("GET", "/sync")).status).toBe(401);
+
+    for (const guess of [id, "j".repeat(32), undefined])
+      expect((await signIn(guess)).device.id).not.toBe(id);
+    const elsewhere = { ...(await server.signUp()).account, deviceKey: key };
+    expect((await server.client().post("/auth/login", elsewhere)).device.id).not.toBe(id);
+    await venue.delete(`/devices/${id}`);
+    expect((await signIn(key)).device.id).not.toBe(id);
+  });
+
   test("bad addresses and other venues' devices are refused beside their fields", async () => {
     const [venue, other] = [await server.signUp(), await server.signUp()];
     const fieldsOf = async (path, body) =>

@@ -23,7 +23,7 @@ function DeviceForm({ device, close }: { device: Device; close: () => void }): R
     const sure = await askToConfirm({
       title: `Sign out ${device.name}?`,
       message:
-        "It stops at once. Sales that it has not sent wait on it until it is signed in again.",
+        "It stops at once, and loses its terminal, printer and drawer. Sales that it has not sent wait on it until it is signed in again.",
       action: "Sign out",
     });
     if (!sure) return;

@@ -5,6 +5,7 @@ import type { Role, Staff, Venue } from "@tillhouse/core/venue/types";
 import { createStore } from "zustand/vanilla";
 import type { Call } from "../../api/http";
 import { ServerClock } from "./clock";
+import { deviceKeyFor } from "./deviceKey";
 import { Dispatcher } from "./dispatcher";
 import { Link } from "./link";
 import type { HostEvent, Ports } from "./ports";
@@ -110,7 +111,9 @@ export class Device {
     await this.turn(() => this.followStored());
   }
 
-  async signIn(path: "/auth/login" | "/auth/signup", body: object): Promise<void> {
+  async signIn(path: "/auth/login" | "/auth/signup", details: object): Promise<void> {
+    const deviceKey = await deviceKeyFor(this.ports, this.link.address).catch(ignore);
+    const body = { ...details, deviceKey };
     const { token, ...session } = await this.link.call<SignedIn>({ method: "POST", path, body });
     await this.turn(async () => {
       await this.ports.secrets.writeToken(token).catch(ignore);

@@ -1,7 +1,7 @@
 import type { RandomBytes } from "@tillhouse/core/access/sealedPin";
 import type { BillOpening } from "@tillhouse/core/commands/types";
 
-const randomHex = (randomBytes: RandomBytes, length: number): string =>
+export const randomHex = (randomBytes: RandomBytes, length: number): string =>
   Array.from(randomBytes(length), (byte) => byte.toString(16).padStart(2, "0")).join("");
 
 /** A version 4 UUID. `crypto.randomUUID` is missing on plain HTTP, where selling must still work. */

@@ -64,6 +64,10 @@ export class Outbox {
     return entries;
   }
 
+  async isEmpty(): Promise<boolean> {
+    return (await this.storage.keys(this.entryPrefix)).length === 0;
+  }
+
   async isStored(entry: Entry): Promise<boolean> {
     return (await this.storage.get(this.keyOf(entry.seq))) !== undefined;
   }

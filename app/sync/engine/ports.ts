@@ -56,6 +56,8 @@ export const TIMINGS = {
   streamLagMs: 400,
   /** After a restore, how long a refused sale waits for the other devices to resend theirs. */
   resendGraceMs: 30_000,
+  /** How often a device with an empty queue says so. */
+  checkInMs: 120_000,
   firstRetryMs: 250,
   saveMs: 300,
 };

@@ -5,12 +5,13 @@ import {
   MAX_BATCH,
   type SentCommand,
 } from "@tillhouse/core/sync/protocol";
+import { toInstant } from "@tillhouse/core/time/venueTime";
 import { ApiError } from "../../api/http";
 import type { ServerClock } from "./clock";
 import type { Link } from "./link";
 import { billIdOf, type Entry } from "./outbox";
 import type { Timings } from "./ports";
-import { Alarm } from "./tasks";
+import { Alarm, ignore } from "./tasks";
 
 interface Outgoing {
   entry: Entry;
@@ -28,6 +29,8 @@ export interface SenderSource {
   /** In order. */
   unanswered(): Iterable<Entry>;
   answered(reply: BatchReply, answers: Answer[]): Promise<void>;
+  /** Whether none of the device's windows has anything queued. */
+  isEmpty(): Promise<boolean>;
 }
 
 /** A character of JSON is three bytes at most, so a batch this long always fits in a request. */
@@ -47,6 +50,7 @@ export class Sender {
     this.send();
   });
   private readonly retry = new Alarm(() => this.send());
+  private readonly nextCheckIn = new Alarm(() => this.checkIn());
 
   constructor(
     private readonly timings: Timings,
@@ -57,6 +61,7 @@ export class Sender {
 
   /** While offline it waits for the poll to find the server, so taps cost nothing more. */
   send(): void {
+    if (!this.stopped) this.nextCheckIn.set(this.timings.checkInMs);
     if (!this.sending && this.link.online) void this.drain();
   }
 
@@ -72,6 +77,21 @@ export class Sender {
     this.stopped = true;
     this.nextTry.cancel();
     this.retry.cancel();
+    this.nextCheckIn.cancel();
+  }
+
+  /** From then on, the server flags any sale of this device's that is dated earlier. */
+  private checkIn(): void {
+    this.nextCheckIn.set(this.timings.checkInMs);
+    if (!this.link.online) return;
+    const at = toInstant(this.clock.now());
+    this.source
+      .isEmpty()
+      .then(
+        (empty) =>
+          empty && !this.stopped && this.link.callPromptly("POST", "/auth/check-in", { at }),
+      )
+      .catch(ignore);
   }
 
   private async drain(): Promise<void> {

@@ -65,6 +65,7 @@ export class VenueSync {
       epoch: () => this.position()?.epoch ?? null,
       unanswered: () => this.sendable(),
       answered: (reply, answers) => this.answered(reply, answers),
+      isEmpty: () => this.outbox.isEmpty(),
     });
     this.feed = new Feed(ports, link, clock, {
       position: () => this.position(),

@@ -1,12 +1,13 @@
 import { range } from "@tillhouse/core/collections";
 import type { SessionView } from "@tillhouse/core/sync/protocol";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { describe, expect, test } from "vitest";
 import { Api } from "../../../e2e/support/api";
 import type { Device } from "../../sync/engine/device";
 import { findServer } from "../../sync/engine/serverAddress";
 import { TIMINGS } from "../../sync/engine/ports";
 import { cashSale, copyOf } from "../support/actions";
-import { goOffline, openPub, until, useStandIn } from "../support/pub";
+import { goOffline, openPub, signInOn, until, useStandIn } from "../support/pub";
 
 const standIn = useStandIn();
 
@@ -155,4 +156,36 @@ test("a phone finds its server at the address typed, and never falls back to pla
   const bare = standIn.url.replace("http://", "");
   await expect(findServer(ports, bare)).rejects.toThrow(`answered at https://${bare}`);
   await expect(findServer(ports, "two words")).rejects.toThrow(/Enter an address/);
+});
+
+test("a device that signs out, even offline, and in again is the same device", async () => {
+  const { pub, sam } = await staffedPub();
+  const { tablet, device } = await pub.till();
+  const [{ id }, oldToken] = [sessionOf(device).device!, tokenOf(device)];
+  await goOffline(tablet, device);
+  await device.signOut();
+  tablet.wire.set("up");
+  const again = await tablet.restart();
+  await signInOn(again, sam);
+  expect(sessionOf(again).device).toMatchObject({ id, shared: false });
+  await expect(oldToken.get("/sync")).rejects.toThrow(/401/);
+  expect(sessionOf((await pub.till({ as: sam })).device).device?.id).not.toBe(id);
+});
+
+test("a device checks in only with an empty queue, so a slow one is never flagged", async () => {
+  const { pub } = await staffedPub();
+  const { device, wire } = await pub.till({ timings: { checkInMs: 10 } });
+  const checkIns = () => wire.asked.filter((path) => path === "/api/auth/check-in").length;
+  await until(() => checkIns() > 0);
+  wire.mishapFor = (path) => ({ loseRequest: path === "/api/commands" });
+  await device.venue.dispatcher.dispatch(cashSale(pub.lines(device, 500)));
+  await device.venue.sync.feed.pull();
+  const before = checkIns();
+  standIn.aheadMs = HOUR_MS;
+  const asked = wire.asked.length;
+  await until(() => wire.asked.length > asked + 5);
+  expect(checkIns()).toBe(before);
+  wire.mishapFor = () => ({});
+  await until(() => checkIns() > before);
+  expect([await pub.takings(), await pub.api.list("/attention")]).toEqual([500, []]);
 });

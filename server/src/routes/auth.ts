@@ -1,9 +1,11 @@
 import { openPin } from "@tillhouse/core/access/sealedPin";
 import { invalid } from "@tillhouse/core/refusal";
 import { z } from "zod";
+import { noteContact } from "../services/access/contact";
 import {
   listDevices,
   needDevice,
+  revokeDevice,
   signOutDevice,
   updateDevice,
   viewDevice,
@@ -52,6 +54,19 @@ export function authRoutes(api: Api): void {
     "GET /auth/session",
     { role: "kitchen", summary: "Read this device's session" },
     ({ session }) => viewSession(context, session),
+  );
+
+  api.write(
+    "POST /auth/check-in",
+    {
+      role: "kitchen",
+      summary: "Say that this device has nothing waiting to be sent",
+      body: z.object({ at: field.instant.describe("When its queue was seen to be empty.") }),
+    },
+    async (tx, { session, body }) => {
+      await noteContact(tx, session, body.at);
+      return {};
+    },
   );
 
   api.route(
@@ -120,6 +135,6 @@ export function deviceRoutes(api: Api): void {
   api.write(
     "DELETE /devices/:id",
     { role: "owner", summary: "Sign a device out" },
-    (tx, { params }) => signOutDevice(tx, params.id),
+    (tx, { params }) => revokeDevice(tx, params.id),
   );
 }

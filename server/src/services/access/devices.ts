@@ -4,6 +4,7 @@ import { toInstant } from "@tillhouse/core/time/venueTime";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { STAFF } from "../kinds";
+import { amendKnownDevice } from "./knownDevices";
 import { deviceOf, type Session, UNUSED_LIMIT_MS } from "./sessions";
 
 export const viewDevice = async (records: VenueReader, session: Session): Promise<Device> => ({
@@ -52,6 +53,7 @@ export async function updateDevice(
   const name = patch.name ?? before.name;
   const shared = (patch.shared ?? before.shared) ? 1 : 0;
   await tx.db.updateTable("sessions").set({ name, shared }).where("id", "=", id).execute();
+  await amendKnownDevice(tx, id, { name });
   const summary = `Set ${name} as a ${shared ? "shared" : "personal"} device`;
   await tx.audit({ action: "device.changed", subjectId: id, summary });
   if (shared !== before.shared) await resendStaff(tx);
@@ -68,4 +70,10 @@ export async function signOutDevice(tx: VenueTx, id: string): Promise<Device> {
   });
   tx.recheckSessions();
   return viewDevice(tx, session);
+}
+
+/** It may be lost or stolen, so if it signs in again it is a new device, with no equipment. */
+export async function revokeDevice(tx: VenueTx, id: string): Promise<Device> {
+  await amendKnownDevice(tx, id, { keyHash: null });
+  return signOutDevice(tx, id);
 }

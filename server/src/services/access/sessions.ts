@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { may } from "@tillhouse/core/access/roles";
 import { Refusal } from "@tillhouse/core/refusal";
 import type { DeviceProfile, SessionView, SignedIn } from "@tillhouse/core/sync/protocol";
@@ -13,6 +12,7 @@ import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { Actor, VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Context } from "../context";
 import { STAFF, venueOf } from "../kinds";
+import { identifyDevice, type Introduction } from "./knownDevices";
 
 /** A signed-in device. `id` is the device's id, and `access` what its token may do now. */
 export type Session = SessionRow;
@@ -105,30 +105,34 @@ export interface NewSession {
 export async function startSession(
   tx: VenueTx,
   staff: Staff,
-  deviceName?: string,
+  introduction: Introduction,
 ): Promise<NewSession> {
   const token = randomToken();
   const receiptPrefix = lettersFor(await tx.nextNumber("device"));
+  const { id, name } = await identifyDevice(tx, introduction, `Device ${receiptPrefix}`);
   const session: Session = {
-    id: randomUUID(),
+    id,
     venueId: tx.venueId,
     tokenHash: digest(token),
     staffId: staff.id,
     role: staff.role,
     actingStaffId: staff.id,
     access: staff.role,
-    name: deviceName || `Device ${receiptPrefix}`,
+    name,
     shared: may(staff.role, "approve") ? 1 : 0,
     receiptPrefix,
     createdAt: tx.now,
     lastSeenAt: tx.now,
     lastSaleAt: null,
   };
+  const unusedSince = toInstant(Date.parse(tx.now) - UNUSED_LIMIT_MS);
+  // A device that signed out while offline still has its old session.
   await tx.db
     .deleteFrom("sessions")
     .where("venueId", "=", tx.venueId)
-    .where("lastSeenAt", "<", toInstant(Date.parse(tx.now) - UNUSED_LIMIT_MS))
+    .where((eb) => eb("id", "=", id).or("lastSeenAt", "<", unusedSince))
     .execute();
+  tx.recheckSessions();
   await tx.db.insertInto("sessions").values(session).execute();
   await tx.audit({
     action: "device.signedIn",

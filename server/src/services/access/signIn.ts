@@ -19,7 +19,14 @@ import { countTry, type Guard, refuseWhileLocked } from "./lockouts";
 import { startSession, viewSignedIn } from "./sessions";
 import { createStaff, setCredentials } from "./staff";
 
-const deviceName = field.name.optional();
+const introduction = {
+  deviceName: field.name.optional(),
+  deviceKey: field
+    .text(200)
+    .min(32)
+    .optional()
+    .describe("A random secret that the device keeps. Signing in with it again keeps its id."),
+};
 
 export const signUpSchema = z.object({
   setupCode: z.string().max(200).optional(),
@@ -29,13 +36,13 @@ export const signUpSchema = z.object({
   pin: field.pin,
   venue: venues.schema,
   tables: z.array(tables.schema).max(500).default([]),
-  deviceName,
+  ...introduction,
 });
 
 export const logInSchema = z.object({
   email: field.text(254).toLowerCase().min(1),
   password: z.string().min(1).max(1000),
-  deviceName,
+  ...introduction,
 });
 
 export async function signUp(
@@ -45,6 +52,7 @@ export async function signUp(
     venue,
     tables: layout,
     deviceName,
+    deviceKey,
     password,
     ...owner
   }: z.output<typeof signUpSchema>,
@@ -75,7 +83,7 @@ export async function signUp(
       await createRecord(tx, venues, { publicUrl: context.config.publicUrl, ...venue, id });
       for (const table of layout) await createRecord(tx, tables, table, { audit: false });
       const staff = await createStaff(tx, { ...owner, role: "owner", passwordHash });
-      return startSession(tx, staff, deviceName);
+      return startSession(tx, staff, { deviceName, deviceKey });
     },
     { founding },
   );
@@ -90,7 +98,7 @@ const credentialsFor = (
 
 export async function logIn(
   context: Context,
-  { email, password, deviceName }: z.output<typeof logInSchema>,
+  { email, password, ...device }: z.output<typeof logInSchema>,
   address: string,
 ): Promise<SignedIn> {
   // The wider guards are slow to trip, so that one person's mistakes do not shut out a venue.
@@ -120,7 +128,7 @@ export async function logIn(
         "That account can no longer sign in. Ask a manager.",
       );
     }
-    return startSession(tx, staff, deviceName);
+    return startSession(tx, staff, device);
   });
   return viewSignedIn(context, started);
 }

@@ -7,9 +7,10 @@ import { type Menu, ringLine } from "@tillhouse/core/menu/ringLine";
 import { formatMoney } from "@tillhouse/core/money/format";
 import { unitPriceOf } from "@tillhouse/core/pricing/promotions";
 import { invalid, Refusal } from "@tillhouse/core/refusal";
-import { HOUR_MS, MINUTE_MS } from "@tillhouse/core/time/durations";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 import { type Instant, wallClock } from "@tillhouse/core/time/venueTime";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import { isBeforeLastContact, noteContact } from "../access/contact";
 import type { Session } from "../access/sessions";
 import { loadMenu, withRetired } from "../catalogue/loadMenu";
 import { TABLES, TICKETS, venueOf } from "../kinds";
@@ -21,8 +22,6 @@ import { runCommand, type ServerCommand } from "./runCommand";
 
 /** A line keeps the offers it was rung under while it waits to be sent, but not for ever. */
 const LONGEST_UNSENT_MS = 3 * HOUR_MS;
-/** Devices keep the server's time only roughly. */
-const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
 const termsOf = ({ offers }: RungLine): string =>
   offers.map(({ id, type, value, buyQty }) => [id, type, value, buyQty]).join();
@@ -109,24 +108,6 @@ async function checkLinks(tx: VenueTx, action: Action): Promise<void> {
 
 const MOVES_MONEY = new Set<Action["type"]>(["addOrder", "pay", "reversePayment"]);
 
-/** A device sends in order, so one dated before what it last sent was not made when it says. */
-async function isBackdated(
-  tx: VenueTx,
-  session: Session,
-  { at, action }: Command,
-): Promise<boolean> {
-  const since = session.lastSaleAt ? Date.parse(at) - Date.parse(session.lastSaleAt) : Infinity;
-  if (since > CLOCK_SLACK_MS / 10) {
-    session.lastSaleAt = at;
-    await tx.db
-      .updateTable("sessions")
-      .set({ lastSaleAt: at })
-      .where("id", "=", session.id)
-      .execute();
-  }
-  return since < -CLOCK_SLACK_MS && MOVES_MONEY.has(action.type);
-}
-
 /** Runs a till's command, having checked what it says against the venue's own records. */
 export async function checkAndRun(
   tx: VenueTx,
@@ -146,7 +127,8 @@ export async function checkAndRun(
 
   const venue = await venueOf(tx);
   if (command.resent || command.at < venue.createdAt || !("billId" in action)) return;
-  const backdated = await isBackdated(tx, session, command);
+  const backdated = MOVES_MONEY.has(action.type) && isBeforeLastContact(session, command.at);
+  await noteContact(tx, session, command.at);
   if (!backdated && differences.length === 0) return;
   const bill = await needBill(tx, action.billId);
   if (differences.length > 0) {

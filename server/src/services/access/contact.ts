@@ -1,0 +1,33 @@
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
+import type { Instant } from "@tillhouse/core/time/venueTime";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import type { Session } from "./sessions";
+
+/*
+ * A device sends in order, so each sale shows that it has nothing older left. So does a check-in,
+ * which it makes only with an empty queue. Any other request shows nothing: a till that has just
+ * reconnected makes several before its queue has drained.
+ */
+
+/** Devices keep the server's time only roughly. */
+const CLOCK_SLACK_MS = 5 * MINUTE_MS;
+/** Spares a busy till a write for every sale. */
+const NOTED_EVERY_MS = CLOCK_SLACK_MS / 10;
+
+const aheadOfContact = ({ lastSaleAt }: Session, at: Instant): number =>
+  lastSaleAt ? Date.parse(at) - Date.parse(lastSaleAt) : Infinity;
+
+export const isBeforeLastContact = (session: Session, at: Instant): boolean =>
+  aheadOfContact(session, at) < -CLOCK_SLACK_MS;
+
+/** The device has sent all that it did before this moment. */
+export async function noteContact(tx: VenueTx, session: Session, claimed: Instant): Promise<void> {
+  const at = claimed > tx.now ? tx.now : claimed;
+  if (aheadOfContact(session, at) <= NOTED_EVERY_MS) return;
+  session.lastSaleAt = at;
+  await tx.db
+    .updateTable("sessions")
+    .set({ lastSaleAt: at })
+    .where("id", "=", session.id)
+    .execute();
+}

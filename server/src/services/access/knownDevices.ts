@@ -1,0 +1,44 @@
+import { randomUUID } from "node:crypto";
+import { digest } from "../../infrastructure/secrets";
+import { privateKind } from "../../infrastructure/store/kind";
+import type { VenueTx } from "../../infrastructure/store/VenueTx";
+import type { Stored } from "@tillhouse/core/venue/types";
+
+/** What outlasts a sign-in: the id that terminals, printers and drawers are given to, and a name. */
+interface KnownDevice extends Stored {
+  name: string;
+  /** Of the secret that it signs in with. `null` once an owner has signed it out. */
+  keyHash: string | null;
+}
+
+const KNOWN_DEVICES = privateKind<KnownDevice>("knownDevice", {
+  keysOf: ({ keyHash }) => (keyHash ? [`key:${keyHash}`] : []),
+});
+
+/** How a device introduces itself when it signs in. */
+export interface Introduction {
+  deviceName?: string;
+  deviceKey?: string;
+}
+
+/** A device's id is no secret, so only its key gets the same id back. */
+export async function identifyDevice(
+  tx: VenueTx,
+  { deviceName, deviceKey }: Introduction,
+  usualName: string,
+): Promise<{ id: string; name: string }> {
+  if (!deviceKey) return { id: randomUUID(), name: deviceName ?? usualName };
+  const keyHash = digest(deviceKey);
+  const [known] = await tx.byKey(KNOWN_DEVICES, `key:${keyHash}`);
+  const name = deviceName ?? known?.name ?? usualName;
+  return tx.put(KNOWN_DEVICES, { ...(known ?? tx.stamp()), name, keyHash });
+}
+
+export async function amendKnownDevice(
+  tx: VenueTx,
+  id: string,
+  change: { name: string } | { keyHash: null },
+): Promise<void> {
+  const known = await tx.get(KNOWN_DEVICES, id);
+  if (known) await tx.put(KNOWN_DEVICES, { ...known, ...change });
+}
