@@ -1,7 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { HOUR_MS } from "@tillhouse/core/time/durations";
-import { allSales, attentionOf, cash, cashSale, opening, round, tabWith } from "./support/selling";
+import { HOUR_MS, MINUTE_MS } from "@tillhouse/core/time/durations";
+import {
+  allSales,
+  attentionOf,
+  cash,
+  cashSale,
+  linesAt,
+  opening,
+  round,
+  tabWith,
+} from "./support/selling";
 import { useServer } from "./support/server";
 
 const server = useServer();
@@ -42,6 +51,67 @@ describe("needs attention", () => {
     expect(await attentionOf(venue)).toEqual([]);
     await venue.post("/commands", { commands: [late] });
     expect(await attentionOf(venue)).toMatchObject([{ kind: "backdated" }]);
+  });
+
+  it("flags a sale dated before its device last checked in, which is never in the future", async () => {
+    const venue = await server.signUp();
+    const product = await venue.addProduct(500);
+    const backdated = venue.command(cashSale(venue, product), QUEUED);
+    server.now += HOUR_MS;
+    await venue.post("/auth/check-in", { at: "2100-01-01T00:00:00Z" });
+    const at = new Date(server.now - 5 * MINUTE_MS).toISOString();
+    await venue.act(cashSale(venue, product), { ...QUEUED, at });
+    expect(await attentionOf(venue)).toEqual([]);
+    await venue.post("/commands", { commands: [backdated] });
+    expect(await attentionOf(venue)).toMatchObject([{ kind: "backdated" }]);
+  });
+
+  it("files a refused REST write that is marked offline, once, until it succeeds", async () => {
+    const venue = await server.signUp();
+    const { id: tabId } = await venue.post("/tabs", { name: "Sam" });
+    await venue.post(`/tabs/${tabId}/close`);
+    const order = { id: randomUUID(), channel: "till", tabId, lines: await linesAt(venue, 700) };
+    expect((await venue.send("POST", "/orders", order)).status).toBe(409);
+    expect(await attentionOf(venue)).toEqual([]);
+    for (let tries = 0; tries < 2; tries++)
+      expect((await venue.send("POST", "/orders", { ...order, offline: true })).status).toBe(409);
+    expect(await attentionOf(venue)).toMatchObject([
+      {
+        kind: "refused",
+        code: "tab_closed",
+        billId: tabId,
+        command: { action: { order: { id: order.id } } },
+      },
+    ]);
+    await venue.post("/orders", { ...order, tabId: null, offline: true });
+    expect(await attentionOf(venue)).toEqual([]);
+  });
+
+  it("keeps the text of an offline REST write that never became a command, without its PIN", async () => {
+    const venue = await server.signUp();
+    const { id } = await tabWith(venue, 900);
+    const approval = { ...venue.approval, pin: "9753" };
+    const refused = [
+      await venue.send("POST", "/payments", {
+        offline: true,
+        tabId: "gone",
+        method: "cash",
+        amount: 900,
+      }),
+      await venue.send("POST", "/orders", { offline: true, channel: "till", lines: "two pints" }),
+      await venue.send("POST", `/tabs/${id}/write-off`, {
+        offline: true,
+        reason: "Left",
+        approval,
+      }),
+      await venue.send("POST", "/categories", { offline: true }),
+    ];
+    expect(refused.map(({ status }) => status)).toEqual([404, 422, 403, 422]);
+    const items = await attentionOf(venue);
+    expect(items.map(({ code }) => code).sort()).toEqual(["invalid", "not_found", "wrong_pin"]);
+    expect(JSON.stringify(items)).toMatch(/two pints/);
+    expect(JSON.stringify(items)).toMatch(/with £9\.00 taken/);
+    expect(JSON.stringify(items)).not.toContain("'9753'");
   });
 
   it("files a round for a tab that was closed meanwhile, whole", async () => {

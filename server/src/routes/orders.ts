@@ -9,6 +9,7 @@ import { correction, sell } from "../services/sales/sell";
 import { viewOrders } from "../services/sales/views";
 import type { Api } from "./api";
 import { billsFor, byBillQuery } from "./bills";
+import { keepRefusedReplays } from "./replays";
 
 async function viewOrder(records: VenueReader, id: string): Promise<OrderReply> {
   const [order, bill] = await needPart(records, "orders", id);
@@ -20,6 +21,8 @@ async function viewOrder(records: VenueReader, id: string): Promise<OrderReply> 
 const voiding = correction.extend({ qty: field.quantity.optional() });
 
 export function orderRoutes(api: Api): void {
+  keepRefusedReplays(api);
+
   api.route(
     "GET /orders",
     {

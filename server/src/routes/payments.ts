@@ -16,6 +16,7 @@ import { correction, sell } from "../services/sales/sell";
 import { viewPayment, viewRefund } from "../services/sales/views";
 import type { Api } from "./api";
 import { billsFor, byBillQuery } from "./bills";
+import { keepRefusedReplays } from "./replays";
 
 const readPayment = async (records: VenueReader, id: string): Promise<PaymentReply> =>
   viewPayment(...(await needPart(records, "payments", id)));
@@ -31,6 +32,8 @@ const refunding = correction.extend({
 });
 
 export function paymentRoutes(api: Api): void {
+  keepRefusedReplays(api);
+
   api.route(
     "GET /payments",
     {

@@ -8,6 +8,7 @@ import { tabReply, wholeTabReply } from "../services/sales/replies";
 import { correction, openTab, replayed, sell, tabSchema } from "../services/sales/sell";
 import { viewTab, viewWholeTab } from "../services/sales/views";
 import type { Api, Endpoint } from "./api";
+import { keepRefusedReplays } from "./replays";
 
 const discount = correction
   .extend({
@@ -28,6 +29,8 @@ const split = z.discriminatedUnion("mode", [
 const details = tabSchema.omit({ id: true }).partial();
 
 export function tabRoutes(api: Api): void {
+  keepRefusedReplays(api);
+
   const query = field.searchQuery.extend({ status: z.enum(["open", "closed"]).optional() });
   api.route(
     "GET /tabs",

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { may } from "@tillhouse/core/access/roles";
 import type { Bill } from "@tillhouse/core/bills/types";
-import type { BillAction, BillOpening } from "@tillhouse/core/commands/types";
-import { forbidden } from "@tillhouse/core/refusal";
+import type { BillAction, BillOpening, Command } from "@tillhouse/core/commands/types";
+import { forbidden, Refusal } from "@tillhouse/core/refusal";
 import type { Instant } from "@tillhouse/core/time/venueTime";
 import { z } from "zod";
 import { randomToken } from "../../infrastructure/secrets";
@@ -42,6 +42,16 @@ export async function dateOf(
   return createdAt;
 }
 
+/** The refusal of a write that has already happened, with the command that would record it. */
+export class RefusedReplay extends Refusal {
+  constructor(
+    { kind, code, message, fields }: Refusal,
+    readonly command: Command<BillAction>,
+  ) {
+    super(kind, code, message, fields);
+  }
+}
+
 export async function sell(tx: VenueTx, seller: Seller, action: BillAction): Promise<Bill> {
   const offline = seller.body.offline ?? false;
   const envelope = {
@@ -50,7 +60,12 @@ export async function sell(tx: VenueTx, seller: Seller, action: BillAction): Pro
     offline,
     committed: offline,
   };
-  await checkAndRun(tx, seller.session, await commandFor(tx, action, envelope));
+  const command = await commandFor(tx, action, envelope);
+  try {
+    await checkAndRun(tx, seller.session, command);
+  } catch (error) {
+    throw offline && error instanceof Refusal ? new RefusedReplay(error, command) : error;
+  }
   return needBill(tx, action.billId);
 }
 

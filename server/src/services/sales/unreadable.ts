@@ -36,17 +36,22 @@ const tenders = z
   .partial()
   .catch({});
 
+/** Unlike JSON.stringify, this stops at a depth, however the input is nested. */
+export const asText = (sent: unknown): string =>
+  inspect(sent, { depth: 7, maxArrayLength: LIMITS.orderLines, breakLength: Infinity }).slice(
+    0,
+    LIMITS.requestBytes / 4,
+  );
+
+/** As in "A sale was refused, with £9.00 taken". */
+export const withTaken = async (tx: VenueTx, taken: Pence): Promise<string> =>
+  taken > 0 ? `, with ${formatMoney(taken, (await venueOf(tx)).currency)} taken` : "";
+
 export function turnAway(raw: unknown, ownVenueId: string, refusal: Refusal): Unreadable {
   const { id = "", venueId, committed, ...rest } = envelope.parse(raw);
   if (!id || venueId !== ownVenueId || committed !== true) return { id, refusal };
   const taken = sumBy(Object.values(tenders.parse(rest.action)).flat(), ({ amount }) => amount);
-  // Unlike JSON.stringify, this stops at a depth, however the input is nested.
-  const text = inspect(rest, {
-    depth: 7,
-    maxArrayLength: LIMITS.orderLines,
-    breakLength: Infinity,
-  });
-  return { id, refusal, sale: { taken, text: text.slice(0, LIMITS.requestBytes / 4) } };
+  return { id, refusal, sale: { taken, text: asText(rest) } };
 }
 
 export async function fileUnreadable(
@@ -54,8 +59,7 @@ export async function fileUnreadable(
   { id, refusal, sale }: Unreadable,
 ): Promise<void> {
   if (!sale) return;
-  const money =
-    sale.taken > 0 ? `, with ${formatMoney(sale.taken, (await venueOf(tx)).currency)} taken` : "";
+  const money = await withTaken(tx, sale.taken);
   const message = `A till sent something that the server could not read${money}. ${refusal.message}`;
   await fileAttention(tx, {
     id,
