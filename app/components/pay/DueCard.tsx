@@ -1,4 +1,4 @@
-import { canUndo, changeFor, livePayments, takenBy } from "@tillhouse/core/bills/payments";
+import { changeFor, livePayments, takenBy } from "@tillhouse/core/bills/payments";
 import { refundDue } from "@tillhouse/core/bills/refunds";
 import { figuresOf, figuresOfPart } from "@tillhouse/core/bills/totals";
 import type { Bill, Payment } from "@tillhouse/core/bills/types";
@@ -18,10 +18,12 @@ import { useStyles } from "./DueCard.styles";
 import { partLabel, paymentName } from "./paymentWords";
 import { PendingCards } from "./PendingCards";
 import { undoPayment } from "./undoPayment";
+import { useCanUndo } from "./useCanUndo";
 
 function PaidRow({ bill, payment }: { bill: Bill; payment: Payment }): ReactElement {
   const money = useMoney();
   const styles = useStyles();
+  const canUndo = useCanUndo();
   const name = paymentName(payment);
   const { phone } = useLayout();
   const change = changeFor(payment);

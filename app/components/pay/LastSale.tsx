@@ -1,4 +1,4 @@
-import { canUndo, changeFor } from "@tillhouse/core/bills/payments";
+import { changeFor } from "@tillhouse/core/bills/payments";
 import type { Bill, Payment } from "@tillhouse/core/bills/types";
 import { formatMoneyShort } from "@tillhouse/core/money/format";
 import type { ReactElement } from "react";
@@ -16,6 +16,7 @@ import { RewardOffer } from "./loyalty/RewardOffer";
 import { paidByLabel } from "./paymentWords";
 import { showReceipt } from "./receipt/showReceipt";
 import { keepChange, undoPayment } from "./undoPayment";
+import { useCanUndo } from "./useCanUndo";
 
 interface LastSaleProps {
   /** Icons in place of words, where there is little room. */
@@ -52,6 +53,7 @@ function Summary({ bill, payment }: { bill: Bill; payment: Payment }): ReactElem
 export function LastSale({ compact, billId, style }: LastSaleProps): ReactElement | null {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const canUndo = useCanUndo();
   const last = useLastPayment();
   if (!last || (billId !== undefined && last.bill.id !== billId)) return null;
 

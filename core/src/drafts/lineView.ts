@@ -1,6 +1,6 @@
 import type { LineFigures } from "../bills/figures";
 import { guestName } from "../bills/parts";
-import type { Discount } from "../bills/types";
+import type { BillLine, Discount, Payment } from "../bills/types";
 import { sumBy } from "../collections";
 import { noteText } from "../kitchen/notes";
 import { formatMoney } from "../money/format";
@@ -25,10 +25,18 @@ export function discountName(discount: Discount): string {
   return `${size} · ${discount.reason}`;
 }
 
+/** "Paid" would say that the party had settled up, when only its deposit has covered the line. */
+function paidText({ qty, paidQty, paidAfter }: BillLine, payments: readonly Payment[]): string {
+  const before = payments.slice(0, paidAfter).filter(({ status }) => status === "succeeded");
+  const byDeposit = before.length > 0 && before.every(({ deposit }) => deposit);
+  if (paidQty === qty) return byDeposit ? "Covered by the deposit" : "Paid";
+  return `${paidQty} ${byDeposit ? "covered by the deposit" : "paid"}`;
+}
+
 export function lineView(
   { line, rows, units, subtotal }: LineFigures,
   currency: string,
-  { unsent = false } = {},
+  { unsent = false, payments = [] }: { unsent?: boolean; payments?: readonly Payment[] } = {},
 ): LineView {
   const money = (amount: number): string => formatMoney(amount, currency);
   const details = [
@@ -37,7 +45,7 @@ export function lineView(
     ),
     line.guest !== null && guestName(line.guest),
     line.held && "On hold",
-    !unsent && line.paidQty > 0 && (line.paidQty === line.qty ? "Paid" : `${line.paidQty} paid`),
+    !unsent && line.paidQty > 0 && paidText(line, payments),
   ];
   const savings = rows
     .filter(({ saving }) => saving > 0)

@@ -64,7 +64,7 @@ export function flagFor(bill: Bill, tickets: readonly Ticket[], currency: string
   }
   const [held] = heldCourses(bill);
   if (held) return { label: `${COURSE_NAMES[held]} on hold`, tone: "neutral" };
-  if (balance === 0 && paid > 0) return { label: "Paid", tone: "good" };
+  if (balance === 0 && paid > depositOn(bill)) return { label: "Paid", tone: "good" };
   const settled = parts.filter((part) => part.settled).length;
   if (settled > 0 && bill.splitMode) {
     const payers = parts.filter((part) => part.amount > 0).length;
@@ -78,5 +78,7 @@ export function flagFor(bill: Bill, tickets: readonly Ticket[], currency: string
     return { label, tone: isOver ? "warning" : "neutral" };
   }
   if (balance < 0) return { label: "Deposit left", tone: "accent" };
+  if (paid > 0 && paid === depositOn(bill))
+    return { label: `${money(paid)} deposit`, tone: "accent" };
   return paid > 0 ? { label: `${money(paid)} paid`, tone: "accent" } : null;
 }

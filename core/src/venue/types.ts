@@ -25,6 +25,8 @@ export interface Venue extends Stored {
   trial: boolean;
   /** When its trial ended. */
   liveAt?: Instant;
+  /** When its latest Z-report closed. */
+  closedAt?: Instant;
   address: string;
   vatNumber: string;
   /** The optional service charge that a table's tab starts with; 0 is off. */

@@ -13,6 +13,7 @@ import {
 import { lineView } from "../../src/drafts/lineView";
 import { lastDrinks, latestRounds, roundsOf, roundStatus } from "../../src/drafts/rounds";
 import { handyTabs } from "../../src/tabs/openTabs";
+import { flagFor } from "../../src/tabs/standing";
 import { AFTER_IT, HALF, HAPPY_HOUR, testMenu } from "../support/menu";
 import { line, refusalOf, testTill } from "../support/till";
 
@@ -116,6 +117,18 @@ describe("unsent lines", () => {
       note: "Allergy: nuts",
       savings: "happy_hour −£3.00",
     });
+  });
+
+  it("says that a line is paid only when more than a deposit has paid for it", () => {
+    const tab = testTill().open();
+    tab.order([line("pie", 1000)]);
+    tab.card(1000, { deposit: true });
+    expect(flagFor(tab.bill(), [], "GBP")?.label).toBe("£10 deposit");
+    tab.order([line("pint", 500)]);
+    tab.cash(500);
+    const details = tab.figures().lines.map((each) => lineView(each, "GBP", tab.bill()).details);
+    expect(details).toEqual(["Covered by the deposit", "Paid"]);
+    expect(flagFor(tab.bill(), [], "GBP")?.label).toBe("Paid");
   });
 });
 

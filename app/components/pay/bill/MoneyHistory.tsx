@@ -1,4 +1,4 @@
-import { canUndo, changeFor, isReversed } from "@tillhouse/core/bills/payments";
+import { changeFor, isReversed } from "@tillhouse/core/bills/payments";
 import type { Approved, Bill, Payment, Refund, Stamp } from "@tillhouse/core/bills/types";
 import type { Pence } from "@tillhouse/core/money/rounding";
 import { nameOfLine } from "@tillhouse/core/receipts/items";
@@ -20,6 +20,7 @@ import { correctMethod, otherMethod } from "../corrections/correctMethod";
 import { partLabel, paymentName } from "../paymentWords";
 import { showReceipt } from "../receipt/showReceipt";
 import { undoPayment } from "../undoPayment";
+import { useCanUndo } from "../useCanUndo";
 import { useStyles } from "./MoneyHistory.styles";
 
 interface EntryProps {
@@ -80,6 +81,7 @@ function PaymentEntry({ bill, payment }: { bill: Bill; payment: Payment }): Reac
   const styles = useStyles();
   const money = useMoney();
   const online = useOnline();
+  const canUndo = useCanUndo();
   const struck = payment.status === "failed" || isReversed(bill, payment);
   const part = partPaidBy(bill, payment.id);
   const change = changeFor(payment);
