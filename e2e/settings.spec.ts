@@ -95,7 +95,11 @@ test("the venue's details and hours are saved, and the change is in the audit lo
   await screenshots(page, "audit");
 });
 
-test("tables are added, and arranged by dragging", async ({ page, venue, api }) => {
+test("tables are added, arranged by dragging, retired and restored", async ({
+  page,
+  venue,
+  api,
+}) => {
   const { id } = await api.post("/tables", { label: "7", seats: 2, x: 25, y: 25 });
   await signIn(page, venue.owner, "/manage/tables");
   await button(page, "Table 7, 2 seats").hover();
@@ -113,6 +117,13 @@ test("tables are added, and arranged by dragging", async ({ page, venue, api }) 
   await expect(page.getByRole("region", { name: "Table 8" })).toBeVisible();
   await expectAccessible(page);
   await screenshots(page, "tables");
+
+  await button(page, "Retire").click();
+  await page.reload();
+  await button(page, "Table 8 · retired").click();
+  await screenshots(page, "tables-retired");
+  await button(page, "Restore").click();
+  await expect(button(page, "Table 8, 6 seats")).toBeVisible();
 });
 
 test("an owner who came in by PIN gives their password to sign another device out", async ({

@@ -11,6 +11,7 @@ import { api } from "@/api/client";
 import { saveTo, useResource, written } from "@/api/resources";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
+import { ChipRow } from "@/components/common/ChipRow";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Column } from "@/components/common/Flex";
 import { showFailure } from "@/components/common/toast";
@@ -87,6 +88,7 @@ function TableLayout(): ReactElement {
   const tables = Object.values(stored)
     .filter(({ active }) => active)
     .map((table) => ({ ...table, ...dropped[table.id] }));
+  const retired = Object.values(stored).filter(({ active }) => !active);
 
   const move = async (id: string, to: Spot): Promise<void> => {
     setDropped((spots) => ({ ...spots, [id]: to }));
@@ -142,6 +144,17 @@ function TableLayout(): ReactElement {
             Drag a table to move it. Tap it to change its name or seats.
             {deliveryKm && ` The circle is the ${deliveryKm} km delivery radius, not to scale.`}
           </AppText>
+          {retired.length > 0 && (
+            <ChipRow
+              label="Retired tables"
+              options={retired.map(({ id, label }) => ({
+                value: id,
+                label: `${tableName(label)} · retired`,
+              }))}
+              value={openId ?? ""}
+              onChange={(id) => open(stored[id] ?? null)}
+            />
+          )}
         </Column>
       </BesideList>
     </SectionPage>
