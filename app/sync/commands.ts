@@ -1,9 +1,10 @@
 import type { BillKind } from "@tillhouse/core/bills/types";
 import type { Action, BillOpening, Effects } from "@tillhouse/core/commands/types";
+import { makeId } from "@tillhouse/core/ids";
 import { randomBytes } from "../platform/ids";
 import { device } from "./device";
 import type { DispatchOptions, WaitOptions } from "./engine/dispatcher";
-import { openingFor, randomUuid } from "./engine/ids";
+import { openingFor } from "./engine/ids";
 
 /** How long cash on a tab waits to hear that nobody else has just been paid for it. */
 export const CASH_WAIT_MS = 2_000;
@@ -19,7 +20,7 @@ export const dispatchAndWait = async (action: Action, options?: WaitOptions): Pr
 /** What an action would do, as if approved, with nothing queued. Throws the rules' `Refusal`. */
 export const preview = (action: Action): Effects => device.venue.dispatcher.preview(action);
 
-export const newId = (): string => randomUuid(randomBytes);
+export const newId = (): string => makeId(randomBytes, Date.now());
 
 /** Its receipt number is given when it is dispatched, so read that from the bill. */
 export const newOpening = (

@@ -1,4 +1,4 @@
-import { randomHex } from "./ids";
+import { randomHex } from "@tillhouse/core/ids";
 import type { Ports } from "./ports";
 
 /** The secret by which a server knows this device again after a sign-out. Each gets its own. */

@@ -2,11 +2,11 @@ import { sealPin } from "@tillhouse/core/access/sealedPin";
 import { applyCommand } from "@tillhouse/core/commands/apply";
 import { needsServer, tendersOf } from "@tillhouse/core/commands/approval";
 import type { Action, Command, Effects } from "@tillhouse/core/commands/types";
+import { makeId } from "@tillhouse/core/ids";
 import { LIMITS } from "@tillhouse/core/limits";
 import type { SentCommand, SessionView } from "@tillhouse/core/sync/protocol";
 import { toInstant } from "@tillhouse/core/time/venueTime";
 import type { ServerClock } from "./clock";
-import { randomUuid } from "./ids";
 import type { Link } from "./link";
 import type { Entry } from "./outbox";
 import type { Ports } from "./ports";
@@ -103,7 +103,7 @@ export class Dispatcher {
 
   private approved(action: Action, approval: Approval | undefined): SentCommand {
     const { randomBytes } = this.parts.ports;
-    const command = this.commandFor(action, randomUuid(randomBytes));
+    const command = this.commandFor(action, makeId(randomBytes, Date.now()));
     if (!approval) return command;
     const { staffId, pin } = approval;
     const sealedPin = sealPin(pin, command.id, this.parts.actor().session.sealKey, randomBytes);

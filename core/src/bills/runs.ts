@@ -15,7 +15,7 @@ function toRuns<U extends object>(
   units.forEach((unit, index) => {
     const [previous, last] = [units[index - 1], runs.at(-1)];
     if (previous && last && alike(previous, unit)) last.qty += 1;
-    else runs.push({ ...unit, qty: 1 });
+    else runs.push(Object.assign({}, unit, { qty: 1 }));
   });
   return runs;
 }
@@ -38,10 +38,10 @@ export function withPrices<L extends RungLine & { prices?: PriceRun[] }>(
   return lines.map((line, index) => {
     const earlier = perUnit(line.prices ?? []);
     const units = (deals[index] ?? []).map((deal, unit) => ({
-      ...deal,
       carried: earlier[unit]?.carried ?? 0,
+      ...deal,
     }));
-    return { ...line, prices: toPriceRuns(units) };
+    return Object.assign({}, line, { prices: toPriceRuns(units) });
   });
 }
 

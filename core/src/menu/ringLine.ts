@@ -58,7 +58,7 @@ function chosenOptions(
     return inGroup.map(({ name }) => {
       const option = group.options.find((each) => each.name === name);
       if (!option) throw invalid("modifiers", `${group.name} has no option "${name}".`);
-      return { ...option, groupId: group.id };
+      return { groupId: group.id, ...option };
     });
   });
 }

@@ -86,12 +86,12 @@ const TOO_LOW: Record<Role, () => Error> = {
   kitchen: () => forbidden("That is not allowed."),
 };
 
-/** Secrets are left out, since the fingerprint is stored and quick to test guesses against. */
+/** A fingerprint is stored, and is quick to test guesses against. */
+const WITHOUT_SECRETS = { approval: null, password: null };
+
 function fingerprintOf({ method, url, body }: FastifyRequest): string {
   if (Buffer.isBuffer(body)) return digest(method + url + body.toString("latin1"));
-  return digest(
-    JSON.stringify([method, url, { ...(body as object), approval: null, password: null }]),
-  );
+  return digest(JSON.stringify([method, url, Object.assign({}, body, WITHOUT_SECRETS)]));
 }
 
 function writerFor(context: Context, request: FastifyRequest): Call["write"] {
@@ -153,11 +153,11 @@ export class Api {
           const call = publicCall<Path, Body, Query>(request, reply);
           const approval = (request.body as { approval?: Approval } | undefined)?.approval;
           return handler({
-            ...call,
             session,
             records: context.readVenue(session.venueId),
             approvedBy: approval ? await checkApproval(context, session, approval) : null,
             write: writerFor(context, request),
+            ...call,
           });
         },
       },

@@ -1,9 +1,9 @@
 import compress from "@fastify/compress";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import { LIMITS } from "@tillhouse/core/limits";
 import { notFound } from "@tillhouse/core/refusal";
 import Fastify, { type FastifyInstance } from "fastify";
+import helmet from "helmet";
 import type { z } from "zod";
 import type { Config } from "../config";
 import { parseInput } from "../services/validation";
@@ -22,6 +22,16 @@ const CONTENT_POLICY = {
   formAction: ["'self'"],
   frameAncestors: ["'none'"],
 };
+
+/** Made once. Fastify's plug-in for Helmet works the headers out afresh for every request. */
+const setSafeHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+  xFrameOptions: { action: "deny" },
+  strictTransportSecurity: { includeSubDomains: false },
+  // Browsers log an error for these two on plain HTTP, which a first trial on a LAN uses.
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+});
 
 /** Clients often label an empty body as JSON, which Fastify would refuse. */
 function acceptJson(http: FastifyInstance): void {
@@ -56,17 +66,9 @@ export async function createHttp(config: Config): Promise<FastifyInstance> {
   http.setNotFoundHandler(() => {
     throw notFound("address");
   });
-  await http.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
-    xFrameOptions: { action: "deny" },
-    strictTransportSecurity: { includeSubDomains: false },
-    // Browsers log an error for these two on plain HTTP, which a first trial on a LAN uses.
-    crossOriginOpenerPolicy: false,
-    originAgentCluster: false,
-  });
   http.addHook("onRequest", (request, reply, done) => {
     if (request.url.startsWith("/api/")) void reply.header("cache-control", "no-store");
-    done();
+    setSafeHeaders(request.raw, reply.raw, () => done());
   });
   await http.register(rateLimit, { global: false });
   await http.register(compress, {

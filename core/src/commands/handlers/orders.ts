@@ -53,7 +53,6 @@ export const addOrder: Handler<"addOrder"> = (bill, { order }, bench) => {
   // A comp is for what the manager saw. It must not leave a tab that anyone can pour on for free.
   const isComped = !!bill.discount && "percent" in bill.discount && bill.discount.percent === 100;
   const lines = withPrices(order.lines).map((line): BillLine => ({
-    ...line,
     orderId: order.id,
     ticketLineId: line.id,
     shares: [{ qty: line.qty, parts: startingParts(bill, line.guest) }],
@@ -61,6 +60,7 @@ export const addOrder: Handler<"addOrder"> = (bill, { order }, bench) => {
     outsideDiscount: isComped,
     paidQty: 0,
     paidAfter: 0,
+    ...line,
   }));
   return { ...bill, orders: [...bill.orders, added], lines: [...bill.lines, ...lines] };
 };

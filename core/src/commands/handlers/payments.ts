@@ -76,7 +76,6 @@ export function takeTender(bill: Bill, tender: Tender, bench: Workbench): Bill {
 
   const { id, method, route, amount, tip = 0, splitPart = null } = tender;
   const payment: Payment = {
-    ...bench.stamp,
     id,
     method,
     route,
@@ -91,6 +90,7 @@ export function takeTender(bill: Bill, tender: Tender, bench: Workbench): Bill {
     deviceId: bench.command.deviceId,
     deposit: tender.deposit ?? false,
     closesTab: tender.closesTab ?? false,
+    ...bench.stamp,
   };
   const paid: Bill = {
     ...bill,

@@ -1,10 +1,10 @@
-import { randomUUID } from "node:crypto";
 import { type Instant, toInstant } from "@tillhouse/core/time/venueTime";
 import type { Stored } from "@tillhouse/core/venue/types";
 import { CompiledQuery } from "kysely";
 import { isOutage } from "../database/errors";
 import { prepared } from "../database/prepared";
 import type { AuditRow, Db, Tables } from "../database/tables";
+import { newId } from "../ids";
 import { type Identified, type Kind, searchable, storable } from "./kind";
 import { VenueReader } from "./VenueReader";
 
@@ -143,7 +143,7 @@ export class VenueTx extends VenueReader {
   }
 
   /** The fields that every new record starts with. */
-  stamp(id: string = randomUUID()): Stored {
+  stamp(id: string = newId()): Stored {
     return { id, venueId: this.venueId, createdAt: this.now };
   }
 
@@ -154,19 +154,19 @@ export class VenueTx extends VenueReader {
     if (kind.keysOf) {
       const before = keysOf(kind, await this.get(kind, record.id));
       for (const key of keysOf(kind, record)) {
-        if (!before.delete(key)) await insertKey(this.db, { ...address, key });
+        if (!before.delete(key)) await insertKey(this.db, { key, ...address });
       }
-      for (const key of before) await deleteKey(this.db, { ...address, key });
+      for (const key of before) await deleteKey(this.db, { key, ...address });
     }
     const shelving = kind.shelvingOf?.(record);
     const data = JSON.stringify(record);
     await upsertRecord(this.db, {
-      ...address,
       change: turn.change,
       shelf: shelving?.shelf ?? null,
       at: shelving?.at ?? kind.dateOf?.(record) ?? (record as Partial<Stored>).createdAt ?? "",
       search: searchable(kind.searchOf?.(record).join(" ") ?? "").slice(0, SEARCH_LENGTH),
       data,
+      ...address,
     });
     if (kind.cached) turn.cache = null;
     if (shelving) turn.changed.push({ kind: kind.name, id: record.id, data });
@@ -225,7 +225,7 @@ export class VenueTx extends VenueReader {
   async schedule<P>(
     job: { kind: string; example?: P },
     payload: NoInfer<P>,
-    { at = Date.parse(this.now), key = randomUUID() }: { at?: number; key?: string } = {},
+    { at = Date.parse(this.now), key = newId() }: { at?: number; key?: string } = {},
   ): Promise<void> {
     const fresh = { payload: JSON.stringify(payload ?? null), dueAt: at, failures: 0, claim: null };
     await this.db

@@ -72,7 +72,7 @@ export class Writer {
     }
     const { queue } = lane;
     return new Promise<R>((resolve, reject) =>
-      queue.push({ ...options, venueId, work, resolve, reject }),
+      queue.push({ venueId, work, resolve, reject, ...options }),
     );
   }
 

@@ -45,7 +45,7 @@ function ringAgain(menu: Menu, line: RungLine, order: NewOrder, at: Instant): Ru
   try {
     return ringLine(
       menu,
-      { ...line, productId: line.productId ?? "", takeaway: order.takeaway },
+      { takeaway: order.takeaway, ...line, productId: line.productId ?? "" },
       rungAt,
     );
   } catch (error) {

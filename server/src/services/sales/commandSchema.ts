@@ -189,17 +189,19 @@ export const EVERY_ACTION_HAS_A_SCHEMA: Exclude<Action["type"], "recordHold"> ex
   ? true
   : never = true;
 
-export const commandSchema: z.ZodType<SentCommand> = z.object({
-  id,
-  venueId: id,
-  trial: z.boolean(),
-  at: instant,
-  staffId: id.nullable(),
-  deviceId: id.nullable(),
-  approvedBy: z.null().catch(null),
-  offline: z.boolean(),
-  committed: z.boolean(),
-  resent: z.literal(true).optional(),
-  approval: z.object({ staffId: id, sealedPin: z.string().max(200) }).optional(),
-  action,
-});
+export const commandSchema: z.ZodType<SentCommand> = z.compile(
+  z.object({
+    id,
+    venueId: id,
+    trial: z.boolean(),
+    at: instant,
+    staffId: id.nullable(),
+    deviceId: id.nullable(),
+    approvedBy: z.null().catch(null),
+    offline: z.boolean(),
+    committed: z.boolean(),
+    resent: z.literal(true).optional(),
+    approval: z.object({ staffId: id, sealedPin: z.string().max(200) }).optional(),
+    action,
+  }),
+);

@@ -74,10 +74,8 @@ async function admit(
   } catch (error) {
     return turnAway(raw, session.venueId, asRefusal(error));
   }
-  const { approval, ...command } = {
-    ...sent,
-    resent: sent.resent && sent.at <= context.identity.epochBegan,
-  };
+  const { approval, resent, ...rest } = sent;
+  const command = { resent: resent && sent.at <= context.identity.epochBegan, ...rest };
   if (command.venueId !== session.venueId) return turnAway(raw, session.venueId, notFound("venue"));
   if (!approval) return { command };
   const earlier = await selectOutcomes(context.db, command);
@@ -201,7 +199,7 @@ async function applyOnce(
     }
     return result;
   }
-  await insertOutcome(db, { ...row, outcome: "applied", refusal: null });
+  await insertOutcome(db, { outcome: "applied", refusal: null, ...row });
   return { id, ok: true };
 }
 

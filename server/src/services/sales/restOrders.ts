@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { z } from "zod";
 import { type Bill, CHANNELS, type RungLine } from "@tillhouse/core/bills/types";
 import type { Tender } from "@tillhouse/core/commands/types";
@@ -6,6 +5,7 @@ import { LIMITS } from "@tillhouse/core/limits";
 import { type Menu, ringLine } from "@tillhouse/core/menu/ringLine";
 import { invalid, Refusal } from "@tillhouse/core/refusal";
 import type { Instant } from "@tillhouse/core/time/venueTime";
+import { newId } from "../../infrastructure/ids";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { routeCard } from "../cards/overRest";
 import { loadMenu, withRetired } from "../catalogue/loadMenu";
@@ -48,10 +48,10 @@ export const orderSchema = replayed.extend({
 type OrderInput = z.output<typeof orderSchema>;
 
 function ringLines(menu: Menu, { lines, offline, takeaway }: OrderInput, at: Instant): RungLine[] {
-  return lines.map(({ id = randomUUID(), ...asked }, index) => {
+  return lines.map(({ id = newId(), ...asked }, index) => {
     let line: RungLine;
     try {
-      line = ringLine(offline ? withRetired(menu) : menu, { ...asked, id, takeaway }, at);
+      line = ringLine(offline ? withRetired(menu) : menu, { id, takeaway, ...asked }, at);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       throw invalid(`lines.${index}.${Object.keys(error.fields ?? {})[0]}`, error.message);
@@ -78,14 +78,14 @@ async function tabFor(
 
 /** Gives the order's id. With no tab it is a counter sale, whose bill shares that id. */
 export async function placeOrder(tx: VenueTx, seller: Seller<OrderInput>): Promise<string> {
-  const { id = randomUUID(), channel, tableId, customerId, payments = [] } = seller.body;
+  const { id = newId(), channel, tableId, customerId, payments = [] } = seller.body;
   const { takeaway = channel === "collect" || channel === "delivery" } = seller.body;
   const tab = await tabFor(tx, seller.body);
   const menu = await loadMenu(
     tx,
     seller.body.lines.map(({ productId }) => productId),
   );
-  const lines = ringLines(menu, { ...seller.body, takeaway }, await dateOf(tx, seller));
+  const lines = ringLines(menu, { takeaway, ...seller.body }, await dateOf(tx, seller));
   const tenders: Tender[] = [];
   for (const payment of payments)
     tenders.push(await routeCard(tx, tenderFor(payment), seller.body.offline));

@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
 import { z } from "zod";
 import { PAYMENT_METHODS } from "@tillhouse/core/bills/types";
 import type { Tender } from "@tillhouse/core/commands/types";
 import { invalid } from "@tillhouse/core/refusal";
+import { newId } from "../../infrastructure/ids";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { routeCard } from "../cards/overRest";
 import * as field from "../fields";
@@ -23,7 +23,7 @@ export const tenderSchema = z.object({
 
 /** A card starts as one put through a standalone machine, until `routeCard` finds a linked terminal. */
 export function tenderFor({
-  id = randomUUID(),
+  id = newId(),
   method,
   amount,
   providerRef,

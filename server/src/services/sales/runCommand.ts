@@ -1,10 +1,10 @@
-import { randomUUID } from "node:crypto";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { applyCommand } from "@tillhouse/core/commands/apply";
 import { needsOf, productIdsNeeded, ticketIdsNeeded } from "@tillhouse/core/commands/needs";
 import type { Action, BillAction, Books, Command } from "@tillhouse/core/commands/types";
 import type { Ticket } from "@tillhouse/core/kitchen/types";
 import type { BillChange } from "@tillhouse/core/reports/ledger";
+import { newId } from "../../infrastructure/ids";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { BILLS, PRODUCTS, TICKETS, venueOf } from "../kinds";
 import { needBill, openTabsAt } from "./findBills";
@@ -77,7 +77,7 @@ export async function commandFor<A extends Action>(
   envelope: Partial<Omit<Command, "action">> = {},
 ): Promise<Command<A>> {
   return {
-    id: randomUUID(),
+    id: newId(),
     venueId: tx.venueId,
     trial: (await venueOf(tx)).trial,
     at: tx.now,

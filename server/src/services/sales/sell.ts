@@ -1,11 +1,10 @@
-import { randomUUID } from "node:crypto";
 import { may } from "@tillhouse/core/access/roles";
 import type { Bill } from "@tillhouse/core/bills/types";
 import type { BillAction, BillOpening, Command } from "@tillhouse/core/commands/types";
 import { forbidden, Refusal } from "@tillhouse/core/refusal";
 import type { Instant } from "@tillhouse/core/time/venueTime";
 import { z } from "zod";
-import { randomToken } from "../../infrastructure/secrets";
+import { newId, newReceiptCode } from "../../infrastructure/ids";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Session } from "../access/sessions";
 import * as field from "../fields";
@@ -74,9 +73,9 @@ export const serverOpening = async (
   tx: VenueTx,
   details: Omit<BillOpening, "number" | "receiptCode">,
 ): Promise<BillOpening> => ({
-  ...details,
   number: String(await tx.nextNumber("receipt")),
-  receiptCode: randomToken(18),
+  receiptCode: newReceiptCode(),
+  ...details,
 });
 
 export async function unusedBillId(tx: VenueTx, id: string): Promise<string> {
@@ -97,7 +96,7 @@ export async function openTab(
   tx: VenueTx,
   seller: Seller<z.output<typeof tabSchema>>,
 ): Promise<Bill> {
-  const { id = randomUUID(), name, tableId, guests, customerId, servicePercent } = seller.body;
+  const { id = newId(), name, tableId, guests, customerId, servicePercent } = seller.body;
   const opening = await serverOpening(tx, {
     kind: "tab",
     name,

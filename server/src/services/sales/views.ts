@@ -37,13 +37,13 @@ export function viewPayment(payment: Payment, bill: Bill): PaymentReply {
   const refunded = stands ? payment.amount - refundableOf(bill, payment) : 0;
   const inFull = reversed || (refunded > 0 && refunded === payment.amount);
   return {
+    createdAt,
     ...fields,
     ...placeOf(bill),
     status: inFull ? "refunded" : payment.status,
     change: changeFor(payment),
     refunded,
     reversed,
-    createdAt,
   };
 }
 
@@ -58,7 +58,8 @@ function viewLine(
   ticket: Ticket | undefined,
 ): LineReply {
   return {
-    ...pick(line, "id", "orderId", "productId", "name", "qty", "unitPrice", "modifiers"),
+    id: line.id,
+    ...pick(line, "orderId", "productId", "name", "qty", "unitPrice", "modifiers"),
     ...pick(line, "note", "vatRate", "course"),
     kitchenStatus: ticket?.lines.find((each) => each.id === line.ticketLineId)?.status ?? "new",
     promoId: rows.find(({ promoId }) => promoId)?.promoId ?? null,
@@ -99,8 +100,8 @@ export async function viewOrders(
       sumBy(lines, (line) => line.total),
     ];
     return {
-      ...order,
       venueId: bill.venueId,
+      ...order,
       billId: bill.id,
       tabId: bill.kind === "tab" ? bill.id : null,
       tableId: bill.tableId,
