@@ -44,7 +44,7 @@ export function AttentionScreen(): ReactElement {
         <EmptyState
           icon="cloud-done-outline"
           title="Nothing needs attention"
-          message="If two devices clash during an outage, it is listed here with a way to put it right."
+          message="Clashes after an outage, unanswered cards and unprinted receipts are listed here."
         />
       )}
     </Page>

@@ -4,6 +4,7 @@ import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { ChipRow } from "@/components/common/ChipRow";
 import { Row } from "@/components/common/Flex";
+import { Notice } from "@/components/common/Notice";
 import { PinPad } from "@/components/common/PinPad";
 import { Sheet } from "@/components/common/Sheet";
 import { TextField } from "@/components/common/TextField";
@@ -13,6 +14,8 @@ import { styles } from "./ApprovalSheet.styles";
 export interface ApprovalRequest {
   title: string;
   detail?: string;
+  /** A consequence that the manager must not miss. */
+  warning?: string;
   /** Offered as one tap each. With none, no reason is asked for and the title serves. */
   reasons: readonly string[];
 }
@@ -28,6 +31,7 @@ const OTHER = "Other…";
 export function ApprovalSheet({
   title,
   detail,
+  warning,
   reasons,
   onDone,
 }: ApprovalRequest & { onDone: (approved: Approved | null) => void }): ReactElement {
@@ -51,6 +55,7 @@ export function ApprovalSheet({
 
   return (
     <Sheet title={title} subtitle={detail} onClose={() => onDone(null)}>
+      {warning !== undefined && <Notice tone="warning" message={warning} />}
       {reasons.length > 0 && (
         <>
           <AppText variant="caption">Reason</AppText>

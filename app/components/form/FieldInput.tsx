@@ -56,6 +56,7 @@ export function FieldInput<Values>({
       return (
         <Figure
           {...labels}
+          {...field.input}
           suffix={field.suffix}
           signed={field.signed}
           value={held<number | null>() ?? null}

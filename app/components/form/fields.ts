@@ -38,6 +38,7 @@ export type InputField<Values> =
       kind: "money" | "number";
       suffix?: string;
       signed?: boolean;
+      input?: Pick<TextInputs, "autoFocus">;
     })
   | (Named<NamesOf<Values, boolean>> & { kind: "switch" })
   /** `null` while empty. */

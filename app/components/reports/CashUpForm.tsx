@@ -44,7 +44,14 @@ export function CashUpForm({
       subtitle={drawer?.name}
       initial={{ amount: null, reason: "" }}
       fields={[
-        { kind: "money", name: "amount", label: amount, hint, required: true },
+        {
+          kind: "money",
+          name: "amount",
+          label: amount,
+          hint,
+          required: true,
+          input: { autoFocus: true },
+        },
         (step === "paidIn" || step === "paidOut") && {
           kind: "text",
           name: "reason",

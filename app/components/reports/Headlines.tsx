@@ -11,16 +11,25 @@ import { styles } from "./cards.styles";
 
 export function Headlines({ sales }: { sales: SalesFigures }): ReactElement {
   const money = useMoney();
-  const { uncostedNet, heldChange } = sales;
-  const held = heldChange > 0 ? ` and ${money(heldChange)} on bills still open` : "";
+  const { uncostedNet, heldChange, tips } = sales;
+  const extras = [
+    tips > 0 && `${money(tips)} in tips`,
+    heldChange > 0 && `${money(heldChange)} in deposits or on open tabs`,
+  ].filter(Boolean);
   const headlines = [
-    ["Gross sales", money(sales.grossSales), countOf(sales.billCount, "bill")],
-    ["Net sales", money(sales.net), `${money(sales.vat)} VAT`],
-    ["Takings", money(takingsOf(sales)), `With ${money(sales.tips)} in tips${held}`],
+    ["Gross sales", money(sales.grossSales), `${countOf(sales.billCount, "bill")}, with VAT`],
+    ["Net sales", money(sales.net), `Without ${money(sales.vat)} VAT`],
+    [
+      "Takings",
+      money(takingsOf(sales)),
+      extras.length > 0 ? `Includes ${extras.join(" and ")}` : "Money in, less refunds",
+    ],
     [
       "Gross profit",
       formatGrossProfit(sales.grossProfitPercent),
-      uncostedNet === 0 ? "Of net sales" : `${money(uncostedNet)} of net has no cost entered`,
+      uncostedNet === 0
+        ? "Of net sales"
+        : `Leaves out ${money(uncostedNet)} of sales with no cost entered`,
     ],
   ];
   return (

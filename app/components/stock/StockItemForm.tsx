@@ -40,7 +40,7 @@ export function StockItemForm({ item, onClose }: StockItemFormProps): ReactEleme
         unitCost: item ? roundQuantity(item.unitCost / 100) : null,
       }}
       fields={[
-        { kind: "text", name: "name", label: "Name", required: true },
+        { kind: "text", name: "name", label: "Name", required: true, input: { autoFocus: !item } },
         {
           kind: "text",
           name: "unit",

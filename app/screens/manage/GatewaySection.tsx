@@ -23,7 +23,7 @@ const STANDING: Record<GatewayKind, { tone: StatusTone; message: string }> = {
   simulator: {
     tone: "neutral",
     message:
-      "In trial, guests pay on a test page and no card is charged. Link a gateway to go on taking online payments once you are live.",
+      "In trial, guests pay on a test page and no card is charged. Once you link a gateway, real cards are charged, even in trial.",
   },
   none: {
     tone: "warning",

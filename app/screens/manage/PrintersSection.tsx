@@ -30,7 +30,13 @@ function PrinterForm({ printer }: { printer: Listed | null }): ReactElement {
         deviceIds: printer?.deviceIds ?? [],
       }}
       fields={[
-        { kind: "text", name: "name", label: "Name", required: true },
+        {
+          kind: "text",
+          name: "name",
+          label: "Name",
+          required: true,
+          input: { autoFocus: !printer },
+        },
         {
           kind: "text",
           name: "host",

@@ -36,7 +36,8 @@ function Stock(): ReactElement {
       empty={{
         icon: "cube-outline",
         title: FILTERS.find(({ value }) => value === filter)?.empty ?? "",
-        message: "Link an item to a product, and each one paid for counts it down.",
+        message:
+          "Add an item, such as a keg, and link it in a product’s form. Each sale then counts it down.",
       }}
       row={({ name, qty, unit, reorderLevel, negative, low: isLow }) => ({
         title: name,

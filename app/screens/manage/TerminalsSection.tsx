@@ -33,7 +33,13 @@ function TerminalForm({ terminal }: { terminal: Listed | null }): ReactElement {
         deviceIds: terminal?.deviceIds ?? [],
       }}
       fields={[
-        { kind: "text", name: "name", label: "Name", required: true },
+        {
+          kind: "text",
+          name: "name",
+          label: "Name",
+          required: true,
+          input: { autoFocus: !terminal },
+        },
         {
           kind: "text",
           name: "url",
@@ -74,7 +80,7 @@ function TerminalList(): ReactElement {
   const devices = useDeviceChoices();
   return (
     <RecordList<Listed>
-      title="Terminals"
+      title="Card terminals"
       source="/terminals?retired=true"
       addLabel="New terminal"
       empty={{

@@ -23,7 +23,7 @@ import { styles } from "./ReceiptSheet.styles";
 
 function scanningAdvice(address: string, online: boolean): string {
   if (isLocalOnly(address)) {
-    return "This code opens only on this computer until the venue's web address is set, under Manage.";
+    return "This code opens only on this computer until the venue's web address is set, under Manage, in Venue.";
   }
   return online
     ? "The guest scans this with their phone's camera."

@@ -20,7 +20,7 @@ export interface SimulatorOptions {
 }
 
 export interface TerminalSimulator {
-  /** The address to give a linked terminal in Settings. */
+  /** The address to give a linked terminal. */
   url: string;
   /** All that it has approved, oldest first. */
   transactions: readonly SimulatedTransaction[];

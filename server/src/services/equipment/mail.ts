@@ -28,7 +28,10 @@ export const mailAccountOf = async (records: VenueReader): Promise<MailAccount |
 export async function needMailAccount(records: VenueReader): Promise<MailAccount> {
   const account = await mailAccountOf(records);
   if (account) return account;
-  throw clash("mail_not_set_up", "Email is not set up. An owner can add it in Settings.");
+  throw clash(
+    "mail_not_set_up",
+    "Email is not set up. An owner can add it under Manage, in Email.",
+  );
 }
 
 export function viewMail(account: MailAccount | null): { mail: MailSettings | null } {

@@ -38,7 +38,10 @@ async function kickDrawer(tx: VenueTx, deviceId: string | null, at: string): Pro
 
 export async function openDrawerForNoSale(tx: VenueTx, reason: string): Promise<void> {
   if (!(await kickDrawer(tx, tx.actor.deviceId, tx.now))) {
-    throw clash("no_drawer", "This device has no cash drawer. An owner can add one in Settings.");
+    throw clash(
+      "no_drawer",
+      "This device has no cash drawer. An owner can add one under Manage, in Printers.",
+    );
   }
   await tx.audit({ action: "drawer.opened", summary: "Opened the drawer with no sale", reason });
   await recordNoSale(tx, reason);

@@ -35,7 +35,10 @@ export async function queuePrint(tx: VenueTx, choice: ReceiptChoice, copy: boole
   const { receipt, ...outgoing } = await outgoingReceipt(tx, choice);
   const printer = await printerOfDevice(tx, tx.actor.deviceId);
   if (!printer) {
-    throw clash("no_printer", "This device has no printer. An owner can add one in Settings.");
+    throw clash(
+      "no_printer",
+      "This device has no printer. An owner can add one under Manage, in Printers.",
+    );
   }
   const edition = [outgoing.billId, choice.part, receipt.title, receipt.total].join(":");
   const isCopy = (await tx.nextNumber(`print:${edition}`)) > 1 || copy;

@@ -27,7 +27,7 @@ export async function closeAttention(
   if (item.decision) return item;
   await tx.audit({
     action: `attention.${choice}`,
-    summary: item.message,
+    summary: `${choice === "dismissed" ? "Dismissed" : "Put right"}: ${item.message}`,
     subjectId: item.billId ?? item.id,
     reason: note,
     approvedBy,
