@@ -1,7 +1,7 @@
 import type { AccountingSettings } from "@tillhouse/core/accounting/types";
 import { markup } from "@tillhouse/core/receipts/html";
 import { sheetPage } from "@tillhouse/core/receipts/receiptHtml";
-import { z } from "zod";
+import * as z from "zod";
 import { whenCallFails } from "../infrastructure/outbound/guard";
 import type { VenueTx } from "../infrastructure/store/VenueTx";
 import {

@@ -1,6 +1,6 @@
 import { openPin } from "@tillhouse/core/access/sealedPin";
 import { invalid } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import { noteContact } from "../services/access/contact";
 import {
   listDevices,

@@ -1,5 +1,5 @@
 import { clash, invalid } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import type { VenueReader } from "../infrastructure/store/VenueReader";
 import { needApprover } from "../services/access/approver";
 import { holdCard } from "../services/bookings/deposits";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { resendJournal } from "../services/accounting/sendJournals";
 import { listZReports, Z_REPORTS } from "../services/closeOfDay/books";
 import {

@@ -1,6 +1,6 @@
 import { LIMITS } from "@tillhouse/core/limits";
 import { notFound } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import { forgetBookingsOf } from "../services/bookings/forget";
 import * as field from "../services/fields";
 import { forgetContactsOf } from "../services/guest/contacts";

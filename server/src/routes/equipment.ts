@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { testMail, testPrinter, testTerminal } from "../services/equipment/checks";
 import { mailAccountOf, mailInput, saveMailAccount, viewMail } from "../services/equipment/mail";
 import { printers } from "../services/equipment/printers";

@@ -5,7 +5,7 @@ import {
   type ImportField,
 } from "@tillhouse/core/menu/importReport";
 import { invalid } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import { changePrices, reorder } from "../services/catalogue/bulkEdits";
 import * as field from "../services/fields";
 import { CATEGORIES, PRODUCTS } from "../services/kinds";

@@ -1,5 +1,5 @@
 import { ATTENTION_DECISIONS } from "@tillhouse/core/sync/attention";
-import { z } from "zod";
+import * as z from "zod";
 import { LIVE } from "../infrastructure/store/kind";
 import { approverOf } from "../services/access/approver";
 import { auditQuery, readAuditLog } from "../services/auditLog";

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { z } from "zod";
+import * as z from "zod";
 import type { VenueReader } from "../infrastructure/store/VenueReader";
 import { onceAnswered } from "../services/cards/overRest";
 import * as field from "../services/fields";

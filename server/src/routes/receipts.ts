@@ -1,5 +1,5 @@
 import type { FastifyReply } from "fastify";
-import { z } from "zod";
+import * as z from "zod";
 import type { VenueTx } from "../infrastructure/store/VenueTx";
 import * as field from "../services/fields";
 import { openDrawerForNoSale } from "../services/receipts/drawer";

@@ -2,7 +2,7 @@ import { invalid } from "@tillhouse/core/refusal";
 import type { Period } from "@tillhouse/core/reports/salesReport";
 import { SALES_TABLES, type SalesTableName } from "@tillhouse/core/reports/tables";
 import { businessDate } from "@tillhouse/core/time/venueTime";
-import { z } from "zod";
+import * as z from "zod";
 import * as field from "../services/fields";
 import { venueOf } from "../services/kinds";
 import { exportCsv } from "../services/reports/exportCsv";

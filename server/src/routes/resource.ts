@@ -1,5 +1,5 @@
 import type { Role, Stored } from "@tillhouse/core/venue/types";
-import { z } from "zod";
+import * as z from "zod";
 import * as field from "../services/fields";
 import { createRecord, type Resource, updateRecord } from "../services/resources";
 import type { Api } from "./api";

@@ -1,6 +1,6 @@
 import { may } from "@tillhouse/core/access/roles";
 import { forbidden, notFound } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import { actorOf } from "../services/access/sessions";
 import * as field from "../services/fields";
 import { createRecord, updateRecord } from "../services/resources";

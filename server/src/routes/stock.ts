@@ -1,5 +1,5 @@
 import { withFlags } from "@tillhouse/core/stock/levels";
-import { z } from "zod";
+import * as z from "zod";
 import * as field from "../services/fields";
 import { historyOf } from "../services/stock/movements";
 import {

@@ -1,5 +1,5 @@
 import { MAX_BATCH } from "@tillhouse/core/sync/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import { readChanges } from "../infrastructure/store/changes";
 import { receiveCommands } from "../services/sales/receiveCommands";
 import { ChangeFeed } from "../services/sync/ChangeFeed";

@@ -1,6 +1,6 @@
 import type { BillAction } from "@tillhouse/core/commands/types";
 import { LIMITS } from "@tillhouse/core/limits";
-import { z } from "zod";
+import * as z from "zod";
 import * as field from "../services/fields";
 import { forEachLine, lineQty, parts } from "../services/sales/commandSchema";
 import { listTabs, needBill } from "../services/sales/findBills";

@@ -2,7 +2,7 @@ import type { BookingSettings } from "@tillhouse/core/bookings/types";
 import { guestPath } from "@tillhouse/core/guest/addresses";
 import type { PlacedOrder } from "@tillhouse/core/guest/types";
 import type { FastifyRequest } from "fastify";
-import { z } from "zod";
+import * as z from "zod";
 import type { VenueReader } from "../infrastructure/store/VenueReader";
 import { offerFor, openTerms } from "../services/bookings/availability";
 import { partySize } from "../services/bookings/schema";

@@ -1,6 +1,6 @@
 import type { AuditRecord } from "@tillhouse/core/access/types";
 import { sql } from "kysely";
-import { z } from "zod";
+import * as z from "zod";
 import {
   matching,
   type Page,

@@ -1,7 +1,7 @@
 import { PIN_PATTERN } from "@tillhouse/core/access/pin";
 import { LIMITS } from "@tillhouse/core/limits";
 import { toInstant } from "@tillhouse/core/time/venueTime";
-import { z } from "zod";
+import * as z from "zod";
 import { PAGE_SIZE } from "../infrastructure/store/VenueReader";
 
 /* The kinds of input that routes share, each with its limit. */

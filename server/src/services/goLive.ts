@@ -1,7 +1,7 @@
 import type { Bill } from "@tillhouse/core/bills/types";
 import { clash } from "@tillhouse/core/refusal";
 import type { Venue } from "@tillhouse/core/venue/types";
-import { z } from "zod";
+import * as z from "zod";
 import { billTitle } from "@tillhouse/core/bills/titles";
 import { LIVE } from "../infrastructure/store/kind";
 import type { VenueTx } from "../infrastructure/store/VenueTx";

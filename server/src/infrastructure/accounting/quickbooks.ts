@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from "@tillhouse/core/collections";
-import { z } from "zod";
+import * as z from "zod";
 import type { ApiCall, Connection, Posting, Provider } from "./types";
 
 const PAGE_SIZE = 1000;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { CallFailed } from "../outbound/guard";
 import type { ApiCall, Connection, HeldJournal, Provider } from "./types";
 

@@ -21,8 +21,8 @@ export interface SessionRow {
   receiptPrefix: string;
   createdAt: Instant;
   lastSeenAt: Instant;
-  /** The date on the latest sale that it has sent. */
-  lastSaleAt: Instant | null;
+  /** No honest sale that is still to come from it is dated before this. */
+  lastContactAt: Instant | null;
 }
 
 export interface JobRow {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { CallFailed, type Reach } from "../outbound/guard";
 import { postJson } from "../outbound/postJson";
 

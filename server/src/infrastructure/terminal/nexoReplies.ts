@@ -1,6 +1,6 @@
 import { LIMITS } from "@tillhouse/core/limits";
 import { toInstant } from "@tillhouse/core/time/venueTime";
-import { z } from "zod";
+import * as z from "zod";
 import type { TerminalAnswer } from "./types";
 
 /** Decimal pounds, which some vendors send as text. */

@@ -1,5 +1,5 @@
 import Fastify from "fastify";
-import { z } from "zod";
+import * as z from "zod";
 import type { Clock } from "../clock";
 import { TRIAL_HEADER } from "./nexoRequests";
 import {

@@ -14,8 +14,8 @@ const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 /** Spares a busy till a write for every sale. */
 const NOTED_EVERY_MS = CLOCK_SLACK_MS / 10;
 
-const aheadOfContact = ({ lastSaleAt }: Session, at: Instant): number =>
-  lastSaleAt ? Date.parse(at) - Date.parse(lastSaleAt) : Infinity;
+const aheadOfContact = ({ lastContactAt }: Session, at: Instant): number =>
+  lastContactAt ? Date.parse(at) - Date.parse(lastContactAt) : Infinity;
 
 export const isBeforeLastContact = (session: Session, at: Instant): boolean =>
   aheadOfContact(session, at) < -CLOCK_SLACK_MS;
@@ -24,10 +24,10 @@ export const isBeforeLastContact = (session: Session, at: Instant): boolean =>
 export async function noteContact(tx: VenueTx, session: Session, claimed: Instant): Promise<void> {
   const at = claimed > tx.now ? tx.now : claimed;
   if (aheadOfContact(session, at) <= NOTED_EVERY_MS) return;
-  session.lastSaleAt = at;
+  session.lastContactAt = at;
   await tx.db
     .updateTable("sessions")
-    .set({ lastSaleAt: at })
+    .set({ lastContactAt: at })
     .where("id", "=", session.id)
     .execute();
 }

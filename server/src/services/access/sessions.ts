@@ -123,7 +123,7 @@ export async function startSession(
     receiptPrefix,
     createdAt: tx.now,
     lastSeenAt: tx.now,
-    lastSaleAt: null,
+    lastContactAt: null,
   };
   const unusedSince = toInstant(Date.parse(tx.now) - UNUSED_LIMIT_MS);
   // A device that signed out while offline still has its old session.

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { forbidden, Refusal } from "@tillhouse/core/refusal";
 import type { SignedIn } from "@tillhouse/core/sync/protocol";
 import { toInstant } from "@tillhouse/core/time/venueTime";
-import { z } from "zod";
+import * as z from "zod";
 import type { Db } from "../../infrastructure/database/tables";
 import {
   hashPassword,

@@ -2,7 +2,7 @@ import { hashPin } from "@tillhouse/core/access/pin";
 import { accessWhenLocked, may } from "@tillhouse/core/access/roles";
 import { clash, forbidden, invalid, Refusal } from "@tillhouse/core/refusal";
 import { type Role, ROLES, type Staff } from "@tillhouse/core/venue/types";
-import { z } from "zod";
+import * as z from "zod";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import * as field from "../fields";
 import { STAFF } from "../kinds";

@@ -9,7 +9,7 @@ import {
 } from "@tillhouse/core/accounting/types";
 import { clash, invalid } from "@tillhouse/core/refusal";
 import type { Venue } from "@tillhouse/core/venue/types";
-import { z } from "zod";
+import * as z from "zod";
 import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import { callApi } from "../../infrastructure/accounting/http";
 import { obtainTokens, signInUrl } from "../../infrastructure/accounting/oauth";

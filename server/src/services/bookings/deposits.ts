@@ -6,7 +6,7 @@ import type { Booking } from "@tillhouse/core/bookings/types";
 import { requireNoPendingCard } from "@tillhouse/core/commands/handlers/tabs";
 import type { Tender } from "@tillhouse/core/commands/types";
 import { clash } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { placeHold } from "../cards/holds";
 import { routeCard } from "../cards/overRest";

@@ -5,7 +5,7 @@ import {
   BOOKING_TYPES,
 } from "@tillhouse/core/bookings/types";
 import { LIMITS } from "@tillhouse/core/limits";
-import { z } from "zod";
+import * as z from "zod";
 import * as field from "../fields";
 
 export const partySize = z.int().min(1).max(BOOKING_LIMITS.partySize);

@@ -1,7 +1,7 @@
 import { type BookingTerms, GUARANTEES, USUAL_MINUTES } from "@tillhouse/core/bookings/types";
 import { invalid } from "@tillhouse/core/refusal";
 import type { Stored } from "@tillhouse/core/venue/types";
-import { z } from "zod";
+import * as z from "zod";
 import { givenFields } from "@tillhouse/core/collections";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";

@@ -6,7 +6,7 @@ import { endOf } from "@tillhouse/core/bookings/tables";
 import type { Booking, BookingTerms, GuestBooking } from "@tillhouse/core/bookings/types";
 import { guestPath } from "@tillhouse/core/guest/addresses";
 import { clash, invalid, notFound } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import { digest } from "../../infrastructure/secrets";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";

@@ -3,7 +3,7 @@ import { ALLERGENS } from "@tillhouse/core/menu/allergens";
 import { allergenNamed } from "@tillhouse/core/menu/readAllergens";
 import { COURSES } from "@tillhouse/core/menu/types";
 import { invalid } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import * as field from "../fields";
 import { CATEGORIES, MODIFIER_GROUPS, PRODUCTS, venueOf } from "../kinds";
 import { checkReferences, defineResource } from "../resources";

@@ -3,7 +3,7 @@ import { LIMITS } from "@tillhouse/core/limits";
 import { type Promotion, PROMOTION_TYPES } from "@tillhouse/core/menu/types";
 import { invalid } from "@tillhouse/core/refusal";
 import { toInstant } from "@tillhouse/core/time/venueTime";
-import { z } from "zod";
+import * as z from "zod";
 import * as field from "../fields";
 import { PRODUCTS, PROMOTIONS, STAMP_CARDS } from "../kinds";
 import { checkReferences, defineResource } from "../resources";

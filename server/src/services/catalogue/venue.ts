@@ -2,7 +2,7 @@ import { LIMITS } from "@tillhouse/core/limits";
 import { clash } from "@tillhouse/core/refusal";
 import { freeSpot } from "@tillhouse/core/venue/floorGrid";
 import { tableName } from "@tillhouse/core/venue/tables";
-import { z } from "zod";
+import * as z from "zod";
 import { randomToken } from "../../infrastructure/secrets";
 import * as field from "../fields";
 import { refuseWhileBillsAreOpen } from "../goLive";

@@ -4,7 +4,7 @@ import { drawerOfDevice, MAIN_DRAWER } from "@tillhouse/core/reports/cashUp";
 import { CASH_UP_STEPS, type CashUpEntry } from "@tillhouse/core/reports/ledger";
 import type { OpenDay } from "@tillhouse/core/reports/zReport";
 import { businessDate } from "@tillhouse/core/time/venueTime";
-import { z } from "zod";
+import * as z from "zod";
 import { billTitle } from "@tillhouse/core/bills/titles";
 import { isListedOpen } from "@tillhouse/core/tabs/standing";
 import { DAY_MS, MINUTE_MS } from "@tillhouse/core/time/durations";

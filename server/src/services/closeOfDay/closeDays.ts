@@ -17,7 +17,7 @@ import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { referenceFor } from "../accounting/references";
 import { queueJournal } from "../accounting/sendJournals";
 import type { Context, Job } from "../context";
-import { venueOf } from "../kinds";
+import { venueOf, VENUES } from "../kinds";
 import { rollUp } from "../reports/rollUp";
 import { idTaken } from "../resources";
 import { type Book, bookId, BOOKS, dayKey, emptyBook, Z_REPORTS } from "./books";
@@ -55,6 +55,9 @@ async function storeZReport(
   const number = book.lastNumber + 1;
   const closed = { date, through, at };
   await tx.put(BOOKS, { ...book, openDay, closed, settledThrough, lastNumber: number, moneyHeld });
+  const venue = await venueOf(tx);
+  // Tills stop offering to undo what is now on a Z-report.
+  if (trial === venue.trial) await tx.put(VENUES, { ...venue, closedAt: at });
   const earlierThatDay = await tx.byKey(Z_REPORTS, dayKey(trial, date));
   const report = await tx.put(Z_REPORTS, {
     ...tx.stamp(id),
@@ -76,7 +79,7 @@ async function storeZReport(
     summary: `Made ${zTitle(report)} for ${formatDate(date)}`,
     amount: report.grossSales,
   });
-  const isLinked = (await venueOf(tx)).accountingProvider !== "none";
+  const isLinked = venue.accountingProvider !== "none";
   return isLinked && !trial && journalOf(report).length > 0 ? queueJournal(tx, report) : report;
 }
 

@@ -1,7 +1,7 @@
 import type { Hardware } from "@tillhouse/core/hardware/types";
 import { invalid } from "@tillhouse/core/refusal";
 import type { Stored } from "@tillhouse/core/venue/types";
-import { z } from "zod";
+import * as z from "zod";
 import type { Kind } from "../../infrastructure/store/kind";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { listDevices } from "../access/devices";

@@ -1,7 +1,7 @@
 import { MAIL_SECURITY, type MailSettings } from "@tillhouse/core/hardware/types";
 import { LIMITS } from "@tillhouse/core/limits";
 import { clash, invalid } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import type { MailAccount } from "../../infrastructure/mail/sendMail";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";

@@ -1,6 +1,6 @@
 import { usedBy } from "@tillhouse/core/hardware/forDevice";
 import { PRINTER_COLUMNS } from "@tillhouse/core/hardware/types";
-import { z } from "zod";
+import * as z from "zod";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import * as field from "../fields";
 import { defineResource } from "../resources";

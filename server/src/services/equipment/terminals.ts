@@ -1,7 +1,7 @@
 import { usedBy } from "@tillhouse/core/hardware/forDevice";
 import type { TerminalSettings } from "@tillhouse/core/hardware/types";
 import { LIMITS } from "@tillhouse/core/limits";
-import { z } from "zod";
+import * as z from "zod";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import { nexoTerminal } from "../../infrastructure/terminal/nexoTerminal";
 import type { CardTerminal } from "../../infrastructure/terminal/types";

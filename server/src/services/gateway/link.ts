@@ -2,7 +2,7 @@ import type { GatewayKind } from "@tillhouse/core/guest/types";
 import { LIMITS } from "@tillhouse/core/limits";
 import { invalid } from "@tillhouse/core/refusal";
 import type { Stored } from "@tillhouse/core/venue/types";
-import { z } from "zod";
+import * as z from "zod";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";

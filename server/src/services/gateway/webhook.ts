@@ -1,7 +1,7 @@
 import { formatDecimal } from "@tillhouse/core/money/format";
 import { invalid, Refusal } from "@tillhouse/core/refusal";
 import { Webhook } from "standardwebhooks";
-import { z } from "zod";
+import * as z from "zod";
 import { resultSchema } from "../../infrastructure/gateway/contract";
 import {
   type Delivery,

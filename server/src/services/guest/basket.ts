@@ -3,7 +3,7 @@ import type { RungLine } from "@tillhouse/core/bills/types";
 import { BASKET_LIMITS, type BasketLine } from "@tillhouse/core/guest/basket";
 import { ringLine } from "@tillhouse/core/menu/ringLine";
 import { invalid } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import { soundsLikeAllergy } from "@tillhouse/core/kitchen/notes";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { loadMenu } from "../catalogue/loadMenu";

@@ -6,7 +6,7 @@ import { ORDER_MODES, type OrderingSettings } from "@tillhouse/core/guest/types"
 import { ringCharge } from "@tillhouse/core/menu/ringLine";
 import { formatMoney } from "@tillhouse/core/money/format";
 import { clash, invalid, Refusal } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import { tableName } from "@tillhouse/core/venue/tables";
 import { digest } from "../../infrastructure/secrets";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";

@@ -3,7 +3,7 @@ import { ORDER_MODES, type OrderingSettings, type TableCode } from "@tillhouse/c
 import { clash, invalid } from "@tillhouse/core/refusal";
 import type { Stored } from "@tillhouse/core/venue/types";
 import { toDataURL } from "qrcode";
-import { z } from "zod";
+import * as z from "zod";
 import { byLabel } from "@tillhouse/core/venue/tables";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";

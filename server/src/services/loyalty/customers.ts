@@ -5,7 +5,7 @@ import type { Customer } from "@tillhouse/core/loyalty/types";
 import { clash, invalid, notFound } from "@tillhouse/core/refusal";
 import type { Venue } from "@tillhouse/core/venue/types";
 import { isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js";
-import { z } from "zod";
+import * as z from "zod";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";

@@ -1,7 +1,7 @@
 import { invalid } from "@tillhouse/core/refusal";
 import { LEAVE_STATUSES, type Leave } from "@tillhouse/core/rota/types";
 import type { CalendarDate } from "@tillhouse/core/time/venueTime";
-import { z } from "zod";
+import * as z from "zod";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { ListQuery, Page, VenueReader } from "../../infrastructure/store/VenueReader";
 import * as field from "../fields";

@@ -9,7 +9,7 @@ import {
   wallClock,
   type CalendarDate,
 } from "@tillhouse/core/time/venueTime";
-import { z } from "zod";
+import * as z from "zod";
 import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { ListQuery, Page, VenueReader } from "../../infrastructure/store/VenueReader";

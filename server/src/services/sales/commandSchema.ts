@@ -5,7 +5,7 @@ import { LIMITS } from "@tillhouse/core/limits";
 import { ALLERGENS } from "@tillhouse/core/menu/allergens";
 import { COURSES, PROMOTION_TYPES } from "@tillhouse/core/menu/types";
 import type { SentCommand } from "@tillhouse/core/sync/protocol";
-import { z } from "zod";
+import * as z from "zod";
 import { id, instant, pence, percent, quantity, signedPence } from "../fields";
 
 /** A queued sale is not worth refusing over a stray character, so these check only the length. */

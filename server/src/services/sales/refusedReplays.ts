@@ -1,7 +1,7 @@
 import { sumBy } from "@tillhouse/core/collections";
 import type { BillAction, Command } from "@tillhouse/core/commands/types";
 import type { Refusal } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import { digest } from "../../infrastructure/secrets";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Context } from "../context";

@@ -1,6 +1,6 @@
 import { CHANNELS, PAYMENT_METHODS } from "@tillhouse/core/bills/types";
 import { KITCHEN_STATUSES } from "@tillhouse/core/kitchen/types";
-import { z } from "zod";
+import * as z from "zod";
 
 /* The sales routes' replies. These type the views and document them; nothing is parsed with them. */
 

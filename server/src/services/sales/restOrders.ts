@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { type Bill, CHANNELS, type RungLine } from "@tillhouse/core/bills/types";
 import type { Tender } from "@tillhouse/core/commands/types";
 import { LIMITS } from "@tillhouse/core/limits";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { PAYMENT_METHODS } from "@tillhouse/core/bills/types";
 import type { Tender } from "@tillhouse/core/commands/types";
 import { invalid } from "@tillhouse/core/refusal";

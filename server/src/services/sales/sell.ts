@@ -3,7 +3,7 @@ import type { Bill } from "@tillhouse/core/bills/types";
 import type { BillAction, BillOpening, Command } from "@tillhouse/core/commands/types";
 import { forbidden, Refusal } from "@tillhouse/core/refusal";
 import type { Instant } from "@tillhouse/core/time/venueTime";
-import { z } from "zod";
+import * as z from "zod";
 import { newId, newReceiptCode } from "../../infrastructure/ids";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Session } from "../access/sessions";

@@ -4,7 +4,7 @@ import { LIMITS } from "@tillhouse/core/limits";
 import { formatMoney } from "@tillhouse/core/money/format";
 import type { Pence } from "@tillhouse/core/money/rounding";
 import type { Refusal } from "@tillhouse/core/refusal";
-import { z } from "zod";
+import * as z from "zod";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import * as field from "../fields";
 import { venueOf } from "../kinds";

@@ -4,7 +4,7 @@ import { clash } from "@tillhouse/core/refusal";
 import type { BillChange } from "@tillhouse/core/reports/ledger";
 import { deltaFor, stockDeltas } from "@tillhouse/core/stock/levels";
 import { COUNTED_REASONS, type StockItem, type StockMovement } from "@tillhouse/core/stock/types";
-import { z } from "zod";
+import * as z from "zod";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import * as field from "../fields";

@@ -41,7 +41,7 @@ export const foundation: Migration = (db, engine) =>
       id text primary key, "venueId" text not null, "tokenHash" text not null unique,
       "staffId" text not null, role text not null, "actingStaffId" text, access text not null,
       name text not null, shared integer not null, "receiptPrefix" text not null,
-      "createdAt" text not null, "lastSeenAt" text not null, "lastSaleAt" text)`,
+      "createdAt" text not null, "lastSeenAt" text not null, "lastContactAt" text)`,
     `create index sessions_by_venue on sessions ("venueId")`,
     `create table lockouts (
       key text primary key, failures integer not null, "lockedUntil" bigint not null,
