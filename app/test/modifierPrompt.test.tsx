@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { ModifierPrompt } from "@/components/till/prompts/ModifierPrompt";
+import { ModifierPrompt } from "@/components/modifiers/ModifierPrompt";
 import { group, option, product } from "../../core/test/support/menu";
 
 jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");

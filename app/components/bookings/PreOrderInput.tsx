@@ -16,7 +16,7 @@ import { Stepper } from "@/components/common/Stepper";
 import { showFailure } from "@/components/common/toast";
 import { ChoiceList } from "@/components/form/ChoiceList";
 import type { CustomInput } from "@/components/form/fields";
-import { ModifierPrompt, type PromptAnswer } from "@/components/till/prompts/ModifierPrompt";
+import { ModifierPrompt, type PromptAnswer } from "@/components/modifiers/ModifierPrompt";
 import { NoteSheet } from "@/components/till/prompts/NoteSheet";
 import { sayMoney } from "@/context/venueWords";
 import { newId } from "@/sync/commands";

@@ -7,7 +7,7 @@ import {
   ModifierPrompt,
   type Offered,
   type PromptAnswer,
-} from "@/components/till/prompts/ModifierPrompt";
+} from "@/components/modifiers/ModifierPrompt";
 import type { Basket } from "../basket/useBasket";
 
 /** Adds one to the basket, asking first for its options and what goes with it. */

@@ -8,8 +8,8 @@ import { ActionButton } from "@/components/common/ActionButton";
 import { Sheet } from "@/components/common/Sheet";
 import { SwitchField } from "@/components/common/SwitchField";
 import { TextField } from "@/components/common/TextField";
+import { AllergenPills } from "@/components/modifiers/AllergenPills";
 import { useMenuView } from "../menu/menuView";
-import { AllergenPills } from "./AllergenPills";
 import { UnitScope } from "./UnitScope";
 
 interface NoteSheetProps {

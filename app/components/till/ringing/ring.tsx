@@ -13,6 +13,7 @@ import { orToast } from "@/components/common/attempt";
 import { present } from "@/components/common/layers";
 import { messageOf } from "@/components/common/messageOf";
 import { showToast } from "@/components/common/toast";
+import { ModifierPrompt, type PromptAnswer } from "@/components/modifiers/ModifierPrompt";
 import { DOUBLE_TAP_MS } from "@/components/pay/useDoubleTapGuard";
 import { newId } from "@/sync/commands";
 import { readMenu } from "@/sync/copy";
@@ -20,7 +21,6 @@ import { serverNow } from "@/sync/time";
 import { useMenuView } from "../menu/menuView";
 import { draftOf, editDraft } from "../pad/sending";
 import { readActiveBillId, readSale } from "../pad/useSale";
-import { ModifierPrompt, type PromptAnswer } from "../prompts/ModifierPrompt";
 import { OpenPriceSheet } from "../prompts/OpenPriceSheet";
 import { selectLine } from "./selection";
 
