@@ -43,7 +43,8 @@ function SentLineActions({
   );
 }
 
-function SentRound({ billId, round }: { billId: string; round: Round }): ReactElement {
+function SentRound({ bill, round }: { bill: Bill; round: Round }): ReactElement {
+  const { id: billId, payments } = bill;
   const currency = useCurrency();
   const selectedId = useSelection(({ lineId }) =>
     round.lines.some(({ line }) => line.id === lineId) ? lineId : null,
@@ -53,7 +54,10 @@ function SentRound({ billId, round }: { billId: string; round: Round }): ReactEl
       <RoundHeading order={round.order} />
       {round.lines.map((priced) => (
         <Fragment key={priced.line.id}>
-          <LineRow view={lineView(priced, currency)} selected={priced.line.id === selectedId} />
+          <LineRow
+            view={lineView(priced, currency, { payments })}
+            selected={priced.line.id === selectedId}
+          />
           {priced.line.id === selectedId && <SentLineActions billId={billId} priced={priced} />}
         </Fragment>
       ))}
@@ -80,7 +84,7 @@ export const SentRounds = memo(function SentRounds({ bill }: { bill: Bill }): Re
         />
       )}
       {(earlier > 0 ? latestRounds(rounds, LINES_AT_FIRST) : rounds).map((round) => (
-        <SentRound key={round.order.id} billId={bill.id} round={round} />
+        <SentRound key={round.order.id} bill={bill} round={round} />
       ))}
     </View>
   );

@@ -23,6 +23,9 @@ const VOID_REASONS = ["Rung by mistake", "Guest changed their mind", "Sent back"
 const DISCOUNT_REASONS = ["Staff", "Regular", "Voucher", "Complaint"];
 const COMP_REASONS = ["Complaint", "Long wait", "Celebration", "On the house"];
 
+const ALREADY_PAID =
+  "Already paid for. That money will go towards the rest of the bill. To give it back to whoever paid, refund the item once the bill is closed.";
+
 const COMP: DiscountSize = { percent: 100 };
 
 type Correction = BillActionOf<"voidLine"> | BillActionOf<"setDiscount">;
@@ -48,15 +51,13 @@ async function approve(title: string, reasons: string[], action: Correction): Pr
     after.balance < 0 &&
       depositLeft(corrected) === 0 &&
       `${money(-after.balance)} will be due back.`,
-    after.balance >= 0 &&
-      !!sale.stored &&
-      touchesPaidUnits(sale.stored, action) &&
-      "This has been paid for. That money comes off what is still owed, and does not go back to whoever paid.",
     sendsFirst && sale.bill.kind === "tab" && "This also sends the round.",
   ]
     .filter(Boolean)
     .join(" ");
-  const approved = await askApproval({ title, detail, reasons });
+  const isPaidFor = after.balance >= 0 && !!sale.stored && touchesPaidUnits(sale.stored, action);
+  const warning = isPaidFor ? ALREADY_PAID : undefined;
+  const approved = await askApproval({ title, detail, reasons, warning });
   if (!approved) return;
   await (sendsFirst ? sendUnsent : ensureOpened)(action.billId);
   await dispatch({ ...action, reason: approved.reason }, { approval: approved.approval });
