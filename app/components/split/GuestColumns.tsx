@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import type { PartFigures } from "@tillhouse/core/bills/figures";
 import { partName } from "@tillhouse/core/bills/parts";
 import { describeItems } from "@tillhouse/core/bills/splitEdits";
@@ -9,6 +8,7 @@ import { Amount } from "@/components/common/Amount";
 import { AppText } from "@/components/common/AppText";
 import { Row } from "@/components/common/Flex";
 import { Glyph } from "@/components/common/Glyph";
+import { LongList } from "@/components/common/LongList";
 import { Touch } from "@/components/common/Touch";
 import { canReceive, extrasOf, useDraggedOver, type BoardProps } from "./board";
 import { useStyles } from "./GuestColumns.styles";
@@ -40,14 +40,10 @@ function GuestColumn({ part, board }: { part: PartFigures; board: BoardProps }):
         <PartStatus part={part} />
       </View>
       <View style={styles.list}>
-        <FlashList
-          data={board.items.filter((item) => item.part === part.part)}
-          extraData={picks}
-          keyExtractor={({ key }) => key}
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => (
-            <ItemRow item={item} picked={picks[item.key] ?? 0} hands={hands} />
-          )}
+        <LongList
+          items={board.items.filter((item) => item.part === part.part)}
+          keyOf={({ key }) => key}
+          draw={(item) => <ItemRow item={item} picked={picks[item.key] ?? 0} hands={hands} />}
         />
       </View>
       {receives && (

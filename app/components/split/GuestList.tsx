@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import type { PartFigures } from "@tillhouse/core/bills/figures";
 import { guestLetter, partName } from "@tillhouse/core/bills/parts";
 import type { GuestItem } from "@tillhouse/core/bills/splitEdits";
@@ -8,6 +7,7 @@ import { Pressable, ScrollView, View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { Glyph } from "@/components/common/Glyph";
+import { LongList } from "@/components/common/LongList";
 import { Touch } from "@/components/common/Touch";
 import { useLayout } from "@/hooks/useLayout";
 import { canReceive, useDraggedOver, type BoardHands, type BoardProps } from "./board";
@@ -138,13 +138,11 @@ export function GuestList(board: BoardProps): ReactElement {
   return (
     <View style={phone ? styles.phone : styles.tablet}>
       <View style={styles.items}>
-        <FlashList
-          data={rows}
-          extraData={picks}
-          keyExtractor={(row) => ("key" in row ? row.key : `guest ${row.part}`)}
-          getItemType={(row) => ("key" in row ? "item" : "guest")}
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => draw(item)}
+        <LongList
+          items={rows}
+          keyOf={(row) => ("key" in row ? row.key : `guest ${row.part}`)}
+          kindOf={(row) => ("key" in row ? "item" : "guest")}
+          draw={draw}
         />
       </View>
       {phone ? (
