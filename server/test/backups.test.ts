@@ -1,15 +1,18 @@
 import { randomUUID } from "node:crypto";
 import {
   copyFileSync,
+  existsSync,
   mkdtempSync,
   readdirSync,
   readFileSync,
   rmSync,
   statSync,
+  utimesSync,
   writeFileSync,
 } from "node:fs";
 import { tmpdir } from "node:os";
 import { basename, join } from "node:path";
+import { gunzipSync, gzipSync } from "node:zlib";
 import { sql } from "kysely";
 import { afterEach, beforeEach, expect, onTestFinished, test } from "vitest";
 import { backUp, backUpTo } from "../src/infrastructure/backups/backUp";
@@ -131,15 +134,33 @@ test("a missing, foreign, cut-off or newer file is refused, and nothing changes"
   await venue.addProduct(100);
   await server.app.close();
 
-  const files = { empty: "", text: "name,price\n", cut: whole.subarray(0, whole.length - 500) };
+  const plain = onPostgres ? whole : gunzipSync(whole);
+  const files = {
+    empty: "",
+    text: "name,price\n",
+    cut: plain.subarray(0, -500),
+    "cut.gz": gzipSync(plain).subarray(0, -4),
+    "text.gz": "name,price\n",
+  };
   for (const [name, content] of Object.entries(files)) writeFileSync(join(dataDir, name), content);
   for (const name of ["missing", "newer", ...Object.keys(files)]) {
     await expect(restore(server.config, join(dataDir, name), server.now), name).rejects.toThrow(
       /no file|not a usable/,
     );
   }
+  expect(readdirSync(join(dataDir, "backups"))).toHaveLength(1);
   await startAgain();
   expect(await prices(venue)).toEqual([100]);
+});
+
+test("what a power cut left of an earlier backup is removed, but not one under way", async () => {
+  const first = await backUp(server.config, "manual", server.now);
+  const [abandoned, underWay] = [`${first}.plain.partial`, `${first}.partial`];
+  for (const file of [abandoned, underWay]) writeFileSync(file, "half a database");
+  const yesterday = new Date(Date.now() - 23 * 3_600_000);
+  utimesSync(abandoned, yesterday, yesterday);
+  await backUp(server.config, "manual", server.now + 1);
+  expect([abandoned, underWay].map(existsSync)).toEqual([false, true]);
 });
 
 test("a backup never overwrites a file, nor invents a database", async () => {

@@ -7,7 +7,10 @@ import { restore } from "../infrastructure/backups/restore";
 export const backupCommand = (): Command =>
   new Command("backup")
     .description("copy the database to a file; safe while selling")
-    .argument("[file]", "where to write it (default: the backups folder in DATA_DIR)")
+    .argument(
+      "[file]",
+      "where to write it (default: the backups folder in DATA_DIR); .gz compresses it",
+    )
     .action(async (file?: string) => {
       const config = readConfig(process.env);
       const written = await (file
@@ -23,5 +26,8 @@ export const restoreCommand = (): Command =>
     .action(async (file: string) => {
       const replaced = await restore(readConfig(process.env), resolve(file), Date.now());
       console.log("Restored. Start the server: devices will resend the sales made since.");
+      console.log(
+        "Card holds, bookings, web orders and back-office edits since the backup are not resent.",
+      );
       if (replaced) console.log(`The replaced database is kept as ${replaced}`);
     });

@@ -16,7 +16,7 @@ async function reset(email: string): Promise<void> {
   const password = randomToken(12);
   const { name } = await resetPassword(context, email, password).finally(close);
   console.log(`${name}'s password is now: ${password}`);
-  console.log("Their devices are signed out. They can change it in Settings, under Staff.");
+  console.log("Their devices are signed out. It can be changed under Manage, in Staff.");
 }
 
 export const resetPasswordCommand = (): Command =>

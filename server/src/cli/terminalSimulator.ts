@@ -17,5 +17,5 @@ export const terminalSimulatorCommand = (): Command =>
       const { url, close } = await startTerminalSimulator(options);
       closeWhenStopped(close);
       console.log(`The terminal simulator is at ${url}`);
-      console.log("Give a linked terminal this address in Settings. It serves trial venues only.");
+      console.log("Add it under Manage, in Card terminals. It serves trial venues only.");
     });

@@ -1,7 +1,8 @@
 import { existsSync } from "node:fs";
 import { open, rename, rm, writeFile } from "node:fs/promises";
 import { type BackupConfig, backupEngine } from "./engine";
-import { type BackupKind, newBackupFile, prune } from "./folder";
+import { type BackupKind, newBackupFile, prune, removeAbandoned, UNFINISHED } from "./folder";
+import { gzipFile, isGzipped } from "./gzip";
 
 /** A backup gets its name only once it is whole and on disk. Only its owner can read it. */
 export async function backUpTo(config: BackupConfig, file: string): Promise<string> {
@@ -11,22 +12,26 @@ export async function backUpTo(config: BackupConfig, file: string): Promise<stri
   }
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
 
-  const partial = `${file}.partial`;
+  const partial = file + UNFINISHED;
+  const dumped = isGzipped(file) ? `${file}.plain${UNFINISHED}` : partial;
   try {
-    await writeFile(partial, "", { mode: 0o600 });
-    await engine.dump(partial);
+    await writeFile(dumped, "", { mode: 0o600 });
+    await engine.dump(dumped);
+    if (isGzipped(file)) await gzipFile(dumped, partial);
     const handle = await open(partial, "r+");
     await handle.sync().finally(() => handle.close());
     await rename(partial, file);
   } finally {
-    await rm(partial, { force: true });
+    for (const each of [dumped, partial]) await rm(each, { force: true });
   }
   return file;
 }
 
 /** Backs up into the data folder, then removes the oldest of that kind. Gives the file's path. */
 export async function backUp(config: BackupConfig, kind: BackupKind, now: number): Promise<string> {
-  const file = newBackupFile(config.dataDir, kind, now, backupEngine(config).extension);
+  const { extension, compresses } = backupEngine(config);
+  const file = newBackupFile(config.dataDir, kind, now, compresses ? extension : `${extension}.gz`);
+  removeAbandoned(config.dataDir);
   await backUpTo(config, file);
   prune(config.dataDir, kind, file);
   return file;

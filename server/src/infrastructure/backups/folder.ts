@@ -1,12 +1,16 @@
-import { existsSync, mkdirSync, readdirSync, rmSync } from "node:fs";
+import { existsSync, mkdirSync, readdirSync, rmSync, statSync } from "node:fs";
 import { join } from "node:path";
+import { HOUR_MS } from "@tillhouse/core/time/durations";
 
 /** How many of each kind are kept. Those that a person asked for are theirs to remove. */
 const KEPT = { nightly: 14, migration: 5, manual: Infinity, replaced: Infinity };
 
 export type BackupKind = keyof typeof KEPT;
 
-const NAME = /^(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d\.\d{3}Z)-([a-z]+)\.(?:sqlite|dump)$/;
+const NAME = /^(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d\.\d{3}Z)-([a-z]+)\.(?:sqlite|dump)(?:\.gz)?$/;
+
+/** Ends the name of a file that is still being written. */
+export const UNFINISHED = ".partial";
 
 export interface Backup {
   file: string;
@@ -42,4 +46,13 @@ export function listBackups(dataDir: string, kind: BackupKind): Backup[] {
 export function prune(dataDir: string, kind: BackupKind, latest: string): void {
   const others = listBackups(dataDir, kind).filter(({ file }) => file !== latest);
   for (const { file } of others.slice(KEPT[kind] - 1)) rmSync(file, { force: true });
+}
+
+/** A power cut during a backup leaves a file as large as the database. */
+export function removeAbandoned(dataDir: string): void {
+  const folder = backupFolder(dataDir);
+  for (const name of readdirSync(folder).filter((each) => each.endsWith(UNFINISHED))) {
+    const touched = statSync(join(folder, name), { throwIfNoEntry: false })?.mtimeMs ?? Infinity;
+    if (Date.now() - touched > 12 * HOUR_MS) rmSync(join(folder, name), { force: true });
+  }
 }

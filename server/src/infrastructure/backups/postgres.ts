@@ -97,6 +97,7 @@ async function replace(databaseUrl: string, file: string): Promise<void> {
 
 export const postgresBackups = (databaseUrl: string): BackupEngine => ({
   extension: "dump",
+  compresses: true,
   exists: async () => (await survey(databaseUrl)).exists,
   inUse: async () => (await survey(databaseUrl)).inUse,
   dump: (file) => dump(databaseUrl, file),

@@ -1,19 +1,25 @@
 import { existsSync } from "node:fs";
+import { rm } from "node:fs/promises";
 import { MIGRATIONS } from "../database/migrations/list";
 import { type BackupConfig, backupEngine } from "./engine";
-import { newBackupFile } from "./folder";
+import { newBackupFile, UNFINISHED } from "./folder";
+import { gunzipFile, isGzipped } from "./gzip";
 import type { BackupEngine } from "./types";
 
-async function checkBackup(engine: BackupEngine, file: string): Promise<void> {
-  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
-  const unusable = (why: string): Error =>
-    new Error(`${file} is not a usable .${engine.extension} backup (${why}). Nothing has changed.`);
-  const migrations = await engine.migrationsIn(file).catch((error: Error) => {
-    throw unusable(error.message);
-  });
-  if (migrations.length === 0) throw unusable("it holds no Tillhouse database");
+/** Leaves the backup at `plain`, uncompressed, unless it cannot be restored. */
+async function openBackup(engine: BackupEngine, file: string, plain: string): Promise<void> {
+  const refuse = (why: string): never => {
+    throw new Error(
+      `${file} is not a usable .${engine.extension} backup (${why}). Nothing has changed.`,
+    );
+  };
+  if (plain !== file) await gunzipFile(file, plain).catch((error: Error) => refuse(error.message));
+  const migrations = await engine
+    .migrationsIn(plain)
+    .catch((error: Error) => refuse(error.message));
+  if (migrations.length === 0) refuse("it holds no Tillhouse database");
   if (migrations.some((name) => !(name in MIGRATIONS))) {
-    throw unusable("it was made by a newer version of Tillhouse");
+    refuse("it was made by a newer version of Tillhouse");
   }
 }
 
@@ -23,14 +29,21 @@ export async function restore(
   file: string,
   now: number,
 ): Promise<string | undefined> {
+  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
   const engine = backupEngine(config);
-  await checkBackup(engine, file);
-  if (await engine.inUse()) {
-    throw new Error("The database is in use. Stop every Tillhouse server on it, then try again.");
-  }
   const replaced = newBackupFile(config.dataDir, "replaced", now, engine.extension);
-  const exists = await engine.exists();
-  if (exists) await engine.keep(replaced);
-  await engine.replaceWith(file);
-  return exists ? replaced : undefined;
+  const unzipped = replaced + UNFINISHED;
+  const plain = isGzipped(file) ? unzipped : file;
+  try {
+    await openBackup(engine, file, plain);
+    if (await engine.inUse()) {
+      throw new Error("The database is in use. Stop every Tillhouse server on it, then try again.");
+    }
+    const exists = await engine.exists();
+    if (exists) await engine.keep(replaced);
+    await engine.replaceWith(plain);
+    return exists ? replaced : undefined;
+  } finally {
+    await rm(unzipped, { force: true });
+  }
 }

@@ -91,6 +91,7 @@ async function replace(database: string, file: string): Promise<void> {
 
 export const sqliteBackups = (database: string): BackupEngine => ({
   extension: "sqlite",
+  compresses: false,
   exists: async () => existsSync(database),
   inUse: async () => existsSync(database) && inUse(database),
   dump: (file) => dump(database, file),

@@ -1,6 +1,8 @@
 /** What backing up and restoring need from each kind of database. */
 export interface BackupEngine {
   extension: string;
+  /** Whether `dump` compresses what it writes. */
+  compresses: boolean;
   /** Whether Tillhouse has ever stored anything here. */
   exists(): Promise<boolean>;
   inUse(): Promise<boolean>;
