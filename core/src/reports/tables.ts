@@ -132,7 +132,12 @@ export const SALES_TABLES = {
 };
 
 export type SalesTableName = keyof typeof SALES_TABLES;
-export type ExportName = SalesTableName | "tips" | "zreports";
+export const EXPORT_NAMES = [
+  ...(Object.keys(SALES_TABLES) as SalesTableName[]),
+  "tips",
+  "zreports",
+] as const;
+export type ExportName = (typeof EXPORT_NAMES)[number];
 
 export const tipsTable = (tips: readonly TipRecord[], timezone: string): ReportTable => ({
   title: "Tip records",

@@ -1,7 +1,8 @@
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
 import type { z } from "zod";
-import type { Page, VenueReader } from "../infrastructure/store/VenueReader";
+import type { Page } from "../infrastructure/store/paging";
+import type { VenueReader } from "../infrastructure/store/VenueReader";
 import * as field from "../services/fields";
 import { BILLS } from "../services/kinds";
 import { needBill, searchBills } from "../services/sales/findBills";

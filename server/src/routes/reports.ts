@@ -1,6 +1,6 @@
 import { invalid } from "@tillhouse/core/refusal";
 import type { Period } from "@tillhouse/core/reports/salesReport";
-import { SALES_TABLES, type SalesTableName } from "@tillhouse/core/reports/tables";
+import { EXPORT_NAMES } from "@tillhouse/core/reports/tables";
 import { businessDate } from "@tillhouse/core/time/venueTime";
 import * as z from "zod";
 import * as field from "../services/fields";
@@ -18,8 +18,6 @@ export const periodQuery = z.object({
     .optional()
     .describe("Trial sales instead of live ones. A venue in trial gets these."),
 });
-
-const exportName = z.enum([...(Object.keys(SALES_TABLES) as SalesTableName[]), "tips", "zreports"]);
 
 export function reportRoutes(api: Api): void {
   /** Left out, it is today. */
@@ -54,7 +52,7 @@ export function reportRoutes(api: Api): void {
     {
       role: "manager",
       summary: "Download a report as CSV",
-      query: periodQuery.extend({ report: exportName }),
+      query: periodQuery.extend({ report: z.enum(EXPORT_NAMES) }),
     },
     async (call) => {
       const csv = await exportCsv(call.records, call.query.report, await periodOf(call));

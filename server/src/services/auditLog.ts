@@ -2,11 +2,14 @@ import type { AuditRecord } from "@tillhouse/core/access/types";
 import { sql } from "kysely";
 import * as z from "zod";
 import {
+  firstMatches,
   matching,
   type Page,
   PAGE_SIZE,
-  type VenueReader,
-} from "../infrastructure/store/VenueReader";
+  type Scan,
+  SEARCH_STRETCH,
+} from "../infrastructure/store/paging";
+import type { VenueReader } from "../infrastructure/store/VenueReader";
 import * as field from "./fields";
 
 export const auditQuery = field.searchQuery.extend({
@@ -20,16 +23,31 @@ export async function readAuditLog(
   { db, venueId }: VenueReader,
   { cursor, limit = PAGE_SIZE.usual, search, action, subjectId }: z.output<typeof auditQuery>,
 ): Promise<Page<AuditRecord>> {
-  let query = db.selectFrom("auditLog").selectAll().where("venueId", "=", venueId);
-  if (cursor) query = query.where("position", "<", cursor);
-  if (action) query = query.where("action", "=", action);
-  if (subjectId) query = query.where("subjectId", "=", subjectId);
-  for (const match of matching(sql`lower(summary || ' ' || coalesce(reason, ''))`, search))
-    query = query.where(match);
-  const rows = await query
-    .orderBy("position", "desc")
-    .limit(limit + 1)
-    .execute();
+  let log = db.selectFrom("auditLog").where("venueId", "=", venueId).orderBy("position", "desc");
+  if (action) log = log.where("action", "=", action);
+  if (subjectId) log = log.where("subjectId", "=", subjectId);
+  const words = matching(sql`lower(summary || ' ' || coalesce(reason, ''))`, search);
+  const before = (position = Number.MAX_SAFE_INTEGER): typeof log =>
+    log.where("position", "<", position);
+  const scan: Scan<AuditRecord, number> = {
+    async stretchEnd(after) {
+      const rest = before(after).select("position");
+      return (
+        await rest
+          .offset(SEARCH_STRETCH - 1)
+          .limit(1)
+          .executeTakeFirst()
+      )?.position;
+    },
+    matches: (after, upTo = 0, most) =>
+      before(after)
+        .selectAll()
+        .where("position", ">=", upTo)
+        .where((eb) => eb.and(words))
+        .limit(most)
+        .execute(),
+  };
+  const rows = await firstMatches(scan, cursor || undefined, limit + 1);
   const items = rows.slice(0, limit);
   return { items, next: rows.length > limit ? String(items.at(-1)?.position) : undefined };
 }

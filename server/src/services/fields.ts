@@ -2,7 +2,7 @@ import { PIN_PATTERN } from "@tillhouse/core/access/pin";
 import { LIMITS } from "@tillhouse/core/limits";
 import { toInstant } from "@tillhouse/core/time/venueTime";
 import * as z from "zod";
-import { PAGE_SIZE } from "../infrastructure/store/VenueReader";
+import { PAGE_SIZE } from "../infrastructure/store/paging";
 
 /* The kinds of input that routes share, each with its limit. */
 

@@ -1,36 +1,9 @@
-import { invalid, notFound } from "@tillhouse/core/refusal";
-import { type RawBuilder, sql } from "kysely";
+import { notFound } from "@tillhouse/core/refusal";
 import { prepared } from "../database/prepared";
 import type { Db } from "../database/tables";
-import { type Identified, type Kind, searchable, storable } from "./kind";
-
-export const PAGE_SIZE = { usual: 200, most: 1000 };
-
-export interface Page<T> {
-  items: T[];
-  next?: string;
-}
-
-export interface ListQuery<T> {
-  /** Every word of it must appear. */
-  search?: string;
-  /** On the kind's date: from this, up to but not including `before`. */
-  from?: string;
-  before?: string;
-  /** Only records with this key. */
-  key?: string;
-  shelf?: string;
-  newestFirst?: boolean;
-  cursor?: string;
-  limit?: number;
-  /** Checked after reading, so it should pass most records. */
-  where?: (record: T) => boolean;
-}
-
-interface Address {
-  venueId: string;
-  kind: string;
-}
+import { type Identified, type Kind, storable } from "./kind";
+import { type Address, type ListQuery, listRecords } from "./listRecords";
+import type { Page } from "./paging";
 
 const selectOne = prepared((db, { venueId, kind, id }: Address & { id: string }) =>
   db
@@ -49,22 +22,6 @@ const selectKeyed = prepared((db, { venueId, kind, key }: Address & { key: strin
     .where("kind", "=", kind)
     .where("venueId", "=", venueId),
 );
-
-type Place = [at: string, id: string];
-
-const writeCursor = (place: Place): string => Buffer.from(place.join("\n")).toString("base64url");
-
-function readCursor(cursor: string): Place {
-  const [at, id] = storable(Buffer.from(cursor, "base64url").toString()).split("\n");
-  if (at === undefined || !id) throw invalid("cursor", "That is not a cursor from this list.");
-  return [at, id];
-}
-
-/** A condition for each word of a search, on a column that holds lower-case text. */
-export const matching = (column: RawBuilder<unknown>, search = ""): RawBuilder<boolean>[] =>
-  (searchable(search).match(/\S+/g) ?? []).map(
-    (word) => sql<boolean>`${column} like ${`%${word.replace(/[!%_]/g, "!$&")}%`} escape '!'`,
-  );
 
 /** One venue's records, and no other's. What it returns may be shared: never mutate it. */
 export class VenueReader {
@@ -110,68 +67,12 @@ export class VenueReader {
       kind: kind.name,
       key: storable(key),
     });
-    return [
-      ...(
-        await this.many(
-          kind,
-          rows.map(({ id }) => id),
-        )
-      ).values(),
-    ];
+    const ids = rows.map(({ id }) => id);
+    return [...(await this.many(kind, ids)).values()];
   }
 
-  /** A page, in date order. A `limit` of `Infinity` reads them all. */
-  async list<T extends Identified>(kind: Kind<T>, query: ListQuery<T> = {}): Promise<Page<T>> {
-    const limit = query.limit ?? PAGE_SIZE.usual;
-    const items: T[] = [];
-    let after = query.cursor ? readCursor(query.cursor) : undefined;
-    for (;;) {
-      const size =
-        Math.min(query.where ? Math.max(limit, PAGE_SIZE.usual) : limit, PAGE_SIZE.most) + 1;
-      const rows = await this.rowsAfter(kind, query, after, size);
-      for (const row of rows) {
-        const record = JSON.parse(row.data) as T;
-        if (query.where?.(record) ?? true) {
-          if (items.length === limit && after) return { items, next: writeCursor(after) };
-          items.push(record);
-        }
-        after = [row.at, row.id];
-      }
-      if (rows.length < size) return { items };
-    }
-  }
-
-  private rowsAfter<T extends Identified>(
-    kind: Kind<T>,
-    { search, from, before, key, shelf, newestFirst }: ListQuery<T>,
-    after: Place | undefined,
-    size: number,
-  ): Promise<{ at: string; id: string; data: string }[]> {
-    let rows = this.db
-      .selectFrom("records")
-      .select(["at", "id", "data"])
-      .where("venueId", "=", this.venueId)
-      // With a shelf, the empty string keeps SQLite from choosing the far longer index by kind.
-      .where(shelf ? sql<string>`kind || ''` : "kind", "=", kind.name);
-    if (shelf) rows = rows.where("shelf", "=", shelf);
-    if (from) rows = rows.where("at", ">=", from);
-    if (before) rows = rows.where("at", "<", before);
-    if (key) {
-      const keyed = this.db
-        .selectFrom("recordKeys")
-        .select("id")
-        .where("key", "=", storable(key))
-        .where("kind", "=", kind.name)
-        .where("venueId", "=", this.venueId);
-      rows = rows.where("id", "in", keyed);
-    }
-    for (const match of matching(sql.ref("search"), search)) rows = rows.where(match);
-    if (after) {
-      const beyond = sql.raw(newestFirst ? "<" : ">");
-      rows = rows.where(sql<boolean>`(at, id) ${beyond} (${after[0]}, ${after[1]})`);
-    }
-    const direction = newestFirst ? "desc" : "asc";
-    return rows.orderBy("at", direction).orderBy("id", direction).limit(size).execute();
+  list<T extends Identified>(kind: Kind<T>, query: ListQuery<T> = {}): Promise<Page<T>> {
+    return listRecords(this.db, { venueId: this.venueId, kind: kind.name }, query);
   }
 }
 

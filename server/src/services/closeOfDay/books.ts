@@ -4,7 +4,9 @@ import type { Period } from "@tillhouse/core/reports/salesReport";
 import type { ZReport } from "@tillhouse/core/reports/zReport";
 import { addDays, type CalendarDate, type Instant } from "@tillhouse/core/time/venueTime";
 import { type Identified, privateKind } from "../../infrastructure/store/kind";
-import type { ListQuery, Page, VenueReader } from "../../infrastructure/store/VenueReader";
+import type { ListQuery } from "../../infrastructure/store/listRecords";
+import type { Page } from "../../infrastructure/store/paging";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
 
 /** The Z-reports so far hold every entry that is dated up to `date` and placed up to `through`. */
 export interface Closed {

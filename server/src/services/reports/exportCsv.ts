@@ -11,7 +11,8 @@ import {
 } from "@tillhouse/core/reports/tables";
 import { zListTable } from "@tillhouse/core/reports/zTables";
 import Papa from "papaparse";
-import type { Page, VenueReader } from "../../infrastructure/store/VenueReader";
+import type { Page } from "../../infrastructure/store/paging";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import { listZReports } from "../closeOfDay/books";
 import { venueOf } from "../kinds";
 import { salesReport } from "./salesReport";

@@ -2,7 +2,8 @@ import { invalid } from "@tillhouse/core/refusal";
 import { type PaymentEntry, signOf } from "@tillhouse/core/reports/ledger";
 import type { Period, TipRecord } from "@tillhouse/core/reports/salesReport";
 import { sql } from "kysely";
-import { PAGE_SIZE, type Page, type VenueReader } from "../../infrastructure/store/VenueReader";
+import { PAGE_SIZE, type Page } from "../../infrastructure/store/paging";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import { entryIn } from "./readLedger";
 import { staffNamer } from "./salesReport";
 

@@ -12,7 +12,9 @@ import {
 import * as z from "zod";
 import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import { privateKind } from "../../infrastructure/store/kind";
-import type { ListQuery, Page, VenueReader } from "../../infrastructure/store/VenueReader";
+import type { ListQuery } from "../../infrastructure/store/listRecords";
+import type { Page } from "../../infrastructure/store/paging";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import * as field from "../fields";
 import { STAFF, venueOf } from "../kinds";
 import { checkReferences, defineResource } from "../resources";

@@ -3,7 +3,9 @@ import { formatDecimal } from "@tillhouse/core/money/format";
 import { parseMoney } from "@tillhouse/core/money/parse";
 import { notFound } from "@tillhouse/core/refusal";
 import { LIVE } from "../../infrastructure/store/kind";
-import type { ListQuery, Page, VenueReader } from "../../infrastructure/store/VenueReader";
+import type { ListQuery } from "../../infrastructure/store/listRecords";
+import type { Page } from "../../infrastructure/store/paging";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import { BILLS } from "../kinds";
 import { idTaken } from "../resources";
 

@@ -3,7 +3,8 @@ import { roundQuantity } from "@tillhouse/core/quantity";
 import type { StockItem, StockMovement } from "@tillhouse/core/stock/types";
 import { prepared } from "../../infrastructure/database/prepared";
 import type { Tables } from "../../infrastructure/database/tables";
-import { PAGE_SIZE, type Page, type VenueReader } from "../../infrastructure/store/VenueReader";
+import { PAGE_SIZE, type Page } from "../../infrastructure/store/paging";
+import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 
 export type Move = Pick<StockMovement, "delta" | "reason"> & { id?: string; note?: string };

@@ -16,7 +16,8 @@ export const foundation: Migration = (db, engine) =>
       primary key ("venueId", kind, id))`,
     `create index records_by_date on records ("venueId", kind, at, id, search)`,
     `create index records_by_change on records ("venueId", change) where shelf is not null`,
-    `create index records_by_shelf on records ("venueId", shelf, at, id) where shelf is not null`,
+    `create index records_by_shelf on records ("venueId", shelf, at, id, kind, search)
+      where shelf is not null`,
     `create table "recordKeys" (
       key text not null, "venueId" text not null, kind text not null, id text not null,
       primary key (key, kind, "venueId", id)) ${clustered(engine)}`,
