@@ -81,7 +81,34 @@ test("a large bill prints before payment, and then as a VAT invoice", async ({ a
   await button(till, "Print").click();
   await expect.poll(() => printer.jobs[1]).toContain("Acme Ltd");
   expect(printer.jobs[1]).not.toContain("COPY");
+
   await printer.switchOff();
+  await button(till, "Receipt").click();
+  await button(till, "Print").click();
+  await expect(till.getByText(/has not been printed yet.*See Needs attention/)).toBeVisible();
+  await till.getByRole("button", { name: /Open Needs attention/ }).click();
+  await button(till.getByRole("article", { name: "A receipt did not go out" }), "Dismiss").click();
+  await expect(till.getByText("Nothing needs attention")).toBeVisible();
+});
+
+test("a payment on a Z-report can no longer be undone, but a later one can", async ({
+  api,
+  till,
+}) => {
+  await ring(till, "Pilsner");
+  await button(till, "£10 cash").click();
+  await expect(button(till, "Undo")).toBeVisible();
+  await expectTakings(api, { cash: 590 });
+  await api.post("/zreports", {});
+  await expect(button(till, "Undo")).toBeHidden();
+  await expect(button(till, "Keep the change")).toBeHidden();
+  await button(till, "Receipt").click();
+  await button(till, "See the bill, refund or correct").click();
+  await expect(till.getByText("£4.10 change ·")).toBeVisible();
+  await expect(till.getByRole("button", { name: /^(Undo|It was card)/ })).toBeHidden();
+
+  await till.goto(`/bills/${await paidTab(api, "Late", DINNER)}`);
+  await expect(button(till, "Undo")).toBeVisible();
 });
 
 test("refunding one line takes six taps and the PIN", async ({ api, page, venue }) => {
