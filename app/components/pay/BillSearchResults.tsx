@@ -3,7 +3,6 @@ import type { Bill } from "@tillhouse/core/bills/types";
 import { useEffect, useState, type ReactElement } from "react";
 import { billTitle } from "@tillhouse/core/bills/titles";
 import { api } from "@/api/client";
-
 import { ActionButton } from "@/components/common/ActionButton";
 import { Amount } from "@/components/common/Amount";
 import { Card } from "@/components/common/Card";
@@ -32,6 +31,7 @@ export function BillSearchResults({ search }: { search: string }): ReactElement 
   const [data, setData] = useState<Found>();
   const [failure, setFailure] = useState<{ text: string; message: string }>();
   const error = failure?.text === text && failure.message;
+  // Not `useResource`, which would bring the query library into the till's first load.
   useEffect(() => {
     if (text === "" || !online || error) return;
     let isLatest = true;

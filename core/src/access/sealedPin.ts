@@ -1,4 +1,5 @@
 import { chacha20poly1305 } from "@noble/ciphers/chacha.js";
+import { bytesToUtf8 } from "@noble/ciphers/utils.js";
 import { x25519 } from "@noble/curves/ed25519.js";
 import { hkdf } from "@noble/hashes/hkdf.js";
 import { sha256 } from "@noble/hashes/sha2.js";
@@ -46,7 +47,7 @@ export function openPin(sealedPin: string, commandId: string, openKey: string): 
     const sender = bytes.subarray(0, KEY_BYTES);
     const shared = x25519.getSharedSecret(hexToBytes(openKey), sender);
     const digits = cipherFor(shared, sender, commandId).decrypt(bytes.subarray(KEY_BYTES));
-    return String.fromCharCode(...digits);
+    return bytesToUtf8(digits);
   } catch {
     return null;
   }

@@ -5,18 +5,20 @@ import * as z from "zod";
 import { whenCallFails } from "../infrastructure/outbound/guard";
 import type { VenueTx } from "../infrastructure/store/VenueTx";
 import {
-  CALLBACK_PATH,
-  callbackSchema,
   chooseCompany,
-  disconnect,
-  finishSignIn,
-  linkSchema,
   mappingSchema,
   readChart,
   saveMapping,
+} from "../services/accounting/mapping";
+import { viewSettings } from "../services/accounting/settings";
+import {
+  CALLBACK_PATH,
+  callbackSchema,
+  disconnect,
+  finishSignIn,
+  linkSchema,
   startSignIn,
-  viewSettings,
-} from "../services/accounting/settings";
+} from "../services/accounting/signIn";
 import * as field from "../services/fields";
 import type { Api, Call } from "./api";
 import { PAGE_HEADERS } from "./pageHeaders";

@@ -2,14 +2,7 @@ import { openPin } from "@tillhouse/core/access/sealedPin";
 import { invalid } from "@tillhouse/core/refusal";
 import * as z from "zod";
 import { noteContact } from "../services/access/contact";
-import {
-  listDevices,
-  needDevice,
-  revokeDevice,
-  signOutDevice,
-  updateDevice,
-  viewDevice,
-} from "../services/access/devices";
+import { signOutDevice } from "../services/access/devices";
 import { checkApproval, confirmPassword, lockDevice, unlockDevice } from "../services/access/pins";
 import { viewSession } from "../services/access/sessions";
 import { logIn, logInSchema, signUp, signUpSchema } from "../services/access/signIn";
@@ -104,37 +97,5 @@ export function authRoutes(api: Api): void {
     },
     async ({ session, body }) =>
       viewSession(context, await confirmPassword(context, session, body.password)),
-  );
-}
-
-export function deviceRoutes(api: Api): void {
-  api.route(
-    "GET /devices",
-    { role: "manager", summary: "List the signed-in devices" },
-    async ({ records }) => ({
-      items: await listDevices(records, api.context.clock()),
-    }),
-  );
-
-  api.route(
-    "GET /devices/:id",
-    { role: "manager", summary: "Read one device" },
-    async ({ records, params }) => viewDevice(records, await needDevice(records, params.id)),
-  );
-
-  api.write(
-    "PATCH /devices/:id",
-    {
-      role: "manager",
-      summary: "Rename a device, or enrol it as shared",
-      body: z.object({ name: field.name.optional(), shared: z.boolean().optional() }),
-    },
-    (tx, { params, body }) => updateDevice(tx, params.id, body),
-  );
-
-  api.write(
-    "DELETE /devices/:id",
-    { role: "owner", summary: "Sign a device out" },
-    (tx, { params }) => revokeDevice(tx, params.id),
   );
 }

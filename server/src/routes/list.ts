@@ -1,12 +1,13 @@
 import { accountingRoutes } from "./accounting";
 import type { Api } from "./api";
-import { authRoutes, deviceRoutes } from "./auth";
+import { authRoutes } from "./auth";
 import { billRoutes } from "./bills";
 import { bookingRoutes } from "./bookings";
 import { cardRoutes } from "./cards";
 import { catalogueRoutes } from "./catalogue";
 import { closeOfDayRoutes } from "./closeOfDay";
 import { customerRoutes } from "./customers";
+import { deviceRoutes } from "./devices";
 import { equipmentRoutes } from "./equipment";
 import { gatewayRoutes } from "./gateway";
 import { guestRoutes } from "./guest";

@@ -4,14 +4,13 @@ import type { BillAction, BillOpening, Command } from "@tillhouse/core/commands/
 import { forbidden, Refusal } from "@tillhouse/core/refusal";
 import type { Instant } from "@tillhouse/core/time/venueTime";
 import * as z from "zod";
-import { newId, newReceiptCode } from "../../infrastructure/ids";
+import { newReceiptCode } from "../../infrastructure/ids";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Session } from "../access/sessions";
 import * as field from "../fields";
 import { BILLS, venueOf } from "../kinds";
 import { idTaken } from "../resources";
 import { checkAndRun } from "./checkSale";
-import { guests } from "./commandSchema";
 import { needBill } from "./findBills";
 import { commandFor } from "./runCommand";
 
@@ -81,29 +80,4 @@ export const serverOpening = async (
 export async function unusedBillId(tx: VenueTx, id: string): Promise<string> {
   if (await tx.get(BILLS, id)) throw idTaken();
   return id;
-}
-
-export const tabSchema = replayed.extend({
-  id: field.ownId.optional(),
-  name: field.name,
-  tableId: field.id.nullish(),
-  guests,
-  customerId: field.id.nullish(),
-  servicePercent: field.percent.optional(),
-});
-
-export async function openTab(
-  tx: VenueTx,
-  seller: Seller<z.output<typeof tabSchema>>,
-): Promise<Bill> {
-  const { id = newId(), name, tableId, guests, customerId, servicePercent } = seller.body;
-  const opening = await serverOpening(tx, {
-    kind: "tab",
-    name,
-    tableId,
-    guests,
-    customerId,
-    servicePercent,
-  });
-  return sell(tx, seller, { type: "openBill", billId: await unusedBillId(tx, id), opening });
 }
