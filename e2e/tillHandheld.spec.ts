@@ -1,4 +1,6 @@
+import type { Locator } from "@playwright/test";
 import { deviceOptions } from "./support/browser";
+import { navTab } from "./support/controls";
 import { expectAccessible, screenshots } from "./support/looks";
 import { expect, test } from "./support/test";
 import {
@@ -71,4 +73,35 @@ test("a waiter takes a table's order, a round again and a sale with no table", a
   await screenshots(phone, "handheld-counter");
   await button(phone, "£5 cash").click();
   await expect(phone.getByRole("region", { name: "Menu" })).toContainText("£0.50 change");
+});
+
+test("Back steps from the order to the menu to the tables, and only then leaves the till", async ({
+  till: phone,
+}) => {
+  const order = phone.getByRole("button", { name: /^Order/ });
+  const picker = phone.getByRole("heading", { name: "Pick a table" });
+  const goBackTo = async (shown: Locator) => {
+    await phone.goBack();
+    await expect(shown).toBeVisible();
+  };
+  await navTab(phone, "Kitchen").click();
+  await navTab(phone, "Till").click();
+  await tableTile(phone, "4").click();
+  await button(phone, "Tables").click();
+  await tableTile(phone, "4").click();
+  await ring(phone, "Pilsner");
+  await category(phone, "Mains").click();
+  await ring(phone, "Ribeye Steak");
+  await expect(phone.getByRole("dialog")).toBeVisible();
+  await phone.goBack();
+  await expect(phone.getByRole("dialog")).toBeHidden();
+
+  await order.click();
+  await button(phone, "Pay").click();
+  await expect(phone).toHaveURL(/\/pay\//);
+  await goBackTo(button(phone, "Add items"));
+  await goBackTo(order);
+  await goBackTo(picker);
+  await phone.goBack();
+  await expect(phone).toHaveURL("/kitchen");
 });

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, type ReactElement } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useEffect, type ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Row } from "@/components/common/Flex";
+import { dismissPresented, useLayers } from "@/components/common/layers";
+import { useBackSteps } from "@/navigation/useBackSteps";
 import { showOrderFor, useMenuView } from "../menu/menuView";
 import { OrderPane } from "../order/OrderPane";
 import { usePad } from "../pad/store";
@@ -9,6 +10,13 @@ import { leaveSale } from "../pad/switching";
 import { useActiveBillId } from "../pad/useSale";
 import { HandheldMenu } from "./HandheldMenu";
 import { TablePicker } from "./TablePicker";
+
+/** An open question goes first, or its answer would land on another sale. */
+function stepBack(depth: number): void {
+  if (useLayers.getState().presented.length > 0) dismissPresented();
+  else if (depth === 0) leaveSale();
+  else showOrderFor(null);
+}
 
 /** The till on a phone: a table, then its menu, with its order one tap away. */
 export function Handheld(): ReactElement {
@@ -20,16 +28,7 @@ export function Handheld(): ReactElement {
     if (!hasPicked) showOrderFor(null);
   }, [hasPicked]);
 
-  const stepBack = useEffectEvent((): boolean => {
-    if (showsOrder) showOrderFor(null);
-    else if (hasPicked) leaveSale();
-    return hasPicked;
-  });
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const back = BackHandler.addEventListener("hardwareBackPress", () => stepBack());
-    return () => back.remove();
-  }, []);
+  useBackSteps(!hasPicked ? 0 : showsOrder ? 2 : 1, stepBack);
 
   if (!hasPicked) return <TablePicker />;
   if (!showsOrder) return <HandheldMenu onShowOrder={() => showOrderFor(billId)} />;
