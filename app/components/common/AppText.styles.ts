@@ -1,8 +1,9 @@
 import { themedStyles } from "@/theme/themedStyles";
 import { fontFamily, INK, typeScale } from "@/theme/tokens";
+import { unlayered } from "@/theme/unlayered";
 
 export const useStyles = themedStyles((colors) => ({
-  base: { fontFamily },
+  base: { ...unlayered, fontFamily },
   ...typeScale,
   text: { color: colors[INK.text] },
   muted: { color: colors[INK.muted] },

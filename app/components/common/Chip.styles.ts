@@ -1,9 +1,11 @@
 import { centred, outlined } from "@/theme/mixins";
 import { themedStyles } from "@/theme/themedStyles";
 import { radius, space, TARGET } from "@/theme/tokens";
+import { unlayered } from "@/theme/unlayered";
 
 export const useStyles = themedStyles((colors) => ({
   chip: {
+    ...unlayered,
     ...outlined(colors, radius.round),
     ...centred,
     flexDirection: "row",

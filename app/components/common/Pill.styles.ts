@@ -1,10 +1,12 @@
 import { row, tints } from "@/theme/mixins";
 import { themedStyles } from "@/theme/themedStyles";
 import { radius, space } from "@/theme/tokens";
+import { unlayered } from "@/theme/unlayered";
 
 export const useStyles = themedStyles((colors) => ({
   ...tints(colors),
   pill: {
+    ...unlayered,
     ...row,
     gap: space.xs,
     flexShrink: 1,

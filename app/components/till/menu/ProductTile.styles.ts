@@ -1,6 +1,7 @@
 import { centred, outlined, row } from "@/theme/mixins";
 import { themedStyles } from "@/theme/themedStyles";
 import { radius, space } from "@/theme/tokens";
+import { unlayered } from "@/theme/unlayered";
 
 export const useStyles = themedStyles((colors) => ({
   cell: { flex: 1, minWidth: 0 },
@@ -13,16 +14,19 @@ export const useStyles = themedStyles((colors) => ({
     paddingBottom: 9,
     paddingLeft: space.lg,
     paddingRight: 10,
-    overflow: "hidden",
   },
   tall: { minHeight: 104 },
   short: { minHeight: 84 },
-  pressed: { backgroundColor: colors.accentTint, borderColor: colors.accentText },
   dimmed: { backgroundColor: "transparent", borderStyle: "dashed" },
-  stripe: { position: "absolute", left: 0, top: 0, bottom: 0, width: 5 },
-  faded: { opacity: 0.3 },
   name: { lineHeight: 19, paddingRight: space.xs },
-  foot: { ...row, flexWrap: "wrap", justifyContent: "space-between", gap: 2, minHeight: 22 },
+  foot: {
+    ...unlayered,
+    ...row,
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    gap: 2,
+    minHeight: 22,
+  },
   price: { fontSize: 14 },
   was: { fontWeight: "400", textDecorationLine: "line-through" },
   pill: { paddingHorizontal: 7 },

@@ -18,6 +18,9 @@ import { setSearch, showInfo, useMenuView } from "./menuView";
 import { useStyles } from "./ProductTile.styles";
 import { TileTouch } from "./TileTouch";
 
+/** The alpha of a hex colour. */
+const FADED = "4d";
+
 const useUnsentCount = (productId: string): number =>
   usePad(({ pad, staffId }) => {
     const lines = draftFor(pad, activeBillId(pad, staffId) ?? "")?.lines;
@@ -88,10 +91,9 @@ export const ProductTile = memo(function ProductTile({
         aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => pickProduct(product)}
         onLongPress={() => showInfo(id)}
-        pressedStyle={styles.pressed}
+        stripe={hue ? `${hue}${isDimmed ? FADED : ""}` : "transparent"}
         style={[styles.tile, short ? styles.short : styles.tall, isDimmed && styles.dimmed]}
       >
-        <View style={[styles.stripe, { backgroundColor: hue }, isDimmed && styles.faded]} />
         <AppText
           variant="strong"
           tone={isDimmed ? "muted" : "text"}

@@ -1,5 +1,11 @@
-import { StyleSheet } from "react-native";
+import { themedStyles } from "@/theme/themedStyles";
+import { unlayered } from "@/theme/unlayered";
 
-export const styles = StyleSheet.create({
-  tile: { cursor: "pointer", userSelect: "none" },
-});
+export const STRIPE_WIDTH = 5;
+
+export const useStyles = themedStyles((colors) => ({
+  tile: { ...unlayered, cursor: "pointer", userSelect: "none" },
+  pressed: { backgroundColor: colors.accentTint, borderColor: colors.accentText },
+  clipped: { overflow: "hidden" },
+  stripe: { position: "absolute", left: 0, top: 0, bottom: 0, width: STRIPE_WIDTH },
+}));

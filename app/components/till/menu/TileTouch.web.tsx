@@ -1,13 +1,12 @@
 import {
   useRef,
-  useState,
   type MouseEvent,
   type PointerEvent,
   type ReactElement,
   type TouchEvent,
 } from "react";
 import { View } from "react-native";
-import { styles } from "./TileTouch.styles";
+import { STRIPE_WIDTH, useStyles } from "./TileTouch.styles";
 import type { TileTouchProps } from "./TileTouch";
 
 const LONG_PRESS_MS = 500;
@@ -16,10 +15,20 @@ const SLOP = 12;
 interface Press {
   x: number;
   y: number;
+  /** The pressed look, which as state would cost a tap two renders. */
+  look: Animation;
   timer: ReturnType<typeof setTimeout>;
   /** It became a long press or a drag, so its end is not a tap. */
   spent: boolean;
 }
+
+/** As a view it would need the tile to clip it, and forty rounded clips slow every frame. */
+const striped = (colour: string): object => ({
+  backgroundImage: `linear-gradient(${colour}, ${colour}), none`,
+  backgroundSize: `${STRIPE_WIDTH}px 100%`,
+  backgroundRepeat: "no-repeat",
+  backgroundClip: "padding-box, border-box",
+});
 
 /**
  * Acts as the finger lifts. A browser's click comes later, and never comes for two taps that
@@ -29,15 +38,15 @@ export function TileTouch({
   onPress,
   onLongPress,
   style,
-  pressedStyle,
+  stripe,
   ...view
 }: TileTouchProps): ReactElement {
-  const [pressed, setPressed] = useState(false);
+  const styles = useStyles();
   const press = useRef<Press>(null);
 
   const release = (): void => {
     clearTimeout(press.current?.timer);
-    setPressed(false);
+    press.current?.look.cancel();
   };
   const spend = (): void => {
     if (press.current) press.current.spent = true;
@@ -49,14 +58,15 @@ export function TileTouch({
   };
   const finish = (): void => {
     if (!press.current?.spent) onPress();
+    release();
     press.current = null;
   };
 
   const handlers: object = {
-    onPointerDown: ({ clientX: x, clientY: y }: PointerEvent) => {
-      clearTimeout(press.current?.timer);
-      press.current = { x, y, timer: setTimeout(hold, LONG_PRESS_MS), spent: false };
-      setPressed(true);
+    onPointerDown: ({ clientX: x, clientY: y, currentTarget }: PointerEvent) => {
+      release();
+      const look = currentTarget.animate([styles.pressed], { fill: "forwards" });
+      press.current = { x, y, look, timer: setTimeout(hold, LONG_PRESS_MS), spent: false };
     },
     onPointerMove: ({ clientX, clientY, pointerType }: PointerEvent) => {
       const from = pointerType === "mouse" ? null : press.current;
@@ -78,11 +88,6 @@ export function TileTouch({
     },
   };
   return (
-    <View
-      role="button"
-      {...view}
-      {...handlers}
-      style={[styles.tile, style, pressed && pressedStyle]}
-    />
+    <View role="button" {...view} {...handlers} style={[styles.tile, style, striped(stripe)]} />
   );
 }

@@ -1,5 +1,6 @@
 import { themedStyles } from "@/theme/themedStyles";
 import { space, TARGET } from "@/theme/tokens";
+import { unlayered } from "@/theme/unlayered";
 
 export const useStyles = themedStyles((colors) => ({
   row: {
@@ -10,7 +11,7 @@ export const useStyles = themedStyles((colors) => ({
     outlineOffset: -2,
   },
   selected: { backgroundColor: colors.accentTint },
-  head: { flexDirection: "row", gap: space.sm },
+  head: { ...unlayered, flexDirection: "row", gap: space.sm },
   qty: { minWidth: 20 },
   detail: { paddingLeft: 28 },
   struck: { textDecorationLine: "line-through" },

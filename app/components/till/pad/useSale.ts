@@ -1,6 +1,6 @@
 import { activeBillId, draftFor } from "@tillhouse/core/drafts/pad";
 import { saleOf, type Sale } from "@tillhouse/core/drafts/sale";
-import { useDeferredValue } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { billIn } from "@tillhouse/core/bills/merges";
 import { readCopy, readVenue, useCopy, useVenue } from "@/sync/copy";
 import { usePad, type PadState } from "./store";
@@ -22,9 +22,21 @@ export function useSale(billId: string): Sale | undefined {
   return saleOf(venue, stored, draft);
 }
 
+/** Runs `work` once the next frame has been painted, unless the returned function is called first. */
+function afterPaint(work: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
+
 /** For what can follow a frame behind a tap's line and total. Another sale shows at once. */
 export function useTrailing(sale: Sale | undefined): Sale | undefined {
-  const trailing = useDeferredValue(sale);
+  const [trailing, setTrailing] = useState(sale);
+  // `useDeferredValue` would start at once, and hold up the very frame that it should follow.
+  useEffect(() => afterPaint(() => startTransition(() => setTrailing(sale))), [sale]);
   return trailing?.billId === sale?.billId && trailing?.stored === sale?.stored ? trailing : sale;
 }
 
