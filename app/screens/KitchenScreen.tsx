@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { cachedPerObject } from "@tillhouse/core/collections";
 import { boardOf, docketFor, type Station } from "@tillhouse/core/kitchen/board";
 import type { Ticket } from "@tillhouse/core/kitchen/types";
@@ -8,6 +7,7 @@ import { useWindowDimensions, View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { ChipRow } from "@/components/common/ChipRow";
 import { EmptyState } from "@/components/common/EmptyState";
+import { LongList } from "@/components/common/LongList";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
 import { PageHeader } from "@/components/common/PageHeader";
@@ -82,14 +82,11 @@ export function KitchenScreen(): ReactElement {
         />
       ) : (
         <View style={styles.board}>
-          <FlashList
-            key={columns}
-            data={shown}
-            extraData={now}
-            numColumns={columns}
-            keyExtractor={({ ticket }) => ticket.id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item }) => <TicketCard docket={item} now={now} />}
+          <LongList
+            items={shown}
+            columns={columns}
+            keyOf={({ ticket }) => ticket.id}
+            draw={(docket) => <TicketCard docket={docket} now={now} />}
           />
         </View>
       )}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { figuresOf } from "@tillhouse/core/bills/totals";
 import type { Bill } from "@tillhouse/core/bills/types";
 import { sumBy } from "@tillhouse/core/collections";
@@ -15,6 +14,7 @@ import { Card } from "@/components/common/Card";
 import { ChipRow } from "@/components/common/ChipRow";
 import { EmptyState } from "@/components/common/EmptyState";
 import { present } from "@/components/common/layers";
+import { LongList } from "@/components/common/LongList";
 import { Page } from "@/components/common/Page";
 import { PageHeader } from "@/components/common/PageHeader";
 import { SearchBox } from "@/components/common/SearchBox";
@@ -120,13 +120,7 @@ export function TabsScreen({ navigation }: ScreenProps<"Tabs">): ReactElement {
       {listed.length === 0 ? (
         <EmptyState icon="receipt-outline" title={NOTHING[filter]} />
       ) : (
-        <FlashList
-          data={listed}
-          extraData={now}
-          keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => row(item)}
-        />
+        <LongList items={listed} keyOf={({ id }) => id} draw={row} />
       )}
     </Card>
   );

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { unpaidUnits } from "@tillhouse/core/bills/parts";
 import type { Bill, LineQty } from "@tillhouse/core/bills/types";
 import { sumBy } from "@tillhouse/core/collections";
@@ -6,6 +5,7 @@ import { Fragment, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { ListRow } from "@/components/common/ListRow";
+import { LongList } from "@/components/common/LongList";
 import { Sheet } from "@/components/common/Sheet";
 import { Stepper } from "@/components/common/Stepper";
 
@@ -59,12 +59,7 @@ export function MoveItemsSheet({ bill, onDone }: MoveItemsSheetProps): ReactElem
       }
     >
       {isLong ? (
-        <FlashList
-          data={movable}
-          extraData={counts}
-          keyExtractor={({ line }) => line.id}
-          renderItem={({ item }) => rowFor(item)}
-        />
+        <LongList items={movable} keyOf={({ line }) => line.id} draw={rowFor} />
       ) : (
         <View>
           {movable.map((each) => (
