@@ -9,7 +9,7 @@ import { approve, deviceIds, expectBill, expectTakings, keyIn, openTab } from ".
 import { signIn } from "./support/signIn";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
-import { button, ring } from "./support/till";
+import { button, lineButton, ring, sentLine, tabButton } from "./support/till";
 
 test.use({ sampleMenu: true });
 
@@ -109,6 +109,24 @@ test("a payment on a Z-report can no longer be undone, but a later one can", asy
 
   await till.goto(`/bills/${await paidTab(api, "Late", DINNER)}`);
   await expect(button(till, "Undo")).toBeVisible();
+});
+
+test("voiding what a guest has paid for warns that they get nothing back", async ({
+  api,
+  till,
+}) => {
+  const tabId = await openTab(api, { name: "Party" }, DINNER);
+  const cola = (await api.get<Bill>(`/bills/${tabId}`)).lines.find(({ name }) => name === "Cola")!;
+  await api.put(`/tabs/${tabId}/split`, {
+    mode: "items",
+    moves: [{ lineId: cola.id, qty: 1, parts: [2] }],
+  });
+  await api.post("/payments", { tabId, method: "cash", amount: 320, splitPart: 2 });
+  await tabButton(till, "Party").click();
+  await sentLine(till, "1 Cola").click();
+  await lineButton(till, "Void").click();
+  await expect(till.getByText(/^Already paid for\./)).toBeVisible();
+  await screenshots(till, "void-paid");
 });
 
 test("refunding one line takes six taps and the PIN", async ({ api, page, venue }) => {

@@ -164,5 +164,6 @@ test("a booked table offers to seat its party, whose deposit is no refund", asyn
   await button(till, "Seat them").click();
   await send(till);
   await expect(totals(till)).toContainText("Deposit−£30.00Deposit left");
+  await expect(sentLine(till, "1 Pilsner")).toContainText("Covered by the deposit");
   await screenshots(till, "booking-deposit-left");
 });
