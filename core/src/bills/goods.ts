@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from "../collections";
+import { cachedPerObject, groupBy, sumBy } from "../collections";
 import { percentOf, spreadOver, vatWithin, type Pence } from "../money/rounding";
 import { unitPriceOf } from "../pricing/promotions";
 import type { LineFigures, RowFigures, UnitFigures } from "./figures";
@@ -43,20 +43,24 @@ function rowsOf(units: readonly UnitFigures[]): RowFigures[] {
   });
 }
 
+const addUp = (line: BillLine, units: UnitFigures[]): LineFigures => ({
+  line,
+  units,
+  rows: rowsOf(units),
+  subtotal: unitPriceOf(line) * line.qty,
+  total: sumBy(units, netOf),
+});
+
+// A change to a long bill leaves most of its lines as they were.
+const pricedAlone = cachedPerObject((line: BillLine) => addUp(line, unitsBeforeBillDiscount(line)));
+
 /** What every unit costs: its price, less its promotion, then line discounts, then the bill's. */
 export function lineFigures(bill: Pick<Bill, "lines" | "discount">): LineFigures[] {
+  if (!bill.discount) return bill.lines.map(pricedAlone);
   const priced = bill.lines.map((line) => ({ line, units: unitsBeforeBillDiscount(line) }));
-  if (bill.discount) {
-    const covered = priced.flatMap(({ line, units }) => (line.outsideDiscount ? [] : units));
-    takeOff(bill.discount, covered, "billDiscount");
-  }
-  return priced.map(({ line, units }) => ({
-    line,
-    units,
-    rows: rowsOf(units),
-    subtotal: unitPriceOf(line) * line.qty,
-    total: sumBy(units, netOf),
-  }));
+  const covered = priced.flatMap(({ line, units }) => (line.outsideDiscount ? [] : units));
+  takeOff(bill.discount, covered, "billDiscount");
+  return priced.map(({ line, units }) => addUp(line, units));
 }
 
 /** VAT, worked out once for each rate, highest first. */
