@@ -1,6 +1,7 @@
 import { centred, outlined, row } from "@/theme/mixins";
 import { themedStyles } from "@/theme/themedStyles";
 import { radius, space, TARGET } from "@/theme/tokens";
+import { unlayered } from "@/theme/unlayered";
 
 export const useStyles = themedStyles((colors) => ({
   tablet: { flex: 1, flexDirection: "row", gap: space.md },
@@ -18,13 +19,22 @@ export const useStyles = themedStyles((colors) => ({
   guestRow: { minHeight: 60, paddingVertical: 6 },
   cover: {
     position: "absolute",
-    top: 2,
-    bottom: 2,
-    right: space.sm,
-    width: 196,
+    inset: 0,
+    alignItems: "flex-end",
     justifyContent: "center",
-    backgroundColor: colors.card,
+    paddingRight: space.md,
+    borderRadius: radius.card,
+    outlineOffset: -2,
   },
+  coverPressed: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
+  invitation: {
+    ...unlayered,
+    ...outlined(colors, radius.control),
+    ...centred,
+    width: 184,
+    minHeight: 48,
+  },
+  invitationLabel: { fontSize: 14, fontWeight: "600" },
   strip: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   chip: {
     ...outlined(colors, radius.control),

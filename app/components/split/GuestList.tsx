@@ -3,8 +3,7 @@ import { guestLetter, partName } from "@tillhouse/core/bills/parts";
 import type { GuestItem } from "@tillhouse/core/bills/splitEdits";
 import { groupBy } from "@tillhouse/core/collections";
 import { memo, type ReactElement } from "react";
-import { Pressable, ScrollView, View } from "react-native";
-import { ActionButton } from "@/components/common/ActionButton";
+import { ScrollView, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Glyph } from "@/components/common/Glyph";
 import { LongList } from "@/components/common/LongList";
@@ -23,46 +22,49 @@ interface TargetProps extends PartProps {
   next: boolean;
 }
 
-type RowProps = PartProps & { next: boolean; hovered: boolean };
-
-function GuestRow({ hovered, ...row }: RowProps): ReactElement {
+function UnmemoisedGuestRow({ hands, ...row }: Omit<TargetProps, "receives">): ReactElement {
   const styles = useStyles();
   const targets = useTargetStyles();
+  const hovered = useDraggedOver(hands.drag, row.part.part);
   return <PartRow {...row} style={[styles.guestRow, hovered && targets.hovered]} />;
 }
 
-const shown = ({ part, next, hovered }: RowProps): string =>
-  JSON.stringify([{ ...part, items: 0, vat: 0 }, next, hovered]);
+const shown = (part: PartFigures): string => JSON.stringify({ ...part, items: 0, vat: 0 });
 
 // With twenty guests, a move changes two of them. "Move here" covers the rest without redrawing them.
-const SteadyGuestRow = memo(GuestRow, (a, b) => a.edit === b.edit && shown(a) === shown(b));
+const GuestRow = memo(
+  UnmemoisedGuestRow,
+  (a, b) => a.edit === b.edit && a.next === b.next && shown(a.part) === shown(b.part),
+);
 
-function GuestTarget({ hands, receives, ...row }: TargetProps): ReactElement {
+/** The whole of a guest's row takes the tap. */
+function MoveHere({ guest, hands }: { guest: number; hands: BoardHands }): ReactElement {
   const styles = useStyles();
   const targets = useTargetStyles();
-  const { part, frozen, mode } = row.part;
-  const hovered = useDraggedOver(hands.drag, part);
-  const give = (): unknown => receives && hands.give(part);
   return (
-    <Pressable
-      ref={frozen ? undefined : hands.drag.targetRef(part)}
-      accessible={false}
-      tabIndex={-1}
-      onPress={give}
+    <Touch
+      aria-label={`Move to ${partName(guest, "items")}`}
+      style={styles.cover}
+      pressedStyle={styles.coverPressed}
+      onPress={() => hands.give(guest)}
     >
-      <SteadyGuestRow {...row} hovered={hovered} />
-      {receives && (
-        <View style={styles.cover}>
-          <ActionButton
-            label="Move here"
-            aria-label={`Move to ${partName(part, mode)}`}
-            tone="accent"
-            style={targets.inviting}
-            onPress={give}
-          />
-        </View>
-      )}
-    </Pressable>
+      <View style={[styles.invitation, targets.inviting]}>
+        <AppText tone="accent" style={styles.invitationLabel}>
+          Move here
+        </AppText>
+      </View>
+    </Touch>
+  );
+}
+
+function GuestTarget({ receives, ...row }: TargetProps): ReactElement {
+  const { hands } = row;
+  const { part, frozen } = row.part;
+  return (
+    <View ref={frozen ? undefined : hands.drag.targetRef(part)} collapsable={false}>
+      <GuestRow {...row} />
+      {receives && <MoveHere guest={part} hands={hands} />}
+    </View>
   );
 }
 

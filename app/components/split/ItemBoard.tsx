@@ -23,13 +23,16 @@ import { showToast } from "@/components/common/toast";
 import { useLayout, useNarrowerThan } from "@/hooks/useLayout";
 import { feelTap } from "@/platform/haptics";
 import { readBooks } from "@/sync/copy";
+import { device } from "@/sync/device";
 import type { BoardHands } from "./board";
-import { createDrag, type Drag } from "./dragToGuest";
+import { BOARD, createDrag, type Drag } from "./dragToGuest";
 import { GuestColumns } from "./GuestColumns";
 import { GuestList } from "./GuestList";
 import { useStyles } from "./ItemBoard.styles";
 import { ShareSheet } from "./ShareSheet";
 import type { EditSplit } from "./useSplitEditor";
+
+const NO_PICKS: Picks = {};
 
 function createHands(billId: string, picks: StoreApi<Picks>, edit: EditSplit): BoardHands {
   const drag = createDrag();
@@ -37,9 +40,14 @@ function createHands(billId: string, picks: StoreApi<Picks>, edit: EditSplit): B
     const bill = readBooks().bill(billId);
     return bill ? pickedItems(guestItems(figuresOf(bill)), picks.getState()) : [];
   };
+  const clear = (): void => picks.setState(NO_PICKS, true);
   const hand = (items: GuestItem[], parts: number[]): void => {
     if (items.length === 0) return showToast("Tap the items first, then the guest.");
-    void edit(giveItems(billId, items, parts)).then(() => picks.setState({}, true));
+    // The picks go as the bill changes, so that the board is drawn once and not twice.
+    const stopWatching = device.shown.subscribe(clear);
+    void edit(giveItems(billId, items, parts))
+      .finally(stopWatching)
+      .then(clear);
   };
   return {
     drag,
@@ -81,7 +89,7 @@ export function ItemBoard({ bill, edit, children }: ItemBoardProps): ReactElemen
   const styles = useStyles();
   const { phone } = useLayout();
   const mostColumns = useNarrowerThan(1200) ? 2 : 3;
-  const [store] = useState(() => createStore<Picks>(() => ({})));
+  const [store] = useState(() => createStore<Picks>(() => NO_PICKS));
   const [hands] = useState(() => createHands(bill.id, store, edit));
   const picks = useStore(store);
 
@@ -110,7 +118,7 @@ export function ItemBoard({ bill, edit, children }: ItemBoardProps): ReactElemen
   const Layout = phone || parts.length > mostColumns ? GuestList : GuestColumns;
   return (
     <GestureHandlerRootView style={styles.board}>
-      <View ref={hands.drag.boardRef} collapsable={false} style={styles.board}>
+      <View ref={hands.drag.targetRef(BOARD)} collapsable={false} style={styles.board}>
         <Layout
           billId={bill.id}
           {...{ parts, items, picks, picked, newGuest, addGuest, hands, edit }}
@@ -126,7 +134,7 @@ export function ItemBoard({ bill, edit, children }: ItemBoardProps): ReactElemen
           )}
           {leavesSome && <ActionButton label="Select all" grow={phone} onPress={pickAll} />}
           <ActionButton label="Share between…" grow={phone} onPress={share} />
-          <ActionButton label="Clear" onPress={() => store.setState({}, true)} />
+          <ActionButton label="Clear" onPress={() => store.setState(NO_PICKS, true)} />
         </Row>
       ) : (
         children

@@ -1,9 +1,11 @@
 import { outlined, row } from "@/theme/mixins";
 import { themedStyles } from "@/theme/themedStyles";
 import { space } from "@/theme/tokens";
+import { unlayered } from "@/theme/unlayered";
 
 export const useStyles = themedStyles((colors) => ({
   row: {
+    ...unlayered,
     ...outlined(colors),
     ...row,
     gap: space.sm,
@@ -12,6 +14,6 @@ export const useStyles = themedStyles((colors) => ({
     paddingVertical: space.sm,
   },
   card: { ...outlined(colors), padding: space.lg, gap: space.md },
-  words: { flex: 1, minWidth: 0, alignItems: "flex-start" },
+  words: { ...unlayered, flex: 1, minWidth: 0, alignItems: "flex-start" },
   amount: { fontSize: 20, lineHeight: 26 },
 }));

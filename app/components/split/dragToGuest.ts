@@ -13,7 +13,6 @@ export interface Drag {
   state: StoreApi<DragState>;
   /** Where the finger is within the board; it moves without rendering. */
   position: Animated.ValueXY;
-  boardRef: (view: View | null) => void;
   targetRef: (part: number) => (view: View | null) => void;
   lift: (items: GuestItem[], x: number, y: number) => void;
   move: (x: number, y: number) => void;
@@ -21,7 +20,8 @@ export interface Drag {
   release: () => DragState;
 }
 
-const BOARD = 0;
+/** In place of a guest, for the view that holds them all. */
+export const BOARD = 0;
 
 /** Follows one drag at a time over the guests that have registered as targets. */
 export function createDrag(): Drag {
@@ -51,7 +51,6 @@ export function createDrag(): Drag {
   return {
     state,
     position,
-    boardRef: targetRef(BOARD),
     targetRef,
     move,
     lift(items, fingerX, fingerY) {

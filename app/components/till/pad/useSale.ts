@@ -37,7 +37,8 @@ export function useTrailing(sale: Sale | undefined): Sale | undefined {
   const [trailing, setTrailing] = useState(sale);
   // `useDeferredValue` would start at once, and hold up the very frame that it should follow.
   useEffect(() => afterPaint(() => startTransition(() => setTrailing(sale))), [sale]);
-  return trailing?.billId === sale?.billId && trailing?.stored === sale?.stored ? trailing : sale;
+  if (!trailing || !sale) return sale;
+  return trailing.billId === sale.billId && trailing.stored === sale.stored ? trailing : sale;
 }
 
 export function readSale(billId: string = readActiveBillId()): Sale | undefined {
