@@ -24,7 +24,7 @@ const DISCOUNT_REASONS = ["Staff", "Regular", "Voucher", "Complaint"];
 const COMP_REASONS = ["Complaint", "Long wait", "Celebration", "On the house"];
 
 const ALREADY_PAID =
-  "Already paid for. That money will go towards the rest of the bill. To give it back to whoever paid, refund the item once the bill is closed.";
+  "Already paid for. That money will go towards the rest of the bill. To give it back to whoever paid, leave the item on and refund it once the bill is closed.";
 
 const COMP: DiscountSize = { percent: 100 };
 
