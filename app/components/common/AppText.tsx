@@ -14,6 +14,12 @@ export interface AppTextProps extends TextProps {
   grow?: boolean;
 }
 
+const FEWEST_LETTERS_A_LINE = 6;
+
+/** A limit on lines is a clip, which costs a browser time in every frame, so short text goes without. */
+const fitsIn = (lines: number = 0, text: unknown): boolean =>
+  lines > 1 && typeof text === "string" && text.length <= lines * FEWEST_LETTERS_A_LINE;
+
 export function AppText({
   variant = "body",
   tone,
@@ -21,12 +27,14 @@ export function AppText({
   tabular,
   grow,
   style,
+  numberOfLines,
   ...rest
 }: AppTextProps): ReactElement {
   const styles = useStyles();
   return (
     <Text
       maxFontSizeMultiplier={1.6}
+      numberOfLines={fitsIn(numberOfLines, rest.children) ? undefined : numberOfLines}
       {...rest}
       style={[
         styles.base,
