@@ -111,6 +111,10 @@ test("a manager turns delivery on; it is refused outside the radius, and refunde
   await button(till, "Print the codes").click();
   await screenshots(till, "ordering-codes");
   await expect(till.frameLocator("iframe").locator("section img")).toHaveCount(12);
+  await expect(till.frameLocator("iframe").locator("img").first()).not.toHaveJSProperty(
+    "naturalWidth",
+    0,
+  );
   await button(till, "Tables").click();
   await expect(till.getByRole("img", { name: "Delivery radius: 2 km" })).toBeVisible();
   await screenshots(till, "ordering-tables");

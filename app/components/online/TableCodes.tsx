@@ -1,12 +1,12 @@
 import { tableSheet } from "@tillhouse/core/guest/tableSheet";
 import type { TableCode } from "@tillhouse/core/guest/types";
 import type { ReactElement } from "react";
-import { Image } from "react-native";
 import { tableName } from "@tillhouse/core/venue/tables";
 import { usePagedList } from "@/api/resources";
 import { ActionButton } from "@/components/common/ActionButton";
 import { AppText } from "@/components/common/AppText";
 import { Column, Row } from "@/components/common/Flex";
+import { QrCode } from "@/components/common/QrCode";
 import { showFailure } from "@/components/common/toast";
 import { FormPanel } from "@/components/form/FormPanel";
 import { Loaded } from "@/components/office/Loaded";
@@ -38,13 +38,9 @@ export function TableCodes(): ReactElement {
         {() => (
           <Row wrap gap="md">
             {codes.length === 0 && <AppText tone="muted">Add your tables under Tables.</AppText>}
-            {codes.map(({ id, label, image }) => (
+            {codes.map(({ id, label, url }) => (
               <Column key={id} gap="xs" style={styles.code}>
-                <Image
-                  source={{ uri: image }}
-                  aria-label={`QR code for ${tableName(label)}`}
-                  style={styles.image}
-                />
+                <QrCode value={url} label={`QR code for ${tableName(label)}`} size={118} />
                 <AppText variant="label" align="center" numberOfLines={1}>
                   {tableName(label)}
                 </AppText>

@@ -37,7 +37,7 @@ export interface TableCode {
   id: string;
   label: string;
   url: string;
-  /** The QR code, as a data URL. */
+  /** The QR code for printing, as an SVG data URL. */
   image: string;
 }
 

@@ -2,9 +2,9 @@ import { guestPath } from "@tillhouse/core/guest/addresses";
 import { ORDER_MODES, type OrderingSettings, type TableCode } from "@tillhouse/core/guest/types";
 import { clash, invalid } from "@tillhouse/core/refusal";
 import type { Stored } from "@tillhouse/core/venue/types";
-import { toDataURL } from "qrcode";
 import * as z from "zod";
 import { byLabel } from "@tillhouse/core/venue/tables";
+import { qrImage } from "../../infrastructure/qrImage";
 import { privateKind } from "../../infrastructure/store/kind";
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
@@ -71,7 +71,7 @@ export async function tableCodes(records: VenueReader, origin: string): Promise<
   // One at a time, so that sales are served between them.
   for (const { id, label, qrCode } of tables) {
     const url = origin + guestPath(records.venueId, "table", qrCode);
-    codes.push({ id, label, url, image: await toDataURL(url, { scale: 8 }) });
+    codes.push({ id, label, url, image: await qrImage(url) });
   }
   return codes;
 }

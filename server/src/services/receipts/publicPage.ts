@@ -4,6 +4,7 @@ import { markup } from "@tillhouse/core/receipts/html";
 import { receiptHtml, sheetPage } from "@tillhouse/core/receipts/receiptHtml";
 import { receiptOf } from "@tillhouse/core/receipts/receiptOf";
 import type { ReceiptCard } from "@tillhouse/core/receipts/types";
+import { qrImage } from "../../infrastructure/qrImage";
 import { findInAnyVenue, type VenueReader } from "../../infrastructure/store/VenueReader";
 import type { Context } from "../context";
 import { BILLS, PRODUCTS, STAMP_CARDS, venueOf } from "../kinds";
@@ -22,11 +23,10 @@ async function cardOf(records: VenueReader, customerId: string): Promise<Receipt
   if (!customer || customer.erased) return null;
   const card = currentStampCard(await records.all(STAMP_CARDS));
   const reward = card && (await records.get(PRODUCTS, card.rewardProductId));
-  const { default: qrCodes } = await import("qrcode");
   return {
     ...shownBalance(customer),
     code: customer.code,
-    qrImage: await qrCodes.toDataURL(customer.code, { scale: 8, margin: 3 }),
+    qrImage: await qrImage(customer.code),
     stampsNeeded: card?.stampsNeeded ?? null,
     rewardName: reward?.name ?? null,
   };
