@@ -195,3 +195,23 @@ test("a counter sale splits between eight, and goes back whole if nobody pays", 
   await expect(group(till, "Not sent yet")).toContainText("Pilsner");
   await expect(totals(till)).toContainText("£25.30");
 });
+
+test("a long bill scrolls to its last item after a move", async ({ api, till }) => {
+  const products: { name: string }[] = [];
+  const [{ id: categoryId }] = await api.list("/categories");
+  for (let dish = 1; dish <= 70; dish++) {
+    products.push(await api.post("/products", { categoryId, name: `Dish ${dish}.`, price: 100 }));
+  }
+  const round = Object.fromEntries(products.map(({ name }) => [name, 1]));
+  await till.goto(`/split/${await openTab(api, { name: "Wedding" }, round)}`);
+  await byItem(till);
+  await pick(till, "Dish 2.");
+  await button(till, "Move to Guest B").click();
+  await expect(group(till, "Guest B")).toContainText("£1.00");
+  await item(till, "Dish 1.").hover();
+  await expect(async () => {
+    await till.mouse.wheel(0, 2000);
+    await expect(item(till, "Dish 70.")).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await expect(item(till, "Dish 1.")).toBeHidden();
+});
