@@ -148,6 +148,9 @@ test("a missing, foreign, cut-off or newer file is refused, and nothing changes"
       /no file|not a usable/,
     );
   }
+  await expect(restore(server.config, join(dataDir, "text"), server.now)).rejects.toThrow(
+    /not a database|not appear to be a valid archive/,
+  );
   expect(readdirSync(join(dataDir, "backups"))).toHaveLength(1);
   await startAgain();
   expect(await prices(venue)).toEqual([100]);

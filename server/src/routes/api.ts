@@ -86,7 +86,7 @@ const TOO_LOW: Record<Role, () => Error> = {
   kitchen: () => forbidden("That is not allowed."),
 };
 
-/** A fingerprint is stored, and is quick to test guesses against. */
+/** Left out of a fingerprint, which is stored and is quick to test guesses against. */
 const WITHOUT_SECRETS = { approval: null, password: null };
 
 function fingerprintOf({ method, url, body }: FastifyRequest): string {

@@ -63,6 +63,8 @@ async function keep(database: string, file: string): Promise<void> {
 }
 
 function readMigrations(file: Sqlite.Database): string[] {
+  // Reading it is what shows whether it is a database at all.
+  file.pragma("schema_version");
   // SQLite would take the missing end of a last page for zeros.
   const pageSize = Number(file.pragma("page_size", { simple: true }));
   if (statSync(file.name).size % pageSize !== 0) throw new Error("it is cut short");

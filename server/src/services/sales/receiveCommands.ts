@@ -1,8 +1,6 @@
-import { may } from "@tillhouse/core/access/roles";
 import { openPin } from "@tillhouse/core/access/sealedPin";
-import { isServerOnly, tendersOf } from "@tillhouse/core/commands/approval";
-import type { Action, Command } from "@tillhouse/core/commands/types";
-import { clash, forbidden, notFound, Refusal, STATUS_OF } from "@tillhouse/core/refusal";
+import type { Command } from "@tillhouse/core/commands/types";
+import { clash, notFound, Refusal, STATUS_OF } from "@tillhouse/core/refusal";
 import type { Attention } from "@tillhouse/core/sync/attention";
 import type { BatchReply, CommandResult, SentCommand } from "@tillhouse/core/sync/protocol";
 import { isOutage } from "../../infrastructure/database/errors";
@@ -15,12 +13,12 @@ import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import { checkApproval } from "../access/pins";
 import { actorOf, type Session } from "../access/sessions";
 import type { Context } from "../context";
-import { STAFF, venueOf } from "../kinds";
 import { parseInput } from "../validation";
 import { fileAttention } from "./attention";
 import { checkAndRun } from "./checkSale";
 import { commandSchema } from "./commandSchema";
 import type { ServerCommand } from "./runCommand";
+import { checkAllowed, trusted } from "./trustCommand";
 import { fileUnreadable, turnAway, type Unreadable } from "./unreadable";
 
 /** A command after the checks that happen outside the write. */
@@ -91,55 +89,6 @@ async function admit(
   } catch (error) {
     return { command, refusal: asRefusal(error) };
   }
-}
-
-const KITCHEN_ACTIONS = new Set<Action["type"]>(["setKitchenStatus", "setRemaining"]);
-
-function checkAllowed({ access }: Session, { action, resent }: ServerCommand): void {
-  if (!may(access, "sell") && !KITCHEN_ACTIONS.has(action.type))
-    throw forbidden("The kitchen's sign-in cannot do that.");
-  const claimsTerminal = tendersOf(action).some(
-    ({ route, pending }) => route === "terminal" && !pending,
-  );
-  if (isServerOnly(action) || (claimsTerminal && !resent))
-    throw forbidden("Only the server can record that payment.");
-}
-
-/**
- * A shared device checks PINs itself, and a queue may hold the work of whoever had the device
- * before, so those name their own staff. Otherwise it is whoever the server last saw.
- */
-async function staffFor(
-  tx: VenueTx,
-  session: Session,
-  { staffId, offline, committed }: Command,
-): Promise<string | null> {
-  const named = staffId ? await tx.get(STAFF, staffId) : undefined;
-  if (named && !named.active && !committed) throw forbidden(`${named.name} no longer has access.`);
-  const believed = session.shared || offline || !named?.active || staffId === session.staffId;
-  return named && believed ? named.id : tx.actor.staffId;
-}
-
-/** The command with everything that the server knows better put right. */
-async function trusted(
-  tx: VenueTx,
-  session: Session,
-  command: ServerCommand,
-): Promise<ServerCommand> {
-  const venue = await venueOf(tx);
-  // A clock that is a little out is brought into range. One that is far out says nothing of the time.
-  const early = Date.parse(venue.createdAt) - Date.parse(command.at);
-  const at =
-    command.at > tx.now || early > 60_000 ? tx.now : early > 0 ? venue.createdAt : command.at;
-  return {
-    ...command,
-    at,
-    trial: venue.trial
-      ? command.trial || !command.resent
-      : command.trial && at <= (venue.liveAt ?? ""),
-    staffId: await staffFor(tx, session, command),
-    deviceId: session.id,
-  };
 }
 
 function fileRefusal(
