@@ -21,7 +21,7 @@ import { useReturnWhenPaid } from "@/components/pay/useReturnWhenPaid";
 import { EqualShares } from "@/components/split/EqualShares";
 import { ItemBoard } from "@/components/split/ItemBoard";
 import { SplitProgress, useBalanceWords } from "@/components/split/SplitProgress";
-import { useSplitEditor } from "@/components/split/useSplitEditor";
+import { useSplitEditor, useUndo, type Steps } from "@/components/split/useSplitEditor";
 import { sendUnsent } from "@/components/till/pad/sending";
 import { useSale } from "@/components/till/pad/useSale";
 import { useMoney } from "@/context/currency";
@@ -41,12 +41,26 @@ const HINTS: Record<SplitMode, string> = {
   items: "Drag an item to a guest, or tap items and then the guest",
 };
 
+function UndoButton({ steps, payments }: { steps: Steps; payments: number }): ReactElement {
+  const { phone } = useLayout();
+  const undo = useUndo(steps, payments);
+  return (
+    <ActionButton
+      label="Undo"
+      icon={phone ? undefined : "arrow-undo-outline"}
+      grow={phone}
+      disabled={!undo}
+      onPress={() => undo?.()}
+    />
+  );
+}
+
 function Splitter({ bill, goBack }: { bill: Bill; goBack: () => void }): ReactElement {
   const { phone } = useLayout();
   const money = useMoney();
   const balanceWords = useBalanceWords();
   const cardBlock = useCardBlock();
-  const { edit, undo } = useSplitEditor(bill);
+  const { edit, steps } = useSplitEditor(bill.id);
   const last = useLastPayment();
   const showsChange = !!last && changeFor(last.payment) > 0;
   const figures = figuresOf(bill);
@@ -85,13 +99,7 @@ function Splitter({ bill, goBack }: { bill: Bill; goBack: () => void }): ReactEl
         disabled={bill.splitMode === null}
         onPress={() => edit({ type: "dropSplit", billId })}
       />
-      <ActionButton
-        label="Undo"
-        icon={phone ? undefined : "arrow-undo-outline"}
-        grow={phone}
-        disabled={!undo}
-        onPress={() => undo?.()}
-      />
+      <UndoButton steps={steps} payments={bill.payments.length} />
       <ActionButton
         label="Print bills"
         icon={phone ? undefined : "print-outline"}
