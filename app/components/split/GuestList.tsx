@@ -7,6 +7,7 @@ import { ScrollView, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Glyph } from "@/components/common/Glyph";
 import { LongList } from "@/components/common/LongList";
+import { QuickTouch } from "@/components/common/QuickTouch";
 import { Touch } from "@/components/common/Touch";
 import { useLayout } from "@/hooks/useLayout";
 import { canReceive, useDraggedOver, type BoardHands, type BoardProps } from "./board";
@@ -42,7 +43,7 @@ function MoveHere({ guest, hands }: { guest: number; hands: BoardHands }): React
   const styles = useStyles();
   const targets = useTargetStyles();
   return (
-    <Touch
+    <QuickTouch
       aria-label={`Move to ${partName(guest, "items")}`}
       style={styles.cover}
       pressedStyle={styles.coverPressed}
@@ -53,7 +54,7 @@ function MoveHere({ guest, hands }: { guest: number; hands: BoardHands }): React
           Move here
         </AppText>
       </View>
-    </Touch>
+    </QuickTouch>
   );
 }
 

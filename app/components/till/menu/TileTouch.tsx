@@ -1,16 +1,12 @@
-import type { ReactElement, ReactNode } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import type { QuickTouchProps } from "@/components/common/QuickTouch";
 import { Touch } from "@/components/common/Touch";
 import { useStyles } from "./TileTouch.styles";
 
-export interface TileTouchProps {
-  "aria-label": string;
-  onPress: () => void;
-  onLongPress: () => void;
-  style: StyleProp<ViewStyle>;
+export interface TileTouchProps extends Omit<QuickTouchProps, "pressedStyle"> {
   /** The colour down its left edge. */
   stripe: string;
-  children: ReactNode;
 }
 
 const ACTIONS = [{ name: "longpress", label: "Product information" }];

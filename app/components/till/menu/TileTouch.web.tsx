@@ -1,26 +1,7 @@
-import {
-  useRef,
-  type MouseEvent,
-  type PointerEvent,
-  type ReactElement,
-  type TouchEvent,
-} from "react";
-import { View } from "react-native";
-import { STRIPE_WIDTH, useStyles } from "./TileTouch.styles";
+import type { ReactElement } from "react";
+import { QuickTouch } from "@/components/common/QuickTouch";
 import type { TileTouchProps } from "./TileTouch";
-
-const LONG_PRESS_MS = 500;
-const SLOP = 12;
-
-interface Press {
-  x: number;
-  y: number;
-  /** The pressed look, which as state would cost a tap two renders. */
-  look: Animation;
-  timer: ReturnType<typeof setTimeout>;
-  /** It became a long press or a drag, so its end is not a tap. */
-  spent: boolean;
-}
+import { STRIPE_WIDTH, useStyles } from "./TileTouch.styles";
 
 /** As a view it would need the tile to clip it, and forty rounded clips slow every frame. */
 const striped = (colour: string): object => ({
@@ -30,64 +11,13 @@ const striped = (colour: string): object => ({
   backgroundClip: "padding-box, border-box",
 });
 
-/**
- * Acts as the finger lifts. A browser's click comes later, and never comes for two taps that
- * overlap, which is how two thumbs ring a round. A mouse, keyboard or screen reader still clicks.
- */
-export function TileTouch({
-  onPress,
-  onLongPress,
-  style,
-  stripe,
-  ...view
-}: TileTouchProps): ReactElement {
+export function TileTouch({ stripe, style, ...touch }: TileTouchProps): ReactElement {
   const styles = useStyles();
-  const press = useRef<Press>(null);
-
-  const release = (): void => {
-    clearTimeout(press.current?.timer);
-    press.current?.look.cancel();
-  };
-  const spend = (): void => {
-    if (press.current) press.current.spent = true;
-    release();
-  };
-  const hold = (): void => {
-    spend();
-    onLongPress();
-  };
-  const finish = (): void => {
-    if (!press.current?.spent) onPress();
-    release();
-    press.current = null;
-  };
-
-  const handlers: object = {
-    onPointerDown: ({ clientX: x, clientY: y, currentTarget }: PointerEvent) => {
-      release();
-      const look = currentTarget.animate([styles.pressed], { fill: "forwards" });
-      press.current = { x, y, look, timer: setTimeout(hold, LONG_PRESS_MS), spent: false };
-    },
-    onPointerMove: ({ clientX, clientY, pointerType }: PointerEvent) => {
-      const from = pointerType === "mouse" ? null : press.current;
-      if (from && Math.hypot(clientX - from.x, clientY - from.y) > SLOP) spend();
-    },
-    onPointerUp: release,
-    onPointerLeave: release,
-    onPointerCancel: spend,
-    onTouchEnd: (event: TouchEvent) => {
-      // A touch that stops a scroll cannot be cancelled, and is no tap.
-      if (!event.cancelable) return;
-      event.preventDefault();
-      finish();
-    },
-    onClick: (event: MouseEvent) => (event.detail === 0 ? onPress() : finish()),
-    onContextMenu: (event: MouseEvent) => {
-      event.preventDefault();
-      hold();
-    },
-  };
   return (
-    <View role="button" {...view} {...handlers} style={[styles.tile, style, striped(stripe)]} />
+    <QuickTouch
+      {...touch}
+      pressedStyle={styles.pressed}
+      style={[styles.tile, style, striped(stripe)]}
+    />
   );
 }
