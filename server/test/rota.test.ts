@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { rollUp } from "../src/services/reports/rollUp";
 import { useServer } from "./support/server";
 
 const server = useServer();
@@ -59,6 +60,10 @@ test("the forecast scales past sales by booked covers", async () => {
   });
   await book(createdAt, 4);
   await book("2026-07-10T19:00:00Z", 6);
-  const { days } = await venue.get("/rota/forecast?from=2026-07-06");
-  expect(days.map(({ sales }) => sales)).toEqual([null, null, null, null, 150_000, 0, 0]);
+  const forecast = async () =>
+    (await venue.get("/rota/forecast?from=2026-07-06")).days.map(({ sales }) => sales);
+  const expected = [null, null, null, null, 150_000, 0, 0];
+  expect(await forecast()).toEqual(expected);
+  await rollUp(server.app.context, venue.id, new AbortController().signal);
+  expect(await forecast()).toEqual(expected);
 });

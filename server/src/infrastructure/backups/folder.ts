@@ -51,7 +51,7 @@ export function prune(dataDir: string, kind: BackupKind, latest: string): void {
 /** A power cut during a backup leaves a file as large as the database. */
 export function removeAbandoned(dataDir: string): void {
   const folder = backupFolder(dataDir);
-  for (const name of readdirSync(folder).filter((each) => each.endsWith(UNFINISHED))) {
+  for (const name of readdirSync(folder).filter((each) => each.includes(UNFINISHED))) {
     const touched = statSync(join(folder, name), { throwIfNoEntry: false })?.mtimeMs ?? Infinity;
     if (Date.now() - touched > 12 * HOUR_MS) rmSync(join(folder, name), { force: true });
   }

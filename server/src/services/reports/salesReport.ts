@@ -64,3 +64,26 @@ export async function salesReport(records: VenueReader, period: Period): Promise
   const tally = await tallyOf(records, period, timezone);
   return { ...period, ...salesFiguresOf(tally, dayCutOff, await staffNamer(records)) };
 }
+
+/** From the tallies and the entries that they lack, since the ledger has no index of its dates. */
+export async function firstSaleDate(
+  records: VenueReader,
+  inTrial: boolean,
+): Promise<CalendarDate | null> {
+  const trial = inTrial ? 1 : 0;
+  const rolled = await rolledThrough(records);
+  const firstDay = await records.db
+    .selectFrom("tallies")
+    .select("span")
+    .where((eb) => eb.and({ venueId: records.venueId, trial }))
+    .where("span", "like", "____-__-__")
+    .orderBy("span")
+    .limit(1)
+    .executeTakeFirst();
+  let first = firstDay?.span ?? null;
+  for await (const row of ledgerAfter(records, rolled)) {
+    if (row.trial === trial && (first === null || row.businessDate < first))
+      first = row.businessDate;
+  }
+  return first;
+}

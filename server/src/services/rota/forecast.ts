@@ -11,23 +11,8 @@ import { addDays, businessDate, type CalendarDate } from "@tillhouse/core/time/v
 import type { VenueReader } from "../../infrastructure/store/VenueReader";
 import { coversOn } from "../bookings/covers";
 import { STAFF, venueOf } from "../kinds";
-import { salesReport } from "../reports/salesReport";
+import { firstSaleDate, salesReport } from "../reports/salesReport";
 import { listShifts } from "./shifts";
-
-async function firstSaleDate(
-  { db, venueId }: VenueReader,
-  trial: boolean,
-): Promise<CalendarDate | null> {
-  const first = await db
-    .selectFrom("ledger")
-    .select("businessDate")
-    .where("venueId", "=", venueId)
-    .where("trial", "=", trial ? 1 : 0)
-    .orderBy("businessDate")
-    .limit(1)
-    .executeTakeFirst();
-  return first?.businessDate ?? null;
-}
 
 /** Wages against forecast sales, for the seven days from `from`. */
 export async function wageForecast(

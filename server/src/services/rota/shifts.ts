@@ -1,5 +1,5 @@
 import { clash, invalid } from "@tillhouse/core/refusal";
-import { fallsOnLeave, LONGEST_SHIFT_MINUTES, minutesOf } from "@tillhouse/core/rota/shifts";
+import { dayOf, fallsOnLeave, LONGEST_SHIFT_MINUTES, minutesOf } from "@tillhouse/core/rota/shifts";
 import type { FlaggedShift, Shift } from "@tillhouse/core/rota/types";
 import {
   addDays,
@@ -78,7 +78,13 @@ export async function listShifts(
     before: to && instantAt(addDays(to, 1), "00:00", timezone),
     where: (shift) => shift.active && (staffId === undefined || shift.staffId === staffId),
   });
-  const leave = await leaveBetween(records, { from, to, staffId, limit: Infinity });
+  const days = items.map((shift) => dayOf(shift, timezone));
+  const leave = await leaveBetween(records, {
+    from: days[0] ?? from,
+    to: days.at(-1),
+    staffId,
+    limit: Infinity,
+  });
   return {
     next,
     items: items.map((shift) => ({
