@@ -37,8 +37,17 @@ const advanceVenue = prepared((db, { venueId }: { venueId: string }) =>
     .returning(["change", "cachedChange"]),
 );
 
+/** Tills that were answered together ask again together, so their next writes are close behind. */
+async function untilQuiet(queue: readonly Waiting[]): Promise<void> {
+  let before: number;
+  do {
+    before = queue.length;
+    await nextTick();
+  } while (queue.length > before && queue.length < MOST_WRITES_A_COMMIT);
+}
+
 /**
- * Runs every write to a venue. Writes that arrive in one tick of the event loop share a commit,
+ * Runs every write to a venue. Writes that arrive close together share a commit,
  * and so one wait for the disk, while each succeeds or is undone on its own.
  */
 export class Writer {
@@ -82,7 +91,7 @@ export class Writer {
 
   private async drain(name: string, queue: Waiting[]): Promise<void> {
     do {
-      await nextTick();
+      await untilQuiet(queue);
       // A sign-up commits alone, so that a refused one leaves no venue behind.
       const founding = queue.findIndex((write) => write.founding);
       const size = founding < 0 ? MOST_WRITES_A_COMMIT : Math.max(founding, 1);
