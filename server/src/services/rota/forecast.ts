@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { range } from "@tillhouse/core/collections";
 import {
   daysToAverage,
@@ -30,6 +31,7 @@ export async function wageForecast(
   for (const date of range(7).map((day) => addDays(from, day))) {
     const past: PastDay[] = [];
     for (const day of daysToAverage(date, businessDate(now, venue), firstSale)) {
+      await letOthersRun();
       const { grossSales } = await salesReport(records, { from: day, to: day, trial });
       past.push({ sales: grossSales, covers: await coversOn(records, day) });
     }
