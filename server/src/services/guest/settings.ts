@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { guestPath } from "@tillhouse/core/guest/addresses";
 import { ORDER_MODES, type OrderingSettings, type TableCode } from "@tillhouse/core/guest/types";
 import { clash, invalid } from "@tillhouse/core/refusal";
@@ -70,6 +71,7 @@ export async function tableCodes(records: VenueReader, origin: string): Promise<
   const codes: TableCode[] = [];
   // One at a time, so that sales are served between them.
   for (const { id, label, qrCode } of tables) {
+    await letOthersRun();
     const url = origin + guestPath(records.venueId, "table", qrCode);
     codes.push({ id, label, url, image: await qrImage(url) });
   }
