@@ -24,7 +24,7 @@ export function afterWrongTry(lockout: Lockout, now: number, freeTries = FREE_TR
   return { failures, triedAt: now, lockedUntil: now + wait };
 }
 
-const QUIET_MS = 2 * 60_000;
+const QUIET_MS = 2 * MINUTE_MS;
 
 /**
  * Whether a right PIN clears a shared till's count. Staff's own does only after a quiet spell, or

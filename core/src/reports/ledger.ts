@@ -1,7 +1,7 @@
-import { livePayments, takenBy } from "../bills/payments";
 import { figuresOf } from "../bills/totals";
 import type { Bill, BillKind, Payment, PaymentMethod, Refund, VatRow } from "../bills/types";
 import type { Pence } from "../money/rounding";
+import { depositOn } from "../tabs/standing";
 import type { Instant } from "../time/venueTime";
 
 /** A bill as one command found it and left it. */
@@ -92,7 +92,6 @@ const isSale = (bill: Bill | undefined): bill is Bill =>
 
 function saleEntry(kind: SaleEntry["kind"], bill: Bill): SaleEntry {
   const { lines, goods, discountTotal, serviceCharge, total, writtenOff, vat } = figuresOf(bill);
-  const deposits = livePayments(bill).filter(({ deposit }) => deposit);
   const rungBy = new Map(bill.orders.map(({ id, createdBy }) => [id, createdBy]));
   return {
     kind,
@@ -106,7 +105,7 @@ function saleEntry(kind: SaleEntry["kind"], bill: Bill): SaleEntry {
     discounts: discountTotal,
     service: serviceCharge,
     writtenOff,
-    deposits: Math.min(takenBy(bill, deposits).paid, total - writtenOff),
+    deposits: Math.min(depositOn(bill), total - writtenOff),
     vat,
     items: lines
       .filter(({ line }) => line.qty > 0)

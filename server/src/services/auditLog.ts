@@ -31,6 +31,7 @@ export async function readAuditLog(
     log.where("position", "<", position);
   const scan: Scan<AuditRecord, number> = {
     async stretchEnd(after) {
+      if (words.length === 0) return undefined;
       const rest = before(after).select("position");
       return (
         await rest

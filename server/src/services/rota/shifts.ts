@@ -78,9 +78,10 @@ export async function listShifts(
     before: to && instantAt(addDays(to, 1), "00:00", timezone),
     where: (shift) => shift.active && (staffId === undefined || shift.staffId === staffId),
   });
+  if (items.length === 0) return { items: [], next };
   const days = items.map((shift) => dayOf(shift, timezone));
   const leave = await leaveBetween(records, {
-    from: days[0] ?? from,
+    from: days[0],
     to: days.at(-1),
     staffId,
     limit: Infinity,

@@ -2,6 +2,7 @@ import { may } from "@tillhouse/core/access/roles";
 import { isServerOnly, tendersOf } from "@tillhouse/core/commands/approval";
 import type { Action, Command } from "@tillhouse/core/commands/types";
 import { forbidden } from "@tillhouse/core/refusal";
+import { MINUTE_MS } from "@tillhouse/core/time/durations";
 import type { VenueTx } from "../../infrastructure/store/VenueTx";
 import type { Session } from "../access/sessions";
 import { STAFF, venueOf } from "../kinds";
@@ -46,7 +47,7 @@ export async function trusted(
   // A clock that is a little out is brought into range. One that is far out says nothing of the time.
   const early = Date.parse(venue.createdAt) - Date.parse(command.at);
   const at =
-    command.at > tx.now || early > 60_000 ? tx.now : early > 0 ? venue.createdAt : command.at;
+    command.at > tx.now || early > MINUTE_MS ? tx.now : early > 0 ? venue.createdAt : command.at;
   return {
     ...command,
     at,
